@@ -1,0 +1,21 @@
+const EARTH_RADIUS_METERS = 6_371_000;
+const radians = (degrees) => (degrees * Math.PI) / 180;
+
+/** Great-circle distance between two `{lat, lon}` points. */
+export function metersBetween(from, to) {
+  const haversine =
+    Math.sin(radians(to.lat - from.lat) / 2) ** 2 +
+    Math.cos(radians(from.lat)) * Math.cos(radians(to.lat)) * Math.sin(radians(to.lon - from.lon) / 2) ** 2;
+  return 2 * EARTH_RADIUS_METERS * Math.asin(Math.min(1, Math.sqrt(haversine)));
+}
+
+export const guestPoint = (order) => ({ lat: order.guestLat, lon: order.guestLon });
+
+export const isInside = ({ south, west, north, east }, { lat, lon }) =>
+  lat >= south && lat <= north && lon >= west && lon <= east;
+
+/** The point itself, or the middle of the area if the point lies outside it. */
+export function placeInside(area, point) {
+  if (isInside(area, point)) return point;
+  return { ...point, lat: (area.south + area.north) / 2, lon: (area.west + area.east) / 2 };
+}

@@ -1,0 +1,1 @@
+export const VENUE_TYPES = ['dark_store', 'shop', 'restaurant'];
