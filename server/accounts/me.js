@@ -1,0 +1,22 @@
+import { toCourier } from '../couriers/couriers.js';
+import { findRow, updateRow } from '../db/rows.js';
+import { openPresenceOf, toPresenceSession } from '../presence/periods.js';
+
+export function describeMe({ clock, settings, streets, demoArea }, courier) {
+  const now = clock.now();
+  const presence = openPresenceOf(courier, now);
+  const { timeZone, currency, offerRadiusKm } = settings;
+  return {
+    courier: toCourier(courier),
+    presence: presence && toPresenceSession(presence, now),
+    service: { timeZone, currency, offerRadiusKm, mapCredit: streets.credit, demoArea },
+  };
+}
+
+export const readMe = async (service, courierId) =>
+  describeMe(service, await findRow(service.db, 'couriers', courierId));
+
+export async function updateMe(service, courierId, { pushToken }) {
+  if (pushToken === undefined) return readMe(service, courierId);
+  return describeMe(service, await updateRow(service.db, 'couriers', courierId, { pushToken }));
+}

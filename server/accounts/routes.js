@@ -1,0 +1,54 @@
+import { z } from 'zod';
+import { credentials } from '../couriers/credentials.js';
+import { reportPosition } from '../couriers/couriers.js';
+import { instant, lat, lon, text } from '../http/fields.js';
+import { DONE, operation } from '../http/operation.js';
+import { Done, Me } from '../http/records.js';
+import { LIMITS } from '../limits.js';
+import { readMe, updateMe } from './me.js';
+import { signIn, signOut } from './signIn.js';
+import { createSignInThrottle } from './throttle.js';
+
+export async function signInRoutes(app, { service }) {
+  const attemptOf = createSignInThrottle(app);
+  app.post(
+    '/auth/login',
+    operation('Sign in. An account that is not active gets no token', {
+      body: z.object(credentials),
+      reply: Me.partial({ presence: true, service: true }).extend({ token: z.string().nullable() }),
+    }),
+    (request) => signIn(service, request.body, attemptOf(request)),
+  );
+}
+
+export async function accountRoutes(app, { service }) {
+  app.post('/auth/logout', operation('Sign out', { reply: Done }), async ({ session }) => {
+    await signOut(service, session);
+    return DONE;
+  });
+
+  app.get('/me', operation('The courier, their presence and the service', { reply: Me }), ({ session }) =>
+    readMe(service, session.courierId),
+  );
+
+  app.patch(
+    '/me',
+    operation('Set or clear the push token', {
+      body: z.object({ pushToken: text(LIMITS.pushTokenLength).nullish() }),
+      reply: Me,
+    }),
+    ({ session, body }) => updateMe(service, session.courierId, body),
+  );
+
+  app.post(
+    '/me/position',
+    operation('Report a position. The newest wins', {
+      body: z.object({ lat, lon, at: instant.nullish() }),
+      reply: Done,
+    }),
+    async ({ session, body }) => {
+      await reportPosition(service, session.courierId, body);
+      return DONE;
+    },
+  );
+}

@@ -1,0 +1,42 @@
+import { Kysely, PostgresDialect, sql } from 'kysely';
+import pg from 'pg';
+import { CHANNEL, listenForEvents } from './postgresListener.js';
+
+const types = {
+  // Every stored integer fits a JavaScript number.
+  getTypeParser: (type) => (type === pg.types.builtins.INT8 ? Number : pg.types.getTypeParser(type)),
+};
+
+// A lost connection also fails the query that needs it, and that is where it is handled.
+const ignore = () => {};
+
+export async function openPostgres(connectionString, deliver) {
+  const connection = { connectionString, connectionTimeoutMillis: 3000, keepAlive: true };
+  const listener = await listenForEvents(connection, deliver);
+  const pool = new pg.Pool({
+    ...connection,
+    types,
+    max: 10,
+    query_timeout: 10_000,
+    idle_in_transaction_session_timeout: 10_000,
+  });
+  pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));
+  const db = new Kysely({ dialect: new PostgresDialect({ pool }) });
+
+  return {
+    db,
+    transact: (work) =>
+      db.transaction().execute(async (trx) => {
+        const events = [];
+        const result = await work(trx, events);
+        // PostgreSQL holds a notification until the commit, and hands them to every process in commit order.
+        if (events.length > 0)
+          await sql`select pg_notify(${CHANNEL}, ${JSON.stringify(events)})`.execute(trx);
+        return result;
+      }),
+    async close() {
+      await listener.close();
+      await db.destroy();
+    },
+  };
+}

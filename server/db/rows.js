@@ -1,0 +1,35 @@
+import { invalid, notFound } from '../errors.js';
+
+export const findRow = (db, table, id) =>
+  db.selectFrom(table).selectAll().where('id', '=', id).executeTakeFirst();
+
+export const updateRow = (db, table, id, changes) =>
+  db.updateTable(table).set(changes).where('id', '=', id).returningAll().executeTakeFirst();
+
+/**
+ * Reads a row and keeps other transactions off it, by an update that changes nothing: both databases run
+ * that. To rule out deadlocks, a transaction locks a courier before any order.
+ */
+export const lockRow = (db, table, id) =>
+  updateRow(db, table, id, ({ ref }) => ({ [LOCK_COLUMNS[table]]: ref(LOCK_COLUMNS[table]) }));
+
+/** Columns that no index covers, so that locking writes as little as it can. */
+const LOCK_COLUMNS = { couriers: 'active', orders: 'version' };
+
+export function orNotFound(row, what) {
+  if (!row) throw notFound(what);
+  return row;
+}
+
+/** One page of a table, oldest first, starting after the row whose id is `after`. */
+export async function readPage(db, table, { limit, after }, narrow = (query) => query) {
+  let query = narrow(db.selectFrom(table).selectAll()).orderBy('createdAt').orderBy('id').limit(limit);
+  if (after) {
+    const last = await findRow(db, table, after);
+    if (!last) throw invalid('after', 'must be the id of an entry in this list');
+    query = query.where(({ eb, refTuple, tuple }) =>
+      eb(refTuple('createdAt', 'id'), '>', tuple(last.createdAt, last.id)),
+    );
+  }
+  return query.execute();
+}

@@ -1,0 +1,76 @@
+import { mkdirSync } from 'node:fs';
+import { join } from 'node:path';
+import Sqlite from 'better-sqlite3';
+import { Kysely, SqliteAdapter, SqliteDialect } from 'kysely';
+import { Lru } from 'toad-cache';
+import { SetupError } from '../errors.js';
+
+export const IN_MEMORY = ':memory:';
+export const databaseFile = (dataDir) => join(dataDir, 'courier.sqlite');
+
+/** SQLite can roll a schema change back, though Kysely assumes that it can't. */
+class AtomicMigrationsAdapter extends SqliteAdapter {
+  get supportsTransactionalDdl() {
+    return true;
+  }
+}
+
+class Dialect extends SqliteDialect {
+  createAdapter() {
+    return new AtomicMigrationsAdapter();
+  }
+}
+
+/** The lock is the operating system's, so a killed server leaves none behind. */
+function lockFolder(dataDir) {
+  mkdirSync(dataDir, { recursive: true, mode: 0o700 });
+  const lock = new Sqlite(join(dataDir, 'server.lock'), { timeout: 0 });
+  try {
+    lock.pragma('journal_mode = MEMORY');
+    lock.exec('begin exclusive');
+    return lock;
+  } catch (error) {
+    lock.close();
+    if (error.code !== 'SQLITE_BUSY') throw error;
+    throw new SetupError(`Another server is using ${dataDir}. To run several, set DATABASE_URL.`);
+  }
+}
+
+/** Kysely prepares a statement at every call, which costs more than running it. */
+function withStatementCache(connection) {
+  const statements = new Lru(500);
+  return {
+    prepare(text) {
+      if (!statements.get(text)) statements.set(text, connection.prepare(text));
+      return statements.get(text);
+    },
+    close: () => connection.close(),
+    get inTransaction() {
+      return connection.inTransaction;
+    },
+  };
+}
+
+export function openSqlite(dataDir, deliver) {
+  const lock = dataDir === IN_MEMORY ? null : lockFolder(dataDir);
+  // A wait for a lock would block the event loop, so it is kept short.
+  const connection = new Sqlite(lock ? databaseFile(dataDir) : IN_MEMORY, { timeout: 250 });
+  connection.pragma('journal_mode = WAL');
+  // A WAL file reopens with NORMAL, which would answer before the commit is on disk.
+  connection.pragma('synchronous = FULL');
+  const db = new Kysely({ dialect: new Dialect({ database: withStatementCache(connection) }) });
+
+  return {
+    db,
+    async transact(work) {
+      const events = [];
+      const result = await db.transaction().execute((trx) => work(trx, events));
+      events.forEach(deliver);
+      return result;
+    },
+    async close() {
+      await db.destroy();
+      lock?.close();
+    },
+  };
+}

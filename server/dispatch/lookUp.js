@@ -1,0 +1,18 @@
+import { isOver } from '../../rules/index.js';
+import { findRow, orNotFound, readPage } from '../db/rows.js';
+import { toReport, viewOrderAsDispatch, viewOrdersAsDispatch } from '../orders/views.js';
+
+export const lookUpOrder = async ({ db }, id) =>
+  viewOrderAsDispatch(db, orNotFound(await findRow(db, 'orders', id), 'order'));
+
+export async function listAllOrders({ db }, { status, ...page }) {
+  // Naming endedAt lets the database read the small index of unfinished orders.
+  const withStatus = (query) =>
+    query.where('status', '=', status).$if(!isOver(status), (live) => live.where('endedAt', 'is', null));
+  return viewOrdersAsDispatch(db, await readPage(db, 'orders', page, status && withStatus));
+}
+
+export async function listAllReports({ db }, page) {
+  const reports = await readPage(db, 'reports', page, (query) => query.where('deletedAt', 'is', null));
+  return reports.map(toReport);
+}

@@ -1,0 +1,18 @@
+import { z } from 'zod';
+import { operation } from '../http/operation.js';
+import { EarningsDay } from '../http/records.js';
+import { listEarnings } from './earnings.js';
+
+const NOT_A_DATE = 'must be a date such as 2027-01-04';
+const date = z.iso.date(NOT_A_DATE).regex(/^(19|2)/, NOT_A_DATE);
+
+export async function earningsRoutes(app, { service }) {
+  app.get(
+    '/earnings',
+    operation('Deliveries, presence and pay for each day, both ends included', {
+      querystring: z.object({ from: date, to: date }),
+      reply: z.array(EarningsDay),
+    }),
+    ({ session, query }) => listEarnings(service, session.courierId, query),
+  );
+}

@@ -1,0 +1,60 @@
+import { z } from 'zod';
+import { LIMITS } from '../limits.js';
+
+/** Text that both databases can store as it is: PostgreSQL has no NUL, and UTF-8 no half surrogate. */
+export const storable = z
+  .string()
+  .refine((value) => !value.includes('\0'), 'must not contain the NUL character')
+  .overwrite((value) => value.toWellFormed());
+
+export const text = (most) => storable.trim().min(1, 'must not be empty').max(most);
+export const name = text(LIMITS.nameLength);
+export const address = text(LIMITS.addressLength);
+export const id = z.string().regex(/^[\w-]{1,64}$/, 'must be an id, such as a UUID');
+export const idParams = z.object({ id });
+
+export const oneOf = (values) => z.string().trim().toLowerCase().pipe(z.enum(values)).meta({ enum: values });
+
+export const lat = z.number().min(-90).max(90);
+export const lon = z.number().min(-180).max(180);
+
+/** An ISO 8601 time with `Z` or an offset, parsed to epoch milliseconds. */
+export const instant = z
+  .string()
+  .trim()
+  .toUpperCase()
+  // The seconds are optional in ISO 8601, and so is the colon of the offset.
+  .overwrite((value) => value.replace(/(T\d\d:\d\d)(?=[Z+-])/, '$1:00').replace(/([+-]\d\d)(\d\d)$/, '$1:$2'))
+  .pipe(z.iso.datetime({ offset: true, error: 'must be a time such as 2027-01-04T09:00:00Z' }))
+  .transform(Date.parse)
+  .meta({ format: 'date-time' });
+
+export const amount = z
+  .union([z.string(), z.number()], 'must be an amount such as "6.50"')
+  .transform((value) => String(value).trim())
+  .refine((value) => /^\d{1,9}(\.\d{1,9})?$/.test(value), 'must be an amount such as "6.50"');
+
+const toNumber = (value) => (value.trim() === '' ? undefined : Number(value));
+
+/** A number in a query string. */
+export const numeric = (schema) => z.string().transform(toNumber).pipe(schema.optional()).optional();
+
+/** Numbers joined by commas in a query string, parsed to an object with the keys of `shape`. */
+export function commaSeparated(shape) {
+  const keys = Object.keys(shape);
+  return z
+    .string()
+    .refine((value) => value.split(',').length === keys.length, `must be ${keys.join(',').toUpperCase()}`)
+    .transform((value) => Object.fromEntries(value.split(',').map((part, at) => [keys[at], toNumber(part)])))
+    .pipe(z.object(shape));
+}
+
+/** `shape` plus an optional `lat` and `lon`, which come out as `position`: a point, or undefined. */
+export const withPosition = (shape = {}, coordinate = (schema) => schema.nullish()) =>
+  z
+    .object({ ...shape, lat: coordinate(lat), lon: coordinate(lon) })
+    .refine((given) => (given.lat == null) === (given.lon == null), {
+      path: ['lat'],
+      error: 'lat and lon go together',
+    })
+    .transform(({ lat, lon, ...rest }) => ({ ...rest, position: lat == null ? undefined : { lat, lon } }));

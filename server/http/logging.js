@@ -1,0 +1,25 @@
+import { LogController } from 'fastify';
+
+/**
+ * Addresses hold tracking tokens and positions, and database errors quote rows. So a request is logged by
+ * its route's pattern, and an error by its kind and stack alone.
+ */
+const serializers = {
+  req: (request) => ({ method: request.method, route: request.routeOptions?.url, address: request.ip }),
+  err: ({ name, code, message, stack }) => ({ type: name, code, message, stack }),
+};
+
+export const loggingOptions = (level, stream = process.stderr) => ({
+  logger: { level, stream, serializers },
+  logController: new LogController({ disableRequestLogging: true }),
+});
+
+export function logRequests(app) {
+  app.addHook('onResponse', (request, reply, done) => {
+    request.log.debug(
+      { req: request, status: reply.statusCode, ms: Math.round(reply.elapsedTime) },
+      'request',
+    );
+    done();
+  });
+}

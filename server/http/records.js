@@ -1,0 +1,175 @@
+import { z } from 'zod';
+import { REPORT_REASONS, STATUSES, VENUE_TYPES } from '../../rules/index.js';
+import { CONFLICT_CODES } from '../errors.js';
+
+// The shapes of replies. They make the OpenAPI description, and the tests hold every reply to them.
+
+const record = (id, shape) => z.strictObject(shape).meta({ id });
+const string = z.string();
+const number = z.number();
+const integer = z.int();
+const boolean = z.boolean();
+const time = z.iso.datetime();
+const decimal = string.regex(/^\d+(\.\d+)?$/);
+const status = z.enum(STATUSES);
+const point = { lat: number, lon: number };
+
+export const Done = record('Done', { ok: z.literal(true) });
+
+export const Courier = record('Courier', {
+  id: string,
+  login: string,
+  displayName: string,
+  zoneId: string,
+  active: boolean,
+  pushToken: string.nullable(),
+});
+
+export const PresenceSession = record('PresenceSession', {
+  id: string,
+  courierId: string,
+  startedAt: time,
+  endedAt: time.nullable(),
+  minutes: integer,
+});
+
+export const Me = record('Me', {
+  courier: Courier,
+  presence: PresenceSession.nullable(),
+  service: z.strictObject({
+    timeZone: string,
+    currency: string,
+    offerRadiusKm: number,
+    mapCredit: string.nullable(),
+    demoArea: z.strictObject({ south: number, west: number, north: number, east: number }).nullable(),
+  }),
+});
+
+export const Venue = record('Venue', {
+  id: string,
+  type: z.enum(VENUE_TYPES),
+  name: string,
+  address: string,
+  ...point,
+});
+
+export const ProblemReport = record('ProblemReport', {
+  id: string,
+  orderId: string,
+  courierId: string,
+  reason: z.enum(REPORT_REASONS),
+  comment: string,
+  createdAt: time,
+  updatedAt: time,
+});
+
+const OrderItem = record('OrderItem', {
+  id: string,
+  orderId: string,
+  name: string,
+  quantity: integer,
+  weightKg: number,
+  fragile: boolean,
+});
+
+const Step = record('Step', { id: string, status, at: time });
+
+export const Order = record('Order', {
+  id: string,
+  code: string,
+  version: integer,
+  status,
+  courierId: string.nullable(),
+  venueId: string,
+  venue: Venue,
+  items: z.array(OrderItem),
+  guestLabel: string.optional(),
+  guestAddress: string.optional(),
+  guestLat: number.optional(),
+  guestLon: number.optional(),
+  guestNote: string.nullish(),
+  payout: decimal,
+  currency: string,
+  allowanceMinutes: integer,
+  createdAt: time,
+  acceptedAt: time.nullable(),
+  deadlineAt: time.nullable(),
+  endedAt: time.nullable(),
+  events: z.array(Step),
+  refusedEvents: z.array(Step),
+  reports: z.array(ProblemReport),
+});
+
+const StatusEvent = record('StatusEvent', {
+  ...Step.shape,
+  orderId: string,
+  courierId: string,
+  receivedAt: time,
+  lat: number.nullable(),
+  lon: number.nullable(),
+  pendingSync: z.literal(false),
+  refusal: z.enum(CONFLICT_CODES).optional(),
+});
+
+export const DispatchOrder = record('DispatchOrder', {
+  ...Order.shape,
+  externalId: string.nullable(),
+  trackingToken: string,
+  events: z.array(StatusEvent),
+  refusedEvents: z.array(StatusEvent),
+  pickupCheck: z
+    .strictObject({
+      orderId: string,
+      checkedItemIds: z.array(string),
+      packageIntact: boolean,
+      completedAt: time.nullable(),
+    })
+    .nullable(),
+});
+
+export const Shift = record('Shift', {
+  id: string,
+  courierId: string,
+  startAt: time,
+  endAt: time,
+  zoneId: string,
+});
+
+export const EarningsDay = record('EarningsDay', {
+  date: z.iso.date(),
+  deliveries: integer,
+  presenceMinutes: integer,
+  amount: decimal,
+  currency: string,
+});
+
+export const Route = record('Route', {
+  meters: integer,
+  seconds: number,
+  line: z.array(z.strictObject(point)),
+  estimated: boolean,
+});
+
+export const Street = record('Street', {
+  kind: z.enum(['major', 'minor', 'path']),
+  line: z.array(z.array(number).length(2)),
+});
+
+export const Tracking = record('Tracking', {
+  code: string,
+  status,
+  version: integer,
+  venueName: string,
+  etaAt: time.nullable(),
+  late: boolean,
+  updatedAt: time,
+  history: z.array(z.strictObject({ status, at: time })),
+});
+
+export const Refusal = record('Refusal', {
+  code: string,
+  message: string,
+  field: string.optional(),
+  retryAfter: integer.optional(),
+  order: z.union([Order, DispatchOrder]).optional(),
+});

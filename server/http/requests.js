@@ -1,0 +1,25 @@
+import { invalid, notFound } from '../errors.js';
+
+const missingIsRequired = (issue) => (issue.input === undefined ? 'is required' : undefined);
+
+function validatorCompiler({ schema, httpPart }) {
+  return (input) => {
+    const { data, error } = schema.safeParse(input ?? {}, { error: missingIsRequired });
+    if (!error) return { value: data };
+    // An id that can't exist is as unknown as any other.
+    if (httpPart === 'params') return { error: notFound('record') };
+    const [{ path, message }] = error.issues;
+    return { error: invalid(path.join('.') || httpPart, message) };
+  };
+}
+
+/** Every body is JSON, whatever its content type says, and an empty one means `{}`. */
+export function readRequests(app) {
+  const parseJson = app.getDefaultJsonParser('error', 'error');
+  app.removeAllContentTypeParsers();
+  app.addContentTypeParser('*', { parseAs: 'string' }, (request, body, done) => {
+    if (body.trim() === '') return done(null, undefined);
+    parseJson(request, body, (error, json) => done(error && invalid('body', 'must be valid JSON'), json));
+  });
+  app.setValidatorCompiler(validatorCompiler);
+}

@@ -1,0 +1,42 @@
+import { LIMITS } from '../limits.js';
+
+export const CLOSE_CODES = { goingAway: 1001, tryLater: 1013, sessionEnded: 4401, noToken: 4408 };
+
+/** Encoded once, however many sockets it goes to. */
+export const encode = (message) => Buffer.from(JSON.stringify(message));
+
+/** A reader that falls far behind is dropped. It reconnects and refetches, and the server's memory is safe. */
+export function send(socket, encoded) {
+  if (socket.bufferedAmount > LIMITS.unreadBytes) socket.terminate();
+  else socket.send(encoded, { binary: false });
+}
+
+/** This process's signed-in sockets, as `{socket, session, ready}`, by courier. */
+export function createConnections() {
+  const byCourier = new Map();
+  const of = (courierId) => byCourier.get(courierId) ?? [];
+
+  return {
+    of,
+    all: () => [...byCourier.values()].flat(),
+    courierIds: () => [...byCourier.keys()],
+    isEmpty: () => byCourier.size === 0,
+
+    add(connection) {
+      const { courierId } = connection.session;
+      byCourier.set(courierId, [...of(courierId), connection]);
+      connection.socket.once('close', () => {
+        const others = of(courierId).filter((other) => other !== connection);
+        if (others.length > 0) byCourier.set(courierId, others);
+        else byCourier.delete(courierId);
+      });
+    },
+
+    tell(courierIds, message) {
+      const encoded = encode(message);
+      for (const courierId of courierIds) {
+        for (const { socket, ready } of of(courierId)) if (ready) send(socket, encoded);
+      }
+    },
+  };
+}

@@ -1,0 +1,32 @@
+import websocket from '@fastify/websocket';
+import { LIMITS } from '../limits.js';
+import { CLOSE_CODES, createConnections } from './connections.js';
+import { converse } from './conversation.js';
+import { fanOut } from './fanOut.js';
+
+/** Registered on the root, since the plugin's hooks must also turn away upgrades to other routes. */
+export const acceptSockets = (app) =>
+  app.register(websocket, {
+    options: { maxPayload: LIMITS.socketMessageBytes, closeTimeout: 2000 },
+    // A broken frame or a lost peer is the client's trouble, and not worth a log line.
+    errorHandler: (error, socket) => socket.terminate(),
+    async preClose() {
+      this.websocketServer.clients.forEach((socket) => socket.close(CLOSE_CODES.goingAway));
+      this.websocketServer.close();
+    },
+  });
+
+export async function socketRoutes(app, { service }) {
+  const connections = createConnections();
+  fanOut(service, connections, app.log);
+
+  const expiry = setInterval(() => {
+    const now = service.clock.now();
+    for (const { socket, session } of connections.all()) {
+      if (session.expiresAt <= now) socket.close(CLOSE_CODES.sessionEnded);
+    }
+  }, service.settings.housekeepingMs);
+  app.addHook('onClose', async () => clearInterval(expiry));
+
+  app.get('/ws', { websocket: true, compress: false }, (socket) => converse(service, connections, socket));
+}

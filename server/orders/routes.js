@@ -1,0 +1,54 @@
+import { z } from 'zod';
+import { STATUSES } from '../../rules/index.js';
+import { id, idParams, instant, numeric, oneOf, withPosition } from '../http/fields.js';
+import { operation } from '../http/operation.js';
+import { Order } from '../http/records.js';
+import { LIMITS } from '../limits.js';
+import { listOrders } from './lists.js';
+import { confirmStep } from './steps.js';
+import { takeOrder } from './take.js';
+import { readOrder } from './visibility.js';
+
+const step = withPosition({
+  id: id.nullish(),
+  status: oneOf(STATUSES),
+  at: instant.nullish(),
+  pickupCheck: z
+    .object({ checkedItemIds: z.array(id).max(LIMITS.itemLines), packageIntact: z.boolean() })
+    .nullish(),
+});
+
+export async function orderRoutes(app, { service }) {
+  app.get(
+    '/orders',
+    operation("The nearest available orders, or the courier's assigned and active ones", {
+      querystring: withPosition({ scope: oneOf(['available', 'assigned']) }, numeric),
+      reply: z.array(Order),
+    }),
+    ({ session, query }) => listOrders(service, session.courierId, query),
+  );
+
+  app.get('/orders/:id', operation('One order', { params: idParams, reply: Order }), ({ session, params }) =>
+    readOrder(service, session.courierId, params.id),
+  );
+
+  app.post(
+    '/orders/:id/take',
+    operation('Take an available order, or confirm an assigned one', {
+      params: idParams,
+      body: withPosition(),
+      reply: Order,
+    }),
+    ({ session, params, body }) => takeOrder(service, session.courierId, params.id, body.position),
+  );
+
+  app.post(
+    '/orders/:id/status',
+    operation('Confirm a step. A repeated id gets its first outcome', {
+      params: idParams,
+      body: step,
+      reply: Order,
+    }),
+    ({ session, params, body }) => confirmStep(service, session.courierId, params.id, body),
+  );
+}

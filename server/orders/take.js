@@ -1,0 +1,51 @@
+import { randomUUID } from 'node:crypto';
+import { isTakeable, MAX_ACTIVE_ORDERS } from '../../rules/index.js';
+import { lockCourier, positionOf } from '../couriers/couriers.js';
+import { conflict, notFound } from '../errors.js';
+import { openPresenceOf } from '../presence/periods.js';
+import { lockOrder, reviseOrder, withdrawOffer } from './changes.js';
+import { recordEvent } from './events.js';
+import { countActiveOrders } from './queries.js';
+import { viewOrderAsCourier } from './views.js';
+import { isNear, viewIfVisible } from './visibility.js';
+
+async function refusalOfTake(tx, courier, order) {
+  if (order.status === 'cancelled') return 'cancelled';
+  if (order.courierId !== null && order.courierId !== courier.id) return 'already_taken';
+  // The winner is repeating a call whose reply was lost.
+  if (!isTakeable(order.status)) return null;
+  if (!openPresenceOf(courier, tx.now)) return 'presence_off';
+  if (order.status === 'available' && positionOf(courier) && !isNear(tx.settings, courier, order)) {
+    throw notFound('order');
+  }
+  return (await countActiveOrders(tx.db, courier.id)) >= MAX_ACTIVE_ORDERS ? 'order_limit' : null;
+}
+
+async function accept(tx, courier, order, position) {
+  const accepted = await reviseOrder(tx, order, {
+    status: 'accepted',
+    courierId: courier.id,
+    acceptedAt: tx.now,
+  });
+  await recordEvent(tx, accepted, {
+    id: randomUUID(),
+    courierId: courier.id,
+    status: 'accepted',
+    outcome: 'advance',
+    at: tx.now,
+    position,
+  });
+  if (order.status === 'available') withdrawOffer(tx, accepted, 'taken');
+  return accepted;
+}
+
+/** Takes an available order, or confirms an assigned one. */
+export const takeOrder = (service, courierId, orderId, position) =>
+  service.transact(async (tx) => {
+    const courier = await lockCourier(tx, courierId, position);
+    const order = await lockOrder(tx, orderId);
+    const refusal = await refusalOfTake(tx, courier, order);
+    if (refusal) throw conflict(refusal, { order: await viewIfVisible(tx, courier, order) });
+    const held = isTakeable(order.status) ? await accept(tx, courier, order, position) : order;
+    return viewOrderAsCourier(tx.db, held, courierId);
+  });

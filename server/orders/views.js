@@ -1,0 +1,128 @@
+import { isOver, pickupGate } from '../../rules/index.js';
+import { toDecimal } from '../money.js';
+import { MINUTE, toIso } from '../time.js';
+import { readEvents, readReports } from './queries.js';
+
+export const venuePoint = (order) => ({ lat: order.venueLat, lon: order.venueLon });
+export const deadlineOf = ({ acceptedAt, allowanceMinutes }) =>
+  acceptedAt === null ? null : acceptedAt + allowanceMinutes * MINUTE;
+
+export const itemsOf = (order) =>
+  JSON.parse(order.itemsJson).map(({ id, name, quantity, grams, fragile }) => ({
+    id,
+    orderId: order.id,
+    name,
+    quantity,
+    weightKg: grams / 1000,
+    fragile,
+  }));
+
+export const isRefusal = (outcome) => outcome !== 'advance' && outcome !== 'reached';
+
+export const toReport = ({ id, orderId, courierId, reason, comment, createdAt, updatedAt }) => ({
+  id,
+  orderId,
+  courierId,
+  reason,
+  comment,
+  createdAt: toIso(createdAt),
+  updatedAt: toIso(updatedAt),
+});
+
+/** Leaves out rows made after the order was read, so that a view always matches its version. */
+const belongingTo = (order, rows) =>
+  rows.filter((row) => row.orderId === order.id && row.orderVersion <= order.version);
+
+/** The events that moved the order on, from accepted. */
+export const advancesOf = (order, events) =>
+  belongingTo(order, events).filter((event) => event.outcome === 'advance');
+
+const guestDetails = ({ guestLabel, guestAddress, guestLat, guestLon, guestNote }) => ({
+  guestLabel,
+  guestAddress,
+  guestLat,
+  guestLon,
+  guestNote,
+});
+
+const toOrder = (order, { events, reports }, toEvent) => ({
+  id: order.id,
+  code: order.code,
+  version: order.version,
+  status: order.status,
+  courierId: order.courierId,
+  venueId: order.venueId,
+  venue: {
+    id: order.venueId,
+    type: order.venueType,
+    name: order.venueName,
+    address: order.venueAddress,
+    ...venuePoint(order),
+  },
+  items: itemsOf(order),
+  payout: toDecimal(order.payout, order.currency),
+  currency: order.currency,
+  allowanceMinutes: order.allowanceMinutes,
+  createdAt: toIso(order.createdAt),
+  acceptedAt: toIso(order.acceptedAt),
+  deadlineAt: toIso(deadlineOf(order)),
+  endedAt: toIso(order.endedAt),
+  events: advancesOf(order, events).map(toEvent),
+  refusedEvents: belongingTo(order, events)
+    .filter((event) => isRefusal(event.outcome) && event.courierId === order.courierId)
+    .map(toEvent),
+  reports: belongingTo(order, reports)
+    .filter((report) => report.deletedAt === null)
+    .map(toReport),
+});
+
+const toStep = ({ id, status, at }) => ({ id, status, at: toIso(at) });
+
+/** An order as a courier sees it, from its rows. With none it is an offer, the same for everyone. */
+export const toCourierOrder = (order, { events = [], reports = [] } = {}) =>
+  Object.assign(toOrder(order, { events, reports }, toStep), !isOver(order.status) && guestDetails(order));
+
+export async function viewOrdersAsCourier(db, orders, courierId) {
+  const held = orders.filter((order) => order.courierId === courierId);
+  const rows = { events: await readEvents(db, held), reports: await readReports(db, orders, courierId) };
+  return orders.map((order) => toCourierOrder(order, rows));
+}
+
+export const viewOrderAsCourier = async (db, order, courierId) =>
+  (await viewOrdersAsCourier(db, [order], courierId))[0];
+
+const toStatusEvent = (event) => ({
+  ...toStep(event),
+  orderId: event.orderId,
+  courierId: event.courierId,
+  receivedAt: toIso(event.receivedAt),
+  lat: event.lat,
+  lon: event.lon,
+  pendingSync: false,
+  ...(isRefusal(event.outcome) && { refusal: event.outcome }),
+});
+
+/** The check that came with the pickup, or else with the last pickup that was refused. */
+function pickupCheckOf(order, events) {
+  const checked = belongingTo(order, events).filter(
+    (event) => event.pickupCheckJson && event.outcome !== 'reached',
+  );
+  const event = advancesOf(order, checked)[0] ?? checked.at(-1);
+  if (!event) return null;
+  const check = JSON.parse(event.pickupCheckJson);
+  const { complete } = pickupGate({ items: itemsOf(order), check });
+  return { orderId: order.id, ...check, completedAt: complete ? toIso(event.at) : null };
+}
+
+export async function viewOrdersAsDispatch(db, orders) {
+  const rows = { events: await readEvents(db, orders), reports: await readReports(db, orders) };
+  return orders.map((order) => ({
+    ...toOrder(order, rows, toStatusEvent),
+    ...guestDetails(order),
+    externalId: order.externalId,
+    trackingToken: order.trackingToken,
+    pickupCheck: pickupCheckOf(order, rows.events),
+  }));
+}
+
+export const viewOrderAsDispatch = async (db, order) => (await viewOrdersAsDispatch(db, [order]))[0];

@@ -1,0 +1,31 @@
+import { metersBetween } from '../../rules/index.js';
+import { positionOf } from '../couriers/couriers.js';
+import { findRow } from '../db/rows.js';
+import { notFound } from '../errors.js';
+import { openPresenceOf } from '../presence/periods.js';
+import { venuePoint, viewOrderAsCourier } from './views.js';
+
+export const offerRadiusMeters = (settings) => settings.offerRadiusKm * 1000;
+
+export function isNear(settings, courier, order) {
+  const position = positionOf(courier);
+  return Boolean(position) && metersBetween(position, venuePoint(order)) <= offerRadiusMeters(settings);
+}
+
+/** An order shows to its own courier and, while it is available, to those near it with presence on. */
+export function canSee({ settings, clock }, courier, order) {
+  if (order.status !== 'available') return order.courierId === courier.id;
+  return openPresenceOf(courier, clock.now()) !== null && isNear(settings, courier, order);
+}
+
+/** The courier's view of the order, or undefined if they may not see it. */
+export const viewIfVisible = async (context, courier, order) =>
+  canSee(context, courier, order) ? viewOrderAsCourier(context.db, order, courier.id) : undefined;
+
+export async function readOrder(service, courierId, orderId) {
+  const courier = await findRow(service.db, 'couriers', courierId);
+  const order = await findRow(service.db, 'orders', orderId);
+  const view = order && (await viewIfVisible(service, courier, order));
+  if (!view) throw notFound('order');
+  return view;
+}

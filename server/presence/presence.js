@@ -1,0 +1,68 @@
+import { randomUUID } from 'node:crypto';
+import { lockCourier } from '../couriers/couriers.js';
+import { updateRow } from '../db/rows.js';
+import { conflict, unauthorized } from '../errors.js';
+import { countActiveOrders } from '../orders/queries.js';
+import { currentPresenceOf, MAX_PRESENCE_MS, openPresenceOf, toPresenceSession } from './periods.js';
+
+/** Closes the locked courier's session, if there is one, and returns it. */
+export async function closePresence({ db, now }, courier) {
+  const current = currentPresenceOf(courier, now);
+  if (!current) return null;
+  const closed = { ...current, endedAt: current.endedAt ?? Math.max(now, current.startedAt) };
+  await db.insertInto('presenceSessions').values(closed).execute();
+  await updateRow(db, 'couriers', courier.id, { presenceId: null, presenceStartedAt: null });
+  return closed;
+}
+
+export const startPresence = (service, courierId, position) =>
+  service.transact(async (tx) => {
+    let courier = await lockCourier(tx, courierId, position);
+    // Dispatch may have deactivated the courier since their token was checked.
+    if (!courier.active) throw unauthorized();
+    if (!openPresenceOf(courier, tx.now)) {
+      await closePresence(tx, courier);
+      courier = await updateRow(tx.db, 'couriers', courierId, {
+        presenceId: randomUUID(),
+        presenceStartedAt: tx.now,
+      });
+    }
+    return toPresenceSession(openPresenceOf(courier, tx.now), tx.now);
+  });
+
+const lastClosedPresence = (db, courierId) =>
+  db
+    .selectFrom('presenceSessions')
+    .selectAll()
+    .where('courierId', '=', courierId)
+    .orderBy('startedAt', 'desc')
+    .limit(1)
+    .executeTakeFirst();
+
+/** A repeat gives the last session again, and null if there has never been one. */
+export const stopPresence = (service, courierId, position) =>
+  service.transact(async (tx) => {
+    const courier = await lockCourier(tx, courierId, position);
+    if (openPresenceOf(courier, tx.now) && (await countActiveOrders(tx.db, courierId)) > 0) {
+      throw conflict('active_orders');
+    }
+    const session = (await closePresence(tx, courier)) ?? (await lastClosedPresence(tx.db, courierId));
+    return session ? toPresenceSession(session, tx.now) : null;
+  });
+
+export async function closeOverlongPresence(service) {
+  const overlong = await service.db
+    .selectFrom('couriers')
+    .select('id')
+    .where('presenceStartedAt', '<=', service.clock.now() - MAX_PRESENCE_MS)
+    .limit(500)
+    .execute();
+  for (const { id } of overlong) {
+    await service.transact(async (tx) => {
+      const courier = await lockCourier(tx, id);
+      if (!openPresenceOf(courier, tx.now) && (await closePresence(tx, courier))) {
+        tx.emit({ type: 'presenceExpired', courierId: id });
+      }
+    });
+  }
+}

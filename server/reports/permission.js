@@ -1,0 +1,20 @@
+import { presenceBetween } from '../presence/periods.js';
+
+const wasAssignedTo = (db, order, courier) =>
+  db
+    .selectFrom('formerAssignees')
+    .selectAll()
+    .where((eb) => eb.and({ orderId: order.id, courierId: courier.id }))
+    .executeTakeFirst();
+
+async function wasPresentWhileOffered({ db, now }, order, courier) {
+  if (!order.wasOffered) return false;
+  const end = order.acceptedAt ?? order.endedAt ?? now;
+  return (await presenceBetween(db, courier, { start: order.createdAt, end, now })).length > 0;
+}
+
+/** A queued report may arrive after its order has gone, so it is enough that the courier could once open it. */
+export const mayReportOn = async (tx, courier, order) =>
+  order.courierId === courier.id ||
+  Boolean(await wasAssignedTo(tx.db, order, courier)) ||
+  wasPresentWhileOffered(tx, order, courier);

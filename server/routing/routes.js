@@ -1,0 +1,45 @@
+import { z } from 'zod';
+import { rateLimited } from '../errors.js';
+import { commaSeparated, lat, lon } from '../http/fields.js';
+import { operation } from '../http/operation.js';
+import { Route, Street } from '../http/records.js';
+import { LIMITS } from '../limits.js';
+import { MINUTE } from '../time.js';
+import { findRoute } from './streets.js';
+
+const point = commaSeparated({ lat, lon });
+const bbox = commaSeparated({ south: lat, west: lon, north: lat, east: lon }).refine(
+  ({ south, west, north, east }) => south <= north && west <= east,
+  'must be SOUTH,WEST,NORTH,EAST',
+);
+
+export async function mapRoutes(app, { service }) {
+  // All couriers share one routing thread.
+  const limiter = app.createRateLimit({
+    max: LIMITS.mapCallsPerMinute,
+    timeWindow: MINUTE,
+    keyGenerator: (request) => request.session.courierId,
+  });
+  app.addHook('preHandler', async (request) => {
+    const { isExceeded, ttlInSeconds } = await limiter(request);
+    if (isExceeded) throw rateLimited(ttlInSeconds);
+  });
+
+  app.get(
+    '/route',
+    operation('A cycling route, or a straight-line estimate outside the map', {
+      querystring: z.object({ from: point, to: point }),
+      reply: Route,
+    }),
+    ({ query }) => findRoute(service, query),
+  );
+
+  app.get(
+    '/map/streets',
+    operation('The streets in an area, for drawing', {
+      querystring: z.object({ bbox }),
+      reply: z.array(Street),
+    }),
+    ({ query }) => service.streets.streetsIn(query.bbox),
+  );
+}

@@ -1,0 +1,51 @@
+import { z } from 'zod';
+import { id } from '../http/fields.js';
+import { operation } from '../http/operation.js';
+import { Tracking } from '../http/records.js';
+import { addCommonHeaders } from '../http/replies.js';
+import { findTrackedOrder, readTracking } from './tracking.js';
+import { createWatches } from './watches.js';
+
+const params = z.object({ token: id });
+
+function openEventStream(reply, clock) {
+  addCommonHeaders(reply, clock);
+  reply.hijack();
+  reply.raw.writeHead(200, {
+    ...reply.getHeaders(),
+    'content-type': 'text/event-stream',
+    connection: 'close',
+    // Tells nginx to pass each event on at once.
+    'x-accel-buffering': 'no',
+  });
+  return reply.raw;
+}
+
+export async function trackingRoutes(app, { service }) {
+  const watches = createWatches(service);
+  app.addHook('preClose', async () => watches.endAll());
+  app.addHook('onRequest', async (request, reply) => {
+    reply.header('referrer-policy', 'no-referrer').header('x-robots-tag', 'noindex');
+  });
+
+  app.get(
+    '/track/:token',
+    operation("An order's stage and arrival time", { params, reply: Tracking }),
+    (request) => readTracking(service, request.params.token),
+  );
+
+  app.get(
+    '/track/:token/events',
+    {
+      ...operation('The same as Server-Sent Events: at once, then at each change', {
+        params,
+        reply: { description: 'A stream of events', content: { 'text/event-stream': { schema: Tracking } } },
+      }),
+      exposeHeadRoute: false,
+    },
+    async (request, reply) => {
+      const order = await findTrackedOrder(service, request.params.token);
+      watches.add(order, () => openEventStream(reply, service.clock));
+    },
+  );
+}
