@@ -1,5 +1,8 @@
 import { lockRow } from '../db/rows.js';
 
+/** How far apart the clocks of two server processes may be. */
+const CLOCK_SLACK_MS = 10_000;
+
 export const toCourier = ({ id, login, displayName, zoneId, active, pushToken }) => ({
   id,
   login,
@@ -30,8 +33,6 @@ async function moveCourier({ db, now, locate, emit }, courierId, position) {
   if (moved) emit({ type: 'courierMoved', courierId });
   return moved;
 }
-
-const CLOCK_SLACK_MS = 10_000;
 
 /**
  * Reads a courier and makes their other transactions wait, which is what keeps the order limit and repeated

@@ -1,5 +1,8 @@
 import { invalid, notFound } from '../errors.js';
 
+/** Columns that no index covers, so that locking writes as little as it can. */
+const LOCK_COLUMNS = { couriers: 'active', orders: 'version' };
+
 export const findRow = (db, table, id) =>
   db.selectFrom(table).selectAll().where('id', '=', id).executeTakeFirst();
 
@@ -12,9 +15,6 @@ export const updateRow = (db, table, id, changes) =>
  */
 export const lockRow = (db, table, id) =>
   updateRow(db, table, id, ({ ref }) => ({ [LOCK_COLUMNS[table]]: ref(LOCK_COLUMNS[table]) }));
-
-/** Columns that no index covers, so that locking writes as little as it can. */
-const LOCK_COLUMNS = { couriers: 'active', orders: 'version' };
 
 export function orNotFound(row, what) {
   if (!row) throw notFound(what);

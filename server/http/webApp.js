@@ -3,8 +3,10 @@ import { fileURLToPath } from 'node:url';
 import helmet from '@fastify/helmet';
 import staticFiles from '@fastify/static';
 
-export const WEB_DIR = fileURLToPath(new URL('../../web', import.meta.url));
+const WEB_DIR = fileURLToPath(new URL('../../web', import.meta.url));
 const HASHED_NAME = /[.-][0-9a-f]{20,}[.@]/;
+
+const sameHostSockets = (host = '') => (/^[\w.:-]+$/.test(host) ? `ws://${host} wss://${host}` : '');
 
 // Nothing upgrades to HTTPS: a phone opens the demo over plain HTTP, and TLS is the proxy's job.
 const SECURITY_HEADERS = {
@@ -24,8 +26,6 @@ const SECURITY_HEADERS = {
     },
   },
 };
-
-const sameHostSockets = (host = '') => (/^[\w.:-]+$/.test(host) ? `ws://${host} wss://${host}` : '');
 
 /** Serves the built web app at `/`, if it has been built. */
 export async function webApp(app, { root = WEB_DIR }) {

@@ -3,6 +3,7 @@ import { id } from '../http/fields.js';
 import { operation } from '../http/operation.js';
 import { Tracking } from '../http/records.js';
 import { addCommonHeaders } from '../http/replies.js';
+import { sendGuestPage } from './guestPage.js';
 import { findTrackedOrder, readTracking } from './tracking.js';
 import { createWatches } from './watches.js';
 
@@ -47,5 +48,9 @@ export async function trackingRoutes(app, { service }) {
       const order = await findTrackedOrder(service, request.params.token);
       watches.add(order, () => openEventStream(reply, service.clock));
     },
+  );
+
+  app.get('/t/:token', { schema: { summary: "The guest's page, as HTML" } }, (request, reply) =>
+    sendGuestPage(service, request.params.token, reply),
   );
 }

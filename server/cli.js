@@ -1,0 +1,72 @@
+#!/usr/bin/env node
+import { Command } from 'commander';
+import { backUp } from './db/backup.js';
+import { startDemo } from './demo/demo.js';
+import { SetupError } from './errors.js';
+import { readMap } from './routing/readMap.js';
+import { readSettings } from './settings.js';
+import { startServer } from './start.js';
+import { VERSION } from './version.js';
+
+const SAFE_KEY_LENGTH = 16;
+
+function closeOnSignal(server) {
+  // Under npm, one Ctrl-C arrives twice: from the terminal and from npm.
+  let closing;
+  for (const signal of ['SIGTERM', 'SIGINT']) process.on(signal, () => (closing ??= server.close()));
+}
+
+async function serve() {
+  const settings = readSettings(process.env);
+  if (!settings.dispatchKey) {
+    throw new SetupError('Set DISPATCH_KEY to a long random secret, such as one from: openssl rand -hex 24');
+  }
+  const server = await startServer({ settings, map: settings.mapFile && readMap(settings.mapFile) });
+  closeOnSignal(server);
+  if (settings.dispatchKey.length < SAFE_KEY_LENGTH)
+    server.app.log.warn('DISPATCH_KEY is short enough to guess');
+  console.log(`Serving at ${server.url}`);
+}
+
+async function demo({ map }) {
+  const { env } = process;
+  const settings = readSettings({
+    ...env,
+    MAP_FILE: map ?? env.MAP_FILE,
+    TIME_ZONE: env.TIME_ZONE || Intl.DateTimeFormat().resolvedOptions().timeZone,
+    LOG_LEVEL: env.LOG_LEVEL || 'warn',
+  });
+  closeOnSignal(await startDemo({ settings, print: console.log }));
+}
+
+function backup(file) {
+  backUp(readSettings(process.env), file);
+  console.log(`Saved a copy of the database as ${file}`);
+}
+
+const program = new Command('courier-delivery')
+  .description('The server of the courier app. Settings come from the environment: see docs/server.md.')
+  .version(VERSION);
+program
+  .command('demo')
+  .description('run with demo couriers and a stream of made-up orders, apart from real data')
+  .option('--map <file>', 'an OpenStreetMap .osm.pbf extract to use in place of the made-up town')
+  .action(demo);
+program.command('serve').description('run the real server; needs DISPATCH_KEY').action(serve);
+program
+  .command('backup')
+  .description('copy the SQLite database in DATA_DIR, even while the server runs')
+  .argument(
+    '[file]',
+    'the new file to write',
+    `courier-${new Date().toISOString().slice(0, 19).replaceAll(':', '')}.sqlite`,
+  )
+  .action(backup);
+
+try {
+  await program.parseAsync();
+} catch (error) {
+  if (!(error instanceof SetupError)) throw error;
+  console.error(`courier-delivery: ${error.message}`);
+  process.exitCode = 1;
+}
