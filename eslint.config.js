@@ -20,6 +20,7 @@ export default [
   { files: ['**/*.{js,cjs}'], languageOptions: { globals: globals.node } },
   { files: ['e2e/**', 'bench/app/**', 'scripts/**'], languageOptions: { globals: globals.browser } },
   { files: ['mobile/test/native/**'], languageOptions: { globals: globals.jest } },
+  { files: ['mobile/app.config.js'], rules: { 'expo/no-env-var-destructuring': 'off' } },
   { rules: { eqeqeq: ['error', 'smart'], 'no-unused-vars': ['error', { ignoreRestSiblings: true }] } },
 
   ...LAYERS.slice(0, -1).map((layer, depth) =>
@@ -27,11 +28,21 @@ export default [
   ),
   forbid(
     inside(['store']),
-    [...folders([...LAYERS.slice(0, -1).flat(), 'services']), 'react', 'react-native*', '@react-native*', 'expo*'],
+    [
+      ...folders([...LAYERS.slice(0, -1).flat(), 'services']),
+      'react',
+      'react-native*',
+      '@react-native*',
+      'expo*',
+    ],
     'The store runs in plain Node, on the services that it is given.',
   ),
   forbid(inside(['services']), folders(LAYERS.flat()), 'Services take callbacks.'),
   forbid(inside(LEAVES), folders([...LAYERS.flat(), 'services']), 'This folder is a leaf.'),
   forbid(['rules/**/*.js'], folders(['mobile', 'server']), 'The rules import neither side.'),
-  forbid(['server/**/*.js'], [...folders(['mobile']), '@courier-delivery/*'], 'Import rules/ by relative path.'),
+  forbid(
+    ['server/**/*.js'],
+    [...folders(['mobile']), '@courier-delivery/*'],
+    'Import rules/ by relative path.',
+  ),
 ];

@@ -2,6 +2,7 @@ export * from './allowance.js';
 export * from './countdown.js';
 export * from './geo.js';
 export * from './limits.js';
+export * from './offerFigures.js';
 export * from './pickupGate.js';
 export * from './reports.js';
 export * from './statuses.js';

@@ -26,10 +26,16 @@ export function judgeOffer({ offer, held, ...trip }) {
   const without = planTrip({ ...trip, orders: held });
 
   const lateHeld = held
-    .map((order) => ({ code: order.code, before: lateness(without, order), after: lateness(withOffer, order) }))
+    .map((order) => ({
+      code: order.code,
+      before: lateness(without, order),
+      after: lateness(withOffer, order),
+    }))
     .filter(({ after }) => after >= LATE_FROM_MS)
     .sort((a, b) => b.after - a.after);
-  const harmed = lateHeld.find(({ before, after }) => before < LATE_FROM_MS || after - before >= LATE_FROM_MS);
+  const harmed = lateHeld.find(
+    ({ before, after }) => before < LATE_FROM_MS || after - before >= LATE_FROM_MS,
+  );
 
   if (harmed) return { kind: 'delays', code: harmed.code, minutes: toMinutes(harmed.after) };
   if (ownLateness >= LATE_FROM_MS) return { kind: 'late', minutes: toMinutes(ownLateness) };

@@ -1,0 +1,41 @@
+import { StatusBar } from 'expo-status-bar';
+import { StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { Provider } from 'react-redux';
+import { Dialog } from './components/common/Dialog';
+import { EmptyState } from './components/common/EmptyState';
+import { ErrorBoundary } from './components/common/ErrorBoundary';
+import { colors } from './constants/theme';
+import { DialogProvider } from './context/DialogContext';
+import { useStartUp } from './hooks/common/useStartUp';
+import { Navigation } from './navigation';
+
+function Screens() {
+  if (!useStartUp()) return null;
+  return (
+    <ErrorBoundary fallback={(retry) => <EmptyState state="crashed" onRetry={retry} />}>
+      <DialogProvider Dialog={Dialog}>
+        <Navigation />
+      </DialogProvider>
+    </ErrorBoundary>
+  );
+}
+
+export function App({ store }) {
+  return (
+    <Provider store={store}>
+      <GestureHandlerRootView style={styles.root}>
+        <SafeAreaProvider>
+          <StatusBar style="dark" />
+          <Screens />
+        </SafeAreaProvider>
+      </GestureHandlerRootView>
+    </Provider>
+  );
+}
+
+const styles = StyleSheet.create({
+  // A wide window gets a phone's column.
+  root: { flex: 1, width: '100%', maxWidth: 560, marginHorizontal: 'auto', backgroundColor: colors.page },
+});

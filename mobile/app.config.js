@@ -1,0 +1,88 @@
+const {
+  API_URL = '',
+  JOIN_URL = '',
+  FORGOT_PASSWORD_URL = '',
+  APP_ID = 'app.courierdelivery.courier',
+  GOOGLE_MAPS_API_KEY,
+  GOOGLE_SERVICES_JSON,
+  GOOGLE_SERVICE_INFO_PLIST,
+} = process.env;
+
+const BRAND = '#FA6205';
+
+for (const [name, value] of Object.entries({ API_URL, JOIN_URL, FORGOT_PASSWORD_URL })) {
+  if (value && !/^https?:\/\/\S+$/.test(value.trim())) {
+    throw new Error(`${name} must start with http:// or https://, but is "${value}".`);
+  }
+}
+if (Boolean(GOOGLE_SERVICES_JSON) !== Boolean(GOOGLE_SERVICE_INFO_PLIST)) {
+  throw new Error('Set both GOOGLE_SERVICES_JSON and GOOGLE_SERVICE_INFO_PLIST, or neither.');
+}
+
+// Firebase's plugins fail without its files. react-native.config.js then leaves its native code out too.
+const hasFirebase = Boolean(GOOGLE_SERVICES_JSON);
+const firebasePlugins = [
+  ['@react-native-firebase/app', { ios: { disableSPM: true } }],
+  '@react-native-firebase/crashlytics',
+  [
+    'expo-build-properties',
+    { ios: { useFrameworks: 'static', forceStaticLinking: ['RNFBApp', 'RNFBCrashlytics'] } },
+  ],
+];
+
+export default {
+  name: 'Courier',
+  slug: 'courier-delivery',
+  scheme: 'courier-delivery',
+  version: '0.1.0',
+  orientation: 'portrait',
+  userInterfaceStyle: 'light',
+  icon: './assets/icon.png',
+  ios: { bundleIdentifier: APP_ID, googleServicesFile: GOOGLE_SERVICE_INFO_PLIST },
+  android: {
+    package: APP_ID,
+    googleServicesFile: GOOGLE_SERVICES_JSON,
+    adaptiveIcon: { foregroundImage: './assets/mark.png', backgroundColor: BRAND },
+    // Guests' addresses and unsent steps must not travel to another phone in a backup.
+    allowBackup: false,
+    blockedPermissions: ['READ_EXTERNAL_STORAGE', 'WRITE_EXTERNAL_STORAGE'].map(
+      (name) => `android.permission.${name}`,
+    ),
+  },
+  web: { output: 'single', favicon: './assets/logo.png' },
+  locales: { es: './locales/es.native.json' },
+  experiments: { reactCompiler: true },
+  extra: {
+    apiUrl: API_URL.trim().replace(/\/+$/, ''),
+    joinUrl: JOIN_URL.trim(),
+    forgotPasswordUrl: FORGOT_PASSWORD_URL.trim(),
+    hasMapsKey: Boolean(GOOGLE_MAPS_API_KEY),
+    hasFirebase,
+  },
+  plugins: [
+    './plugins/withoutVendorPush.cjs',
+    ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 200, backgroundColor: BRAND }],
+    [
+      'expo-audio',
+      { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
+    ],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission:
+          'Your position finds orders near you and tells guests when you will arrive.',
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
+        motionUsagePermission: false,
+      },
+    ],
+    ['expo-notifications', { icon: './assets/mark.png', color: BRAND }],
+    ['expo-localization', { supportedLocales: ['en', 'es'] }],
+    'expo-background-task',
+    [
+      'react-native-maps',
+      { androidGoogleMapsApiKey: GOOGLE_MAPS_API_KEY, iosGoogleMapsApiKey: GOOGLE_MAPS_API_KEY },
+    ],
+    ...(hasFirebase ? firebasePlugins : []),
+  ],
+};

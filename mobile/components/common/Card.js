@@ -1,0 +1,23 @@
+import { StyleSheet, View } from 'react-native';
+import { colors, radii, shadows } from '../../constants/theme';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+/** With `onPress`, the whole card is one button. */
+export function Card({ label, style, children, ...props }) {
+  const Surface = props.onPress ? Touchable : View;
+  return (
+    <Surface style={[styles.card, style]} {...props}>
+      {label ? (
+        <Text role="heading" variant="label" color={colors.muted}>
+          {label}
+        </Text>
+      ) : null}
+      {children}
+    </Surface>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { backgroundColor: colors.card, borderRadius: radii.card, padding: 16, gap: 10, ...shadows.card },
+});

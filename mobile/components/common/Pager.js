@@ -1,0 +1,22 @@
+import { StyleSheet, View } from 'react-native';
+import { layout } from '../../constants/theme';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+/** A period's name between two arrows. `previous` and `next` are `{label, onPress}`. */
+export function Pager({ title, previous, next }) {
+  return (
+    <View style={styles.pager}>
+      <IconButton icon="chevron-back" {...previous} />
+      <Text role="heading" variant="heading" style={styles.title}>
+        {title}
+      </Text>
+      <IconButton icon="chevron-forward" {...next} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pager: { ...layout.row, gap: 0 },
+  title: { flex: 1, textAlign: 'center' },
+});

@@ -1,0 +1,62 @@
+import { useController } from 'react-hook-form';
+import { StyleSheet, TextInput, View } from 'react-native';
+import { colors, fonts, layout, radii, tones } from '../../constants/theme';
+import { FieldError } from './FieldError';
+import { Text } from './Text';
+
+/** A react-hook-form field with its label and error. `describe(value)` gives a note beside the label. */
+export function TextField({ control, name, rules, label, describe, accessory, ...input }) {
+  const { field, fieldState } = useController({ control, name, rules });
+  const { ref, value, onChange, onBlur } = field;
+  return (
+    <View style={styles.field}>
+      <View style={layout.row}>
+        <Text variant="strong" style={layout.fill}>
+          {label}
+        </Text>
+        {describe && (
+          <Text variant="small" color={colors.muted}>
+            {describe(value)}
+          </Text>
+        )}
+      </View>
+      <View style={[styles.box, fieldState.error && styles.invalid]}>
+        <TextInput
+          ref={ref}
+          testID={name}
+          aria-label={label}
+          value={value}
+          onChangeText={onChange}
+          onBlur={onBlur}
+          style={[styles.input, input.multiline && styles.multiline]}
+          {...input}
+        />
+        {accessory}
+      </View>
+      <FieldError error={fieldState.error} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: 6 },
+  box: {
+    flexDirection: 'row',
+    borderRadius: radii.section,
+    borderWidth: 1,
+    borderColor: colors.muted,
+    backgroundColor: colors.card,
+  },
+  invalid: { borderColor: tones.bad.color },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: 54,
+    paddingHorizontal: 14,
+    borderRadius: radii.section,
+    fontFamily: fonts.semiBold,
+    fontSize: 16,
+    color: colors.ink,
+  },
+  multiline: { minHeight: 104, paddingVertical: 12, textAlignVertical: 'top' },
+});

@@ -1,0 +1,51 @@
+import { countdownUrgency, formatCountdown, secondsLeft } from '@courier-delivery/rules';
+import { StyleSheet, View } from 'react-native';
+import { colors, tones } from '../../constants/theme';
+import { useServerTime } from '../../hooks/common/useServerTime';
+import { useTexts } from '../../hooks/common/useTexts';
+import { Text } from '../common/Text';
+
+const COLORS = { normal: colors.ink, soon: tones.warn.color, overdue: tones.bad.color };
+
+function Digits({ secondsAt, ...props }) {
+  return <Text {...props}>{formatCountdown(useServerTime(secondsAt))}</Text>;
+}
+
+/** Only Digits redraws each second. The words, and what a screen reader hears, change by the minute. */
+export function Countdown({ order, variant, testID }) {
+  const { t } = useTexts();
+  const stoppedAt = order.events.find((event) => event.status === 'delivered')?.at;
+  const secondsAt = (now) => secondsLeft(order, stoppedAt ? Date.parse(stoppedAt) : now);
+  const urgency = useServerTime((now) => countdownUrgency(secondsAt(now)));
+  const minutes = useServerTime((now) => Math.ceil(Math.abs(secondsAt(now)) / 60));
+  const color = COLORS[urgency];
+  const leading = variant === 'digits';
+
+  return (
+    <View
+      accessible
+      role="timer"
+      aria-label={t(urgency === 'overdue' ? 'countdown.spokenLate' : 'countdown.spokenLeft', {
+        count: minutes,
+      })}
+      style={!leading && styles.aside}
+    >
+      {leading && (
+        <Text variant="label" color={urgency === 'normal' ? colors.muted : color}>
+          {t(`countdown.${urgency}`)}
+        </Text>
+      )}
+      <Digits testID={testID} secondsAt={secondsAt} variant={variant} color={color} style={styles.digits} />
+      {!leading && urgency !== 'normal' && (
+        <Text variant="caption" color={color}>
+          {t(urgency === 'soon' ? 'countdown.soonShort' : 'countdown.overdue')}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  aside: { alignItems: 'flex-end' },
+  digits: { fontVariant: ['tabular-nums'] },
+});

@@ -1,0 +1,27 @@
+import { StyleSheet, View } from 'react-native';
+import { layout } from '../../constants/theme';
+import { useTexts } from '../../hooks/common/useTexts';
+import { Chip } from '../common/Chip';
+import { Text } from '../common/Text';
+
+export function ItemLine({ item, style }) {
+  const { t } = useTexts();
+  return (
+    <View style={[styles.line, style]}>
+      <Text variant="heading" style={styles.quantity}>{`${item.quantity}×`}</Text>
+      <View style={styles.words}>
+        <Text variant="strong" style={styles.name}>
+          {item.name}
+        </Text>
+        {item.fragile && <Chip tone="warn" icon="wine" label={t('offers.fragile')} />}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { ...layout.row, gap: 6 },
+  quantity: { minWidth: 30 },
+  words: { ...layout.wrap, flex: 1 },
+  name: { flexShrink: 1 },
+});

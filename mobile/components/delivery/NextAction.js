@@ -1,0 +1,68 @@
+import { isOver, isTakeable, MAX_ACTIVE_ORDERS, nextStatus } from '@courier-delivery/rules';
+import { useNavigation } from '@react-navigation/native';
+import { useTexts } from '../../hooks/common/useTexts';
+import { useConfirmStep, useTake } from '../../hooks/delivery/useOrderActions';
+import { useOrdersInSequence } from '../../hooks/orders/useHeldOrders';
+import { StepButton } from './StepButton';
+
+/** Enough to swallow a double tap on the card, without costing a race for the order. */
+const TAKE_REST_MS = 350;
+
+function Take({ order }) {
+  const { t } = useTexts();
+  const { phase, obstacle, take } = useTake(order.id);
+  const blocked = !phase && obstacle !== null;
+  return (
+    <StepButton
+      step="take"
+      restMs={TAKE_REST_MS}
+      label={phase ? t(`take.${phase}`) : t('step.accepted')}
+      busy={Boolean(phase)}
+      disabled={blocked}
+      hint={blocked && t(`take.${obstacle}`, { limit: MAX_ACTIVE_ORDERS })}
+      onPress={take}
+    />
+  );
+}
+
+function Confirm({ order }) {
+  const { t } = useTexts();
+  const navigation = useNavigation();
+  const confirmStep = useConfirmStep(order.id);
+  const step = nextStatus(order.status);
+  const needsCheck = step === 'picked_up';
+  return (
+    <StepButton
+      step={step}
+      label={t(needsCheck ? 'step.check' : `step.${step}`)}
+      hint={order.missesStep && t('detail.redo')}
+      onPress={() =>
+        needsCheck ? navigation.navigate('PickupCheck', { orderId: order.id }) : confirmStep(step)
+      }
+    />
+  );
+}
+
+function LeadOn() {
+  const { t } = useTexts();
+  const navigation = useNavigation();
+  const [next] = useOrdersInSequence();
+  return (
+    <StepButton
+      step="leadOn"
+      testID="lead-on"
+      label={next ? t('detail.nextOrder', { code: next.code }) : t('detail.findNext')}
+      onPress={() =>
+        next
+          ? navigation.setParams({ orderId: next.id })
+          : navigation.popTo('OrderList', { tab: 'available' })
+      }
+    />
+  );
+}
+
+/** Order detail's one primary button. */
+export function NextAction({ order }) {
+  if (isTakeable(order.status)) return <Take order={order} />;
+  return isOver(order.status) ? <LeadOn /> : <Confirm order={order} />;
+}

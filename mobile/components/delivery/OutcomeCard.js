@@ -1,0 +1,38 @@
+import { secondsLeft } from '@courier-delivery/rules';
+import { StyleSheet } from 'react-native';
+import { tones } from '../../constants/theme';
+import { useTexts } from '../../hooks/common/useTexts';
+import { Card } from '../common/Card';
+import { Chip } from '../common/Chip';
+import { Icon } from '../common/Icon';
+import { Text } from '../common/Text';
+
+function timing(order, t) {
+  const seconds = secondsLeft(order, Date.parse(order.events.at(-1).at));
+  if (seconds < 0) return { tone: 'bad', label: t('detail.lateBy', { minutes: Math.ceil(-seconds / 60) }) };
+  const minutes = Math.floor(seconds / 60);
+  return { tone: 'good', label: minutes > 0 ? t('verdict.spare', { minutes }) : t('detail.justInTime') };
+}
+
+/** How an order ended. */
+export function OutcomeCard({ order }) {
+  const { t, format } = useTexts();
+  if (order.status === 'cancelled') {
+    return (
+      <Card style={styles.card}>
+        <Icon name="close-circle" size={44} color={tones.bad.color} />
+        <Text variant="figure">{t('status.cancelled')}</Text>
+      </Card>
+    );
+  }
+  return (
+    <Card style={styles.card}>
+      <Icon name="checkmark-circle" size={44} color={tones.good.color} />
+      <Text variant="heading">{t('detail.earned')}</Text>
+      <Text variant="digits">{format.money(order.payout, order.currency)}</Text>
+      <Chip large icon="timer-outline" {...timing(order, t)} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ card: { alignItems: 'center', gap: 4 } });

@@ -1,0 +1,21 @@
+import { StyleSheet, View } from 'react-native';
+import { layout, tones } from '../../constants/theme';
+import { useTexts } from '../../hooks/common/useTexts';
+import { Icon } from '../common/Icon';
+import { Text } from '../common/Text';
+
+/** Whether a change is still only on the phone. */
+export function Receipt({ pendingSync, sentText }) {
+  const { t } = useTexts();
+  const { color } = pendingSync ? tones.warn : tones.good;
+  return (
+    <View style={styles.receipt}>
+      <Icon name={pendingSync ? 'phone-portrait' : 'checkmark-done'} size={15} color={color} />
+      <Text variant="small" color={color} style={layout.fill}>
+        {pendingSync ? t('detail.saved') : sentText}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ receipt: { ...layout.row, gap: 5 } });

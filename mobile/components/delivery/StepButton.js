@@ -1,0 +1,26 @@
+import { useIsFocused } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
+import { colors } from '../../constants/theme';
+import { useRest } from '../../hooks/delivery/useRest';
+import { Button } from '../common/Button';
+import { Text } from '../common/Text';
+
+const REST_MS = 800;
+
+/** The large button. Each new one ignores taps at first, so that repeated taps advance one step. */
+export function StepButton({ step, hint, restMs = REST_MS, testID = 'step-button', ...button }) {
+  const focused = useIsFocused();
+  const resting = useRest(`${step} ${focused}`, restMs);
+  return (
+    <>
+      {hint ? (
+        <Text aria-live="polite" variant="small" color={colors.mutedOnGrey} style={styles.hint}>
+          {hint}
+        </Text>
+      ) : null}
+      <Button large testID={focused ? testID : undefined} resting={resting || !focused} {...button} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ hint: { textAlign: 'center' } });

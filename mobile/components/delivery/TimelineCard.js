@@ -1,0 +1,34 @@
+import { View } from 'react-native';
+import { colors, layout } from '../../constants/theme';
+import { useTexts } from '../../hooks/common/useTexts';
+import { Card } from '../common/Card';
+import { Text } from '../common/Text';
+import { Receipt } from './Receipt';
+
+function TimelineRow({ status, at, pendingSync }) {
+  const { t, format } = useTexts();
+  return (
+    <View testID={`event-${status}`}>
+      <View style={layout.row}>
+        <Text variant="strong" style={layout.fill}>
+          {t(`status.${status}`)}
+        </Text>
+        <Text variant="strong" color={colors.muted}>
+          {format.time(at)}
+        </Text>
+      </View>
+      <Receipt pendingSync={pendingSync} sentText={t('detail.sent')} />
+    </View>
+  );
+}
+
+export function TimelineCard({ events }) {
+  const { t } = useTexts();
+  return (
+    <Card label={t('detail.timeline')}>
+      {events.map(({ status, at, pendingSync }) => (
+        <TimelineRow key={status} status={status} at={at} pendingSync={pendingSync} />
+      ))}
+    </Card>
+  );
+}

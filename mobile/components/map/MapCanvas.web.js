@@ -1,0 +1,100 @@
+import * as Leaflet from 'leaflet';
+import 'leaflet/dist/leaflet.css';
+import { useEffect, useRef, useState } from 'react';
+import { colors } from '../../constants/theme';
+import { useStreets } from '../../hooks/delivery/useMapData';
+import { frameCorners } from './mapShapes';
+
+export const CAN_DRAW_MAP = true;
+
+const STREET_WEIGHTS = { path: 1, minor: 3, major: 5 };
+const GESTURES = ['dragging', 'touchZoom', 'scrollWheelZoom', 'doubleClickZoom', 'boxZoom'];
+const latLng = ({ lat, lon }) => [lat, lon];
+
+function show(map, layers) {
+  const group = Leaflet.layerGroup(layers).addTo(map);
+  return () => void group.remove();
+}
+
+const streetLayers = (streets) =>
+  Object.entries(STREET_WEIGHTS).map(([kind, weight]) =>
+    Leaflet.polyline(
+      streets.filter((street) => street.kind === kind).map((street) => street.line),
+      { pane: 'tilePane', color: colors.card, weight, interactive: false },
+    ),
+  );
+
+const tripLayers = (routes, pins) => [
+  ...routes.map(({ route, color }) =>
+    Leaflet.polyline(route.line.map(latLng), {
+      color,
+      weight: 4,
+      dashArray: route.estimated ? '4 9' : null,
+      interactive: false,
+    }),
+  ),
+  ...pins.map(({ point, color }) =>
+    Leaflet.circleMarker(latLng(point), {
+      radius: 9,
+      color: colors.card,
+      weight: 3,
+      fillColor: color,
+      fillOpacity: 1,
+      interactive: false,
+    }),
+  ),
+];
+
+/** The phone's map, drawn with Leaflet from our own server's streets and no outside tiles. */
+export function MapCanvas({ pins, routes, frame, padding, interactive }) {
+  const container = useRef(null);
+  const [map, setMap] = useState(null);
+  const [view, setView] = useState(null);
+  const streets = useStreets(view);
+
+  useEffect(() => {
+    const created = Leaflet.map(container.current, {
+      ...Object.fromEntries(GESTURES.map((gesture) => [gesture, interactive])),
+      preferCanvas: true,
+      zoomControl: false,
+      attributionControl: false,
+      keyboard: false,
+      trackResize: false,
+      zoomSnap: 0.25,
+      minZoom: 3,
+      maxZoom: 18,
+    });
+    created.on('moveend', () => {
+      const bounds = created.getBounds();
+      setView({
+        south: bounds.getSouth(),
+        west: bounds.getWest(),
+        north: bounds.getNorth(),
+        east: bounds.getEast(),
+      });
+    });
+    // A screen in the stack has no size until it is shown.
+    const observer = new ResizeObserver(([{ contentRect }]) => {
+      if (contentRect.height > 0) setMap({ leaflet: created.invalidateSize() });
+    });
+    observer.observe(container.current);
+    return () => {
+      observer.disconnect();
+      created.remove();
+    };
+  }, [interactive]);
+
+  useEffect(() => {
+    map?.leaflet.fitBounds(frameCorners(frame).map(latLng), {
+      paddingTopLeft: [padding.left, padding.top],
+      paddingBottomRight: [padding.right, padding.bottom],
+      animate: false,
+    });
+  }, [map, frame, padding]);
+  useEffect(() => (map && streets ? show(map.leaflet, streetLayers(streets)) : undefined), [map, streets]);
+  useEffect(() => (map ? show(map.leaflet, tripLayers(routes, pins)) : undefined), [map, routes, pins]);
+
+  return (
+    <div ref={container} style={{ position: 'absolute', inset: 0, zIndex: 0, background: colors.land }} />
+  );
+}

@@ -1,0 +1,82 @@
+import { remainingStops } from '@courier-delivery/rules';
+import { StyleSheet, View } from 'react-native';
+import { colors, layout, radii } from '../../constants/theme';
+import { useOutside } from '../../hooks/common/useOutside';
+import { useCoarseNow } from '../../hooks/common/useServerTime';
+import { useTexts } from '../../hooks/common/useTexts';
+import { useTrip } from '../../hooks/delivery/useTrip';
+import { Button } from '../common/Button';
+import { Chip } from '../common/Chip';
+import { Page } from '../common/Page';
+import { Text } from '../common/Text';
+import { TripMap } from './TripMap';
+
+const PADDING = { top: 32, left: 24, right: 24, bottom: radii.sheet + 16 };
+
+/** The ride to an order's next stop. */
+export function RouteGuide({ order }) {
+  const { t, format } = useTexts();
+  const { openInMaps } = useOutside();
+  const now = useCoarseNow();
+  const trip = useTrip(order);
+  const [{ kind, point }] = remainingStops(order);
+  const toVenue = kind === 'pickup';
+  const route = toVenue ? trip.toVenue : trip.toGuest;
+
+  return (
+    <>
+      <View style={styles.map}>
+        <TripMap
+          interactive
+          padding={PADDING}
+          trip={toVenue ? { ...trip, guest: null, toGuest: null } : trip}
+        />
+      </View>
+      <View style={styles.sheet}>
+        <Page style={styles.content}>
+          <Text variant="label" color={colors.muted}>
+            {t(`map.to.${kind}`)}
+          </Text>
+          <Text variant="action">{toVenue ? order.venue.address : order.guestAddress}</Text>
+          {route ? (
+            <View style={layout.wrap}>
+              <Chip
+                tone="brand"
+                icon="bicycle"
+                label={`${format.distance(route.meters)} · ${t('units.minutes', { minutes: Math.ceil(route.seconds / 60) })}`}
+              />
+              <Chip
+                icon="time-outline"
+                label={t('map.arrival', { time: format.time(now + route.seconds * 1000) })}
+              />
+              {route.estimated && <Chip tone="warn" label={t('detail.estimated')} />}
+            </View>
+          ) : (
+            <Text variant="small" color={colors.muted}>
+              {t('state.locating.title')}
+            </Text>
+          )}
+          <Button
+            icon="open-outline"
+            label={t('map.openInMaps')}
+            onPress={() => openInMaps(point)}
+            style={styles.handOff}
+          />
+        </Page>
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  map: { flex: 1 },
+  sheet: {
+    maxHeight: '65%',
+    marginTop: -radii.sheet,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.card,
+  },
+  content: { gap: 6, padding: 20, paddingBottom: 14 },
+  handOff: { marginTop: 6 },
+});

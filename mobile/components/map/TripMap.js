@@ -1,0 +1,51 @@
+import { useDeferredValue } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { colors, fonts } from '../../constants/theme';
+import { useTexts } from '../../hooks/common/useTexts';
+import { useMapCredit } from '../../hooks/delivery/useMapData';
+import { ErrorBoundary } from '../common/ErrorBoundary';
+import { Text } from '../common/Text';
+import { CAN_DRAW_MAP, MapCanvas } from './MapCanvas';
+import { mapShapes } from './mapShapes';
+
+/** A map that fails, or that the build has no key for, leaves a plain ground and blocks nothing. */
+export function TripMap({ trip, padding, interactive = false }) {
+  const { t } = useTexts();
+  const credit = useMapCredit();
+  // A step shows first, and the map follows.
+  const shapes = mapShapes(useDeferredValue(trip));
+  return (
+    <View style={styles.ground}>
+      {CAN_DRAW_MAP && (
+        <View
+          role="img"
+          aria-label={t('map.label')}
+          style={[StyleSheet.absoluteFill, !interactive && styles.still]}
+        >
+          <ErrorBoundary fallback={() => null}>
+            <MapCanvas {...shapes} padding={padding} interactive={interactive} />
+          </ErrorBoundary>
+        </View>
+      )}
+      {credit ? (
+        <Text variant="caption" color={colors.mutedOnGrey} style={styles.credit}>
+          {credit}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  ground: { position: 'absolute', inset: 0, backgroundColor: colors.land },
+  still: { pointerEvents: 'none' },
+  credit: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    paddingHorizontal: 6,
+    fontFamily: fonts.regular,
+    backgroundColor: colors.card,
+    borderBottomRightRadius: 8,
+  },
+});

@@ -1,0 +1,66 @@
+import { memo } from 'react';
+import { PixelRatio, StyleSheet, View } from 'react-native';
+import { colors, sizes } from '../../constants/theme';
+import { useTexts } from '../../hooks/common/useTexts';
+import { useOfferAssessment } from '../../hooks/offers/useOfferAssessment';
+import { Card } from '../common/Card';
+import { Chip } from '../common/Chip';
+import { IconButton } from '../common/IconButton';
+import { Text } from '../common/Text';
+import { CardFooter } from '../common/CardFooter';
+import { LoadMarks } from '../orders/LoadMarks';
+import { StopLine } from '../orders/StopLine';
+import { VenueHeading } from '../orders/VenueHeading';
+import { GoneChip } from './GoneChip';
+import { VerdictChip } from './VerdictChip';
+
+/** The lines that change while a card is up keep their height, so that the rows below stay put. */
+export const OfferCard = memo(function OfferCard({ offer, gone, isSetAside, onOpen, onSetAside }) {
+  const { t, format } = useTexts();
+  const { toVenueMeters, toGuestMeters, payPerKm, verdict, sameVenue } = useOfferAssessment(offer);
+  const verdictLines = PixelRatio.getFontScale() > 1.2 ? 2 : 1;
+  return (
+    <View style={gone && styles.gone}>
+      <Card testID={`order-${offer.id}`} disabled={gone} onPress={() => onOpen(offer.id)}>
+        <VenueHeading venue={offer.venue}>
+          <Text variant="figure">{format.money(offer.payout, offer.currency)}</Text>
+          <Text variant="caption" color={colors.muted}>
+            {t('units.perKm', { amount: format.money(payPerKm, offer.currency) })}
+          </Text>
+        </VenueHeading>
+        <View style={styles.verdict}>
+          {gone ? <GoneChip orderId={offer.id} /> : <VerdictChip verdict={verdict} lines={verdictLines} />}
+        </View>
+        <StopLine
+          pickup={t('offers.toVenue', { distance: format.distance(toVenueMeters) })}
+          handover={t('offers.toGuest', {
+            distance: format.distance(toGuestMeters),
+            street: offer.guestAddress,
+          })}
+        />
+        <CardFooter style={styles.marks}>
+          <Chip icon="timer-outline" label={t('units.minutes', { minutes: offer.allowanceMinutes })} />
+          <LoadMarks items={offer.items} />
+          {sameVenue && <Chip tone="good" icon="git-merge" label={t('offers.sameVenue')} />}
+        </CardFooter>
+      </Card>
+      {!gone && (
+        <IconButton
+          testID={`set-aside-${offer.id}`}
+          icon={isSetAside ? 'arrow-undo' : 'eye-off-outline'}
+          label={t(isSetAside ? 'offers.bringBackOne' : 'offers.setAsideOne', { venue: offer.venue.name })}
+          color={colors.mutedOnGrey}
+          onPress={() => onSetAside(offer.id, !isSetAside)}
+          style={styles.setAside}
+        />
+      )}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  gone: { opacity: 0.5 },
+  verdict: { flexDirection: 'row' },
+  marks: { paddingRight: sizes.touch - 12 },
+  setAside: { position: 'absolute', right: 6, bottom: 4 },
+});

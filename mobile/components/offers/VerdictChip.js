@@ -1,0 +1,16 @@
+import { VERDICT_LOOKS } from '../../constants/appearances';
+import { useTexts } from '../../hooks/common/useTexts';
+import { Chip } from '../common/Chip';
+
+export function VerdictChip({ verdict, lines }) {
+  const { t } = useTexts();
+  if (!verdict) return <Chip large lines={lines} icon="layers" label={t('verdict.atLimit')} />;
+  return (
+    <Chip
+      large
+      lines={lines}
+      {...VERDICT_LOOKS[verdict.kind]}
+      label={t(`verdict.${verdict.kind}`, verdict)}
+    />
+  );
+}

@@ -1,0 +1,49 @@
+import { remainingStops } from '@courier-delivery/rules';
+import { StyleSheet, View } from 'react-native';
+import { colors, layout } from '../../constants/theme';
+import { useTexts } from '../../hooks/common/useTexts';
+import { Card } from '../common/Card';
+import { Chip } from '../common/Chip';
+import { Text } from '../common/Text';
+import { Countdown } from '../delivery/Countdown';
+import { CardFooter } from '../common/CardFooter';
+import { LoadMarks } from './LoadMarks';
+import { StatusChip } from './StatusChip';
+import { StopDot } from './StopDot';
+import { VenueHeading } from './VenueHeading';
+
+export function HeldOrderCard({ order, onOpen }) {
+  const { t, format } = useTexts();
+  const [{ kind }] = remainingStops(order);
+  const assigned = order.status === 'assigned';
+  return (
+    <Card testID={`order-${order.id}`} onPress={() => onOpen(order.id)}>
+      <VenueHeading venue={order.venue} code={order.code}>
+        {assigned ? (
+          <Text variant="figure">{format.money(order.payout, order.currency)}</Text>
+        ) : (
+          <Countdown order={order} variant="figure" />
+        )}
+      </VenueHeading>
+      <View style={styles.stop}>
+        <StopDot kind={kind} />
+        <View style={layout.fill}>
+          <Text variant="label" color={colors.muted}>
+            {t(`orders.next.${kind}`)}
+          </Text>
+          <Text variant="strong">{kind === 'pickup' ? order.venue.address : order.guestAddress}</Text>
+        </View>
+      </View>
+      <CardFooter>
+        {assigned ? (
+          <Chip tone="warn" icon="hand-right" label={t('orders.confirmHint')} />
+        ) : (
+          <StatusChip status={order.status} />
+        )}
+        <LoadMarks items={order.items} />
+      </CardFooter>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ stop: { ...layout.row, gap: 10 } });

@@ -1,0 +1,46 @@
+import { Fragment } from 'react';
+import { colors } from '../../constants/theme';
+import { useTexts } from '../../hooks/common/useTexts';
+import { useHeldOrders } from '../../hooks/orders/useHeldOrders';
+import { useRefresh } from '../../hooks/orders/useOrdersOverview';
+import { EmptyState } from '../common/EmptyState';
+import { Page } from '../common/Page';
+import { Text } from '../common/Text';
+import { HeldOrderCard } from './HeldOrderCard';
+import { PullToRefresh } from './PullToRefresh';
+
+export function HeldOrderList({ onOpen, onSeeAvailable }) {
+  const { t } = useTexts();
+  const { active, assigned, emptyState } = useHeldOrders();
+  const { refresh } = useRefresh();
+  const sections = [
+    { title: t('orders.inHand'), orders: active },
+    { title: t('orders.toConfirm'), orders: assigned },
+  ].filter(({ orders }) => orders.length > 0);
+
+  return (
+    <Page refreshControl={<PullToRefresh />}>
+      {sections.map(({ title, orders }) => (
+        <Fragment key={title}>
+          <Text role="heading" variant="label" color={colors.mutedOnGrey}>
+            {title}
+          </Text>
+          {orders.map((order) => (
+            <HeldOrderCard key={order.id} order={order} onOpen={onOpen} />
+          ))}
+        </Fragment>
+      ))}
+      {sections.length === 0 && (
+        <EmptyState
+          state={emptyState}
+          onRetry={refresh}
+          action={
+            emptyState === 'noneHeld'
+              ? { label: t('offers.seeAvailable'), onPress: onSeeAvailable }
+              : undefined
+          }
+        />
+      )}
+    </Page>
+  );
+}

@@ -1,0 +1,16 @@
+import { summariseItems } from '@courier-delivery/rules';
+import { useTexts } from '../../hooks/common/useTexts';
+import { Chip } from '../common/Chip';
+
+/** Chips for how much there is to carry, and how carefully. */
+export function LoadMarks({ items }) {
+  const { t } = useTexts();
+  const { units, fragile, heavy } = summariseItems(items);
+  return (
+    <>
+      <Chip label={t('units.items', { count: units })} />
+      {fragile && <Chip tone="warn" icon="wine" label={t('offers.fragile')} />}
+      {heavy && <Chip tone="warn" icon="barbell" label={t('offers.heavy')} />}
+    </>
+  );
+}

@@ -1,0 +1,46 @@
+import { MAX_ACTIVE_ORDERS } from '@courier-delivery/rules';
+import { View } from 'react-native';
+import { layout } from '../../constants/theme';
+import { useTexts } from '../../hooks/common/useTexts';
+import { useOfferCount, useOrderCounts, useRefresh } from '../../hooks/orders/useOrdersOverview';
+import { Chip } from '../common/Chip';
+import { IconButton } from '../common/IconButton';
+import { Segments } from '../common/Segments';
+import { TitleBar } from '../common/TitleBar';
+
+export function OrdersHeader({ tab, onSelectTab }) {
+  const { t } = useTexts();
+  const { presenceOn, active, held } = useOrderCounts();
+  const offerCount = useOfferCount();
+  const { refreshing, refresh } = useRefresh();
+  return (
+    <>
+      <TitleBar
+        title={t('tabs.orders')}
+        action={
+          <IconButton filled icon="refresh" label={t('common.refresh')} busy={refreshing} onPress={refresh} />
+        }
+      >
+        <View style={layout.wrap}>
+          {presenceOn ? (
+            <Chip tone="good" icon="radio-button-on" label={t('orders.presenceOn')} />
+          ) : (
+            <Chip label={t('orders.presenceOff')} />
+          )}
+          <Chip
+            tone={active >= MAX_ACTIVE_ORDERS ? 'warn' : 'neutral'}
+            label={t('orders.active', { count: active, limit: MAX_ACTIVE_ORDERS })}
+          />
+        </View>
+      </TitleBar>
+      <Segments
+        selected={tab}
+        onSelect={onSelectTab}
+        segments={[
+          { key: 'assigned', label: t('orders.assigned'), count: held },
+          { key: 'available', label: t('orders.available'), count: offerCount },
+        ]}
+      />
+    </>
+  );
+}

@@ -1,0 +1,8 @@
+import { STATUS_TONES } from '../../constants/appearances';
+import { useTexts } from '../../hooks/common/useTexts';
+import { Chip } from '../common/Chip';
+
+export function StatusChip({ status }) {
+  const { t } = useTexts();
+  return <Chip tone={STATUS_TONES[status]} label={t(`status.${status}`)} />;
+}

@@ -1,0 +1,39 @@
+import { commentLength, MAX_COMMENT_LENGTH as limit, REPORT_REASONS } from '@courier-delivery/rules';
+import { useController } from 'react-hook-form';
+import { useTexts } from '../../hooks/common/useTexts';
+import { Button } from '../common/Button';
+import { Card } from '../common/Card';
+import { FieldError } from '../common/FieldError';
+import { RadioGroup } from '../common/RadioGroup';
+import { TextField } from '../common/TextField';
+
+export function ReportForm({ control, onCancel }) {
+  const { t } = useTexts();
+  const { field, fieldState } = useController({
+    control,
+    name: 'reason',
+    rules: { required: t('report.reasonMissing') },
+  });
+  const title = t(onCancel ? 'report.editing' : 'report.new');
+  return (
+    <Card label={title}>
+      <FieldError error={fieldState.error} />
+      <RadioGroup
+        label={title}
+        options={REPORT_REASONS}
+        labelOf={(reason) => t(`report.reason.${reason}`)}
+        value={field.value}
+        onChange={field.onChange}
+      />
+      <TextField
+        multiline
+        control={control}
+        name="comment"
+        label={t('report.comment')}
+        describe={(comment) => t('report.counter', { used: commentLength(comment), limit })}
+        rules={{ validate: (comment) => commentLength(comment) <= limit || t('report.tooLong', { limit }) }}
+      />
+      {onCancel && <Button kind="quiet" label={t('common.cancel')} onPress={onCancel} />}
+    </Card>
+  );
+}

@@ -1,0 +1,21 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
+import { useTexts } from '../../hooks/common/useTexts';
+import { Button } from '../common/Button';
+
+/** Lives in the top bar, as far from the step button as the screen allows. */
+export function ReportProblemButton({ order }) {
+  const { t } = useTexts();
+  const navigation = useNavigation();
+  return (
+    <Button
+      kind="secondary"
+      icon={order.reports.length > 0 ? 'flag' : 'flag-outline'}
+      label={t('report.title')}
+      onPress={() => navigation.navigate('ProblemReport', { orderId: order.id })}
+      style={styles.button}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ button: { flexShrink: 1, gap: 5, paddingHorizontal: 10 } });

@@ -1,0 +1,21 @@
+import { useLanguageSetting } from '../../hooks/account/usePreferences';
+import { useTexts } from '../../hooks/common/useTexts';
+import { LANGUAGE_NAMES } from '../../locales';
+import { Card } from '../common/Card';
+import { RadioGroup } from '../common/RadioGroup';
+
+export function LanguageCard() {
+  const { t } = useTexts();
+  const { language, choose } = useLanguageSetting();
+  return (
+    <Card label={t('settings.language')}>
+      <RadioGroup
+        label={t('settings.language')}
+        options={['system', ...Object.keys(LANGUAGE_NAMES)]}
+        labelOf={(option) => LANGUAGE_NAMES[option] ?? t('settings.phoneLanguage')}
+        value={language}
+        onChange={choose}
+      />
+    </Card>
+  );
+}

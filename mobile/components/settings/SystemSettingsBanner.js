@@ -1,0 +1,22 @@
+import { useOutside } from '../../hooks/common/useOutside';
+import { useTexts } from '../../hooks/common/useTexts';
+import { Banner } from '../common/Banner';
+import { Button } from '../common/Button';
+
+/** For a permission that only the system's settings can give. */
+export function SystemSettingsBanner({ title }) {
+  const { t } = useTexts();
+  const { openSystemSettings } = useOutside();
+  return (
+    <>
+      <Banner title={title} />
+      <Button
+        role="link"
+        kind="secondary"
+        icon="open-outline"
+        label={t('common.openSettings')}
+        onPress={openSystemSettings}
+      />
+    </>
+  );
+}

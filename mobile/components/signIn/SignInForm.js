@@ -1,0 +1,57 @@
+import { MAX_LOGIN_LENGTH, MAX_PASSWORD_LENGTH } from '@courier-delivery/rules';
+import { useState } from 'react';
+import { useSignIn } from '../../hooks/account/useSignIn';
+import { useTexts } from '../../hooks/common/useTexts';
+import { Banner } from '../common/Banner';
+import { Button } from '../common/Button';
+import { IconButton } from '../common/IconButton';
+import { TextField } from '../common/TextField';
+
+const VERBATIM = { autoCapitalize: 'none', autoCorrect: false };
+
+export function SignInForm() {
+  const { t } = useTexts();
+  const { control, submit, setFocus, submitting, problem, offline, expired } = useSignIn();
+  const [revealed, setRevealed] = useState(false);
+  const atMost = (limit) => ({ value: limit, message: t('signIn.tooLong', { limit }) });
+
+  return (
+    <>
+      {offline && <Banner icon="cloud-offline" title={t('signIn.offline')} />}
+      {expired && !problem && <Banner icon="time" title={t('signIn.expired')} />}
+      <TextField
+        {...VERBATIM}
+        control={control}
+        name="login"
+        label={t('signIn.login')}
+        rules={{
+          validate: (login) => login.trim() !== '' || t('signIn.loginMissing'),
+          maxLength: atMost(MAX_LOGIN_LENGTH),
+        }}
+        autoComplete="username"
+        enterKeyHint="next"
+        onSubmitEditing={() => setFocus('password')}
+      />
+      <TextField
+        {...VERBATIM}
+        control={control}
+        name="password"
+        label={t('signIn.password')}
+        rules={{ required: t('signIn.passwordMissing'), maxLength: atMost(MAX_PASSWORD_LENGTH) }}
+        secureTextEntry={!revealed}
+        autoComplete="current-password"
+        enterKeyHint="go"
+        onSubmitEditing={() => submitting || submit()}
+        accessory={
+          <IconButton
+            icon={revealed ? 'eye-off-outline' : 'eye-outline'}
+            label={t(revealed ? 'signIn.hidePassword' : 'signIn.showPassword')}
+            onPress={() => setRevealed(!revealed)}
+          />
+        }
+      />
+      {problem ? <Banner tone="bad" title={t(`signIn.${problem}`)} /> : null}
+      <Button large testID="sign-in" label={t('signIn.submit')} busy={submitting} onPress={() => submit()} />
+    </>
+  );
+}

@@ -1,0 +1,11 @@
+import Constants from 'expo-constants';
+import { Platform } from 'react-native';
+
+const extra = Constants.expoConfig.extra;
+
+/** The web build is served by the server that it talks to, unless the build names another. */
+export const API_URL = Platform.OS === 'web' ? extra.apiUrl || window.location.origin : extra.apiUrl;
+export const JOIN_URL = extra.joinUrl;
+export const FORGOT_PASSWORD_URL = extra.forgotPasswordUrl;
+export const HAS_MAPS_KEY = extra.hasMapsKey;
+export const HAS_FIREBASE = extra.hasFirebase;

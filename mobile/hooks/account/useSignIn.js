@@ -1,0 +1,27 @@
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useDispatch, useSelector } from 'react-redux';
+import { selectOffline } from '../../store/device/slice';
+import { signIn } from '../../store/session/signIn';
+import { selectSignedIn } from '../../store/session/slice';
+
+export function useSignIn() {
+  const dispatch = useDispatch();
+  const offline = useSelector(selectOffline);
+  const expired = useSelector((state) => state.session.expired);
+  const [problem, setProblem] = useState(null);
+  const { control, handleSubmit, setFocus, formState } = useForm({
+    defaultValues: { login: '', password: '' },
+  });
+
+  const submit = handleSubmit(async ({ login, password }) => {
+    setProblem(null);
+    const outcome = await dispatch(signIn({ login: login.trim(), password }));
+    // Being offline has its own banner, which goes by itself.
+    if (outcome !== 'offline') setProblem(outcome);
+  });
+
+  return { control, submit, setFocus, submitting: formState.isSubmitting, problem, offline, expired };
+}
+
+export const useSignedIn = () => useSelector(selectSignedIn);

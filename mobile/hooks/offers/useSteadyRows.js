@@ -1,0 +1,26 @@
+import { useEffect, useState } from 'react';
+import { arrangeRows, sweepRows } from '../../utils/steadyRows';
+
+const SWEEP_MS = 1000;
+
+/** Follows `offers`, except that nothing moves while the list is `held`. */
+export function useSteadyRows(offers, { held, dismissed }) {
+  const [previous, setPrevious] = useState([]);
+  const rows = arrangeRows(previous, offers, { held, dismissed });
+  if (rows !== previous) setPrevious(rows);
+
+  const goneCount = rows.filter((row) => row.gone).length;
+  const sweeping = goneCount > 0 && !held;
+  useEffect(() => {
+    if (!sweeping) return undefined;
+    const timer = setInterval(() => setPrevious(sweepRows), SWEEP_MS);
+    return () => clearInterval(timer);
+  }, [sweeping]);
+
+  return {
+    rows,
+    goneCount,
+    waitingCount: offers.length - (rows.length - goneCount),
+    catchUp: () => setPrevious([]),
+  };
+}

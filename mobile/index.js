@@ -1,0 +1,11 @@
+import { registerRootComponent } from 'expo';
+import { App } from './App';
+import { services } from './services';
+import { runInBackground } from './services/backgroundTask';
+import { createStore } from './store/createStore';
+import { replayInBackground } from './store/outbox/replayInBackground';
+
+const store = createStore(services);
+
+runInBackground(() => store.dispatch(replayInBackground()));
+registerRootComponent(() => <App store={store} />);

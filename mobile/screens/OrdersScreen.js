@@ -1,0 +1,24 @@
+import { useState } from 'react';
+import { Screen } from '../components/common/Screen';
+import { AvailableList } from '../components/offers/AvailableList';
+import { HeldOrderList } from '../components/orders/HeldOrderList';
+import { OrdersHeader } from '../components/orders/OrdersHeader';
+import { useOrderCounts } from '../hooks/orders/useOrdersOverview';
+
+export function OrdersScreen({ navigation, route }) {
+  const { held } = useOrderCounts();
+  const [firstTab] = useState(held > 0 ? 'assigned' : 'available');
+  const tab = route.params?.tab ?? firstTab;
+  const selectTab = (selected) => navigation.setParams({ tab: selected });
+  const open = (orderId) => navigation.navigate('OrderDetail', { orderId });
+
+  return (
+    <Screen header={<OrdersHeader tab={tab} onSelectTab={selectTab} />}>
+      {tab === 'available' ? (
+        <AvailableList onOpen={open} />
+      ) : (
+        <HeldOrderList onOpen={open} onSeeAvailable={() => selectTab('available')} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,22 @@
+import { BackBar } from '../components/common/BackBar';
+import { Screen } from '../components/common/Screen';
+import { PickedUpButton } from '../components/delivery/PickedUpButton';
+import { PickupList } from '../components/delivery/PickupList';
+import { ReportProblemButton } from '../components/reports/ReportProblemButton';
+import { useTexts } from '../hooks/common/useTexts';
+import { useLeaveWhen, useOrder } from '../hooks/delivery/useOrder';
+
+export function PickupCheckScreen({ route }) {
+  const { t } = useTexts();
+  const order = useOrder(route.params.orderId);
+  useLeaveWhen(order?.status !== 'at_venue');
+  if (!order) return null;
+  return (
+    <Screen
+      header={<BackBar title={t('pickup.title')} action={<ReportProblemButton order={order} />} />}
+      footer={<PickedUpButton order={order} />}
+    >
+      <PickupList order={order} />
+    </Screen>
+  );
+}

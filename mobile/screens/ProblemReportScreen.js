@@ -1,0 +1,48 @@
+import { canChangeReports } from '@courier-delivery/rules';
+import { useRef } from 'react';
+import { BackBar } from '../components/common/BackBar';
+import { Button } from '../components/common/Button';
+import { Page } from '../components/common/Page';
+import { Screen } from '../components/common/Screen';
+import { ReportCard } from '../components/reports/ReportCard';
+import { ReportForm } from '../components/reports/ReportForm';
+import { useTexts } from '../hooks/common/useTexts';
+import { useOpenOrder } from '../hooks/delivery/useOrder';
+import { useReportForm } from '../hooks/reports/useReportForm';
+
+export function ProblemReportScreen({ route }) {
+  const { t } = useTexts();
+  const { orderId } = route.params;
+  const page = useRef(null);
+  // A report can still be finished and sent after its offer has gone.
+  const order = useOpenOrder(orderId, { leaveWhenGone: false });
+  const form = useReportForm(orderId, { showTop: () => page.current?.scrollTo({ y: 0 }) });
+  const listed = order && !form.editingId ? order.reports : [];
+
+  return (
+    <Screen
+      header={<BackBar title={t('report.title')} />}
+      footer={
+        <Button
+          testID="save-report"
+          label={t(form.editingId ? 'report.saveChanges' : 'report.save')}
+          busy={form.saving}
+          onPress={() => form.submit()}
+        />
+      }
+    >
+      <Page ref={page}>
+        {listed.map((report) => (
+          <ReportCard
+            key={report.id}
+            report={report}
+            changeable={canChangeReports(order.status)}
+            onEdit={form.edit}
+            onDelete={form.remove}
+          />
+        ))}
+        <ReportForm control={form.control} onCancel={form.editingId ? () => form.edit(null) : undefined} />
+      </Page>
+    </Screen>
+  );
+}

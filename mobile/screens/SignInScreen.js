@@ -1,0 +1,37 @@
+import { Image, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import logo from '../assets/logo.png';
+import { Page } from '../components/common/Page';
+import { Text } from '../components/common/Text';
+import { SignInForm } from '../components/signIn/SignInForm';
+import { SignInLinks } from '../components/signIn/SignInLinks';
+import { colors, layout, radii } from '../constants/theme';
+import { useTexts } from '../hooks/common/useTexts';
+
+export function SignInScreen() {
+  const { t } = useTexts();
+  return (
+    <SafeAreaView style={layout.fill}>
+      <KeyboardAvoidingView behavior="padding" style={layout.fill}>
+        <Page style={styles.page}>
+          <Image aria-hidden source={logo} style={styles.logo} />
+          <View>
+            <Text role="heading" variant="title">
+              {t('signIn.title')}
+            </Text>
+            <Text variant="small" color={colors.mutedOnGrey}>
+              {t('signIn.subtitle')}
+            </Text>
+          </View>
+          <SignInForm />
+          <SignInLinks />
+        </Page>
+      </KeyboardAvoidingView>
+    </SafeAreaView>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { ...layout.page, justifyContent: 'center', paddingHorizontal: 20 },
+  logo: { width: 72, height: 72, borderRadius: radii.button },
+});

@@ -1,0 +1,2 @@
+/** Crashlytics has no web build. */
+export const crashReports = { record: (error) => console.error(error) };

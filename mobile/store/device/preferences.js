@@ -1,0 +1,22 @@
+import { isSaved } from '../storage/isSaved.js';
+import { deviceChanged } from './slice.js';
+
+export const restoreDevice = () => async (dispatch, _getState, runtime) => {
+  const { records } = await runtime.deviceShelf.load();
+  for (const { kind, id, value } of records) {
+    if (kind === 'clock') runtime.clock.restore(value);
+    if (kind === 'preference') dispatch(deviceChanged({ [id]: value }));
+  }
+};
+
+export const setPreference = (name, value) => (dispatch, _getState, runtime) => {
+  dispatch(deviceChanged({ [name]: value }));
+  return isSaved(runtime.deviceShelf.put('preference', name, value), {
+    dispatch,
+    services: runtime.services,
+  });
+};
+
+/** Resolves to whether the system lets the app show notifications. */
+export const allowNotifications = () => (_dispatch, _getState, runtime) =>
+  runtime.services.notifications.requestPermission();

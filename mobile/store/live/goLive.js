@@ -1,0 +1,23 @@
+import { restoreSession } from '../session/signIn.js';
+import { announceNewOrders } from './announcements.js';
+import { followDevice } from './deviceEvents.js';
+import { stopAll } from './jobs.js';
+import { followPosition } from './position.js';
+import { receivePushes } from './push.js';
+import { retryWhatFailed } from './retries.js';
+import { followServerEvents } from './serverEvents.js';
+
+const JOBS = [
+  followDevice,
+  followServerEvents,
+  retryWhatFailed,
+  followPosition,
+  announceNewOrders,
+  receivePushes,
+];
+
+/** Starts everything that runs by itself while the screens are mounted. Returns the function that stops it. */
+export const goLive = (store) => (dispatch, _getState, runtime) => {
+  dispatch(restoreSession());
+  return stopAll(JOBS.map((job) => job(store, runtime.services)));
+};

@@ -1,0 +1,69 @@
+import { MAX_OFFERS_LISTED, metersBetween } from '@courier-delivery/rules';
+import { accountThunk } from '../accountThunk.js';
+import { recentFix, takeFix } from '../device/position.js';
+import { deviceChanged, selectPosition } from '../device/slice.js';
+import { refreshOffers } from '../offers/refresh.js';
+import { selectKnownOffers } from '../offers/selectors.js';
+import { selectActiveOrders } from '../orders/selectors.js';
+import { selectPresenceOn } from '../session/slice.js';
+import { every, runWhile, stopAll } from './jobs.js';
+
+const REPORT_MS = 15_000;
+const REFETCH_AFTER_METERS = 100;
+const REFILL_MS = 2000;
+
+const isDelivering = (state) => state.device.inFront && selectActiveOrders(state).length > 0;
+const isChoosing = (state) => state.device.inFront && selectPresenceOn(state);
+
+const reportPosition = () =>
+  accountThunk(async ({ call, dispatch }) => {
+    const fix = dispatch(recentFix());
+    if (fix)
+      await call({
+        method: 'post',
+        url: '/me/position',
+        data: { ...fix, at: new Date(fix.at).toISOString() },
+      });
+  });
+
+function watchLocation(store, location) {
+  return location.watch({
+    onFix: (point) => store.dispatch(takeFix(point)),
+    onPermission: (granted) => store.dispatch(deviceChanged({ locationDenied: !granted })),
+  });
+}
+
+function refetchOffersOnMoving(store) {
+  let fetchedAt;
+  return runWhile(store, selectPosition, (position) => {
+    if (fetchedAt && metersBetween(fetchedAt, position) < REFETCH_AFTER_METERS) return;
+    fetchedAt = position;
+    store.dispatch(refreshOffers());
+  });
+}
+
+/** Offers beyond the listed ones can move up, and a flood of new ones is cut back to the nearest. */
+function needsRefill(state) {
+  const known = selectKnownOffers(state).length;
+  return (state.offers.cutShort && known < MAX_OFFERS_LISTED) || known > 2 * MAX_OFFERS_LISTED;
+}
+
+/** Location is used only while the app is in front, and only while the courier is working. */
+export function followPosition(store, { location }) {
+  const { dispatch } = store;
+  return stopAll([
+    runWhile(
+      store,
+      // A change of permission restarts the watch.
+      (state) => (isDelivering(state) || isChoosing(state)) && `denied: ${state.device.locationDenied}`,
+      () => watchLocation(store, location),
+    ),
+    runWhile(store, isDelivering, () => every(REPORT_MS, () => dispatch(reportPosition()))),
+    runWhile(store, isChoosing, () => refetchOffersOnMoving(store)),
+    runWhile(
+      store,
+      (state) => isChoosing(state) && !state.device.offline && needsRefill(state),
+      () => every(REFILL_MS, () => dispatch(refreshOffers())),
+    ),
+  ]);
+}

@@ -1,0 +1,34 @@
+import { noticeShown } from '../notices/slice.js';
+import { refreshAll } from '../refreshAll.js';
+import { sendPushToken } from '../session/profile.js';
+import { selectSignedIn } from '../session/slice.js';
+import { runWhile, stopAll } from './jobs.js';
+
+/** Keeps the server's `pushToken` in line with the notification toggle, and acts on push messages. */
+export function receivePushes(store, { createPushGateway, crashReports }) {
+  const { dispatch } = store;
+  return runWhile(
+    store,
+    (state) => selectSignedIn(state) && state.session.service !== null,
+    () => {
+      const gateway = createPushGateway({ testMessages: store.getState().session.service.demoArea !== null });
+      const register = async (on) => dispatch(sendPushToken(on ? await gateway.register() : null));
+      return stopAll([
+        runWhile(
+          store,
+          ({ device }) => !device.offline && (device.notifications ? 'on' : 'off'),
+          (setting) => void register(setting === 'on').catch(crashReports.record),
+        ),
+        runWhile(
+          store,
+          ({ device }) => device.notifications,
+          () =>
+            gateway.onMessage((message) => {
+              if (message.type === 'test') dispatch(noticeShown({ kind: 'testPush' }));
+              dispatch(refreshAll());
+            }),
+        ),
+      ]);
+    },
+  );
+}

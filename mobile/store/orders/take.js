@@ -1,0 +1,64 @@
+import { isActive } from '@courier-delivery/rules';
+import { backoffMs } from '../../utils/backoff.js';
+import { accountThunk } from '../accountThunk.js';
+import { recentCoordinates } from '../device/position.js';
+import { noticeShown } from '../notices/slice.js';
+import { refreshProfile } from '../session/profile.js';
+import { loseOrder, receiveOrder } from './receive.js';
+import { lookUpOrder, refreshHeldOrders } from './refresh.js';
+import { takingChanged } from './slice.js';
+
+const REPEAT_FOR_MS = 30_000;
+const ATTEMPT_TIMEOUT_MS = 5000;
+const GONE_REASONS = { already_taken: 'taken', cancelled: 'cancelled', not_found: 'unavailable' };
+
+const explainRefusal = (orderId, { code, order }) =>
+  accountThunk(async ({ dispatch, getState }) => {
+    if (order) await dispatch(receiveOrder(order));
+    if (code === 'order_limit') {
+      dispatch(noticeShown({ kind: 'orderLimit' }));
+      await dispatch(refreshHeldOrders());
+    } else if (code === 'presence_off') {
+      dispatch(noticeShown({ kind: 'presenceOff' }));
+      await dispatch(refreshProfile());
+    } else if (!GONE_REASONS[code]) {
+      dispatch(noticeShown({ kind: 'notTaken' }));
+    } else if (!order) {
+      await dispatch(loseOrder(orderId, getState().orders.byId[orderId]?.version ?? -1, GONE_REASONS[code]));
+    }
+  });
+
+/** Never queued and never stored: an order must not be taken long after the tap, or by a restart. */
+export const takeOrder = (orderId) =>
+  accountThunk(async ({ call, clock, dispatch, getState, services }) => {
+    if (getState().orders.taking[orderId]) return;
+    const setPhase = (phase) => dispatch(takingChanged({ orderId, phase }));
+    const isHeld = () => isActive(getState().orders.byId[orderId]?.status);
+    // The server's clock, unlike the monotonic one, also runs while the phone sleeps.
+    const repeatUntil = clock.now() + REPEAT_FOR_MS;
+    setPhase('sending');
+
+    for (let attempt = 0; !isHeld(); attempt += 1) {
+      if (clock.now() < repeatUntil) {
+        const data = dispatch(recentCoordinates());
+        const reply = await call({
+          method: 'post',
+          url: `/orders/${orderId}/take`,
+          data,
+          timeout: ATTEMPT_TIMEOUT_MS,
+        });
+        if (reply.kind === 'ok' || reply.kind === 'refused') {
+          await dispatch(reply.kind === 'ok' ? receiveOrder(reply.data) : explainRefusal(orderId, reply));
+          break;
+        }
+      } else if (await dispatch(lookUpOrder(orderId))) {
+        if (getState().orders.byId[orderId] && !isHeld()) dispatch(noticeShown({ kind: 'notTaken' }));
+        break;
+      }
+      setPhase('checking');
+      await services.clock.sleep(backoffMs(attempt));
+    }
+
+    setPhase(null);
+    if (isHeld()) services.feedback.confirm();
+  });

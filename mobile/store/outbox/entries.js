@@ -1,0 +1,48 @@
+import { judgeStep, STEPS } from '@courier-delivery/rules';
+
+/** By stage, which is tap order except that a redone step goes before those held behind it. */
+export const stepsInOrder = (entries) =>
+  entries
+    .filter((entry) => entry.kind === 'step')
+    .sort((a, b) => STEPS.indexOf(a.status) - STEPS.indexOf(b.status));
+
+const REQUESTS = {
+  step: ({ id, orderId, status, at, lat, lon, pickupCheck }) => ({
+    method: 'post',
+    url: `/orders/${orderId}/status`,
+    data: { id, status, at, lat, lon, pickupCheck },
+  }),
+  createReport: ({ orderId, reportId, reason, comment }) => ({
+    method: 'post',
+    url: `/orders/${orderId}/reports`,
+    data: { id: reportId, reason, comment },
+  }),
+  editReport: ({ id, reportId, reason, comment }) => ({
+    method: 'patch',
+    url: `/reports/${reportId}`,
+    data: { changeId: id, reason, comment },
+  }),
+  deleteReport: ({ id, reportId }) => ({
+    method: 'delete',
+    url: `/reports/${reportId}`,
+    data: { changeId: id },
+  }),
+};
+
+export const requestFor = (entry) => REQUESTS[entry.kind](entry);
+
+/** Which of one order's entries goes out next, if any. `order` is the server's copy, where there is one. */
+export function nextToSend(entries, order, { skipReports }) {
+  const [step] = stepsInOrder(entries);
+  const reportChanges = entries.filter((entry) => entry.kind !== 'step');
+  const report = skipReports ? undefined : reportChanges[0];
+
+  const followsGap = step && order && judgeStep(order.status, step.status) === 'wrong_step';
+  if (!step || followsGap || report?.seq < step.seq) return report;
+
+  const awaitsReport =
+    step.reliesOnReport &&
+    !order?.reports.length &&
+    reportChanges.some((entry) => entry.kind === 'createReport' && entry.seq < step.seq);
+  return awaitsReport ? undefined : step;
+}

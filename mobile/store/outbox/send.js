@@ -1,0 +1,42 @@
+import { accountThunk } from '../accountThunk.js';
+import { noticeShown, reportRefused } from '../notices/slice.js';
+import { receiveOrder } from '../orders/receive.js';
+import { lookUpOrder } from '../orders/refresh.js';
+import { tidyShelf } from '../storage/tidyShelf.js';
+import { requestFor } from './entries.js';
+import { entrySettled, selectEntries, sendingStalled } from './slice.js';
+
+const showRefusal = (entry, reply) => (dispatch, getState) => {
+  const code = getState().orders.byId[entry.orderId]?.code;
+  if (entry.kind !== 'step') {
+    dispatch(reportRefused({ id: entry.id, code, reason: entry.reason, comment: entry.comment }));
+  } else if (reply.code !== 'cancelled') {
+    dispatch(noticeShown({ kind: 'stepRefused', code }));
+    if (!reply.order) dispatch(lookUpOrder(entry.orderId));
+  }
+};
+
+/** Sends one entry. Resolves to whether it is settled, which only our API's own yes or no can do. */
+export const sendEntry = (entry) =>
+  accountThunk(async ({ account, call, dispatch, getState }) => {
+    const isWaiting = () => selectEntries(getState(), entry.orderId).some(({ id }) => id === entry.id);
+    account.attempts.set(entry.id, (account.attempts.get(entry.id) ?? 0) + 1);
+    const reply = await call(requestFor(entry));
+
+    if (reply.kind !== 'ok' && reply.kind !== 'refused') {
+      if (isWaiting()) dispatch(sendingStalled());
+      return !isWaiting();
+    }
+
+    const accepted = entry.kind === 'step' ? reply.data : reply.data?.order;
+    const order = reply.kind === 'ok' ? accepted : reply.order;
+    if (order) await dispatch(receiveOrder(order));
+    if (!isWaiting()) return true;
+
+    if (reply.kind === 'refused') dispatch(showRefusal(entry, reply));
+    account.settled.set(entry.id, entry);
+    account.attempts.delete(entry.id);
+    dispatch(entrySettled(entry));
+    dispatch(tidyShelf());
+    return true;
+  });

@@ -1,0 +1,39 @@
+import { accountThunk } from '../accountThunk.js';
+import { allowLocation, recentCoordinates } from '../device/position.js';
+import { allowNotifications } from '../device/preferences.js';
+import { refreshHeldOrders } from '../orders/refresh.js';
+import { selectActiveOrders } from '../orders/selectors.js';
+import { replayOutbox } from '../outbox/replay.js';
+import { changeProfile, refreshProfile } from './profile.js';
+import { selectPresenceOn } from './slice.js';
+
+const whyNot = (reply) => (reply.kind === 'unreachable' ? 'offline' : 'failing');
+
+/** Resolves to null, or to why presence is still off. */
+export const startPresence = () =>
+  accountThunk(async ({ call, dispatch, getState }) => {
+    if (!(await dispatch(allowLocation()))) return 'locationNeeded';
+    const reply = await call({ method: 'post', url: '/presence/start', data: dispatch(recentCoordinates()) });
+    if (reply.kind !== 'ok') return whyNot(reply);
+    await dispatch(changeProfile({ presence: reply.data }));
+    if (getState().device.notifications) dispatch(allowNotifications());
+    return null;
+  });
+
+/** Resolves to null, or to why presence is still on. */
+export const stopPresence = () =>
+  accountThunk(async ({ call, dispatch, getState }) => {
+    if (selectActiveOrders(getState()).length > 0) return 'activeOrders';
+    await dispatch(replayOutbox());
+    const reply = await call({ method: 'post', url: '/presence/stop', data: dispatch(recentCoordinates()) });
+    if (reply.kind === 'ok') {
+      await dispatch(changeProfile({ presence: null }));
+      return null;
+    }
+    if (reply.kind !== 'refused') return whyNot(reply);
+
+    // The server knows something that the phone doesn't.
+    await Promise.all([dispatch(refreshProfile()), dispatch(refreshHeldOrders())]);
+    if (reply.code === 'active_orders') return 'activeOrders';
+    return selectPresenceOn(getState()) ? 'failing' : null;
+  });

@@ -1,0 +1,24 @@
+// The version is part of the key, so a writer with an older copy can never overwrite a newer one.
+const copyId = (orderId, version) => `${orderId}/${version}`;
+
+const storedCopies = (shelf) =>
+  shelf.idsOf('order').map((id) => {
+    const [orderId, version] = id.split('/');
+    return { orderId, version: Number(version) };
+  });
+
+export const storedOrderIds = (shelf) => storedCopies(shelf).map(({ orderId }) => orderId);
+
+export async function storeOrder(shelf, order) {
+  const id = copyId(order.id, order.version);
+  if (!shelf.idsOf('order').includes(id)) await shelf.put('order', id, order);
+}
+
+/** Oldest first, so that being killed half-way never leaves an older copy in charge. */
+export async function removeCopies(shelf, orderId, belowVersion = Infinity) {
+  const versions = storedCopies(shelf)
+    .filter((copy) => copy.orderId === orderId && copy.version < belowVersion)
+    .map((copy) => copy.version)
+    .sort((a, b) => a - b);
+  for (const version of versions) await shelf.remove('order', copyId(orderId, version));
+}

@@ -1,0 +1,2 @@
+export const toggled = (list, member) =>
+  list.includes(member) ? list.filter((each) => each !== member) : [...list, member];
