@@ -1,3 +1,4 @@
+import { Socket } from 'node:net';
 import { Kysely, PostgresDialect, sql } from 'kysely';
 import pg from 'pg';
 import { CHANNEL, listenForEvents } from './postgresListener.js';
@@ -10,6 +11,15 @@ const types = {
 // A lost connection also fails the query that needs it, and that is where it is handled.
 const ignore = () => {};
 
+/**
+ * A connection that falls silent is destroyed. The driver's own query timeout would put it back in the pool,
+ * possibly in the middle of a transaction. The pool closes idle connections sooner than this.
+ */
+function impatientSocket() {
+  const socket = new Socket();
+  return socket.setTimeout(15_000, () => socket.destroy());
+}
+
 export async function openPostgres(connectionString, deliver) {
   const connection = { connectionString, connectionTimeoutMillis: 3000, keepAlive: true };
   const listener = await listenForEvents(connection, deliver);
@@ -17,7 +27,7 @@ export async function openPostgres(connectionString, deliver) {
     ...connection,
     types,
     max: 10,
-    query_timeout: 10_000,
+    stream: impatientSocket,
     idle_in_transaction_session_timeout: 10_000,
   });
   pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));

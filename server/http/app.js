@@ -26,7 +26,7 @@ import { webApp } from './webApp.js';
 const CORS = {
   origin: '*',
   methods: ['GET', 'POST', 'PATCH', 'DELETE'],
-  exposedHeaders: ['X-Server-Time', 'Retry-After'],
+  exposedHeaders: 'X-Server-Time, Retry-After',
   maxAge: 7200,
   strictPreflight: false,
 };
@@ -42,7 +42,10 @@ export function buildApp(service, logStream) {
     return503OnClosing: false,
     routerOptions: { ignoreTrailingSlash: true },
     frameworkErrors(error, request, reply) {
+      // An address that can't be routed reaches no hooks.
       addCommonHeaders(reply, clock);
+      reply.header('access-control-allow-origin', CORS.origin);
+      reply.header('access-control-expose-headers', CORS.exposedHeaders);
       sendError(error, request, reply);
     },
   });

@@ -15,8 +15,15 @@ export const idParams = z.object({ id });
 
 export const oneOf = (values) => z.string().trim().toLowerCase().pipe(z.enum(values)).meta({ enum: values });
 
-export const lat = z.number().min(-90).max(90);
-export const lon = z.number().min(-180).max(180);
+const degrees = (most) =>
+  z
+    .number()
+    .min(-most)
+    .max(most)
+    // PostgreSQL fails a query whose arithmetic underflows, and 1e-200 squared does.
+    .overwrite((value) => (Math.abs(value) < 1e-12 ? 0 : value));
+export const lat = degrees(90);
+export const lon = degrees(180);
 
 /** An ISO 8601 time with `Z` or an offset, parsed to epoch milliseconds. */
 export const instant = z

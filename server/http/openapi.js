@@ -20,5 +20,7 @@ export function describeApi(app) {
     transform: jsonSchemaTransform,
     transformObject: jsonSchemaTransformObject,
   });
-  app.get('/openapi.json', { schema: { hide: true } }, async () => app.swagger());
+  app.register(async (scope) =>
+    scope.get('/openapi.json', { schema: { hide: true } }, async () => app.swagger()),
+  );
 }

@@ -34,7 +34,14 @@ export function shapeReplies(app, clock) {
   app.setSerializerCompiler(() => (body) => JSON.stringify(body));
   app.setErrorHandler(sendError);
   app.setNotFoundHandler((request, reply) => sendError(notFound('address'), request, reply));
+
+  let draining = false;
+  app.addHook('preClose', async () => {
+    draining = true;
+  });
   app.addHook('onSend', (request, reply, payload, done) => {
+    // A connection kept alive would hold the shutdown up.
+    if (draining) reply.header('connection', 'close');
     addCommonHeaders(reply, clock);
     done();
   });

@@ -1,0 +1,57 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { nextStatus, STAGES } from '../../../rules/index.js';
+import { succeeding } from '../support/client.js';
+import { actAs, onDuty } from '../support/courier.js';
+import { environmentFor, programFor } from '../support/program.js';
+import { ids, lastingDatabase, lookUp, statuses, times } from '../support/setup.js';
+
+const KILLS = 20;
+
+/** Delivers orders until the server dies, noting every event that the server acknowledges. */
+async function deliverUntilKilled(server, courier, venueId, acknowledge) {
+  const { call } = courier;
+  for (;;) {
+    const [unfinished] = await succeeding(call('GET', '/orders?scope=assigned'));
+    let order = unfinished ?? (await server.createOrder({ venueId }));
+    while (order.status !== 'delivered') {
+      const status = nextStatus(order.status);
+      order = await succeeding(status === 'accepted' ? courier.take(order) : courier.step(order, status));
+      acknowledge(order);
+    }
+  }
+}
+
+test(`no acknowledged take or step is lost in ${KILLS} kills under writes`, async (t) => {
+  const env = environmentFor(await lastingDatabase());
+  let server = await programFor(t, env);
+  const couriers = await times(6, () => onDuty(server));
+  const venue = await server.createVenue();
+  const acknowledged = new Map();
+
+  for (let kill = 0; kill < KILLS; kill++) {
+    let remaining = 10 + ((kill * 7) % 23);
+    const acknowledge = (order) => {
+      acknowledged.set(order.id, order);
+      if (--remaining === 0) server.child.kill('SIGKILL');
+    };
+    await Promise.all(
+      couriers.map(({ token }) => {
+        const courier = actAs({}, { call: server.callWith(token) });
+        return assert.rejects(deliverUntilKilled(server, courier, venue.id, acknowledge), {
+          code: /^E[A-Z]+$/,
+        });
+      }),
+    );
+    await server.ended;
+    server = await programFor(t, env);
+  }
+
+  assert.ok(acknowledged.size > 2 * KILLS);
+  for (const order of acknowledged.values()) {
+    const stored = await lookUp(server, order);
+    assert.deepEqual(ids(stored.events).slice(0, order.events.length), ids(order.events));
+    assert.deepEqual([stored.courierId, stored.deadlineAt], [order.courierId, order.deadlineAt]);
+    assert.deepEqual(statuses(stored.events), STAGES.slice(0, STAGES.indexOf(stored.status) + 1));
+  }
+});

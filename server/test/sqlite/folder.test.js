@@ -1,0 +1,60 @@
+import assert from 'node:assert/strict';
+import { copyFileSync, readFileSync, statSync } from 'node:fs';
+import { join } from 'node:path';
+import { test } from 'node:test';
+import { sql } from 'kysely';
+import { databaseFile } from '../../db/sqlite.js';
+import { LIMITS } from '../../limits.js';
+import { launch, programFor } from '../support/program.js';
+import { ids, lookUp, scene, serverFor, temporaryFolder } from '../support/setup.js';
+import { DISPATCH_KEY } from '../support/testServer.js';
+
+test('a reopened database still syncs to disk at every commit', async (t) => {
+  const settings = { dataDir: temporaryFolder() };
+  await (await serverFor(t, { settings })).close();
+  const { service } = await serverFor(t, { settings });
+  const FULL = 2;
+  assert.deepEqual((await sql`pragma synchronous`.execute(service.db)).rows, [{ synchronous: FULL }]);
+});
+
+test('a second server on the same folder is refused, and the first carries on', async (t) => {
+  const DATA_DIR = temporaryFolder();
+  const first = await programFor(t, { DATA_DIR });
+  const { code, stderr } = await launch(['serve'], { DATA_DIR, DISPATCH_KEY, PORT: '0' }).ended;
+
+  assert.equal(code, 1);
+  assert.match(stderr, /^courier-delivery: Another server is using .*\n$/);
+  assert.equal((await first.createOrder()).status, 'available');
+});
+
+test('a full disk gives 503 and writes nothing, and service resumes once there is room', async (t) => {
+  const server = await serverFor(t, { settings: { dataDir: temporaryFolder() } });
+  const items = Array(LIMITS.itemLines).fill({ name: 'Rice', quantity: 1, weightKg: 1 });
+  const large = { venueId: (await server.createVenue()).id, items };
+
+  await sql`pragma max_page_count = 1`.execute(server.service.db);
+  await assert.rejects(server.createOrder(large), /503.*unavailable/);
+  await sql`pragma max_page_count = 100000`.execute(server.service.db);
+  const order = await server.createOrder(large);
+  assert.deepEqual(ids(await server.dispatch('GET', '/dispatch/orders')), [order.id]);
+});
+
+test('a backup taken under writes can be restored', async (t) => {
+  const [DATA_DIR, restoredDir] = [temporaryFolder(), temporaryFolder()];
+  const file = join(temporaryFolder(), 'new folder', 'backup.sqlite');
+  const { server, courier, order } = await scene(t, 'picked_up', { settings: { dataDir: DATA_DIR } });
+
+  const backup = launch(['backup', file], { DATA_DIR });
+  while (backup.child.exitCode === null) await server.createVenue();
+  assert.equal((await backup.ended).code, 0);
+  assert.equal(statSync(file).mode & 0o077, 0);
+
+  copyFileSync(file, databaseFile(restoredDir));
+  const restored = await serverFor(t, { settings: { dataDir: restoredDir } });
+  assert.deepEqual(await lookUp(restored, order), await lookUp(server, order));
+  assert.equal((await restored.callWith(courier.token)('GET', '/me')).status, 200);
+
+  const saved = readFileSync(file);
+  assert.match((await launch(['backup', file], { DATA_DIR }).ended).stderr, /already exists/);
+  assert.ok(saved.equals(readFileSync(file)));
+});
