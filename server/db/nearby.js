@@ -4,21 +4,22 @@ import { longitudeScale, METERS_PER_DEGREE } from '../geo.js';
 /** Covers the error of treating the ground as flat. */
 const MARGIN = 1.02;
 
-/**
- * SQL for finding rows around `centre`, by flat distances that an index on latitude can narrow.
- * `within` lets a little too much through, so check what it finds with metersBetween.
- */
+/** A distance as the queries below measure it, a little generously. Check what they find with metersBetween. */
+export const reachOf = (meters) => ((meters * MARGIN) / METERS_PER_DEGREE) ** 2;
+
+/** SQL for finding rows around `centre` on flat ground, which needs no functions that a database may lack. */
 export function around(centre, latColumn, lonColumn) {
-  const lat = sql.ref(latColumn);
+  const [lat, lon] = [sql.ref(latColumn), sql.ref(lonColumn)];
   const north = sql`(${lat} - ${centre.lat})`;
   // Folding at 180 takes the short way across the date line.
-  const east = sql`((180 - abs(180 - abs(${sql.ref(lonColumn)} - ${centre.lon}))) * ${longitudeScale(centre)})`;
-  const squaredDegrees = sql`(${north} * ${north} + ${east} * ${east})`;
+  const east = sql`(180 - abs(180 - abs(${lon} - ${centre.lon})))`;
   return {
-    squaredDegrees,
-    within(meters) {
-      const degrees = (meters * MARGIN) / METERS_PER_DEGREE;
-      return sql`${lat} between ${centre.lat - degrees} and ${centre.lat + degrees} and ${squaredDegrees} <= ${degrees ** 2}`;
+    /** How far away a row is, to be compared with reachOf. */
+    reach: sql`(${north} * ${north} + ${east} * ${east} * ${longitudeScale(centre) ** 2})`,
+    /** The band of latitude that holds everything within `meters`. An index can narrow this. */
+    band(meters) {
+      const degrees = Math.sqrt(reachOf(meters));
+      return sql`${lat} between ${centre.lat - degrees} and ${centre.lat + degrees}`;
     },
   };
 }

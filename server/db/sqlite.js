@@ -4,6 +4,7 @@ import Sqlite from 'better-sqlite3';
 import { Kysely, SqliteAdapter, SqliteDialect } from 'kysely';
 import { Lru } from 'toad-cache';
 import { SetupError } from '../errors.js';
+import { createGroupCommit } from './groupCommit.js';
 
 export const IN_MEMORY = ':memory:';
 export const databaseFile = (dataDir) => join(dataDir, 'courier.sqlite');
@@ -58,13 +59,15 @@ export function openSqlite(dataDir, deliver) {
   connection.pragma('journal_mode = WAL');
   // A WAL file reopens with NORMAL, which would answer before the commit is on disk.
   connection.pragma('synchronous = FULL');
+  connection.pragma('temp_store = MEMORY');
   const db = new Kysely({ dialect: new Dialect({ database: withStatementCache(connection) }) });
+  const commit = createGroupCommit(db, connection);
 
   return {
     db,
     async transact(work) {
       const events = [];
-      const result = await db.transaction().execute((trx) => work(trx, events));
+      const result = await commit((trx) => work(trx, events));
       events.forEach(deliver);
       return result;
     },

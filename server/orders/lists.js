@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { MAX_OFFERS_LISTED, metersBetween } from '../../rules/index.js';
 import { positionOf, reportPosition } from '../couriers/couriers.js';
-import { around } from '../db/nearby.js';
+import { around, reachOf } from '../db/nearby.js';
 import { findRow } from '../db/rows.js';
 import { openPresenceOf } from '../presence/periods.js';
 import { selectOrdersInHand } from './queries.js';
@@ -13,22 +13,27 @@ const RINGS = [1 / 16, 1 / 8, 1 / 4, 1 / 2, 1];
 // Written out, since a database can't match a parameter to the partial index on offers.
 const IS_OFFER = sql`status = 'available'`;
 
-async function nearestOffers(db, position, radius) {
-  const { within, squaredDegrees } = around(position, 'venueLat', 'venueLon');
-  let ids;
-  for (const share of RINGS) {
-    const found = await db
+async function nearestOfferIds(db, position, radius) {
+  const { reach, band } = around(position, 'venueLat', 'venueLon');
+  let nearest;
+  for (const meters of RINGS.map((share) => share * radius)) {
+    const inBand = await db
       .selectFrom('orders')
-      .select('id')
+      .select(['id', reach.as('reach')])
       .where(IS_OFFER)
-      .where(within(radius * share))
-      .orderBy(squaredDegrees)
+      .where(band(meters))
+      .orderBy('reach')
       .orderBy('createdAt')
-      .limit(MAX_OFFERS_LISTED)
+      .limit(sql.lit(MAX_OFFERS_LISTED))
       .execute();
-    ids = found.map(({ id }) => id);
-    if (ids.length === MAX_OFFERS_LISTED) break;
+    nearest = inBand.filter((offer) => offer.reach <= reachOf(meters));
+    if (nearest.length === MAX_OFFERS_LISTED) break;
   }
+  return nearest.map(({ id }) => id);
+}
+
+async function nearestOffers(db, position, radius) {
+  const ids = await nearestOfferIds(db, position, radius);
   if (ids.length === 0) return [];
 
   const orders = await db.selectFrom('orders').selectAll().where('id', 'in', ids).execute();
