@@ -7,6 +7,7 @@ export const STATUSES = ['available', 'assigned', ...STAGES, 'cancelled'];
 
 export const isTakeable = (status) => status === 'available' || status === 'assigned';
 export const isActive = (status) => ACTIVE_STATUSES.includes(status);
+export const isAtStop = (status) => status === 'at_venue' || status === 'at_guest';
 export const isOver = (status) => status === 'delivered' || status === 'cancelled';
 
 /** Whether an order in `status` has got to `stage` or beyond. A cancelled order has reached none. */

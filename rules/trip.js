@@ -1,5 +1,5 @@
 import { guestPoint, metersBetween } from './geo.js';
-import { hasReached } from './statuses.js';
+import { hasReached, isAtStop } from './statuses.js';
 
 const RIDING_METERS_PER_SECOND = 15_000 / 3600;
 /** How much longer a ride along streets is than the straight line. */
@@ -27,7 +27,7 @@ function standingAt(orders) {
   const latest = orders
     .filter((order) => hasReached(order.status, 'at_venue'))
     .sort((a, b) => stageSince(b) - stageSince(a));
-  const waiting = latest.find((order) => order.status === 'at_venue' || order.status === 'at_guest');
+  const waiting = latest.find((order) => isAtStop(order.status));
   const stillThere = waiting === latest[0] || waiting?.venue.id === latest[0].venue.id;
   return stillThere ? waiting : undefined;
 }

@@ -9,11 +9,11 @@ import { useOpenOrder } from '../hooks/delivery/useOrder';
 
 export function OrderDetailScreen({ route }) {
   const { t } = useTexts();
-  const order = useOpenOrder(route.params.orderId);
+  const { order, offline } = useOpenOrder(route.params.orderId);
   if (!order) {
     return (
       <Screen header={<BackBar title={t('tabs.orders')} />}>
-        <EmptyState state="loading" />
+        <EmptyState state={offline ? 'offline' : 'loading'} />
       </Screen>
     );
   }

@@ -15,7 +15,7 @@ export function ProblemReportScreen({ route }) {
   const { orderId } = route.params;
   const page = useRef(null);
   // A report can still be finished and sent after its offer has gone.
-  const order = useOpenOrder(orderId, { leaveWhenGone: false });
+  const { order } = useOpenOrder(orderId, { leaveWhenGone: false });
   const form = useReportForm(orderId, { showTop: () => page.current?.scrollTo({ y: 0 }) });
   const listed = order && !form.editingId ? order.reports : [];
 

@@ -5,6 +5,8 @@ import {
 } from 'expo-location';
 import { watchFixes } from './locationFixes';
 
+const RETRY_MS = 5000;
+
 const isGranted = (asking) =>
   asking.then(
     ({ status }) => status === PermissionStatus.GRANTED,
@@ -17,18 +19,30 @@ export const location = {
   /** Reports the permission, then fixes for as long as it holds. Returns the function that stops it. */
   watch({ onFix, onPermission }) {
     let stopped = false;
-    const starting = isGranted(getForegroundPermissionsAsync())
-      .then((granted) => {
-        if (!stopped) onPermission(granted);
-        if (stopped || !granted) return undefined;
-        return watchFixes(({ coords }) => stopped || onFix({ lat: coords.latitude, lon: coords.longitude }));
-      })
-      // Location services are off. The list goes on saying that it has no position.
-      .catch(() => undefined);
+    let subscription;
+    let retryTimer;
 
+    async function start({ mayAsk }) {
+      const granted = await isGranted(getForegroundPermissionsAsync());
+      if (!stopped) onPermission(granted);
+      if (stopped || !granted) return;
+      try {
+        subscription = await watchFixes(
+          ({ coords }) => stopped || onFix({ lat: coords.latitude, lon: coords.longitude }),
+          { mayAsk },
+        );
+        if (stopped) subscription.remove();
+      } catch {
+        // Location is switched off, and can be switched on without the app leaving the front.
+        if (!stopped) retryTimer = setTimeout(() => start({ mayAsk: false }), RETRY_MS);
+      }
+    }
+
+    start({ mayAsk: true });
     return () => {
       stopped = true;
-      starting.then((subscription) => subscription?.remove());
+      clearTimeout(retryTimer);
+      subscription?.remove();
     };
   },
 };

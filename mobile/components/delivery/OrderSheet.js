@@ -2,6 +2,7 @@ import { isActive, isOver, isTakeable, remainingStops } from '@courier-delivery/
 import { StyleSheet, View } from 'react-native';
 import { colors, layout, radii } from '../../constants/theme';
 import { useTrip } from '../../hooks/delivery/useTrip';
+import { useLeadingScroll } from '../../hooks/delivery/useLeadingScroll';
 import { Page } from '../common/Page';
 import { MapPreview } from '../map/MapPreview';
 import { OfferSummary } from '../offers/OfferSummary';
@@ -16,11 +17,12 @@ import { TimelineCard } from './TimelineCard';
 export function OrderSheet({ order }) {
   const trip = useTrip(order);
   const { status } = order;
+  const { page, onMapLayout } = useLeadingScroll(status);
   const over = isOver(status);
   const nextStop = over ? 'pickup' : remainingStops(order)[0].kind;
   return (
-    <Page style={styles.page}>
-      {!over && <MapPreview order={order} trip={trip} />}
+    <Page ref={page} style={styles.page}>
+      {!over && <MapPreview order={order} trip={trip} onLayout={onMapLayout} />}
       <View style={[layout.page, !over && styles.sheet]}>
         {over && <OutcomeCard order={order} />}
         {isTakeable(status) && <OfferSummary order={order} trip={trip} />}

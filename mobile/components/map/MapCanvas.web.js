@@ -16,11 +16,14 @@ function show(map, layers) {
   return () => void group.remove();
 }
 
-const streetLayers = (streets) =>
+/** Streets are drawn about as wide as they are, within what stays legible. */
+const streetScale = (zoom) => Math.min(Math.max(2 ** (zoom - 15), 0.4), 3);
+
+const streetLayers = (streets, zoom) =>
   Object.entries(STREET_WEIGHTS).map(([kind, weight]) =>
     Leaflet.polyline(
       streets.filter((street) => street.kind === kind).map((street) => street.line),
-      { pane: 'tilePane', color: colors.card, weight, interactive: false },
+      { pane: 'tilePane', color: colors.card, weight: weight * streetScale(zoom), interactive: false },
     ),
   );
 
@@ -50,6 +53,7 @@ export function MapCanvas({ pins, routes, frame, padding, interactive }) {
   const container = useRef(null);
   const [map, setMap] = useState(null);
   const [view, setView] = useState(null);
+  const [zoom, setZoom] = useState(null);
   const streets = useStreets(view);
 
   useEffect(() => {
@@ -66,6 +70,7 @@ export function MapCanvas({ pins, routes, frame, padding, interactive }) {
     });
     created.on('moveend', () => {
       const bounds = created.getBounds();
+      setZoom(created.getZoom());
       setView({
         south: bounds.getSouth(),
         west: bounds.getWest(),
@@ -91,7 +96,10 @@ export function MapCanvas({ pins, routes, frame, padding, interactive }) {
       animate: false,
     });
   }, [map, frame, padding]);
-  useEffect(() => (map && streets ? show(map.leaflet, streetLayers(streets)) : undefined), [map, streets]);
+  useEffect(
+    () => (map && streets ? show(map.leaflet, streetLayers(streets, zoom)) : undefined),
+    [map, streets, zoom],
+  );
   useEffect(() => (map ? show(map.leaflet, tripLayers(routes, pins)) : undefined), [map, routes, pins]);
 
   return (

@@ -19,10 +19,12 @@ export function OfferSummary({ order, trip }) {
   return (
     <Card>
       <View style={styles.pay}>
-        <Text variant="title">{format.money(order.payout, order.currency)}</Text>
-        <Text variant="small" color={colors.muted} style={styles.rate}>
-          {t('units.perKm', { amount: format.money(payPerKm, order.currency) })}
-        </Text>
+        <View>
+          <Text variant="title">{format.money(order.payout, order.currency)}</Text>
+          <Text variant="small" color={colors.muted}>
+            {t('units.perKm', { amount: format.money(payPerKm, order.currency) })}
+          </Text>
+        </View>
         <StatusChip status={order.status} />
       </View>
       <View style={layout.wrap}>
@@ -46,6 +48,5 @@ export function OfferSummary({ order, trip }) {
 }
 
 const styles = StyleSheet.create({
-  pay: { ...layout.wrap, columnGap: 8 },
-  rate: { flexGrow: 1 },
+  pay: { ...layout.wrap, alignItems: 'flex-start', justifyContent: 'space-between' },
 });

@@ -3,15 +3,20 @@ import { colors, layout } from '../../constants/theme';
 import { Text } from '../common/Text';
 import { StopDot } from './StopDot';
 
+const GAP = 6;
+const DOT_TOP = 4;
+
 /** An order's two stops, joined by a line. */
 export function StopLine(stops) {
   return (
     <View style={styles.stops}>
-      <View style={styles.line} />
       {['pickup', 'handover'].map((kind) => (
         <View key={kind} style={styles.stop}>
-          <StopDot kind={kind} />
-          <Text variant="small" numberOfLines={1} style={layout.fill}>
+          <View style={styles.rail}>
+            <StopDot kind={kind} />
+            {kind === 'pickup' && <View style={styles.line} />}
+          </View>
+          <Text variant="small" numberOfLines={2} style={layout.fill}>
             {stops[kind]}
           </Text>
         </View>
@@ -21,7 +26,8 @@ export function StopLine(stops) {
 }
 
 const styles = StyleSheet.create({
-  stops: { gap: 6 },
-  line: { position: 'absolute', left: 4, top: 10, bottom: 10, width: 2, backgroundColor: colors.line },
-  stop: { ...layout.row, gap: 10 },
+  stops: { gap: GAP },
+  stop: { flexDirection: 'row', gap: 10 },
+  rail: { alignItems: 'center', paddingTop: DOT_TOP },
+  line: { flex: 1, width: 2, marginBottom: -(GAP + DOT_TOP), backgroundColor: colors.line },
 });

@@ -14,7 +14,7 @@ export function VenueHeading({ venue, code, children }) {
         <Icon name={VENUE_ICONS[venue.type]} size={24} />
       </View>
       <View style={layout.fill}>
-        <Text variant="heading" numberOfLines={2}>
+        <Text variant="heading" numberOfLines={4}>
           {venue.name}
         </Text>
         <Text variant="small" color={colors.muted}>

@@ -28,7 +28,7 @@ export function useOpenOrder(orderId, { leaveWhenGone = true } = {}) {
     if (leaveWhenGone) navigation.popToTop();
   }, [dispatch, navigation, focused, goneReason, leaveWhenGone]);
 
-  return order;
+  return { order, offline };
 }
 
 /** Goes back to Order detail once a screen above it has nothing more to do. */

@@ -54,12 +54,15 @@ function whyNot(reply) {
 export const signIn = (form) => async (dispatch, _getState, runtime) => {
   const reply = await dispatch(contact({ method: 'post', url: '/auth/login', data: form }));
   const problem = whyNot(reply);
-  if (problem) return problem;
+  // A late reply must not replace a session that has opened meanwhile.
+  if (problem || runtime.account) return problem;
 
   const { token, courier, presence, service } = reply.data;
   const credentials = { courierId: courier.id, token };
-  // Without the keychain the session still works until the app closes, and queued steps can go out.
-  await runtime.services.keychain.write(credentials).catch(runtime.services.crashReports.record);
-  await dispatch(openAccount(credentials, { courier, presence, service }));
+  await Promise.all([
+    dispatch(openAccount(credentials, { courier, presence, service })),
+    // Without the keychain the session still works until the app closes, and queued steps can go out.
+    runtime.services.keychain.write(credentials).catch(runtime.services.crashReports.record),
+  ]);
   return null;
 };

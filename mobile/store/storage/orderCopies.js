@@ -15,10 +15,21 @@ export async function storeOrder(shelf, order) {
 }
 
 /** Oldest first, so that being killed half-way never leaves an older copy in charge. */
-export async function removeCopies(shelf, orderId, belowVersion = Infinity) {
+async function removeCopies(shelf, orderId, belowVersion) {
   const versions = storedCopies(shelf)
     .filter((copy) => copy.orderId === orderId && copy.version < belowVersion)
     .map((copy) => copy.version)
     .sort((a, b) => a - b);
   for (const version of versions) await shelf.remove('order', copyId(orderId, version));
+}
+
+export async function keepOnly(shelf, order) {
+  await storeOrder(shelf, order);
+  await removeCopies(shelf, order.id, order.version);
+}
+
+export async function removeOrder(shelf, orderId) {
+  // A copy that another browser tab wrote would otherwise bring the order back.
+  await shelf.discover(`order/${orderId}/`);
+  await removeCopies(shelf, orderId, Infinity);
 }

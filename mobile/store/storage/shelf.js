@@ -34,6 +34,16 @@ export function createShelf(storage, owner) {
     known.delete(`${kind}/${id}`);
   }
 
+  async function namesOnDisk(start) {
+    const keys = await storage.getAllKeys();
+    return keys.filter((key) => key.startsWith(prefix + start)).map((key) => key.slice(prefix.length));
+  }
+
+  /** Learns of the records whose `<kind>/<id>` begins with `start`, whoever wrote them. */
+  async function discover(start) {
+    for (const name of await namesOnDisk(start)) known.add(name);
+  }
+
   async function read(name) {
     const [kind, ...path] = name.split('/');
     const record = { kind, id: path.join('/') };
@@ -53,13 +63,12 @@ export function createShelf(storage, owner) {
 
   /** Resolves to the readable `records`, and the kinds of those that were not. */
   async function load() {
-    const keys = await storage.getAllKeys();
-    const names = keys.filter((key) => key.startsWith(prefix)).map((key) => key.slice(prefix.length));
+    const names = await namesOnDisk('');
     const found = (await Promise.all(names.map(read))).filter(Boolean);
     const records = found.filter(({ value }) => value !== undefined);
     known = new Set(records.map(({ kind, id }) => `${kind}/${id}`));
     return { records, unreadable: found.filter(({ value }) => value === undefined).map(({ kind }) => kind) };
   }
 
-  return { load, put, remove, idsOf };
+  return { load, discover, put, remove, idsOf };
 }

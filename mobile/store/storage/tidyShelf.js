@@ -1,7 +1,7 @@
 import { isOver } from '@courier-delivery/rules';
 import { accountThunk } from '../accountThunk.js';
 import { selectEntries } from '../outbox/slice.js';
-import { removeCopies, storedOrderIds, storeOrder } from './orderCopies.js';
+import { keepOnly, removeOrder, storedOrderIds } from './orderCopies.js';
 
 function isWorthKeeping(state, order) {
   const unseenCancellation = order.status === 'cancelled' && !state.orders.dismissed[order.id];
@@ -11,11 +11,12 @@ function isWorthKeeping(state, order) {
 async function tidyOrder({ shelf, settled, courierId }, state, orderId) {
   const order = state.orders.byId[orderId];
   const keep = order?.courierId === courierId && isWorthKeeping(state, order);
+  // Taken together with `state`, since more entries may settle while this waits for the disk.
+  const leftovers = [...settled.values()].filter((entry) => entry.orderId === orderId);
 
   // An entry leaves the disk only after what it led to is there. Until then a restart simply repeats it.
-  if (keep) await storeOrder(shelf, order);
-  await removeCopies(shelf, orderId, keep ? order.version : Infinity);
-  for (const entry of [...settled.values()].filter((each) => each.orderId === orderId)) {
+  await (keep ? keepOnly(shelf, order) : removeOrder(shelf, orderId));
+  for (const entry of leftovers) {
     const refusal = state.notices.refusedReports[entry.id];
     if (refusal) await shelf.put('refusedReport', entry.id, refusal);
     await shelf.remove('entry', entry.id);

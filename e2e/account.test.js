@@ -1,0 +1,99 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { openScene } from './support/scene.js';
+
+const HOUR = 3_600_000;
+
+test('sign-in says what is missing, when it is offline, and when the account is not active', async (t) => {
+  const { server, newPhone } = await openScene(t);
+  const phone = await newPhone();
+  await phone.tap('sign-in');
+  await phone.sees('Enter your login');
+  await phone.sees('Enter your password');
+
+  await phone.context.setOffline(true);
+  await phone.sees('You are offline. Connect to sign in.');
+  await phone.context.setOffline(false);
+  await phone.loses('You are offline. Connect to sign in.');
+
+  await phone.submitSignIn(await server.createCourier({ active: false }));
+  await phone.sees('Account not active');
+  const { login, password } = await server.createCourier();
+  await phone.signIn({ login: ` ${login.toUpperCase()} `, password });
+  assert.equal(await phone.byId('sign-in').count(), 0);
+});
+
+test('sign-out warns of what is left, and the next courier sees none of it', async (t) => {
+  const { server, workingCourier } = await openScene(t);
+  const { phone, order } = await workingCourier({ holding: ['accepted'] });
+  await phone.open(order);
+  await phone.tap('tab-settings');
+  await phone.tap('sign-out');
+  await phone.sees('You still hold 1 active order.');
+  await phone.button('Sign out anyway').click();
+  await phone.signIn(await server.createCourier());
+  await phone.tap('tab-assigned');
+  await phone.sees('No orders right now');
+  assert.doesNotMatch(await phone.page.content(), new RegExp(order.id));
+});
+
+test('a deactivated courier is signed out at once', async (t) => {
+  const { server, workingCourier } = await openScene(t);
+  const { phone, courier } = await workingCourier();
+  await phone.sees('No orders right now');
+  await server.dispatch('PATCH', `/dispatch/couriers/${courier.id}`, { active: false });
+  await phone.byId('sign-in').waitFor();
+  assert.equal(await phone.page.evaluate(() => localStorage.session), undefined);
+});
+
+test('the app notices when the server closes presence after 16 hours', async (t) => {
+  const { server, workingCourier } = await openScene(t);
+  const { phone } = await workingCourier();
+  await phone.sees('No orders right now');
+  server.clock.advance(16 * HOUR + 1000);
+  await phone.sees('Turn on presence to see orders');
+  assert.equal(await phone.byText('Presence off').count(), 1);
+});
+
+test("the language follows the phone's, can be chosen, and is remembered", async (t) => {
+  const { server, workingCourier } = await openScene(t);
+  const { phone } = await workingCourier({ locale: 'es-ES' });
+  await server.createOrder();
+  await phone.sees(/^6,50\s€$/);
+  await phone.tap('tab-settings');
+  await phone.page.getByRole('radio', { name: 'English' }).click();
+  await phone.sees('Sign out');
+  await phone.page.reload();
+  await phone.sees('€6.50');
+  assert.equal(await phone.page.locator('html').getAttribute('lang'), 'en');
+});
+
+test("the schedule and earnings follow the service's days and currency, not the phone's", async (t) => {
+  const { server, workingCourier } = await openScene(t, {
+    settings: { timeZone: 'Asia/Tokyo', currency: 'JPY' },
+  });
+  // Monday 1 February, 00:30 in Tokyo, is still Sunday in January on the phone.
+  server.clock.set(Date.parse('2027-01-31T15:30:00Z'));
+  const { phone, courier, hold } = await workingCourier({ timezoneId: 'America/Los_Angeles' });
+  const shift = { startAt: '2027-02-02T13:00:00Z', endAt: '2027-02-02T17:00:00Z', zoneId: 'Ginza' };
+  await server.dispatch('POST', '/dispatch/shifts', { ...shift, courierId: courier.id });
+  await hold('delivered', { payout: '650' });
+  server.clock.advance(1.5 * HOUR);
+
+  await phone.tap('tab-schedule');
+  await phone.sees('1 h 30 min');
+  assert.equal(await phone.byId('shift-mark').count(), 2);
+  await phone.tap('day-2027-02-03');
+  await phone.sees(/^22:00 – 0?2:00$/);
+  await phone.sees('Zone Ginza');
+
+  await phone.tap('tab-earnings');
+  assert.match(await phone.byId('earnings-2027-02-01').innerText(), /1 delivery · 1 h 30 min\s+JP¥650$/);
+  await phone.button('Previous week').click();
+  await phone.sees('Nothing this week');
+  await phone.context.setOffline(true);
+  await phone.button('Previous week').click();
+  await phone.sees('No connection');
+  await phone.context.setOffline(false);
+  await phone.sees('Nothing this week');
+});

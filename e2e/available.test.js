@@ -1,0 +1,229 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { eventually } from './support/eventually.js';
+import { fingerOn, interceptSocket } from './support/faults.js';
+import { north, onDuty, orderAt } from './support/fleet.js';
+import { openScene } from './support/scene.js';
+
+const cardOf = (phone, order) => phone.byId(`order-${order.id}`);
+
+const listShows = (phone, orders) =>
+  eventually(async () => {
+    const shown = await phone
+      .byId(/^order-/)
+      .evaluateAll((cards) => cards.map((card) => card.dataset.testid));
+    assert.deepEqual(
+      shown,
+      orders.map(({ id }) => `order-${id}`),
+    );
+  });
+
+async function choosing(t, options) {
+  const scene = await openScene(t);
+  const worker = await scene.workingCourier(options);
+  await worker.phone.tap('tab-available');
+  return { ...scene, ...worker };
+}
+
+async function publishAtDistances(server, count) {
+  const orders = [];
+  for (let index = 0; index < count; index += 1) orders.push(await orderAt(server, 500 + index * 50, 1500));
+  return orders;
+}
+
+test('a new order appears by itself, with what a courier needs to choose', async (t) => {
+  const { server, phone } = await choosing(t);
+  await phone.sees('No orders right now');
+  const items = [{ name: 'Wine', quantity: 12, weightKg: 1.2, fragile: true }];
+  const order = await orderAt(server, 500, 1500, {
+    items,
+    payout: '8.40',
+    venue: { type: 'dark_store', name: 'Swift' },
+  });
+  const text = await cardOf(phone, order).innerText();
+  // 700 m and 1,400 m of streets at 15 km/h take 8.4 minutes, and the stops 5, of an allowance of 31.
+  for (const part of [
+    'Swift',
+    'Dark store',
+    '€8.40',
+    '€4.00/km',
+    '17 min to spare',
+    '700 m to the venue',
+    '1.4 km on to Garden Street',
+    '31 min',
+    '12 items',
+    'Fragile',
+    'Heavy',
+  ]) {
+    assert.ok(text.includes(part), `${part} in ${text}`);
+  }
+});
+
+test('with an order in hand, cards say what they do to it, and a warning blocks nothing', async (t) => {
+  const { server, phone, order: inHand } = await choosing(t, { holding: ['accepted'] });
+  const alongside = await server.createOrder({ venueId: inHand.venueId });
+  const farAway = await orderAt(server, 3000, 4500);
+  assert.match(await cardOf(phone, alongside).innerText(), /\+3 min, all on time[^]*Same venue/);
+  assert.match(await cardOf(phone, farAway).innerText(), /About \d+ min late/);
+  await cardOf(phone, farAway).click();
+  await phone.confirm(farAway, 'accepted');
+});
+
+test('sorting, filtering and setting aside work, and are remembered', async (t) => {
+  const { server, phone } = await choosing(t);
+  const near = await orderAt(server, 200, 1200, { payout: '4.00' });
+  const rich = await orderAt(server, 900, 4000, { payout: '9.00', venue: { type: 'restaurant' } });
+  const quick = await orderAt(server, 400, 500, { payout: '5.00' });
+  async function choose(role, name) {
+    await phone.tap('sort-and-filter');
+    await phone.page.getByRole(role, { name, exact: true }).click();
+    await phone.button('Done').click();
+  }
+
+  await listShows(phone, [near, quick, rich]);
+  await choose('radio', 'Best pay per km');
+  await listShows(phone, [quick, near, rich]);
+  await choose('radio', 'Best pay');
+  await listShows(phone, [rich, quick, near]);
+  await phone.tap(`set-aside-${quick.id}`);
+  await choose('checkbox', 'Restaurant');
+  await phone.page.reload();
+  await listShows(phone, [near]);
+
+  await choose('checkbox', 'Shop');
+  await phone.sees('Your filters hide every order');
+  await phone.button('Clear filters').click();
+  await phone.tap('show-set-aside');
+  await listShows(phone, [quick]);
+  await phone.tap(`set-aside-${quick.id}`);
+  await phone.button('Back to available orders').click();
+  await listShows(phone, [rich, quick, near]);
+});
+
+test('a tap during a burst of offers opens the order that was under the finger', async (t) => {
+  const { server, phone } = await choosing(t);
+  const [above, wanted] = await publishAtDistances(server, 2);
+  await listShows(phone, [above, wanted]);
+
+  const finger = await fingerOn(phone, cardOf(phone, wanted));
+  await Promise.all([10, 20, 30].map((meters) => orderAt(server, meters, 1000)));
+  await (await onDuty(server)).take(above);
+  await phone.sees('3 new');
+  await cardOf(phone, above).getByText('Just taken').waitFor();
+  await listShows(phone, [above, wanted]);
+  await finger.lift();
+  await phone.page.getByRole('heading', { name: `Order ${wanted.code}` }).waitFor();
+});
+
+test('a scrolled list holds still, and whoever is looking at an order when it goes returns to their place', async (t) => {
+  const { server, phone } = await choosing(t);
+  const orders = await publishAtDistances(server, 8);
+  const wanted = cardOf(phone, orders[5]);
+  await wanted.scrollIntoViewIfNeeded();
+  await phone.page.waitForTimeout(300);
+  const place = await wanted.boundingBox();
+
+  const nearest = await orderAt(server, 10, 1000);
+  await phone.sees('1 new');
+  await wanted.click();
+  await phone.sees('Take order');
+  await (await onDuty(server)).take(orders[5]);
+  await phone.sees('Order already taken');
+  await wanted.getByText('Just taken').waitFor();
+  assert.deepEqual(await wanted.boundingBox(), place);
+
+  await phone.tap('new-offers');
+  await cardOf(phone, nearest).waitFor();
+  assert.equal(await wanted.count(), 0);
+});
+
+test('the list follows the courier, and refills past the nearest hundred', async (t) => {
+  const { server, phone } = await choosing(t);
+  const distant = await orderAt(server, 7000, 7500);
+  const nearby = await publishAtDistances(server, 1);
+  await listShows(phone, nearby);
+  const { lat, lon } = north(6500);
+  await phone.context.setGeolocation({ latitude: lat, longitude: lon });
+  await listShows(phone, [distant]);
+
+  for (let count = 0; count < 101; count += 1) await orderAt(server, 7100 + count, 7500);
+  await phone.page.reload();
+  await phone.page.getByRole('tab', { name: 'Available, 100' }).waitFor();
+  const refill = phone.page.waitForResponse(/scope=available/);
+  await server.dispatch('POST', `/dispatch/orders/${distant.id}/cancel`, {});
+  await cardOf(phone, distant).waitFor({ state: 'detached' });
+  await refill;
+  await phone.page.getByRole('tab', { name: 'Available, 100' }).waitFor();
+});
+
+test('a silently dead socket is noticed, and what it missed arrives', async (t) => {
+  const link = {};
+  const { server, phone } = await choosing(t, { prepare: (page) => interceptSocket(page, link) });
+  await listShows(phone, await publishAtDistances(server, 1));
+  await phone.page.waitForTimeout(500);
+  link.dead = true;
+  const missed = await server.createOrder();
+  await cardOf(phone, missed).waitFor();
+  await eventually(() => assert.ok(link.opened >= 2));
+});
+
+test('a dropped reply to Take order is checked, and the order is kept', async (t) => {
+  const { server, phone, onServer } = await choosing(t);
+  const order = await server.createOrder();
+  await phone.open(order, 'available');
+  await phone.page.route('**/take', (route) => route.fetch().then(() => route.abort()));
+  await phone.tap('step-button');
+  await phone.sees('Checking if it is yours…');
+  const { deadlineAt } = await onServer(order);
+  await phone.page.unrouteAll({ behavior: 'wait' });
+  await phone.sees('Arrived at venue');
+  assert.equal((await onServer(order)).deadlineAt, deadlineAt);
+});
+
+test('at the limit and offline, the disabled button says why', async (t) => {
+  const { server, phone, orders } = await choosing(t, { holding: ['accepted', 'accepted', 'accepted'] });
+  const offer = await server.createOrder();
+  await phone.sees('Finish an order first');
+  await cardOf(phone, offer).click();
+  await phone.sees('You hold 3 orders. Finish one first.');
+  assert.equal(await phone.byId('step-button').isDisabled(), true);
+
+  await server.dispatch('POST', `/dispatch/orders/${orders[0].id}/cancel`, {});
+  await eventually(async () => assert.equal(await phone.byId('step-button').isEnabled(), true));
+  await phone.context.setOffline(true);
+  await phone.sees('Taking an order needs the network');
+});
+
+test('no position, a failing server and no network never read "No orders right now"', async (t) => {
+  const silenceLocation = (page) =>
+    page.addInitScript(() => sessionStorage.found || (navigator.geolocation.getCurrentPosition = () => {}));
+  const { phone } = await choosing(t, { prepare: silenceLocation });
+  async function saysInstead(text) {
+    await phone.sees(text);
+    assert.equal(await phone.byText('No orders right now').count(), 0);
+  }
+  await saysInstead('Finding your position');
+
+  const headers = { 'x-server-time': String(Date.now()) };
+  await phone.page.route(/scope=available/, (route) =>
+    route.fulfill({ status: 503, headers, json: { code: 'unavailable' } }),
+  );
+  await phone.page.evaluate(() => (sessionStorage.found = true));
+  await phone.page.reload();
+  await saysInstead('The server has a problem');
+  await phone.page.unrouteAll();
+  await phone.sees('No orders right now');
+
+  await phone.context.setOffline(true);
+  await saysInstead('No connection');
+});
+
+test('an assigned order arrives live, and is confirmed with Take order', async (t) => {
+  const { server, phone, courier, onServer } = await choosing(t);
+  await phone.sees('No orders right now');
+  const order = await server.createOrder({ courierId: courier.id });
+  await phone.sees('New order assigned to you');
+  await phone.open(order);
+  await phone.confirm(order, 'accepted');
+  assert.equal((await onServer(order)).status, 'accepted');
+});

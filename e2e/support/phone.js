@@ -1,0 +1,93 @@
+import { CENTRE } from '../../server/test/support/testServer.js';
+
+const STEP_LABELS = {
+  accepted: 'Take order',
+  at_venue: 'Arrived at venue',
+  picked_up: 'Check the order',
+  at_guest: 'Arrived at guest',
+  delivered: 'Delivered',
+};
+
+/** A courier's browser, with the moves that tests and benchmarks share. `options` are Playwright's. */
+export async function openPhone(browser, server, { prepare, ...options } = {}) {
+  const context = await browser.newContext({
+    viewport: { width: 390, height: 844 },
+    locale: 'en-GB',
+    hasTouch: true,
+    permissions: ['geolocation'],
+    geolocation: { latitude: CENTRE.lat, longitude: CENTRE.lon },
+    ...options,
+  });
+  context.setDefaultTimeout(15_000);
+  const page = await context.newPage();
+  const crashes = [];
+  page.on('pageerror', (error) => crashes.push(error.stack));
+  await prepare?.(page);
+  await page.goto(server.url);
+  return { ...movesOn(page), context, crashes };
+}
+
+export function movesOn(page) {
+  // Screens under the top one stay in the page, hidden.
+  const byId = (id) => page.getByTestId(id).filter({ visible: true });
+  const byText = (text) =>
+    page.getByText(text, { exact: typeof text === 'string' }).filter({ visible: true });
+  const button = (name) => page.getByRole('button', { name, exact: true });
+  const tap = (id) => byId(id).click();
+
+  const moves = {
+    page,
+    byId,
+    byText,
+    button,
+    tap,
+    sees: (text) => byText(text).first().waitFor(),
+    loses: (text) => byText(text).first().waitFor({ state: 'detached' }),
+    back: () => button('Back').click(),
+
+    async submitSignIn({ login, password }) {
+      await byId('login').fill(login);
+      await byId('password').fill(password);
+      await tap('sign-in');
+    },
+    async signIn(courier) {
+      await moves.submitSignIn(courier);
+      await byId('tab-orders').waitFor();
+    },
+    async turnPresenceOn() {
+      await tap('tab-settings');
+      await tap('presence-switch');
+      await page.getByTestId('presence-switch').and(page.locator('[aria-checked=true]')).waitFor();
+      await tap('tab-orders');
+    },
+    async open(order, tab = 'assigned') {
+      await tap('tab-orders');
+      await tap(`tab-${tab}`);
+      await tap(`order-${order.id}`);
+      await byId('step-button').waitFor();
+    },
+    async tickAll(order) {
+      for (const item of order.items) await tap(`check-item-${item.id}`);
+      await tap('package-intact');
+    },
+    /** Confirms each of `steps` on the open order, through the pickup check where one is due. */
+    async confirm(order, ...steps) {
+      for (const step of steps) {
+        await byId('step-button').filter({ hasText: STEP_LABELS[step] }).click();
+        if (step === 'picked_up') {
+          await moves.tickAll(order);
+          await tap('step-button');
+        }
+        await byId(`event-${step}`).waitFor();
+      }
+    },
+    /** The outbox as it is on disk. */
+    storedEntries: () =>
+      page.evaluate(() =>
+        Object.entries(localStorage)
+          .filter(([key]) => key.startsWith('courier/') && key.includes('/entry/'))
+          .map(([, text]) => JSON.parse(text).value),
+      ),
+  };
+  return moves;
+}

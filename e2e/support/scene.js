@@ -1,0 +1,48 @@
+import assert from 'node:assert/strict';
+import { after } from 'node:test';
+import { launchChromium } from '../../scripts/support/chromium.js';
+import { startTestServer } from '../../server/test/support/testServer.js';
+import { onDuty } from './fleet.js';
+import { openPhone } from './phone.js';
+
+const browser = await launchChromium();
+after(() => browser.close());
+
+/** A server of the test's own, and browsers on it. An uncaught error in any page fails the test. */
+export async function openScene(test, serverOptions) {
+  const server = await startTestServer(serverOptions);
+  const phones = [];
+  test.after(async () => {
+    await Promise.all(phones.map((phone) => phone.context.close()));
+    await server.close();
+    assert.deepEqual(
+      phones.flatMap((phone) => phone.crashes),
+      [],
+    );
+  });
+
+  async function newPhone(options) {
+    const phone = await openPhone(browser, server, options);
+    phones.push(phone);
+    return phone;
+  }
+
+  /** A signed-in courier with presence on, who holds one order for each status in `holding`. */
+  async function workingCourier({ holding = [], ...options } = {}) {
+    const worker = await onDuty(server);
+    const orders = [];
+    for (const status of holding) orders.push(await worker.hold(status));
+    const phone = await newPhone(options);
+    await phone.signIn(worker.courier);
+    return { ...worker, phone, orders, order: orders[0] };
+  }
+
+  async function guestOf(order) {
+    const { page } = await newPhone();
+    await page.goto(`${server.url}/t/${order.trackingToken}`);
+    return { page, seesStage: (status) => page.locator(`body[data-status=${status}]`).waitFor() };
+  }
+
+  const onServer = (order) => server.dispatch('GET', `/dispatch/orders/${order.id}`);
+  return { server, newPhone, workingCourier, guestOf, onServer };
+}

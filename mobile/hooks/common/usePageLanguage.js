@@ -1,0 +1,2 @@
+/** Only a web page has to declare its language. */
+export function usePageLanguage() {}

@@ -1,0 +1,18 @@
+import { isAtStop } from '@courier-delivery/rules';
+import { useEffect, useRef, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { radii } from '../../constants/theme';
+
+const SHORT_PHONE_HEIGHT = 720;
+
+/** Brings each new stage into view. At a stop, a short phone gives the map's room to the code and the note. */
+export function useLeadingScroll(status) {
+  const page = useRef(null);
+  const [mapHeight, setMapHeight] = useState(0);
+  const short = useWindowDimensions().height < SHORT_PHONE_HEIGHT;
+  const y = short && isAtStop(status) ? Math.max(0, mapHeight - radii.sheet) : 0;
+  useEffect(() => {
+    page.current.scrollTo({ y, animated: false });
+  }, [status, y]);
+  return { page, onMapLayout: ({ nativeEvent }) => setMapHeight(nativeEvent.layout.height) };
+}

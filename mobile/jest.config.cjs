@@ -1,0 +1,26 @@
+const UNTRANSPILED = [
+  '(jest-)?react-native.*',
+  '@react-native.*',
+  'expo.*',
+  '@expo.*',
+  '@react-navigation',
+  '@reduxjs/toolkit',
+  'immer',
+  'react-redux',
+  'standard-navigation',
+];
+
+const project = (platform) => ({
+  preset: `jest-expo/${platform}`,
+  displayName: platform,
+  testMatch: ['<rootDir>/test/native/*.test.js'],
+  setupFilesAfterEnv: ['<rootDir>/test/native/nativeModules.js'],
+  transformIgnorePatterns: [`/node_modules/(?!(${UNTRANSPILED.join('|')})/)`],
+  moduleNameMapper: {
+    // Only the Node builds of these two reach a real server.
+    '^axios$': require.resolve('axios'),
+    '^ws$': require.resolve('ws'),
+  },
+});
+
+module.exports = { projects: ['ios', 'android'].map(project), testTimeout: 120_000 };

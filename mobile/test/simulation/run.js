@@ -1,0 +1,26 @@
+// Usage: node run.js [stories] [first seed]
+import fc from 'fast-check';
+import { startTestServer } from '../../../server/test/support/testServer.js';
+import { anyStory } from './actions.js';
+import { playStory } from './story.js';
+
+const [stories = 10_000, firstSeed = 1] = process.argv.slice(2).map(Number);
+const STORIES_PER_SERVER = 100;
+let taps = 0;
+
+for (let done = 0; done < stories; done += STORIES_PER_SERVER) {
+  const server = await startTestServer();
+  const otherCourier = await server.createCourier();
+  const property = fc.asyncProperty(anyStory, async (story) => {
+    taps += await playStory(server, otherCourier, story);
+  });
+  for (
+    let seed = firstSeed + done;
+    seed < firstSeed + Math.min(stories, done + STORIES_PER_SERVER);
+    seed += 1
+  ) {
+    await fc.assert(property, { seed, numRuns: 1, unbiased: true, endOnFailure: !process.env.SHRINK });
+  }
+  await server.close();
+}
+console.log(`${stories} stories held, with ${taps} taps.`);

@@ -1,0 +1,23 @@
+// Module hooks that take one safeguard out of the code as Node loads it, to show that the simulation notices.
+import { register } from 'node:module';
+import { isMainThread } from 'node:worker_threads';
+
+const SABOTAGES = {
+  idCheck: ['/server/orders/steps.js', /const first = step\.id &&/, 'const first = false &&'],
+  writeBeforeAdvance: [
+    '/store/outbox/taps.js',
+    /if \(!\(await isSaved\(/,
+    'dispatch(entryQueued(entry)); $&',
+  ],
+};
+
+if (isMainThread) register(import.meta.url);
+
+export async function load(url, context, nextLoad) {
+  const [file, safeguard, replacement] = SABOTAGES[process.env.SABOTAGE];
+  const loaded = await nextLoad(url, context);
+  if (!url.endsWith(file)) return loaded;
+  const source = String(loaded.source);
+  if (!safeguard.test(source)) throw new Error(`${file} no longer contains ${safeguard}`);
+  return { ...loaded, source: source.replace(safeguard, replacement) };
+}

@@ -1,0 +1,29 @@
+import assert from 'node:assert/strict';
+import { spawnSync } from 'node:child_process';
+import { join } from 'node:path';
+import { test } from 'node:test';
+
+const STORIES = '300';
+const RUN = join(import.meta.dirname, 'run.js');
+
+test('no story loses, repeats or reorders a tap', () => {
+  const { stdout, stderr } = spawnSync(process.execPath, [RUN, STORIES], { encoding: 'utf8' });
+  assert.match(stdout, /^300 stories held/, stderr);
+});
+
+for (const [sabotage, name] of [
+  ['idCheck', "the server's id check"],
+  ['writeBeforeAdvance', 'writing before advancing'],
+]) {
+  test(`the simulation fails without ${name}`, () => {
+    const { stderr } = spawnSync(
+      process.execPath,
+      ['--import', import.meta.resolve('./sabotage.js'), RUN, STORIES],
+      {
+        encoding: 'utf8',
+        env: { ...process.env, SABOTAGE: sabotage },
+      },
+    );
+    assert.match(stderr, /Property failed[^]*AssertionError/);
+  });
+}

@@ -1,0 +1,132 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { createLocalPushGateway } from '../../services/pushGateway.js';
+import { CENTRE } from '../../../server/test/support/testServer.js';
+import { setPreference } from '../../store/device/preferences.js';
+import { goLive } from '../../store/live/goLive.js';
+import { refreshAll } from '../../store/refreshAll.js';
+import { createDeliveryWorld } from '../support/deliveryWorld.js';
+import { server } from '../support/sharedServer.js';
+
+/** The app's live jobs on a stand-in phone whose timers, socket and place in front the test controls. */
+async function goLiveHolding(t, ...holding) {
+  const outside = { ring: t.mock.fn(), show: t.mock.fn() };
+  const keep = (name) => (value) => {
+    outside[name] = value;
+    return () => delete outside[name];
+  };
+  const services = {
+    appState: { watchFront: keep('setFront') },
+    network: { onChange: keep('changeNetwork') },
+    location: { watch: keep('location') },
+    connectSocket: (handlers) => ({ close: keep('socket')(handlers), hurry() {} }),
+    createPushGateway: (options) => createLocalPushGateway({ ...options, newId: () => 'id' }),
+    feedback: { confirm() {}, ring: outside.ring },
+    notifications: { show: outside.show, setDeadlineWarnings: (warnings) => (outside.warnings = warnings) },
+  };
+  const world = await createDeliveryWorld(server, holding, { services });
+  t.mock.timers.enable({ apis: ['setTimeout', 'setInterval'] });
+  t.after(world.app.dispatch(goLive(world.app)));
+
+  /** Resolves to the requests that `act` led to. */
+  async function requestsAfter(act) {
+    world.network.requests.length = 0;
+    await act();
+    await world.network.settle();
+    return world.network.requests.map(({ url }) => url);
+  }
+  await requestsAfter(() => outside.setFront(true));
+  await requestsAfter(() => outside.location.onFix(CENTRE));
+  await requestsAfter(outside.socket.onReady);
+  return { world, outside, requestsAfter, wait: (ms) => requestsAfter(() => t.mock.timers.tick(ms)) };
+}
+
+test('the lists are polled every 30 seconds, and only while the socket is down', async (t) => {
+  const { outside, wait, requestsAfter } = await goLiveHolding(t);
+  assert.deepEqual(await wait(6 * 60_000), []);
+  await requestsAfter(() => outside.socket.onDown({}));
+  assert.deepEqual(await wait(29_000), []);
+  assert.deepEqual((await wait(1000)).sort(), ['/me', '/orders', '/orders']);
+});
+
+test('the app does not stay offline on working Wi-Fi, though no event says that it works', async (t) => {
+  const { world, wait } = await goLiveHolding(t, 'accepted');
+  world.setNetwork('lostRequest');
+  await world.confirm(world.order, 'at_venue');
+  for (let round = 0; round < 10; round += 1) await wait(4000);
+  assert.equal(world.state().device.offline, true);
+  world.setNetwork('fine');
+  await wait(4000);
+  assert.equal(world.state().device.offline, false);
+  assert.equal(world.shown(world.order).events.at(-1).pendingSync, false);
+});
+
+test('a step is saved and sent while the location service hangs', async (t) => {
+  const { world, outside } = await goLiveHolding(t, 'accepted');
+  world.phone.elapsedMs += 10 * 60_000;
+  await world.confirm(world.order, 'at_venue');
+  assert.ok(outside.location, 'the watch is running, and gives no fix');
+  assert.equal((await world.onServer(world.order)).status, 'at_venue');
+});
+
+test('the position is reported every 15 seconds with an order in hand, and never from the background', async (t) => {
+  const { outside, wait } = await goLiveHolding(t, 'accepted');
+  assert.deepEqual(await wait(15_000), ['/me/position']);
+  outside.setFront(false);
+  assert.deepEqual([await wait(60_000), outside.location], [[], undefined]);
+});
+
+test('the list is fetched again once the courier has moved 100 metres', async (t) => {
+  const { outside, requestsAfter } = await goLiveHolding(t);
+  const moveTo = (degrees) =>
+    requestsAfter(() => outside.location.onFix({ ...CENTRE, lat: CENTRE.lat + degrees }));
+  assert.deepEqual([await moveTo(0.0005), await moveTo(0.001)], [[], ['/orders']]);
+});
+
+test('an assignment alerts once, however many ways it arrives, and not with notifications off', async (t) => {
+  const { world, outside, requestsAfter } = await goLiveHolding(t);
+  async function assign() {
+    const { id } = await server.createOrder({ courierId: world.courier.id });
+    const order = (await world.call('GET', `/orders/${id}`)).body;
+    await requestsAfter(() => outside.socket.onEvent({ type: 'assigned', order }));
+    await world.run(refreshAll());
+  }
+  await assign();
+  assert.equal(outside.ring.mock.callCount(), 1);
+  await world.run(setPreference('notifications', false));
+  await assign();
+  assert.equal(outside.ring.mock.callCount(), 1);
+});
+
+test('a burst of new offers rings once', async (t) => {
+  const { world, outside } = await goLiveHolding(t);
+  for (let count = 0; count < 3; count += 1) {
+    server.clock.advance(1000);
+    await server.createOrder();
+    await world.run(refreshAll());
+  }
+  assert.equal(outside.ring.mock.callCount(), 1);
+});
+
+test('the notification toggle governs the push token and the 5-minute warning', async (t) => {
+  const { world, outside } = await goLiveHolding(t, 'accepted');
+  const pushToken = async () => (await world.call('GET', '/me')).body.courier.pushToken;
+  assert.deepEqual(
+    [await pushToken(), outside.warnings.map(({ code }) => code)],
+    ['local-id', [world.order.code]],
+  );
+  await world.run(setPreference('notifications', false));
+  assert.deepEqual([await pushToken(), outside.warnings], [null, []]);
+});
+
+test('only a gateway that is asked to emits test messages', (t) => {
+  t.mock.timers.enable({ apis: ['setInterval'] });
+  const heard = [];
+  for (const testMessages of [true, false]) {
+    createLocalPushGateway({ testMessages, newId: () => 'id' }).onMessage((message) =>
+      heard.push([testMessages, message]),
+    );
+  }
+  t.mock.timers.tick(5 * 60_000);
+  assert.deepEqual(heard, [[true, { type: 'test' }]]);
+});

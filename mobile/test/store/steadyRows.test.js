@@ -1,0 +1,28 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { arrangeRows, sweepRows } from '../../utils/steadyRows.js';
+
+const orders = (ids) => [...ids].map((id) => ({ id }));
+const arrange = (rows, ids, held, dismissed = []) => arrangeRows(rows, orders(ids), { held, dismissed });
+/** Gone rows are in capitals. */
+const picture = (rows) => rows.map(({ order, gone }) => (gone ? order.id.toUpperCase() : order.id)).join('');
+const start = arrange([], 'abc', false);
+
+test('while held, nothing joins, leaves or changes place', () => {
+  assert.equal(picture(arrange(start, 'xcya', true)), 'aBc');
+});
+
+test('at rest, new rows join, and a gone one greys in place and leaves at the second sweep', () => {
+  const rows = arrange(start, 'acd', false);
+  assert.deepEqual([rows, sweepRows(rows), sweepRows(sweepRows(rows))].map(picture), ['aBcd', 'aBcd', 'acd']);
+});
+
+test('a row that the courier dismissed goes at once', () => {
+  assert.equal(picture(arrange(start, 'ac', true, ['b'])), 'ac');
+});
+
+test('arranging again changes nothing, so the list settles in one pass', () => {
+  const latest = orders('xay');
+  const rows = arrangeRows(start, latest, { held: false, dismissed: [] });
+  assert.equal(arrangeRows(rows, latest, { held: false, dismissed: [] }), rows);
+});

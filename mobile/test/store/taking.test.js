@@ -1,0 +1,116 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { onDuty } from '../../../e2e/support/fleet.js';
+import { CENTRE } from '../../../server/test/support/testServer.js';
+import { takeFix } from '../../store/device/position.js';
+import { refreshOffers } from '../../store/offers/refresh.js';
+import { loseOrder, receiveOrder } from '../../store/orders/receive.js';
+import { takeOrder } from '../../store/orders/take.js';
+import { refreshAll } from '../../store/refreshAll.js';
+import { courierHolding, server } from '../support/sharedServer.js';
+
+const isTake = ({ url }) => url.endsWith('/take');
+
+async function lookingAtOffer(...holding) {
+  const world = await courierHolding(...holding);
+  const offer = await server.createOrder();
+  await world.run(takeFix(CENTRE));
+  await world.run(refreshOffers());
+  const takes = () => world.network.requests.filter(isTake).length;
+  return { world, offer, takes, phase: () => world.state().orders.taking[offer.id] };
+}
+
+test('a double tap takes once', async () => {
+  const { world, offer, takes } = await lookingAtOffer();
+  world.app.dispatch(takeOrder(offer.id));
+  await world.run(takeOrder(offer.id));
+  assert.deepEqual([takes(), world.shown(offer).status], [1, 'accepted']);
+});
+
+test('after a dropped reply the app checks, and the winner keeps the first deadline', async () => {
+  const { world, offer, phase } = await lookingAtOffer();
+  world.setNetwork('lostReply');
+  await world.run(takeOrder(offer.id));
+  const { deadlineAt } = await world.onServer(offer);
+  assert.equal(phase(), 'checking');
+
+  world.setNetwork('fine');
+  await world.run(refreshOffers());
+  assert.equal(world.shown(offer).status, 'available', 'leaving the list does not count as losing it');
+  await world.network.release();
+  assert.deepEqual([phase(), world.shown(offer).deadlineAt], [undefined, deadlineAt]);
+});
+
+test('after 30 seconds the app only reads the order', async () => {
+  const { world, offer, takes, phase } = await lookingAtOffer();
+  world.setNetwork('lostRequest');
+  await world.run(takeOrder(offer.id));
+  world.phone.elapsedMs += 30_000;
+  world.setNetwork('fine');
+  await world.network.release();
+  assert.deepEqual([takes(), phase(), world.state().notices.passing.kind], [1, undefined, 'notTaken']);
+  assert.equal((await world.onServer(offer)).status, 'available');
+});
+
+for (const [fate, status] of [
+  ['lostRequest', undefined],
+  ['lostReply', 'accepted'],
+]) {
+  test(`a restart after a take's ${fate} never takes, and shows what is true`, async () => {
+    const { world, offer, takes } = await lookingAtOffer();
+    world.setNetwork(fate);
+    await world.run(takeOrder(offer.id));
+    world.setNetwork('fine');
+    await world.restart();
+    await world.run(refreshAll());
+    await world.network.release();
+    assert.deepEqual([takes(), world.shown(offer)?.status], [1, status]);
+  });
+}
+
+for (const [words, spoil] of Object.entries({
+  taken: async ({ offer }) => (await onDuty(server)).take(offer),
+  cancelled: ({ world, offer }) => world.cancel(offer),
+  presenceOff: ({ world }) => world.call('POST', '/presence/stop', {}),
+  async orderLimit({ world }) {
+    for (let held = 0; held < 3; held += 1) await world.hold('accepted');
+  },
+})) {
+  test(`a refused take has its own words: ${words}`, async () => {
+    const scene = await lookingAtOffer();
+    await spoil(scene);
+    await scene.world.run(takeOrder(scene.offer.id));
+    const { orders, notices } = scene.world.state();
+    assert.equal(orders.gone[scene.offer.id]?.reason ?? notices.passing.kind, words);
+  });
+}
+
+test('a slow list neither revives an offer that has gone nor drops one that came meanwhile', async () => {
+  const { world, offer } = await lookingAtOffer();
+  world.setNetwork('lateReply');
+  await world.run(refreshOffers());
+  const fresh = (await world.call('GET', `/orders/${(await server.createOrder()).id}`)).body;
+  await world.run(receiveOrder(fresh));
+  await world.run(loseOrder(offer.id, offer.version + 1, 'taken'));
+  await world.network.release();
+  assert.deepEqual([world.shown(offer), world.shown(fresh).status], [undefined, 'available']);
+});
+
+test('offers are never stored on the phone', async () => {
+  const { world, offer } = await lookingAtOffer();
+  assert.equal(world.shown(offer).guestLabel, 'Maria');
+  assert.doesNotMatch([...world.phone.disk].join(), /Maria/);
+});
+
+test('a held order that is missing from the list is looked up, and dropped only if it is no longer ours', async () => {
+  const world = await courierHolding('accepted');
+  const assigned = await server.createOrder({ courierId: world.courier.id });
+  await world.run(refreshAll());
+  await world.cancel(world.order);
+  await server.dispatch('POST', `/dispatch/orders/${assigned.id}/assign`, {
+    courierId: (await server.createCourier()).id,
+  });
+  await world.run(refreshAll());
+  await world.restart();
+  assert.deepEqual([world.shown(world.order).status, world.shown(assigned)], ['cancelled', undefined]);
+});

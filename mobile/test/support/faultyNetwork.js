@@ -1,0 +1,62 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
+
+const PORTAL = { status: 200, headers: { 'content-type': 'text/html' }, data: '<h1>Accept our terms</h1>' };
+const timeOut = () => Promise.reject(new Error('timeout'));
+
+/** An axios adapter into a Fastify app, where `network.fateOf(request)` names what befalls each request. */
+export function createFaultyNetwork(app) {
+  let busy = 0;
+  const delayed = [];
+  const later = () => new Promise((resolve) => delayed.push(resolve));
+
+  async function deliver(request) {
+    busy += 1;
+    const reply = await app.inject(request);
+    busy -= 1;
+    return { status: reply.statusCode, headers: reply.headers, data: reply.body };
+  }
+  const deliverLater = (request) => void later().then(() => deliver(request));
+  const breakDown = (status) => ({
+    status,
+    headers: { 'x-server-time': String(network.serverNow()) },
+    data: '{"code":"unavailable"}',
+  });
+
+  const FATES = {
+    fine: deliver,
+    lostRequest: timeOut,
+    lostReply: (request) => deliver(request).then(timeOut),
+    lateRequest: (request) => timeOut(deliverLater(request)),
+    lateReply: (request) => deliver(request).then((reply) => later().then(() => reply)),
+    doubled: (request) => deliver(request).finally(() => deliverLater(request)),
+    serverError: () => breakDown(503),
+    errorAfterCommit: (request) => deliver(request).then(() => breakDown(500)),
+    throttled: () => breakDown(429),
+    portal: () => PORTAL,
+    portalSignIn: () => ({ ...PORTAL, status: 401 }),
+  };
+
+  const network = {
+    fates: Object.keys(FATES),
+    fateOf: () => 'fine',
+    serverNow: Date.now,
+    requests: [],
+    async adapter({ method, url, params, headers, data }) {
+      const request = { method, url, query: params, headers: headers.toJSON(), payload: data };
+      network.requests.push(request);
+      return FATES[network.fateOf(request)](request);
+    },
+    /** The app's own waits end, like whatever the network has held up, at `release()`. */
+    sleep: later,
+    /** Resolves once nothing more will happen without a `release()`. */
+    async settle() {
+      do await nextTurn();
+      while (busy > 0);
+    },
+    async release() {
+      delayed.splice(0).forEach((resolve) => resolve());
+      await network.settle();
+    },
+  };
+  return network;
+}
