@@ -20,11 +20,23 @@ function impatientSocket() {
   return socket.setTimeout(15_000, () => socket.destroy());
 }
 
+const statementNames = new Map();
+
+/** Names each statement, so that a connection parses and plans it once. The program has a bounded set of them. */
+class PreparingClient extends pg.Client {
+  query(text, values) {
+    if (!values?.length) return super.query(text);
+    if (!statementNames.has(text)) statementNames.set(text, `s${statementNames.size}`);
+    return super.query({ name: statementNames.get(text), text, values });
+  }
+}
+
 export async function openPostgres(connectionString, deliver) {
   const connection = { connectionString, connectionTimeoutMillis: 3000, keepAlive: true };
   const listener = await listenForEvents(connection, deliver);
   const pool = new pg.Pool({
     ...connection,
+    Client: PreparingClient,
     types,
     max: 10,
     stream: impatientSocket,

@@ -1,4 +1,5 @@
 import { LogController } from 'fastify';
+import { SECOND } from '../time.js';
 
 /**
  * Addresses hold tracking tokens and positions, and database errors quote rows. So a request is logged by
@@ -13,6 +14,17 @@ export const loggingOptions = (level, stream = process.stderr) => ({
   logger: { level, stream, serializers },
   logController: new LogController({ disableRequestLogging: true }),
 });
+
+let nextOutageLogAt = 0;
+
+/** An outage fails every request in the same way, so it is logged at most once a second. */
+export function logFailure(request, err, status) {
+  if (status === 503) {
+    if (performance.now() < nextOutageLogAt) return;
+    nextOutageLogAt = performance.now() + SECOND;
+  }
+  request.log.error({ err, req: request }, 'request failed');
+}
 
 export function logRequests(app) {
   app.addHook('onResponse', (request, reply, done) => {

@@ -1,6 +1,7 @@
 import { isOutage, isUniqueViolation } from '../db/failures.js';
 import { ApiError, conflict, notFound, unavailable } from '../errors.js';
 import { LIMITS } from '../limits.js';
+import { logFailure } from './logging.js';
 
 function toApiError(error) {
   if (error instanceof ApiError) return error;
@@ -15,7 +16,7 @@ function toApiError(error) {
 
 export function sendError(error, request, reply) {
   const { status, code, message, extra } = toApiError(error);
-  if (status >= 500) request.log.error({ err: error, req: request }, 'request failed');
+  if (status >= 500) logFailure(request, error, status);
   if (extra.retryAfter) reply.header('retry-after', extra.retryAfter);
   reply
     .code(status)

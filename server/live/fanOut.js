@@ -12,60 +12,59 @@ const RESYNC = { type: 'resync' };
 const orderMessage = (type, order) => ({ type, orderId: order.id, version: order.version, order });
 
 /**
- * What each committed event means for this process's sockets. The audience is read from the database, so
- * any position or presence that has been acknowledged already counts, whichever process took it.
+ * For each type of committed event, a function that gives `{to, message}`, or nothing if there is nobody to
+ * tell. The audience is read from the database, so any position or presence that has been acknowledged
+ * already counts, whichever process took it.
  */
-function createHandlers(service, connections) {
+function createComposers(service, connections) {
   const { db } = service;
   const radius = offerRadiusMeters(service.settings);
 
-  const tellOwner =
-    (type) =>
-    async ({ orderId, courierId }) => {
-      if (connections.of(courierId).length === 0) return;
-      const order = await findRow(db, 'orders', orderId);
-      if (order.courierId !== courierId) return;
-      connections.tell([courierId], orderMessage(type, await viewOrderAsCourier(db, order, courierId)));
-    };
+  async function toOwner(type, { orderId, courierId }) {
+    if (connections.of(courierId).length === 0) return;
+    const order = await findRow(db, 'orders', orderId);
+    if (order.courierId !== courierId) return;
+    return { to: [courierId], message: orderMessage(type, await viewOrderAsCourier(db, order, courierId)) };
+  }
 
   return {
     async orderOffered({ orderId }) {
       const order = await findRow(db, 'orders', orderId);
       if (order.status !== 'available') return;
-      const audience = await presentCourierIdsNear(service, venuePoint(order), radius);
-      connections.tell(audience, orderMessage('offered', toCourierOrder(order)));
+      return {
+        to: await presentCourierIdsNear(service, venuePoint(order), radius),
+        message: orderMessage('offered', toCourierOrder(order)),
+      };
     },
 
     async offerWithdrawn({ orderId, version, reason, venue, ownerId }) {
       const nearby = await presentCourierIdsNear(service, venue, radius + WITHDRAWAL_MARGIN_METERS);
-      const audience = nearby.filter((courierId) => courierId !== ownerId);
-      connections.tell(audience, { type: 'withdrawn', orderId, version, reason });
+      return {
+        to: nearby.filter((courierId) => courierId !== ownerId),
+        message: { type: 'withdrawn', orderId, version, reason },
+      };
     },
 
-    orderAssigned: tellOwner('assigned'),
-    orderCancelled: tellOwner('cancelled'),
-    orderReassigned: ({ orderId, version, courierId }) =>
-      connections.tell([courierId], { type: 'withdrawn', orderId, version, reason: 'reassigned' }),
-    presenceExpired: ({ courierId }) => connections.tell([courierId], RESYNC),
-
-    sessionsEnded({ courierId, tokenHash }) {
-      for (const { socket, session } of connections.of(courierId)) {
-        if (!tokenHash || session.tokenHash === tokenHash) socket.close(CLOSE_CODES.sessionEnded);
-      }
-    },
+    orderAssigned: (event) => toOwner('assigned', event),
+    orderCancelled: (event) => toOwner('cancelled', event),
+    orderReassigned: async ({ orderId, version, courierId }) => ({
+      to: [courierId],
+      message: { type: 'withdrawn', orderId, version, reason: 'reassigned' },
+    }),
+    presenceExpired: async ({ courierId }) => ({ to: [courierId], message: RESYNC }),
 
     async eventsMissed() {
       for (const { socket, session } of connections.all()) {
         if (!(await findSession(service, session.tokenHash))) socket.close(CLOSE_CODES.sessionEnded);
       }
-      connections.tell(connections.courierIds(), RESYNC);
+      return { to: connections.courierIds(), message: RESYNC };
     },
   };
 }
 
-/** Passes committed events on to sockets one at a time, so that they arrive in the order they happened. */
+/** Passes committed events on to sockets. Messages are composed side by side, and sent in the events' order. */
 export function fanOut(service, connections, log) {
-  let queue = Promise.resolve();
+  let sent = Promise.resolve();
 
   // The event is lost, and only a fresh connection is sure to check its session and refetch.
   function giveUp(err) {
@@ -73,9 +72,18 @@ export function fanOut(service, connections, log) {
     connections.all().forEach(({ socket }) => socket.close(CLOSE_CODES.tryLater));
   }
 
-  for (const [type, handle] of Object.entries(createHandlers(service, connections))) {
+  for (const [type, compose] of Object.entries(createComposers(service, connections))) {
     service.committed.on(type, (event) => {
-      if (!connections.isEmpty()) queue = queue.then(() => handle(event)).catch(giveUp);
+      if (connections.isEmpty()) return;
+      sent = Promise.all([compose(event).catch(giveUp), sent]).then(([letter]) => {
+        if (letter) connections.tell(letter.to, letter.message);
+      });
     });
   }
+
+  service.committed.on('sessionsEnded', ({ courierId, tokenHash }) => {
+    for (const { socket, session } of connections.of(courierId)) {
+      if (!tokenHash || session.tokenHash === tokenHash) socket.close(CLOSE_CODES.sessionEnded);
+    }
+  });
 }
