@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '../components/common/Icon';
-import { Text } from '../components/common/Text';
+import { BAR_GROWTH, Text } from '../components/common/Text';
 import { Touchable } from '../components/common/Touchable';
 import { colors, layout } from '../constants/theme';
 import { useTexts } from '../hooks/common/useTexts';
@@ -36,7 +36,11 @@ export function TabBar({ state, navigation, insets }) {
               size={22}
               color={selected ? colors.brand : colors.muted}
             />
-            <Text variant="caption" color={selected ? colors.ink : colors.muted} maxFontSizeMultiplier={1.25}>
+            <Text
+              variant="caption"
+              color={selected ? colors.ink : colors.muted}
+              maxFontSizeMultiplier={BAR_GROWTH}
+            >
               {t(`tabs.${name}`)}
             </Text>
             <View style={[styles.dot, selected && styles.litDot]} />

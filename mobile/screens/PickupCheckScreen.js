@@ -1,7 +1,9 @@
+import { useDeferredValue } from 'react';
 import { BackBar } from '../components/common/BackBar';
 import { Screen } from '../components/common/Screen';
 import { PickedUpButton } from '../components/delivery/PickedUpButton';
 import { PickupList } from '../components/delivery/PickupList';
+import { ProgressStrip } from '../components/delivery/ProgressStrip';
 import { ReportProblemButton } from '../components/reports/ReportProblemButton';
 import { useTexts } from '../hooks/common/useTexts';
 import { useLeaveWhen, useOrder } from '../hooks/delivery/useOrder';
@@ -9,11 +11,17 @@ import { useLeaveWhen, useOrder } from '../hooks/delivery/useOrder';
 export function PickupCheckScreen({ route }) {
   const { t } = useTexts();
   const order = useOrder(route.params.orderId);
-  useLeaveWhen(order?.status !== 'at_venue');
+  // The new stage shows here first, so that the tap is answered before the screens change.
+  useLeaveWhen(useDeferredValue(order?.status !== 'at_venue'));
   if (!order) return null;
   return (
     <Screen
-      header={<BackBar title={t('pickup.title')} action={<ReportProblemButton order={order} />} />}
+      header={
+        <>
+          <BackBar title={t('pickup.title')} action={<ReportProblemButton order={order} />} />
+          <ProgressStrip order={order} />
+        </>
+      }
       footer={<PickedUpButton order={order} />}
     >
       <PickupList order={order} />

@@ -3,6 +3,7 @@ import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, layout, sizes } from '../../constants/theme';
 import { Notices } from '../notices/Notices';
+import { BAR_GROWTH, TextGrowth } from './Text';
 
 /** Notices sit between the content and the footer, so that neither a row nor the step button moves for one. */
 export function Screen({ header, footer, children }) {
@@ -10,7 +11,9 @@ export function Screen({ header, footer, children }) {
   const focused = useIsFocused();
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
-      <View style={[styles.header, { paddingTop: top }]}>{header}</View>
+      <View style={[styles.header, { paddingTop: top }]}>
+        <TextGrowth value={BAR_GROWTH}>{header}</TextGrowth>
+      </View>
       <View style={layout.fill}>{children}</View>
       {focused && <Notices />}
       {footer ? <View style={styles.footer}>{footer}</View> : null}

@@ -1,15 +1,20 @@
-import { Text as NativeText } from 'react-native';
+import { createContext, useContext } from 'react';
+import { Text as NativeText, useWindowDimensions } from 'react-native';
 import { colors, typeScale } from '../../constants/theme';
 
 /** Text that is already large grows less, so that it still fits a narrow phone at 200%. */
 const GROWTH = { digits: 1.2, title: 1.3, figure: 1.4, action: 1.5 };
 
+/** How far the system's text size may enlarge the text below. Bars that never scroll away lower it. */
+export const TextGrowth = createContext(2);
+export const BAR_GROWTH = 1.2;
+
+/** Whether text is so large that things side by side should stack. */
+export const useLargeText = () => useWindowDimensions().fontScale > 1.3;
+
 export function Text({ variant = 'body', color = colors.ink, style, ...props }) {
+  const most = Math.min(useContext(TextGrowth), GROWTH[variant] ?? Infinity);
   return (
-    <NativeText
-      maxFontSizeMultiplier={GROWTH[variant] ?? 2}
-      style={[typeScale[variant], { color }, style]}
-      {...props}
-    />
+    <NativeText maxFontSizeMultiplier={most} style={[typeScale[variant], { color }, style]} {...props} />
   );
 }

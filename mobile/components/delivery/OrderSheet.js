@@ -1,4 +1,6 @@
 import { isActive, isOver, isTakeable, remainingStops } from '@courier-delivery/rules';
+import { useIsFocused } from '@react-navigation/native';
+import { useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, layout, radii } from '../../constants/theme';
 import { useTrip } from '../../hooks/delivery/useTrip';
@@ -13,25 +15,40 @@ import { ProgressCard } from './ProgressCard';
 import { StopCard } from './StopCard';
 import { TimelineCard } from './TimelineCard';
 
+const nextStopOf = (order) => (isOver(order.status) ? 'pickup' : remainingStops(order)[0].kind);
+
+function Particulars({ order }) {
+  const { status, events } = order;
+  return (
+    <>
+      {isActive(status) && <OtherOrders orderId={order.id} />}
+      {!isOver(status) && (
+        <StopCard order={order} kind={nextStopOf(order) === 'pickup' ? 'handover' : 'pickup'} />
+      )}
+      <ContentsCard order={order} />
+      {events.length > 0 && <TimelineCard events={events} />}
+    </>
+  );
+}
+
 /** The map above, and a sheet of cards below that leads with what matters now. */
-export function OrderSheet({ order }) {
-  const trip = useTrip(order);
+export function OrderSheet({ order: latest }) {
+  // A tap draws the new stage first. The map and the cards further down follow a frame later.
+  const lagging = useDeferredValue(latest);
+  const order = useIsFocused() ? latest : lagging;
+  const trip = useTrip(lagging);
   const { status } = order;
   const { page, onMapLayout } = useLeadingScroll(status);
   const over = isOver(status);
-  const nextStop = over ? 'pickup' : remainingStops(order)[0].kind;
   return (
     <Page ref={page} style={styles.page}>
-      {!over && <MapPreview order={order} trip={trip} onLayout={onMapLayout} />}
+      {!over && <MapPreview orderId={order.id} trip={trip} onLayout={onMapLayout} />}
       <View style={[layout.page, !over && styles.sheet]}>
         {over && <OutcomeCard order={order} />}
         {isTakeable(status) && <OfferSummary order={order} trip={trip} />}
         {(isActive(status) || status === 'delivered') && <ProgressCard order={order} />}
-        <StopCard order={order} kind={nextStop} />
-        {isActive(status) && <OtherOrders orderId={order.id} />}
-        {!over && <StopCard order={order} kind={nextStop === 'pickup' ? 'handover' : 'pickup'} />}
-        <ContentsCard order={order} />
-        {order.events.length > 0 && <TimelineCard events={order.events} />}
+        <StopCard order={order} kind={nextStopOf(order)} />
+        <Particulars order={lagging} />
       </View>
     </Page>
   );

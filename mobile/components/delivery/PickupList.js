@@ -7,6 +7,7 @@ import { SwitchRow } from '../common/SwitchRow';
 import { Text } from '../common/Text';
 import { CheckItem } from './CheckItem';
 import { OrderCode } from './OrderCode';
+import { perOrder } from './perOrder';
 
 function Heading({ order }) {
   const { t } = useTexts();
@@ -40,7 +41,7 @@ function PackageSwitch({ orderId }) {
   );
 }
 
-export function PickupList({ order }) {
+export const PickupList = perOrder(function PickupList({ order }) {
   return (
     <FlatList
       data={order.items}
@@ -50,7 +51,7 @@ export function PickupList({ order }) {
       contentContainerStyle={styles.content}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   content: { padding: sizes.gutter },

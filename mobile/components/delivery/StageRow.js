@@ -14,7 +14,13 @@ export function StageRow({ status }) {
   const { t } = useTexts();
   const progress = t('pickup.progress', { done: STAGES.indexOf(status) + 1, total: STAGES.length });
   return (
-    <View accessible role="img" aria-label={`${t(`status.${status}`)}, ${progress}`} style={styles.row}>
+    <View
+      accessible
+      testID={`stage-${status}`}
+      role="img"
+      aria-label={`${t(`status.${status}`)}, ${progress}`}
+      style={styles.row}
+    >
       {STAGES.map((stage, index) => (
         <Fragment key={stage}>
           {index > 0 && <View style={[styles.link, hasReached(status, stage) && styles.passed]} />}

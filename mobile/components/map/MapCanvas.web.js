@@ -78,9 +78,13 @@ export function MapCanvas({ pins, routes, frame, padding, interactive }) {
         east: bounds.getEast(),
       });
     });
-    // A screen in the stack has no size until it is shown.
+    // A screen in the stack has no size while it is hidden. Coming back at the same size needs no redraw.
+    let size;
     const observer = new ResizeObserver(([{ contentRect }]) => {
-      if (contentRect.height > 0) setMap({ leaflet: created.invalidateSize() });
+      const newSize = `${contentRect.width}×${contentRect.height}`;
+      if (contentRect.height === 0 || newSize === size) return;
+      size = newSize;
+      setMap({ leaflet: created.invalidateSize() });
     });
     observer.observe(container.current);
     return () => {

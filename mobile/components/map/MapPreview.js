@@ -13,7 +13,7 @@ const LEAST_HEIGHT = 148;
 const MOST_HEIGHT = 240;
 const WITHOUT_MAP_HEIGHT = 96;
 
-export function MapPreview({ order, trip, onLayout }) {
+export function MapPreview({ orderId, trip, onLayout }) {
   const { t } = useTexts();
   const navigation = useNavigation();
   const spare = useWindowDimensions().height - ROOM_FOR_THE_REST;
@@ -25,7 +25,7 @@ export function MapPreview({ order, trip, onLayout }) {
         kind="floating"
         icon="navigate"
         label={t('map.route')}
-        onPress={() => navigation.navigate('RouteMap', { orderId: order.id })}
+        onPress={() => navigation.navigate('RouteMap', { orderId })}
         style={styles.route}
       />
     </View>

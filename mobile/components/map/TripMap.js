@@ -1,4 +1,3 @@
-import { useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, fonts } from '../../constants/theme';
 import { useTexts } from '../../hooks/common/useTexts';
@@ -12,8 +11,7 @@ import { mapShapes } from './mapShapes';
 export function TripMap({ trip, padding, interactive = false }) {
   const { t } = useTexts();
   const credit = useMapCredit();
-  // A step shows first, and the map follows.
-  const shapes = mapShapes(useDeferredValue(trip));
+  const shapes = mapShapes(trip);
   return (
     <View style={styles.ground}>
       {CAN_DRAW_MAP && (

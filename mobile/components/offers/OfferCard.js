@@ -1,12 +1,12 @@
 import { memo } from 'react';
-import { PixelRatio, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { colors, sizes } from '../../constants/theme';
 import { useTexts } from '../../hooks/common/useTexts';
 import { useOfferAssessment } from '../../hooks/offers/useOfferAssessment';
 import { Card } from '../common/Card';
 import { Chip } from '../common/Chip';
 import { IconButton } from '../common/IconButton';
-import { Text } from '../common/Text';
+import { Text, useLargeText } from '../common/Text';
 import { CardFooter } from '../common/CardFooter';
 import { LoadMarks } from '../orders/LoadMarks';
 import { StopLine } from '../orders/StopLine';
@@ -18,7 +18,7 @@ import { VerdictChip } from './VerdictChip';
 export const OfferCard = memo(function OfferCard({ offer, gone, isSetAside, onOpen, onSetAside }) {
   const { t, format } = useTexts();
   const { toVenueMeters, toGuestMeters, payPerKm, verdict, sameVenue } = useOfferAssessment(offer);
-  const verdictLines = PixelRatio.getFontScale() > 1.2 ? 2 : 1;
+  const verdictLines = useLargeText() ? 2 : 1;
   return (
     <View style={gone && styles.gone}>
       <Card testID={`order-${offer.id}`} disabled={gone} onPress={() => onOpen(offer.id)}>

@@ -3,17 +3,18 @@ import { VENUE_ICONS } from '../../constants/appearances';
 import { colors, layout, radii, sizes } from '../../constants/theme';
 import { useTexts } from '../../hooks/common/useTexts';
 import { Icon } from '../common/Icon';
-import { Text } from '../common/Text';
+import { Text, useLargeText } from '../common/Text';
 
 /** The top of an order card. `children` go at its right. */
 export function VenueHeading({ venue, code, children }) {
   const { t } = useTexts();
+  const stacked = useLargeText();
   return (
-    <View style={styles.heading}>
+    <View style={[styles.heading, stacked && styles.stacked]}>
       <View style={styles.tile}>
         <Icon name={VENUE_ICONS[venue.type]} size={24} />
       </View>
-      <View style={layout.fill}>
+      <View style={stacked ? styles.wideName : layout.fill}>
         <Text variant="heading" numberOfLines={4}>
           {venue.name}
         </Text>
@@ -21,7 +22,7 @@ export function VenueHeading({ venue, code, children }) {
           {[code, t(`venue.${venue.type}`)].filter(Boolean).join(' · ')}
         </Text>
       </View>
-      <View style={styles.end}>{children}</View>
+      <View style={!stacked && styles.end}>{children}</View>
     </View>
   );
 }
@@ -35,5 +36,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.section,
     backgroundColor: colors.brandTint,
   },
+  stacked: { flexWrap: 'wrap' },
+  wideName: { flexGrow: 1, flexBasis: '70%' },
   end: { alignItems: 'flex-end' },
 });

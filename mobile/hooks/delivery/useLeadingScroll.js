@@ -1,4 +1,5 @@
 import { isAtStop } from '@courier-delivery/rules';
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { radii } from '../../constants/theme';
@@ -7,12 +8,13 @@ const SHORT_PHONE_HEIGHT = 720;
 
 /** Brings each new stage into view. At a stop, a short phone gives the map's room to the code and the note. */
 export function useLeadingScroll(status) {
+  const focused = useIsFocused();
   const page = useRef(null);
   const [mapHeight, setMapHeight] = useState(0);
   const short = useWindowDimensions().height < SHORT_PHONE_HEIGHT;
   const y = short && isAtStop(status) ? Math.max(0, mapHeight - radii.sheet) : 0;
   useEffect(() => {
-    page.current.scrollTo({ y, animated: false });
-  }, [status, y]);
+    if (focused) page.current.scrollTo({ y, animated: false });
+  }, [status, y, focused]);
   return { page, onMapLayout: ({ nativeEvent }) => setMapHeight(nativeEvent.layout.height) };
 }

@@ -1,4 +1,5 @@
 import { planTrip } from '@courier-delivery/rules';
+import { useDeferredValue } from 'react';
 import { useSelector } from 'react-redux';
 import { selectPosition } from '../../store/device/slice';
 import { selectActiveOrders, selectAssignedOrders } from '../../store/orders/selectors';
@@ -18,7 +19,8 @@ function selectEmptyState({ device, orders }) {
 }
 
 export const useHeldOrders = () => ({
-  active: useOrdersInSequence(),
+  // The list is usually under Order detail, whose own redraw goes first.
+  active: useDeferredValue(useOrdersInSequence()),
   assigned: useSelector(selectAssignedOrders),
   emptyState: useSelector(selectEmptyState),
 });

@@ -27,6 +27,8 @@ const reportPosition = () =>
   });
 
 function watchLocation(store, location) {
+  // After a while out of sight, the courier may be anywhere.
+  if (!store.dispatch(recentFix())) store.dispatch(deviceChanged({ position: null }));
   return location.watch({
     onFix: (point) => store.dispatch(takeFix(point)),
     onPermission: (granted) => store.dispatch(deviceChanged({ locationDenied: !granted })),

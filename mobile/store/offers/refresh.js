@@ -1,4 +1,5 @@
 import { accountThunk } from '../accountThunk.js';
+import { recentCoordinates } from '../device/position.js';
 import { selectPosition } from '../device/slice.js';
 import { offersListed } from '../orders/slice.js';
 import { selectPresenceOn } from '../session/slice.js';
@@ -7,12 +8,14 @@ import { offersFailed } from './slice.js';
 
 export const refreshOffers = () =>
   accountThunk(async ({ account, call, dispatch, getState }) => {
-    const position = selectPosition(getState());
-    if (!position || !selectPresenceOn(getState())) return;
+    if (!selectPosition(getState()) || !selectPresenceOn(getState())) return;
 
     const request = ++account.offerRequests;
     const knownBefore = selectKnownOffers(getState()).map((offer) => offer.id);
-    const reply = await call({ url: '/orders', params: { scope: 'available', ...position } });
+    const reply = await call({
+      url: '/orders',
+      params: { scope: 'available', ...dispatch(recentCoordinates()) },
+    });
     if (request < account.offersAnswered || !selectPresenceOn(getState())) return;
     account.offersAnswered = request;
     dispatch(reply.kind === 'ok' ? offersListed({ offers: reply.data, knownBefore }) : offersFailed());

@@ -1,4 +1,5 @@
 import { accountThunk } from '../accountThunk.js';
+import { selectEntries } from '../outbox/slice.js';
 import { selectPresenceOn } from '../session/slice.js';
 import { storeOrder } from '../storage/orderCopies.js';
 import { tidyShelf } from '../storage/tidyShelf.js';
@@ -24,7 +25,9 @@ export const receiveOrder = (order) =>
     } else if (isNews(getState().orders, order)) {
       await inTurn(async () => {
         if (!isNews(getState().orders, order)) return;
-        await storeOrder(account.shelf, order).catch(services.crashReports.record);
+        await storeOrder(account.shelf, order, selectEntries(getState(), order.id)).catch(
+          services.crashReports.record,
+        );
         dispatch(orderReceived(order));
       });
       dispatch(tidyShelf());

@@ -5,11 +5,12 @@ import { selectCheck, selectGate, selectOrder } from '../orders/selectors.js';
 import { isSaved } from '../storage/isSaved.js';
 import { storeOrder } from '../storage/orderCopies.js';
 import { replayOutbox } from './replay.js';
-import { entryQueued } from './slice.js';
+import { entryQueued, selectEntries } from './slice.js';
 
-async function writeEntry({ shelf, courierId }, order, entry) {
+async function writeEntry({ shelf, courierId }, state, entry) {
+  const order = state.orders.byId[entry.orderId];
   // After a restart the entry can be shown only on top of its order.
-  if (order?.courierId === courierId) await storeOrder(shelf, order);
+  if (order?.courierId === courierId) await storeOrder(shelf, order, selectEntries(state, order.id));
   await shelf.put('entry', entry.id, entry);
 }
 
@@ -32,7 +33,7 @@ const queue = (orderId, describe) =>
         at,
         pendingSync: true,
       };
-      if (!(await isSaved(writeEntry(account, getState().orders.byId[orderId], entry), scope))) return false;
+      if (!(await isSaved(writeEntry(account, getState(), entry), scope))) return false;
       dispatch(entryQueued(entry));
       return true;
     });

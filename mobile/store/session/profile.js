@@ -24,5 +24,5 @@ export const refreshProfile = () =>
     return true;
   });
 
-export const sendPushToken = (pushToken, options) =>
-  accountThunk(({ call }) => call({ method: 'patch', url: '/me', data: { pushToken }, ...options }));
+export const sendPushToken = (pushToken) =>
+  accountThunk(({ call }) => call({ method: 'patch', url: '/me', data: { pushToken } }));

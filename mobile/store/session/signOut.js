@@ -5,11 +5,10 @@ import { replayOutbox } from '../outbox/replay.js';
 import { selectWaitingCount } from '../outbox/slice.js';
 import { closeAccount } from './closeAccount.js';
 import { stopPresence } from './presence.js';
-import { sendPushToken } from './profile.js';
 import { selectPresenceOn } from './slice.js';
 
 // Signing out must work in a basement too, so the server gets only a moment.
-const BRIEFLY = { timeout: 3000 };
+const LOGOUT_TIMEOUT_MS = 3000;
 
 /** `confirm({unsent, active, presenceOn})` is asked when signing out would leave something behind. */
 export const signOut = (confirm) =>
@@ -25,8 +24,7 @@ export const signOut = (confirm) =>
     };
     if (Object.values(leftBehind).some(Boolean) && !(await confirm(leftBehind))) return;
 
-    const cleared = await dispatch(sendPushToken(null, BRIEFLY));
-    if (cleared?.kind !== 'unreachable')
-      await call({ method: 'post', url: '/auth/logout', data: {}, ...BRIEFLY });
+    // This also clears the push token.
+    await call({ method: 'post', url: '/auth/logout', data: {}, timeout: LOGOUT_TIMEOUT_MS });
     await dispatch(closeAccount({ expired: false }));
   });

@@ -9,9 +9,16 @@ const storedCopies = (shelf) =>
 
 export const storedOrderIds = (shelf) => storedCopies(shelf).map(({ orderId }) => orderId);
 
-export async function storeOrder(shelf, order) {
+/** `entries` are the order's unsettled ones. Without them, this copy could show an earlier stage after a restart. */
+export async function storeOrder(shelf, order, entries) {
   const id = copyId(order.id, order.version);
-  if (!shelf.idsOf('order').includes(id)) await shelf.put('order', id, order);
+  if (shelf.idsOf('order').includes(id)) return;
+  // Another browser tab may have settled and removed them.
+  if (entries.length > 0) await shelf.relist('entry/');
+  for (const entry of entries) {
+    if (!shelf.idsOf('entry').includes(entry.id)) await shelf.put('entry', entry.id, entry);
+  }
+  await shelf.put('order', id, order);
 }
 
 /** Oldest first, so that being killed half-way never leaves an older copy in charge. */
@@ -23,13 +30,13 @@ async function removeCopies(shelf, orderId, belowVersion) {
   for (const version of versions) await shelf.remove('order', copyId(orderId, version));
 }
 
-export async function keepOnly(shelf, order) {
-  await storeOrder(shelf, order);
+export async function keepOnly(shelf, order, entries) {
+  await storeOrder(shelf, order, entries);
   await removeCopies(shelf, order.id, order.version);
 }
 
 export async function removeOrder(shelf, orderId) {
   // A copy that another browser tab wrote would otherwise bring the order back.
-  await shelf.discover(`order/${orderId}/`);
+  await shelf.relist(`order/${orderId}/`);
   await removeCopies(shelf, orderId, Infinity);
 }

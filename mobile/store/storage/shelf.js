@@ -39,9 +39,10 @@ export function createShelf(storage, owner) {
     return keys.filter((key) => key.startsWith(prefix + start)).map((key) => key.slice(prefix.length));
   }
 
-  /** Learns of the records whose `<kind>/<id>` begins with `start`, whoever wrote them. */
-  async function discover(start) {
-    for (const name of await namesOnDisk(start)) known.add(name);
+  /** Learns what another browser tab has done to the records whose `<kind>/<id>` begins with `start`. */
+  async function relist(start) {
+    const onDisk = await namesOnDisk(start);
+    known = new Set([...[...known].filter((name) => !name.startsWith(start)), ...onDisk]);
   }
 
   async function read(name) {
@@ -70,5 +71,5 @@ export function createShelf(storage, owner) {
     return { records, unreadable: found.filter(({ value }) => value === undefined).map(({ kind }) => kind) };
   }
 
-  return { load, discover, put, remove, idsOf };
+  return { load, relist, put, remove, idsOf };
 }

@@ -15,7 +15,7 @@ async function tidyOrder({ shelf, settled, courierId }, state, orderId) {
   const leftovers = [...settled.values()].filter((entry) => entry.orderId === orderId);
 
   // An entry leaves the disk only after what it led to is there. Until then a restart simply repeats it.
-  await (keep ? keepOnly(shelf, order) : removeOrder(shelf, orderId));
+  await (keep ? keepOnly(shelf, order, selectEntries(state, orderId)) : removeOrder(shelf, orderId));
   for (const entry of leftovers) {
     const refusal = state.notices.refusedReports[entry.id];
     if (refusal) await shelf.put('refusedReport', entry.id, refusal);

@@ -1,5 +1,5 @@
 import { isActive, nextStatus, REPORT_REASONS } from '@courier-delivery/rules';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { dismissCancellation } from '../../store/notices/dismiss.js';
 import { selectUnseenCancellations } from '../../store/orders/selectors.js';
 import { replayOutbox } from '../../store/outbox/replay.js';

@@ -1,5 +1,5 @@
 // Usage: node run.js [stories] [first seed]
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { startTestServer } from '../../../server/test/support/testServer.js';
 import { anyStory } from './actions.js';
 import { playStory } from './story.js';

@@ -4,6 +4,7 @@ import { createLocalPushGateway } from '../../services/pushGateway.js';
 import { CENTRE } from '../../../server/test/support/testServer.js';
 import { setPreference } from '../../store/device/preferences.js';
 import { goLive } from '../../store/live/goLive.js';
+import { selectOffersState } from '../../store/offers/selectors.js';
 import { refreshAll } from '../../store/refreshAll.js';
 import { createDeliveryWorld } from '../support/deliveryWorld.js';
 import { server } from '../support/sharedServer.js';
@@ -81,6 +82,15 @@ test('the list is fetched again once the courier has moved 100 metres', async (t
   const moveTo = (degrees) =>
     requestsAfter(() => outside.location.onFix({ ...CENTRE, lat: CENTRE.lat + degrees }));
   assert.deepEqual([await moveTo(0.0005), await moveTo(0.001)], [[], ['/orders']]);
+});
+
+test('back in front after a ride, the app looks for its position instead of sending the old one', async (t) => {
+  const { world, outside, requestsAfter } = await goLiveHolding(t, 'picked_up');
+  outside.setFront(false);
+  world.phone.elapsedMs += 10 * 60_000;
+  await requestsAfter(() => outside.setFront(true));
+  assert.equal(selectOffersState(world.state()), 'locating');
+  assert.ok(world.network.requests.every(({ query }) => query?.lat === undefined));
 });
 
 test('an assignment alerts once, however many ways it arrives, and not with notifications off', async (t) => {
