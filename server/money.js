@@ -2,7 +2,7 @@ import { invalid } from './errors.js';
 
 const digitsByCurrency = new Map();
 
-export function decimalPlaces(currency) {
+function decimalPlaces(currency) {
   if (!digitsByCurrency.has(currency)) {
     const format = new Intl.NumberFormat('en', { style: 'currency', currency });
     digitsByCurrency.set(currency, format.resolvedOptions().maximumFractionDigits);

@@ -121,6 +121,11 @@ test('a refusal names the field, nested or not', async (t) => {
 test('a body is read as JSON whatever its content type, and may be empty', async (t) => {
   const { server, courier } = await scene(t);
   const { token } = courier;
+  const untyped = await fetch(`${server.url}/presence/start`, {
+    method: 'POST',
+    headers: { authorization: `Bearer ${token}` },
+  });
+  assert.equal((await untyped.json()).endedAt, null);
   for (const type of ['application/json', 'application/x-www-form-urlencoded', 'text/plain']) {
     const headers = { 'content-type': type };
     assert.equal((await send(server.url, 'POST', '/presence/start', { token, headers })).status, 200);
