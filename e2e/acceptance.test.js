@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { eventually } from './support/eventually.js';
+import { eventually } from '../server/test/support/waiting.js';
 import { openScene } from './support/scene.js';
 
 const RED = 'rgb(185, 28, 28)';

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { eventually } from './support/eventually.js';
+import { eventually } from '../server/test/support/waiting.js';
 import { fingerOn, interceptSocket } from './support/faults.js';
 import { north, onDuty, orderAt } from './support/fleet.js';
 import { openScene } from './support/scene.js';

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { STAGES, STEPS } from '../rules/index.js';
-import { eventually } from './support/eventually.js';
+import { eventually } from '../server/test/support/waiting.js';
 import { interceptSocket, isApi } from './support/faults.js';
 import { movesOn } from './support/phone.js';
 import { openScene } from './support/scene.js';

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { STAGES } from '../rules/index.js';
-import { eventually } from './support/eventually.js';
+import { eventually } from '../server/test/support/waiting.js';
 import { skewClock } from './support/faults.js';
 import { openScene } from './support/scene.js';
 

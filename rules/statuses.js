@@ -2,7 +2,7 @@
 export const STAGES = ['accepted', 'at_venue', 'picked_up', 'at_guest', 'delivered'];
 /** The stages that a courier confirms after taking the order. */
 export const STEPS = STAGES.slice(1);
-export const ACTIVE_STATUSES = STAGES.slice(0, -1);
+const ACTIVE_STATUSES = STAGES.slice(0, -1);
 export const STATUSES = ['available', 'assigned', ...STAGES, 'cancelled'];
 
 export const isTakeable = (status) => status === 'available' || status === 'assigned';

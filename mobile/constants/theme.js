@@ -7,7 +7,6 @@ export const colors = {
   line: '#E4E4E7',
   page: '#F4F4F5',
   card: '#FFFFFF',
-  inset: '#FAFAFA',
   you: '#2563EB',
   land: '#E9E7E2',
   scrim: 'rgba(28, 28, 30, 0.5)',

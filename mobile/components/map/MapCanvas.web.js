@@ -59,7 +59,6 @@ export function MapCanvas({ pins, routes, frame, padding, interactive }) {
   useEffect(() => {
     const created = Leaflet.map(container.current, {
       ...Object.fromEntries(GESTURES.map((gesture) => [gesture, interactive])),
-      preferCanvas: true,
       zoomControl: false,
       attributionControl: false,
       keyboard: false,

@@ -21,7 +21,7 @@ export const selectKnownOffers = listSelector([(state) => state.orders.byId], (b
   Object.values(byId).filter((order) => order.status === 'available'),
 );
 
-export const selectNearestOffers = listSelector([selectKnownOffers, selectPosition], (offers, from) =>
+const selectNearestOffers = listSelector([selectKnownOffers, selectPosition], (offers, from) =>
   from ? sorted(offers, from, 'nearest').slice(0, MAX_OFFERS_LISTED) : [],
 );
 
