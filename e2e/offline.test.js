@@ -52,7 +52,9 @@ test('three orders are delivered offline across a reload, and replay needs no ev
   }
   await phone.sees('Offline. 12 steps wait to be sent.');
 
+  await phone.tap('tab-earnings');
   await heal();
+  await phone.sees('3 deliveries');
   for (const order of orders) await serverReaches(order, STAGES);
   await (await guestOf(orders[2])).seesStage('delivered');
   await phone.loses(/offline/i);

@@ -7,44 +7,52 @@ import { Text } from '../common/Text';
 import { StopDot } from '../orders/StopDot';
 import { OrderCode } from './OrderCode';
 
-/** The venue or the guest. On the way the address leads; once there, the code and the name. */
+function GuestNote({ text }) {
+  return (
+    <View style={styles.note}>
+      <Icon name="chatbubble-ellipses" size={18} color={tones.warn.color} />
+      <Text selectable variant="strong" style={layout.fill}>
+        {text}
+      </Text>
+    </View>
+  );
+}
+
+/** The venue or the guest. On the way the address leads; once there, the code, the name and the note. */
 export function StopCard({ order, kind }) {
   const { t } = useTexts();
   const { venue, status } = order;
   const pickup = kind === 'pickup';
   const there = status === (pickup ? 'at_venue' : 'at_guest');
   const [name, address] = pickup ? [venue.name, venue.address] : [order.guestLabel, order.guestAddress];
+  const venueType = t(`venue.${venue.type}`);
+  const note = !pickup && order.guestNote ? <GuestNote text={order.guestNote} /> : null;
   return (
     <Card style={styles.card}>
-      {there && <OrderCode code={order.code} />}
-      <View style={styles.label}>
-        <StopDot kind={kind} />
-        <Text role="heading" variant="label" color={colors.muted} style={layout.fill}>
-          {pickup ? `${t('detail.pickup')} · ${t(`venue.${venue.type}`)}` : t('detail.handover')}
-        </Text>
-      </View>
-      <View>
-        <Text selectable variant="action">
-          {there ? name : address}
-        </Text>
-        <Text selectable variant="strong" color={colors.mutedOnGrey}>
-          {there ? address : name}
-        </Text>
-      </View>
-      {!pickup && order.guestNote ? (
-        <View style={styles.note}>
-          <Icon name="chatbubble-ellipses" size={18} color={tones.warn.color} />
-          <Text selectable variant="strong" style={layout.fill}>
-            {order.guestNote}
+      {there ? (
+        <OrderCode code={order.code} />
+      ) : (
+        <View style={styles.label}>
+          <StopDot kind={kind} />
+          <Text role="heading" variant="label" color={colors.muted} style={layout.fill}>
+            {pickup ? `${t('detail.pickup')} · ${venueType}` : t('detail.handover')}
           </Text>
         </View>
-      ) : null}
+      )}
+      <Text selectable variant="action">
+        {there ? name : address}
+      </Text>
+      {there && note}
+      <Text selectable variant="strong" color={colors.mutedOnGrey}>
+        {there ? [pickup && venueType, address].filter(Boolean).join(' · ') : name}
+      </Text>
+      {!there && note}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 6 },
+  card: { gap: 4 },
   label: { ...layout.row, gap: 8 },
   note: { ...layout.row, gap: 8, padding: 10, borderRadius: radii.section, backgroundColor: tones.warn.tint },
 });

@@ -5,10 +5,10 @@ import { readFromServer } from '../../store/accountThunk';
 import { selectOffline } from '../../store/device/slice';
 
 /**
- * Reads `url`, unless it is null, and again whenever the screen or the network returns.
+ * Reads `url`, unless it is null, and again whenever the screen or the network returns or `freshness` changes.
  * `status` is loading, ready, offline or failed. `latest` is the last data read, from whichever url.
  */
-export function useServerRead(url) {
+export function useServerRead(url, freshness) {
   const dispatch = useDispatch();
   const focused = useIsFocused();
   const offline = useSelector(selectOffline);
@@ -28,7 +28,7 @@ export function useServerRead(url) {
     return () => {
       wanted = false;
     };
-  }, [dispatch, url, focused, inFront, offline, attempt]);
+  }, [dispatch, url, focused, inFront, offline, attempt, freshness]);
 
   const data = read?.url === url ? read.data : undefined;
   const problem = failure?.url === url && failure.attempt === attempt ? failure.status : 'loading';

@@ -1,4 +1,6 @@
 import { useState } from 'react';
+import { useSelector } from 'react-redux';
+import { selectWaitingCount } from '../../store/outbox/slice';
 import { mondayOf, plusDays } from '../../utils/days';
 import { useServerRead } from '../common/useServerRead';
 import { useToday } from './useToday';
@@ -8,7 +10,9 @@ export function useEarnings() {
   const [weeksBack, setWeeksBack] = useState(0);
   const from = plusDays(mondayOf(today), -7 * weeksBack);
   const to = plusDays(from, 6);
-  const { data = [], status, reload } = useServerRead(`/earnings?from=${from}&to=${to}`);
+  // A delivery counts once its last step has left the outbox.
+  const allSent = useSelector((state) => selectWaitingCount(state) === 0);
+  const { data = [], status, reload } = useServerRead(`/earnings?from=${from}&to=${to}`, allSent);
   const sum = (field) => data.reduce((total, day) => total + Number(day[field]), 0);
 
   return {

@@ -1,9 +1,9 @@
 import { accountThunk } from '../accountThunk.js';
 import { selectEntries } from '../outbox/slice.js';
 import { selectPresenceOn } from '../session/slice.js';
-import { storeOrder } from '../storage/orderCopies.js';
+import { removeOrder, storeOrder } from '../storage/orderCopies.js';
 import { tidyShelf } from '../storage/tidyShelf.js';
-import { isNews, orderReceived, orderWent } from './slice.js';
+import { isNews, orderReceived, orderRewound, orderWent } from './slice.js';
 
 /** Notes that an order is no longer the courier's to see. */
 export const loseOrder = (orderId, version, reason) =>
@@ -33,3 +33,15 @@ export const receiveOrder = (order) =>
       dispatch(tidyShelf());
     }
   });
+
+/** Takes in a copy whatever its version. */
+export const rewindOrder = (order) =>
+  accountThunk(({ account, dispatch, getState, inTurn, services }) =>
+    inTurn(async () => {
+      const entries = selectEntries(getState(), order.id);
+      await removeOrder(account.shelf, order.id)
+        .then(() => storeOrder(account.shelf, order, entries))
+        .catch(services.crashReports.record);
+      dispatch(orderRewound(order));
+    }),
+  );

@@ -27,6 +27,7 @@ export const ordersSlice = createSlice({
   initialState: { byId: {}, gone: {}, taking: {}, checks: {}, dismissed: {}, syncStatus: 'loading' },
   reducers: {
     orderReceived: (state, { payload }) => receive(state, payload),
+    orderRewound: (state, { payload: order }) => void (state.byId[order.id] = order),
     /** `knownBefore` spares the offers that the socket brought while the list was on its way. */
     offersListed(state, { payload: { offers, knownBefore } }) {
       const listed = new Set(offers.map((offer) => offer.id));
@@ -66,6 +67,7 @@ export const ordersSlice = createSlice({
 
 export const {
   orderReceived,
+  orderRewound,
   offersListed,
   orderWent,
   takingChanged,

@@ -1,6 +1,6 @@
 import { accountThunk } from '../accountThunk.js';
 import { noticeShown, reportRefused } from '../notices/slice.js';
-import { receiveOrder } from '../orders/receive.js';
+import { receiveOrder, rewindOrder } from '../orders/receive.js';
 import { lookUpOrder } from '../orders/refresh.js';
 import { tidyShelf } from '../storage/tidyShelf.js';
 import { requestFor } from './entries.js';
@@ -21,6 +21,7 @@ export const sendEntry = (entry) =>
   accountThunk(async ({ account, call, dispatch, getState }) => {
     const isWaiting = () => selectEntries(getState(), entry.orderId).some(({ id }) => id === entry.id);
     account.attempts.set(entry.id, (account.attempts.get(entry.id) ?? 0) + 1);
+    const versionAtSending = getState().orders.byId[entry.orderId]?.version;
     const reply = await call(requestFor(entry));
 
     if (reply.kind !== 'ok' && reply.kind !== 'refused') {
@@ -30,7 +31,11 @@ export const sendEntry = (entry) =>
 
     const accepted = entry.kind === 'step' ? reply.data : reply.data?.order;
     const order = reply.kind === 'ok' ? accepted : reply.order;
-    if (order) await dispatch(receiveOrder(order));
+    // Only a server that was restored from a backup answers with less than it had already said.
+    const wentBack =
+      order?.version < versionAtSending ||
+      (order?.version === versionAtSending && reply.code === 'wrong_step');
+    if (order) await dispatch(wentBack ? rewindOrder(order) : receiveOrder(order));
     if (!isWaiting()) return true;
 
     if (reply.kind === 'refused') dispatch(showRefusal(entry, reply));

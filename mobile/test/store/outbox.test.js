@@ -238,3 +238,18 @@ test('an unreadable entry is set aside and reported, and later ones wait until i
   await world.confirm(damaged, 'at_venue');
   assert.equal((await world.onServer(damaged)).status, 'at_guest');
 });
+
+test('when the server is restored to an earlier stage, the courier is asked to redo the steps it lost', async () => {
+  const world = await courierHolding('picked_up');
+  const { db } = server.service;
+  const { id, version } = world.shown(world.order);
+  await world.confirm(world.order, 'at_guest');
+  await db.updateTable('orders').set({ status: 'picked_up', version }).where('id', '=', id).execute();
+  await db.deleteFrom('statusEvents').where('orderId', '=', id).where('orderVersion', '>', version).execute();
+
+  await world.confirm(world.order, 'delivered');
+  assert.equal(world.state().notices.passing.kind, 'stepRefused');
+  await world.restart();
+  await world.confirm(world.order, 'at_guest', 'delivered');
+  assert.equal((await world.onServer(world.order)).status, 'delivered');
+});
