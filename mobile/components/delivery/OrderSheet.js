@@ -1,4 +1,4 @@
-import { isActive, isOver, isTakeable, remainingStops } from '@courier-delivery/rules';
+import { isActive, isOver, isTakeable, remainingStops, STAGES } from '@courier-delivery/rules';
 import { useIsFocused } from '@react-navigation/native';
 import { useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -15,16 +15,14 @@ import { ProgressCard } from './ProgressCard';
 import { StopCard } from './StopCard';
 import { TimelineCard } from './TimelineCard';
 
-const nextStopOf = (order) => (isOver(order.status) ? 'pickup' : remainingStops(order)[0].kind);
-
 function Particulars({ order }) {
   const { status, events } = order;
+  const nextStop = isOver(status) ? 'pickup' : remainingStops(order)[0].kind;
   return (
     <>
+      <StopCard order={order} kind={nextStop} />
       {isActive(status) && <OtherOrders orderId={order.id} />}
-      {!isOver(status) && (
-        <StopCard order={order} kind={nextStopOf(order) === 'pickup' ? 'handover' : 'pickup'} />
-      )}
+      {!isOver(status) && <StopCard order={order} kind={nextStop === 'pickup' ? 'handover' : 'pickup'} />}
       <ContentsCard order={order} />
       {events.length > 0 && <TimelineCard events={events} />}
     </>
@@ -33,22 +31,20 @@ function Particulars({ order }) {
 
 /** The map above, and a sheet of cards below that leads with what matters now. */
 export function OrderSheet({ order: latest }) {
-  // A tap draws the new stage first. The map and the cards further down follow a frame later.
-  const lagging = useDeferredValue(latest);
-  const order = useIsFocused() ? latest : lagging;
-  const trip = useTrip(lagging);
-  const { status } = order;
-  const { page, onMapLayout } = useLeadingScroll(status);
-  const over = isOver(status);
+  // A tap draws the new stage first. The map and the other cards follow a frame later.
+  const order = useDeferredValue(latest);
+  const leading = useIsFocused() ? latest : order;
+  const trip = useTrip(order);
+  const { page, onMapLayout } = useLeadingScroll(order.status);
+  const over = isOver(order.status);
   return (
     <Page ref={page} style={styles.page}>
       {!over && <MapPreview orderId={order.id} trip={trip} onLayout={onMapLayout} />}
       <View style={[layout.page, !over && styles.sheet]}>
         {over && <OutcomeCard order={order} />}
-        {isTakeable(status) && <OfferSummary order={order} trip={trip} />}
-        {(isActive(status) || status === 'delivered') && <ProgressCard order={order} />}
-        <StopCard order={order} kind={nextStopOf(order)} />
-        <Particulars order={lagging} />
+        {isTakeable(leading.status) && <OfferSummary order={leading} trip={trip} />}
+        {STAGES.includes(leading.status) && <ProgressCard order={leading} />}
+        <Particulars order={order} />
       </View>
     </Page>
   );

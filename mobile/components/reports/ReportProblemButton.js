@@ -7,12 +7,13 @@ import { Button } from '../common/Button';
 export function ReportProblemButton({ order }) {
   const { t } = useTexts();
   const navigation = useNavigation();
+  const { id: orderId, reports } = order;
   return (
     <Button
       kind="secondary"
-      icon={order.reports.length > 0 ? 'flag' : 'flag-outline'}
+      icon={reports.length > 0 ? 'flag' : 'flag-outline'}
       label={t('report.title')}
-      onPress={() => navigation.navigate('ProblemReport', { orderId: order.id })}
+      onPress={() => navigation.navigate('ProblemReport', { orderId })}
       style={styles.button}
     />
   );
