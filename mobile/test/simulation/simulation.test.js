@@ -11,6 +11,16 @@ test('no story loses, repeats or reorders a tap', () => {
   assert.match(stdout, /^300 stories held/, stderr);
 });
 
+for (const [seed, name] of [
+  ['912', 'two sign-in replies that arrive together open one session'],
+  ['8979', 'a late reply cannot bring back a stage that a second tab has finished'],
+]) {
+  test(name, () => {
+    const { stdout, stderr } = spawnSync(process.execPath, [RUN, '1', seed], { encoding: 'utf8' });
+    assert.match(stdout, /^1 stories held/, stderr);
+  });
+}
+
 for (const [sabotage, name] of [
   ['idCheck', "the server's id check"],
   ['writeBeforeAdvance', 'writing before advancing'],
