@@ -11,11 +11,27 @@ export function metersBetween(from, to) {
 
 export const guestPoint = (order) => ({ lat: order.guestLat, lon: order.guestLon });
 
+export const boundsOf = (points) =>
+  points.reduce(
+    (box, { lat, lon }) => ({
+      south: Math.min(box.south, lat),
+      west: Math.min(box.west, lon),
+      north: Math.max(box.north, lat),
+      east: Math.max(box.east, lon),
+    }),
+    { south: 90, west: 180, north: -90, east: -180 },
+  );
+
+export const centreOf = ({ south, west, north, east }) => ({
+  lat: (south + north) / 2,
+  lon: (west + east) / 2,
+});
+
 export const isInside = ({ south, west, north, east }, { lat, lon }) =>
   lat >= south && lat <= north && lon >= west && lon <= east;
 
 /** The point itself, or the middle of the area if the point lies outside it. */
 export function placeInside(area, point) {
   if (isInside(area, point)) return point;
-  return { ...point, lat: (area.south + area.north) / 2, lon: (area.west + area.east) / 2 };
+  return { ...point, ...centreOf(area) };
 }

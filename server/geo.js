@@ -10,19 +10,3 @@ export const offset = (origin, north, east) => ({
   lat: origin.lat + north / METERS_PER_DEGREE,
   lon: origin.lon + east / METERS_PER_DEGREE / longitudeScale(origin),
 });
-
-export const boundsOf = (points) =>
-  points.reduce(
-    (box, { lat, lon }) => ({
-      south: Math.min(box.south, lat),
-      west: Math.min(box.west, lon),
-      north: Math.max(box.north, lat),
-      east: Math.max(box.east, lon),
-    }),
-    { south: 90, west: 180, north: -90, east: -180 },
-  );
-
-export const centreOf = ({ south, west, north, east }) => ({
-  lat: (south + north) / 2,
-  lon: (west + east) / 2,
-});

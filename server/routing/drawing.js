@@ -1,5 +1,4 @@
-import { metersBetween } from '../../rules/index.js';
-import { boundsOf, centreOf } from '../geo.js';
+import { boundsOf, centreOf, metersBetween } from '../../rules/index.js';
 
 const IMPORTANCE = { major: 0, minor: 1, path: 2 };
 

@@ -1,14 +1,18 @@
+import { boundsOf } from '@courier-delivery/rules';
 import { colors } from '../../constants/theme';
 
 const MARGIN_DEGREES = 0.0005;
 
 /** `south,west,north,east` as text, so that the same box is the same value and refits nothing. */
 function frameAround(points) {
-  const lats = points.map(({ lat }) => lat);
-  const lons = points.map(({ lon }) => lon);
-  const low = (values) => (Math.min(...values) - MARGIN_DEGREES).toFixed(4);
-  const high = (values) => (Math.max(...values) + MARGIN_DEGREES).toFixed(4);
-  return [low(lats), low(lons), high(lats), high(lons)].join();
+  const { south, west, north, east } = boundsOf(points);
+  const edges = [
+    south - MARGIN_DEGREES,
+    west - MARGIN_DEGREES,
+    north + MARGIN_DEGREES,
+    east + MARGIN_DEGREES,
+  ];
+  return edges.map((degrees) => degrees.toFixed(4)).join();
 }
 
 /** What both maps draw for a trip, and the frame that holds its remaining rides. */

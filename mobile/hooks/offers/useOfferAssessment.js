@@ -1,4 +1,4 @@
-import { judgeOffer, MAX_ACTIVE_ORDERS, offerFigures } from '@courier-delivery/rules';
+import { hasReached, judgeOffer, MAX_ACTIVE_ORDERS, offerFigures } from '@courier-delivery/rules';
 import { useSelector } from 'react-redux';
 import { selectPosition } from '../../store/device/slice';
 import { selectActiveOrders } from '../../store/orders/selectors';
@@ -13,7 +13,7 @@ export function useOfferAssessment(offer, rideMeters) {
     ...offerFigures(offer, from, rideMeters),
     verdict: held.length < MAX_ACTIVE_ORDERS ? judgeOffer({ offer, held, from, now, rideMeters }) : null,
     sameVenue: held.some(
-      (order) => order.venue.id === offer.venue.id && ['accepted', 'at_venue'].includes(order.status),
+      (order) => order.venue.id === offer.venue.id && !hasReached(order.status, 'picked_up'),
     ),
   };
 }

@@ -7,10 +7,7 @@ import { App } from '../../App';
 import { services } from '../../services';
 import { createStore } from '../../store/createStore';
 
-export const server = {
-  ...createClient(process.env.TEST_API_URL, process.env.TEST_DISPATCH_KEY),
-  clock: Date,
-};
+export const server = createClient(process.env.TEST_API_URL, process.env.TEST_DISPATCH_KEY);
 export const onServer = (order) => server.dispatch('GET', `/dispatch/orders/${order.id}`);
 
 beforeEach(async () => {

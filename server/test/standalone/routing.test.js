@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { estimateRideMeters, metersBetween, rideSeconds } from '../../../rules/index.js';
-import { boundsOf, offset } from '../../geo.js';
+import { boundsOf, estimateRideMeters, metersBetween, rideSeconds } from '../../../rules/index.js';
+import { offset } from '../../geo.js';
 import { LIMITS } from '../../limits.js';
 import { classifyWay } from '../../routing/cycling.js';
 import { createDrawing } from '../../routing/drawing.js';
