@@ -1,17 +1,70 @@
-import expo from 'eslint-config-expo/flat.js';
 import js from '@eslint/js';
+import expo from 'eslint-config-expo/flat.js';
+import importRules from 'eslint-plugin-import';
 import globals from 'globals';
 
-/** The app's layers, top first. Each may import only from those below it. */
-const LAYERS = [['navigation'], ['screens'], ['components'], ['hooks', 'context'], ['store']];
-const LEAVES = ['constants', 'utils', 'locales'];
+/** Each tree's folders, top first. A folder imports only from the rows below its own. */
+export const LAYERS = {
+  server: [
+    ['demo'],
+    ['assembly'],
+    ['dispatch', 'live'],
+    ['accounts', 'tracking'],
+    ['presence', 'reports', 'earnings', 'shifts'],
+    ['orders'],
+    ['couriers', 'routing'],
+    ['http'],
+    ['db'],
+    ['common'],
+  ],
+  mobile: [
+    ['navigation'],
+    ['screens'],
+    ['components'],
+    ['hooks'],
+    ['context'],
+    ['store', 'services'],
+    ['locales'],
+    ['constants', 'utils', 'assets'],
+  ],
+  'mobile/store': [
+    ['live'],
+    ['session'],
+    ['orders', 'outbox'],
+    ['sync'],
+    ['device'],
+    ['disk'],
+    ['runtime'],
+    ['state', 'storage'],
+  ],
+};
 
-const forbid = (files, group, message) => ({
-  files,
+const forbid = (target, from, message, except) => ({ target, from, message, except });
+
+const zones = [
+  ...Object.entries(LAYERS).flatMap(([tree, rows]) =>
+    rows.flatMap((row, depth) =>
+      row.map((folder) =>
+        forbid(`${tree}/${folder}`, tree, 'Imports run downwards.', [
+          folder,
+          ...rows.slice(depth + 1).flat(),
+        ]),
+      ),
+    ),
+  ),
+  forbid(
+    ['navigation', 'screens', 'components', 'hooks', 'context'].map((folder) => `mobile/${folder}`),
+    'mobile/services',
+    'Only the store is given the services.',
+  ),
+  forbid('rules', ['mobile', 'server'], 'The rules import neither side.'),
+  forbid('server', 'mobile', 'The server is installed without the app.'),
+];
+
+const forbidPackages = (files, group, message) => ({
+  files: [files],
   rules: { 'no-restricted-imports': ['error', { patterns: [{ group, message }] }] },
 });
-const folders = (names) => names.map((name) => `../**/${name}/**`);
-const inside = (names) => names.map((name) => `mobile/${name}/**/*.js`);
 
 export default [
   { ignores: ['web/', '.cache/', 'mobile/.expo/', 'mobile/android/', 'mobile/ios/'] },
@@ -23,26 +76,15 @@ export default [
   { files: ['mobile/app.config.js'], rules: { 'expo/no-env-var-destructuring': 'off' } },
   { rules: { eqeqeq: ['error', 'smart'], 'no-unused-vars': ['error', { ignoreRestSiblings: true }] } },
 
-  ...LAYERS.slice(0, -1).map((layer, depth) =>
-    forbid(inside(layer), folders([...LAYERS.slice(0, depth).flat(), 'services']), 'Imports run downwards.'),
-  ),
-  forbid(
-    inside(['store']),
-    [
-      ...folders([...LAYERS.slice(0, -1).flat(), 'services']),
-      'react',
-      'react-native*',
-      '@react-native*',
-      'expo*',
-    ],
+  {
+    files: ['{mobile,server,rules}/**/*.js'],
+    plugins: { layers: importRules },
+    rules: { 'layers/no-restricted-paths': ['error', { basePath: import.meta.dirname, zones }] },
+  },
+  forbidPackages(
+    'mobile/store/**/*.js',
+    ['react', 'react-native*', '@react-native*', 'expo*', '!@reduxjs/**'],
     'The store runs in plain Node, on the services that it is given.',
   ),
-  forbid(inside(['services']), folders(LAYERS.flat()), 'Services take callbacks.'),
-  forbid(inside(LEAVES), folders([...LAYERS.flat(), 'services']), 'This folder is a leaf.'),
-  forbid(['rules/**/*.js'], folders(['mobile', 'server']), 'The rules import neither side.'),
-  forbid(
-    ['server/**/*.js'],
-    [...folders(['mobile']), '@courier-delivery/*'],
-    'Import rules/ by relative path.',
-  ),
+  forbidPackages('server/**/*.js', ['@courier-delivery/*'], 'Import rules/ by relative path.'),
 ];

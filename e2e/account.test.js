@@ -97,3 +97,47 @@ test("the schedule and earnings follow the service's days and currency, not the 
   await phone.context.setOffline(false);
   await phone.sees('Nothing this week');
 });
+
+test('pay and shifts that could not be refreshed say so, and are read again on a retry', async (t) => {
+  const { server, workingCourier } = await openScene(t);
+  const { phone, courier, hold } = await workingCourier();
+  const startAt = new Date(server.clock.now());
+  const fields = { courierId: courier.id, startAt, endAt: new Date(+startAt + 60_000), zoneId: 'Docks' };
+  const shift = await server.dispatch('POST', '/dispatch/shifts', fields);
+  await hold('delivered');
+  await phone.tap('tab-earnings');
+  await phone.sees('€6.50');
+  await phone.tap('tab-schedule');
+  await phone.sees('Zone Docks');
+
+  const headers = { 'x-server-time': String(server.clock.now()) };
+  await phone.page.route(/earnings|shifts/, (route) => route.fulfill({ status: 503, headers, json: {} }));
+  await server.dispatch('DELETE', `/dispatch/shifts/${shift.id}`);
+  for (const [tab, figure] of [
+    ['tab-earnings', '€6.50'],
+    ['tab-schedule', 'Zone Docks'],
+  ]) {
+    await phone.tap(tab);
+    await phone.sees(figure);
+    await phone.sees('These figures may be out of date');
+  }
+  await phone.page.unrouteAll();
+  await phone.button('Try again').click();
+  await phone.sees('No shifts scheduled');
+  assert.equal(await phone.byText('These figures may be out of date').count(), 0);
+});
+
+test("the next courier is never shown the last one's pay", async (t) => {
+  const { server, workingCourier } = await openScene(t);
+  const { phone, hold } = await workingCourier();
+  await hold('delivered');
+  await phone.tap('tab-earnings');
+  await phone.sees('€6.50');
+  await phone.tap('tab-settings');
+  await phone.tap('sign-out');
+  await phone.signIn(await server.createCourier());
+  await phone.page.route(/earnings/, (route) => route.abort());
+  await phone.tap('tab-earnings');
+  await phone.sees('No connection');
+  assert.equal(await phone.byText('€6.50').count(), 0);
+});

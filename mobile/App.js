@@ -4,8 +4,8 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { Dialog } from './components/common/Dialog';
-import { EmptyState } from './components/common/EmptyState';
 import { ErrorBoundary } from './components/common/ErrorBoundary';
+import { StateMessage } from './components/common/StateMessage';
 import { colors } from './constants/theme';
 import { DialogProvider } from './context/DialogContext';
 import { useStartUp } from './hooks/common/useStartUp';
@@ -14,7 +14,7 @@ import { Navigation } from './navigation';
 function Screens() {
   if (!useStartUp()) return null;
   return (
-    <ErrorBoundary fallback={(retry) => <EmptyState state="crashed" onRetry={retry} />}>
+    <ErrorBoundary fallback={(retry) => <StateMessage state="crashed" onRetry={retry} />}>
       <DialogProvider Dialog={Dialog}>
         <Navigation />
       </DialogProvider>

@@ -3,7 +3,7 @@ import { App } from './App';
 import { services } from './services';
 import { runInBackground } from './services/backgroundTask';
 import { createStore } from './store/createStore';
-import { replayInBackground } from './store/outbox/replayInBackground';
+import { replayInBackground } from './store/session/signIn';
 
 const store = createStore(services);
 

@@ -7,5 +7,4 @@ export * from './pickupGate.js';
 export * from './reports.js';
 export * from './statuses.js';
 export * from './trip.js';
-export * from './venues.js';
 export * from './verdict.js';

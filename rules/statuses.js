@@ -1,3 +1,5 @@
+export const VENUE_TYPES = ['dark_store', 'shop', 'restaurant'];
+
 /** The stages that a held order passes, in order. */
 export const STAGES = ['accepted', 'at_venue', 'picked_up', 'at_guest', 'delivered'];
 /** The stages that a courier confirms after taking the order. */

@@ -12,12 +12,14 @@ const LEAST_SECONDS_AT_STOP = 45;
 export const estimateRideMeters = (from, to) => metersBetween(from, to) * DETOUR_FACTOR;
 export const rideSeconds = (meters) => meters / RIDING_METERS_PER_SECOND;
 
+/** An order's two stops, each `{order, kind, point, name, address}`. */
+export const stopsOf = (order) => [
+  { order, kind: 'pickup', point: order.venue, name: order.venue.name, address: order.venue.address },
+  { order, kind: 'handover', point: guestPoint(order), name: order.guestLabel, address: order.guestAddress },
+];
+
 /** The stops that an order still needs, in the order that they must be made. */
-export function remainingStops(order) {
-  const handover = { order, kind: 'handover', point: guestPoint(order) };
-  if (hasReached(order.status, 'picked_up')) return [handover];
-  return [{ order, kind: 'pickup', point: order.venue }, handover];
-}
+export const remainingStops = (order) => stopsOf(order).slice(hasReached(order.status, 'picked_up') ? 1 : 0);
 
 /** When the order entered its present stage. */
 const stageSince = (order) => Date.parse(order.events.at(-1).at);

@@ -1,12 +1,12 @@
 #!/usr/bin/env node
 import { Command } from 'commander';
+import { readSettings } from './assembly/settings.js';
+import { startServer } from './assembly/start.js';
+import { SetupError } from './common/errors.js';
+import { VERSION } from './common/version.js';
 import { backUp } from './db/backup.js';
 import { startDemo } from './demo/demo.js';
-import { SetupError } from './errors.js';
 import { readMap } from './routing/readMap.js';
-import { readSettings } from './settings.js';
-import { startServer } from './start.js';
-import { VERSION } from './version.js';
 
 const SAFE_KEY_LENGTH = 16;
 

@@ -1,4 +1,4 @@
-import { offset } from '../../server/geo.js';
+import { offset } from '../../server/common/geo.js';
 import { CENTRE, succeeding } from '../../server/test/support/client.js';
 import { onDuty as courierOnDuty } from '../../server/test/support/courier.js';
 

@@ -71,6 +71,7 @@ export const en = {
     next: { pickup: 'Next: pick up', handover: 'Next: hand over' },
   },
   state: {
+    outdated: 'These figures may be out of date',
     loading: { title: 'Loading…', hint: 'This should take only a moment.' },
     empty: { title: 'No orders right now', hint: 'New orders appear here by themselves.' },
     noneHeld: { title: 'No orders right now', hint: 'Orders that you take or are assigned appear here.' },

@@ -71,6 +71,7 @@ export const es = {
     next: { pickup: 'Ahora: recoger', handover: 'Ahora: entregar' },
   },
   state: {
+    outdated: 'Estos datos pueden estar desactualizados',
     loading: { title: 'Cargando…', hint: 'Será solo un momento.' },
     empty: { title: 'No hay pedidos ahora', hint: 'Los pedidos nuevos aparecen aquí solos.' },
     noneHeld: { title: 'No hay pedidos ahora', hint: 'Aquí aparecen los pedidos que tomas o te asignan.' },

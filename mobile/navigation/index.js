@@ -1,3 +1,4 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { Platform } from 'react-native';
 import { enableScreens } from 'react-native-screens';
@@ -5,8 +6,12 @@ import { colors } from '../constants/theme';
 import { useSignedIn } from '../hooks/account/useSignIn';
 import { usePageLanguage } from '../hooks/common/usePageLanguage';
 import { useTexts } from '../hooks/common/useTexts';
+import { EarningsScreen } from '../screens/EarningsScreen';
+import { ScheduleScreen } from '../screens/ScheduleScreen';
+import { SettingsScreen } from '../screens/SettingsScreen';
 import { SignInScreen } from '../screens/SignInScreen';
-import { MainTabs } from './MainTabs';
+import { OrdersStack } from './OrdersStack';
+import { TabBar } from './TabBar';
 
 // Phones have this by default. On the web it keeps the keyboard out of tabs that aren't shown.
 if (Platform.OS === 'web') enableScreens();
@@ -15,6 +20,19 @@ const THEME = {
   ...DefaultTheme,
   colors: { ...DefaultTheme.colors, primary: colors.brand, background: colors.page },
 };
+
+const Tabs = createBottomTabNavigator();
+
+function MainTabs() {
+  return (
+    <Tabs.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+      <Tabs.Screen name="Orders" component={OrdersStack} />
+      <Tabs.Screen name="Schedule" component={ScheduleScreen} />
+      <Tabs.Screen name="Earnings" component={EarningsScreen} />
+      <Tabs.Screen name="Settings" component={SettingsScreen} />
+    </Tabs.Navigator>
+  );
+}
 
 /** Signing out unmounts every screen, so nothing of one courier's is left for the next. */
 export function Navigation() {

@@ -1,17 +1,16 @@
 import { Card } from '../components/common/Card';
-import { EmptyState } from '../components/common/EmptyState';
-import { Page } from '../components/common/Page';
+import { HistoryPage } from '../components/common/HistoryPage';
 import { Pager } from '../components/common/Pager';
 import { Screen } from '../components/common/Screen';
+import { StateMessage } from '../components/common/StateMessage';
 import { TitleBar } from '../components/common/TitleBar';
-import { DayTotals } from '../components/earnings/DayTotals';
-import { WeekTotals } from '../components/earnings/WeekTotals';
+import { DayTotals, WeekTotals } from '../components/earnings/Totals';
 import { useTexts } from '../hooks/common/useTexts';
 import { useEarnings } from '../hooks/history/useEarnings';
 
 export function EarningsScreen() {
   const { t, format } = useTexts();
-  const { from, to, status, reload, days, week, earlier, later } = useEarnings();
+  const { from, to, status, outdated, reload, days, week, earlier, later } = useEarnings();
   const header = (
     <>
       <TitleBar title={t('tabs.earnings')} subtitle={t('earnings.subtitle')} />
@@ -24,9 +23,9 @@ export function EarningsScreen() {
   );
   return (
     <Screen header={header}>
-      <Page>
+      <HistoryPage outdated={outdated} reload={reload}>
         {week.deliveries + week.presenceMinutes === 0 ? (
-          <EmptyState state={status === 'ready' ? 'noEarnings' : status} onRetry={reload} />
+          <StateMessage state={status === 'ready' ? 'noEarnings' : status} onRetry={reload} />
         ) : (
           <>
             <WeekTotals week={week} />
@@ -37,7 +36,7 @@ export function EarningsScreen() {
             </Card>
           </>
         )}
-      </Page>
+      </HistoryPage>
     </Screen>
   );
 }

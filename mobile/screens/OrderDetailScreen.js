@@ -1,6 +1,6 @@
 import { BackBar } from '../components/common/BackBar';
-import { EmptyState } from '../components/common/EmptyState';
 import { Screen } from '../components/common/Screen';
+import { StateMessage } from '../components/common/StateMessage';
 import { NextAction } from '../components/delivery/NextAction';
 import { OrderSheet } from '../components/delivery/OrderSheet';
 import { ReportProblemButton } from '../components/reports/ReportProblemButton';
@@ -13,7 +13,7 @@ export function OrderDetailScreen({ route }) {
   if (!order) {
     return (
       <Screen header={<BackBar title={t('tabs.orders')} />}>
-        <EmptyState state={offline ? 'offline' : 'loading'} />
+        <StateMessage state={offline ? 'offline' : 'loading'} />
       </Screen>
     );
   }

@@ -3,11 +3,11 @@ import { Screen } from '../components/common/Screen';
 import { AvailableList } from '../components/offers/AvailableList';
 import { HeldOrderList } from '../components/orders/HeldOrderList';
 import { OrdersHeader } from '../components/orders/OrdersHeader';
-import { useOrderCounts } from '../hooks/orders/useOrdersOverview';
+import { useOrderCounts } from '../hooks/orders/useOrders';
 
 export function OrdersScreen({ navigation, route }) {
-  const { held } = useOrderCounts();
-  const [firstTab] = useState(held > 0 ? 'assigned' : 'available');
+  const { own } = useOrderCounts();
+  const [firstTab] = useState(own > 0 ? 'assigned' : 'available');
   const tab = route.params?.tab ?? firstTab;
   const selectTab = (selected) => navigation.setParams({ tab: selected });
   const open = (orderId) => navigation.navigate('OrderDetail', { orderId });

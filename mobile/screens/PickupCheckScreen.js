@@ -1,9 +1,9 @@
 import { useDeferredValue } from 'react';
 import { BackBar } from '../components/common/BackBar';
 import { Screen } from '../components/common/Screen';
-import { PickedUpButton } from '../components/delivery/PickedUpButton';
+import { PickedUpButton } from '../components/delivery/NextAction';
 import { PickupList } from '../components/delivery/PickupList';
-import { ProgressStrip } from '../components/delivery/ProgressStrip';
+import { ProgressStrip } from '../components/delivery/ProgressCard';
 import { ReportProblemButton } from '../components/reports/ReportProblemButton';
 import { useTexts } from '../hooks/common/useTexts';
 import { useLeaveWhen, useOrder } from '../hooks/delivery/useOrder';

@@ -1,7 +1,7 @@
 import { Banner } from '../components/common/Banner';
-import { EmptyState } from '../components/common/EmptyState';
-import { Page } from '../components/common/Page';
+import { HistoryPage } from '../components/common/HistoryPage';
 import { Screen } from '../components/common/Screen';
+import { StateMessage } from '../components/common/StateMessage';
 import { TitleBar } from '../components/common/TitleBar';
 import { DayCard } from '../components/schedule/DayCard';
 import { MonthCalendar } from '../components/schedule/MonthCalendar';
@@ -10,12 +10,13 @@ import { useSchedule } from '../hooks/history/useSchedule';
 
 export function ScheduleScreen() {
   const { t } = useTexts();
-  const { day, today, selectDay, moveMonth, status, shiftsByDay, minutesLogged, reload } = useSchedule();
+  const { day, today, selectDay, moveMonth, status, outdated, shiftsByDay, minutesLogged, reload } =
+    useSchedule();
   const shiftDays = Object.keys(shiftsByDay);
   const ready = status === 'ready';
   return (
     <Screen header={<TitleBar title={t('tabs.schedule')} subtitle={t('schedule.subtitle')} />}>
-      <Page>
+      <HistoryPage outdated={outdated} reload={reload}>
         <MonthCalendar
           day={day}
           today={today}
@@ -23,7 +24,7 @@ export function ScheduleScreen() {
           onSelectDay={selectDay}
           onMoveMonth={moveMonth}
         />
-        {!ready && <EmptyState state={status} onRetry={reload} />}
+        {!ready && <StateMessage state={status} onRetry={reload} />}
         {ready && shiftDays.length === 0 && (
           <Banner
             tone="neutral"
@@ -33,7 +34,7 @@ export function ScheduleScreen() {
           />
         )}
         {ready && <DayCard day={day} shifts={shiftsByDay[day]} minutesLogged={minutesLogged} />}
-      </Page>
+      </HistoryPage>
     </Screen>
   );
 }

@@ -1,13 +1,15 @@
 import { combineSlices, configureStore } from '@reduxjs/toolkit';
-import { deviceSlice } from './device/slice.js';
 import { keepDeadlineWarnings } from './live/deadlineWarnings.js';
-import { noticesSlice } from './notices/slice.js';
-import { offersSlice } from './offers/slice.js';
-import { ordersSlice } from './orders/slice.js';
-import { outboxSlice } from './outbox/slice.js';
-import { createServerClock } from './serverClock.js';
-import { accountClosed, accountOpened, sessionSlice } from './session/slice.js';
-import { createShelf } from './storage/shelf.js';
+import { runWhile } from './live/jobs.js';
+import { createServerClock } from './runtime/serverClock.js';
+import { deviceSlice } from './state/device.js';
+import { noticesSlice } from './state/notices.js';
+import { offersSlice } from './state/offers.js';
+import { ordersSlice } from './state/orders.js';
+import { outboxSlice } from './state/outbox.js';
+import { accountClosed, accountOpened, sessionSlice } from './state/session.js';
+import { openRecords } from './storage/records.js';
+import { reads } from './sync/reads.js';
 
 const combined = combineSlices(
   deviceSlice,
@@ -16,6 +18,7 @@ const combined = combineSlices(
   offersSlice,
   outboxSlice,
   noticesSlice,
+  reads,
 );
 
 /** Only what belongs to the phone outlives a courier's session. */
@@ -26,19 +29,26 @@ function reducer(state, action) {
 
 /** `services` is everything that touches the outside world; see services/index.js. */
 export function createStore(services) {
-  const deviceShelf = createShelf(services.storage, 'device');
+  const deviceRecords = openRecords(services.storage, 'device');
   const clock = createServerClock(services.clock, (offset) =>
-    deviceShelf.put('clock', 'offset', offset).catch(services.crashReports.record),
+    deviceRecords.put('clock', 'offset', offset).catch(services.crashReports.record),
   );
   // What thunks share but no screen draws: the signed-in account, the newest location fix and the like.
-  const runtime = { services, clock, deviceShelf, account: null, fix: null, answeredAt: -Infinity };
+  const runtime = { services, clock, deviceRecords, account: null, fix: null, answeredAt: -Infinity };
 
   const store = configureStore({
     reducer,
     devTools: false,
     middleware: (defaults) =>
-      defaults({ thunk: { extraArgument: runtime }, immutableCheck: false, serializableCheck: false }),
+      defaults({ thunk: { extraArgument: runtime }, immutableCheck: false, serializableCheck: false }).concat(
+        reads.middleware,
+      ),
   });
+  runWhile(
+    store,
+    ({ session }) => session.courier?.id,
+    () => () => store.dispatch(reads.util.resetApiState()),
+  );
   keepDeadlineWarnings(store, runtime);
   return { ...store, serverNow: clock.now };
 }

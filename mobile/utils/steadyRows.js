@@ -6,17 +6,17 @@ function refreshed(row, order) {
 }
 
 /**
- * The rows to show next. While `held`, none joins, leaves or changes place. `dismissed` has the ids that the
+ * The rows to show next. While `frozen`, none joins, leaves or changes place. `movedOut` has the ids that the
  * courier removed themselves, which go at once. Returns `rows` itself when nothing changes.
  */
-export function arrangeRows(rows, latest, { held, dismissed }) {
+export function arrangeRows(rows, latest, { frozen, movedOut }) {
   const latestById = new Map(latest.map((order) => [order.id, order]));
   const kept = rows
-    .filter(({ order }) => latestById.has(order.id) || !dismissed.includes(order.id))
+    .filter(({ order }) => latestById.has(order.id) || !movedOut.includes(order.id))
     .map((row) => refreshed(row, latestById.get(row.order.id)));
 
   let next = kept;
-  if (!held || kept.length === 0) {
+  if (!frozen || kept.length === 0) {
     const keptById = new Map(kept.map((row) => [row.order.id, row]));
     next = latest.map((order) => keptById.get(order.id) ?? { order, gone: false });
     kept.forEach((row, index) => row.gone && next.splice(index, 0, row));

@@ -1,6 +1,6 @@
 import { toCourier } from '../couriers/couriers.js';
+import { openPresenceOf, toPresenceSession } from '../couriers/presencePeriods.js';
 import { findRow, updateRow } from '../db/rows.js';
-import { openPresenceOf, toPresenceSession } from '../presence/periods.js';
 
 export function describeMe({ clock, settings, streets, demoArea }, courier) {
   const now = clock.now();

@@ -1,11 +1,11 @@
 import { z } from 'zod';
-import { credentials } from '../couriers/credentials.js';
+import { LIMITS } from '../common/limits.js';
 import { reportPosition } from '../couriers/couriers.js';
 import { instant, lat, lon, text } from '../http/fields.js';
 import { DONE, operation } from '../http/operation.js';
 import { Done, Me } from '../http/records.js';
-import { LIMITS } from '../limits.js';
 import { readMe, updateMe } from './me.js';
+import { credentials } from './passwords.js';
 import { signIn, signOut } from './signIn.js';
 import { createSignInThrottle } from './throttle.js';
 

@@ -1,5 +1,5 @@
-import { DAY } from '../time.js';
-import { hashToken, newToken } from './tokens.js';
+import { DAY } from '../common/time.js';
+import { hashToken, newToken } from '../common/tokens.js';
 
 export async function openSession({ db, now, settings }, courierId) {
   const token = newToken();

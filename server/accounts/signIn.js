@@ -1,5 +1,5 @@
+import { unauthorized } from '../common/errors.js';
 import { findCourierByLogin, lockCourier, toCourier } from '../couriers/couriers.js';
-import { unauthorized } from '../errors.js';
 import { countActiveOrders } from '../orders/queries.js';
 import { closePresence } from '../presence/presence.js';
 import { describeMe } from './me.js';

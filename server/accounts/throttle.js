@@ -1,6 +1,6 @@
+import { rateLimited } from '../common/errors.js';
+import { MINUTE } from '../common/time.js';
 import { loginKey } from '../couriers/couriers.js';
-import { rateLimited } from '../errors.js';
-import { MINUTE } from '../time.js';
 
 const login = (request) => loginKey(request.body.login);
 

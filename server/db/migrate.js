@@ -1,5 +1,5 @@
 import { Migrator } from 'kysely';
-import { SetupError } from '../errors.js';
+import { SetupError } from '../common/errors.js';
 import * as firstRelease from './migrations/0001-first-release.js';
 
 const migrations = { '0001-first-release': firstRelease };

@@ -1,7 +1,7 @@
 import { isTakeable } from '../../rules/index.js';
+import { conflict, invalid } from '../common/errors.js';
 import { lockCourier } from '../couriers/couriers.js';
 import { orNotFound } from '../db/rows.js';
-import { conflict, invalid } from '../errors.js';
 import { lockOrder, reviseOrder, withdrawOffer } from '../orders/changes.js';
 import { viewOrderAsDispatch } from '../orders/views.js';
 

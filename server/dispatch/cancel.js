@@ -1,5 +1,5 @@
 import { isOver } from '../../rules/index.js';
-import { conflict } from '../errors.js';
+import { conflict } from '../common/errors.js';
 import { lockOrder, reviseOrder, withdrawOffer } from '../orders/changes.js';
 import { viewOrderAsDispatch } from '../orders/views.js';
 

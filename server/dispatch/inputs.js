@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import { STATUSES, VENUE_TYPES } from '../../rules/index.js';
-import { credentials } from '../couriers/credentials.js';
+import { credentials } from '../accounts/passwords.js';
+import { LIMITS } from '../common/limits.js';
 import { address, amount, id, instant, lat, lon, name, numeric, oneOf, storable } from '../http/fields.js';
-import { LIMITS } from '../limits.js';
 
 export const newCourier = z.object({
   ...credentials,

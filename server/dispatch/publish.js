@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { allowanceMinutes, toGrams } from '../../rules/index.js';
-import { newToken } from '../accounts/tokens.js';
+import { toMinorUnits } from '../common/money.js';
+import { newToken } from '../common/tokens.js';
 import { findRow, orNotFound } from '../db/rows.js';
-import { toMinorUnits } from '../money.js';
 import { newOrderCode } from '../orders/codes.js';
 import { viewOrderAsDispatch } from '../orders/views.js';
 import { lockAssignee } from './assign.js';

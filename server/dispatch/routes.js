@@ -1,5 +1,4 @@
 import { z } from 'zod';
-import { createCourier, listCouriers, signOutEverywhere, updateCourier } from '../couriers/roster.js';
 import { id, idParams } from '../http/fields.js';
 import { DONE, operation } from '../http/operation.js';
 import { Courier, DispatchOrder, Done, ProblemReport, Shift, Venue } from '../http/records.js';
@@ -9,6 +8,7 @@ import { cancelOrder } from './cancel.js';
 import { newCourier, newOrder, newShift, newVenue, orderPage, page } from './inputs.js';
 import { listAllOrders, listAllReports, lookUpOrder } from './lookUp.js';
 import { publishOrder } from './publish.js';
+import { createCourier, listCouriers, signOutEverywhere, updateCourier } from './roster.js';
 import { createVenue, listVenues } from './venues.js';
 
 export async function dispatchRoutes(app, { service }) {

@@ -1,10 +1,10 @@
-import { daySpans } from '../calendar.js';
+import { daySpans } from '../common/calendar.js';
+import { invalid } from '../common/errors.js';
+import { LIMITS } from '../common/limits.js';
+import { toDecimal } from '../common/money.js';
+import { DAY, wholeMinutes } from '../common/time.js';
+import { presenceBetween } from '../couriers/presencePeriods.js';
 import { findRow } from '../db/rows.js';
-import { invalid } from '../errors.js';
-import { LIMITS } from '../limits.js';
-import { toDecimal } from '../money.js';
-import { presenceBetween } from '../presence/periods.js';
-import { DAY, wholeMinutes } from '../time.js';
 
 const sum = (numbers) => numbers.reduce((total, number) => total + number, 0);
 

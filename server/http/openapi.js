@@ -1,6 +1,6 @@
 import swagger from '@fastify/swagger';
 import { jsonSchemaTransform, jsonSchemaTransformObject } from 'fastify-type-provider-zod';
-import { VERSION } from '../version.js';
+import { VERSION } from '../common/version.js';
 
 const bearer = (description) => ({ type: 'http', scheme: 'bearer', description });
 

@@ -1,6 +1,6 @@
+import { ApiError, conflict, notFound, unavailable } from '../common/errors.js';
+import { LIMITS } from '../common/limits.js';
 import { isOutage, isUniqueViolation } from '../db/failures.js';
-import { ApiError, conflict, notFound, unavailable } from '../errors.js';
-import { LIMITS } from '../limits.js';
 import { logFailure } from './logging.js';
 
 function toApiError(error) {

@@ -1,8 +1,8 @@
 import { findSession } from '../accounts/sessions.js';
+import { presentCourierIdsNear } from '../couriers/presencePeriods.js';
 import { findRow } from '../db/rows.js';
 import { toCourierOrder, venuePoint, viewOrderAsCourier } from '../orders/views.js';
 import { offerRadiusMeters } from '../orders/visibility.js';
-import { presentCourierIdsNear } from '../presence/nearby.js';
 import { CLOSE_CODES } from './connections.js';
 
 /** A courier may have ridden out of the radius with the offer still on screen. */

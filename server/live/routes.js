@@ -1,8 +1,8 @@
 import websocket from '@fastify/websocket';
-import { LIMITS } from '../limits.js';
+import { LIMITS } from '../common/limits.js';
 import { CLOSE_CODES, createConnections } from './connections.js';
-import { converse } from './conversation.js';
 import { fanOut } from './fanOut.js';
+import { serveSocket } from './socketSession.js';
 
 /** Registered on the root, since the plugin's hooks must also turn away upgrades to other routes. */
 export const acceptSockets = (app) =>
@@ -28,5 +28,5 @@ export async function socketRoutes(app, { service }) {
   }, service.settings.housekeepingMs);
   app.addHook('onClose', async () => clearInterval(expiry));
 
-  app.get('/ws', { websocket: true, compress: false }, (socket) => converse(service, connections, socket));
+  app.get('/ws', { websocket: true, compress: false }, (socket) => serveSocket(service, connections, socket));
 }

@@ -1,9 +1,9 @@
 import { sql } from 'kysely';
 import { MAX_OFFERS_LISTED, metersBetween } from '../../rules/index.js';
 import { positionOf, reportPosition } from '../couriers/couriers.js';
+import { openPresenceOf } from '../couriers/presencePeriods.js';
 import { around, reachOf } from '../db/nearby.js';
 import { findRow } from '../db/rows.js';
-import { openPresenceOf } from '../presence/periods.js';
 import { selectOrdersInHand } from './queries.js';
 import { venuePoint, viewOrdersAsCourier } from './views.js';
 import { offerRadiusMeters } from './visibility.js';

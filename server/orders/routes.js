@@ -1,9 +1,9 @@
 import { z } from 'zod';
 import { STATUSES } from '../../rules/index.js';
+import { LIMITS } from '../common/limits.js';
 import { id, idParams, instant, numeric, oneOf, withPosition } from '../http/fields.js';
 import { operation } from '../http/operation.js';
 import { Order } from '../http/records.js';
-import { LIMITS } from '../limits.js';
 import { listOrders } from './lists.js';
 import { confirmStep } from './steps.js';
 import { takeOrder } from './take.js';

@@ -1,11 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { judgeStep, pickupGate } from '../../rules/index.js';
+import { conflict, invalid, notFound } from '../common/errors.js';
+import { LIMITS } from '../common/limits.js';
 import { lockCourier } from '../couriers/couriers.js';
 import { findRow } from '../db/rows.js';
-import { conflict, invalid, notFound } from '../errors.js';
-import { LIMITS } from '../limits.js';
-import { lockOrder, reviseOrder } from './changes.js';
-import { recordEvent } from './events.js';
+import { lockOrder, recordEvent, reviseOrder } from './changes.js';
 import { readEvents, readReports } from './queries.js';
 import { advancesOf, isRefusal, itemsOf, toCourierOrder } from './views.js';
 import { canSee, viewIfVisible } from './visibility.js';

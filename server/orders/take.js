@@ -1,10 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { isTakeable, MAX_ACTIVE_ORDERS } from '../../rules/index.js';
+import { isAtOrderLimit, isTakeable } from '../../rules/index.js';
+import { conflict, notFound } from '../common/errors.js';
 import { lockCourier, positionOf } from '../couriers/couriers.js';
-import { conflict, notFound } from '../errors.js';
-import { openPresenceOf } from '../presence/periods.js';
-import { lockOrder, reviseOrder, withdrawOffer } from './changes.js';
-import { recordEvent } from './events.js';
+import { openPresenceOf } from '../couriers/presencePeriods.js';
+import { lockOrder, recordEvent, reviseOrder, withdrawOffer } from './changes.js';
 import { countActiveOrders } from './queries.js';
 import { viewOrderAsCourier } from './views.js';
 import { isNear, viewIfVisible } from './visibility.js';
@@ -18,7 +17,7 @@ async function refusalOfTake(tx, courier, order) {
   if (order.status === 'available' && positionOf(courier) && !isNear(tx.settings, courier, order)) {
     throw notFound('order');
   }
-  return (await countActiveOrders(tx.db, courier.id)) >= MAX_ACTIVE_ORDERS ? 'order_limit' : null;
+  return isAtOrderLimit(await countActiveOrders(tx.db, courier.id)) ? 'order_limit' : null;
 }
 
 async function accept(tx, courier, order, position) {

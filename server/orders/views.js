@@ -1,6 +1,6 @@
 import { isOver, pickupGate } from '../../rules/index.js';
-import { toDecimal } from '../money.js';
-import { MINUTE, toIso } from '../time.js';
+import { toDecimal } from '../common/money.js';
+import { MINUTE, toIso } from '../common/time.js';
 import { readEvents, readReports } from './queries.js';
 
 export const venuePoint = (order) => ({ lat: order.venueLat, lon: order.venueLon });

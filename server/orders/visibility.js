@@ -1,8 +1,8 @@
 import { metersBetween } from '../../rules/index.js';
+import { notFound } from '../common/errors.js';
 import { positionOf } from '../couriers/couriers.js';
+import { openPresenceOf } from '../couriers/presencePeriods.js';
 import { findRow } from '../db/rows.js';
-import { notFound } from '../errors.js';
-import { openPresenceOf } from '../presence/periods.js';
 import { venuePoint, viewOrderAsCourier } from './views.js';
 
 export const offerRadiusMeters = (settings) => settings.offerRadiusKm * 1000;

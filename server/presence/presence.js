@@ -1,9 +1,14 @@
 import { randomUUID } from 'node:crypto';
+import { conflict, unauthorized } from '../common/errors.js';
 import { lockCourier } from '../couriers/couriers.js';
+import {
+  currentPresenceOf,
+  MAX_PRESENCE_MS,
+  openPresenceOf,
+  toPresenceSession,
+} from '../couriers/presencePeriods.js';
 import { updateRow } from '../db/rows.js';
-import { conflict, unauthorized } from '../errors.js';
 import { countActiveOrders } from '../orders/queries.js';
-import { currentPresenceOf, MAX_PRESENCE_MS, openPresenceOf, toPresenceSession } from './periods.js';
 
 /** Closes the locked courier's session, if there is one, and returns it. */
 export async function closePresence({ db, now }, courier) {

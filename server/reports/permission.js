@@ -1,4 +1,4 @@
-import { presenceBetween } from '../presence/periods.js';
+import { presenceBetween } from '../couriers/presencePeriods.js';
 
 const wasAssignedTo = (db, order, courier) =>
   db

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { canChangeReports } from '../../rules/index.js';
+import { conflict, invalid, notFound } from '../common/errors.js';
+import { LIMITS } from '../common/limits.js';
 import { lockCourier } from '../couriers/couriers.js';
 import { findRow, updateRow } from '../db/rows.js';
-import { conflict, invalid, notFound } from '../errors.js';
-import { LIMITS } from '../limits.js';
 import { lockOrder, reviseOrder } from '../orders/changes.js';
 import { readReports } from '../orders/queries.js';
 import { toReport } from '../orders/views.js';

@@ -2,7 +2,7 @@ import KDBush from 'kdbush';
 import createGraph from 'ngraph.graph';
 import { aStar } from 'ngraph.path';
 import { metersBetween } from '../../rules/index.js';
-import { longitudeScale, METERS_PER_DEGREE } from '../geo.js';
+import { longitudeScale, METERS_PER_DEGREE } from '../common/geo.js';
 import { largestStronglyConnectedPart } from './connected.js';
 
 /** A point further than this from any street is outside the map. */

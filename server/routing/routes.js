@@ -1,10 +1,10 @@
 import { z } from 'zod';
-import { rateLimited } from '../errors.js';
+import { rateLimited } from '../common/errors.js';
+import { LIMITS } from '../common/limits.js';
+import { MINUTE } from '../common/time.js';
 import { commaSeparated, lat, lon } from '../http/fields.js';
 import { operation } from '../http/operation.js';
 import { Route, Street } from '../http/records.js';
-import { LIMITS } from '../limits.js';
-import { MINUTE } from '../time.js';
 import { findRoute } from './streets.js';
 
 const point = commaSeparated({ lat, lon });

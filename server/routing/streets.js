@@ -1,6 +1,6 @@
 import { Piscina } from 'piscina';
 import { estimateRideMeters, metersBetween, rideSeconds } from '../../rules/index.js';
-import { unavailable } from '../errors.js';
+import { unavailable } from '../common/errors.js';
 
 const NO_MAP = { credit: null, findLine: async () => null, streetsIn: async () => [], close: async () => {} };
 const MOST_WAITING = 500;

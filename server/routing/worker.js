@@ -1,5 +1,5 @@
 import { workerData } from 'piscina';
-import { LIMITS } from '../limits.js';
+import { LIMITS } from '../common/limits.js';
 import { createDrawing } from './drawing.js';
 import { createRouter } from './router.js';
 

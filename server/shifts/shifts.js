@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { monthSpan } from '../calendar.js';
+import { monthSpan } from '../common/calendar.js';
+import { invalid } from '../common/errors.js';
+import { LIMITS } from '../common/limits.js';
+import { HOUR, toIso } from '../common/time.js';
 import { findRow, orNotFound } from '../db/rows.js';
-import { invalid } from '../errors.js';
-import { LIMITS } from '../limits.js';
-import { HOUR, toIso } from '../time.js';
 
 const toShift = (shift) => ({ ...shift, startAt: toIso(shift.startAt), endAt: toIso(shift.endAt) });
 

@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { isOver, STAGES, STATUSES } from '../../rules/index.js';
-import { ApiError } from '../errors.js';
+import { ApiError } from '../common/errors.js';
 import { id } from '../http/fields.js';
 import { readTracking } from './tracking.js';
 

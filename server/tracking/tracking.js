@@ -1,10 +1,10 @@
 import { handoverAt, isActive, planTrip } from '../../rules/index.js';
+import { notFound } from '../common/errors.js';
+import { DAY, toIso } from '../common/time.js';
 import { positionOf } from '../couriers/couriers.js';
 import { findRow } from '../db/rows.js';
-import { notFound } from '../errors.js';
 import { readActiveOrders, readEvents } from '../orders/queries.js';
 import { advancesOf, deadlineOf, toCourierOrder } from '../orders/views.js';
-import { DAY, toIso } from '../time.js';
 
 /** The order that a guest's token opens, until a day after it ends. */
 export async function findTrackedOrder({ db, clock }, token) {

@@ -1,6 +1,6 @@
 import { finished } from 'node:stream';
-import { rateLimited } from '../errors.js';
-import { LIMITS } from '../limits.js';
+import { rateLimited } from '../common/errors.js';
+import { LIMITS } from '../common/limits.js';
 import { describeTracking, findTrackedOrder } from './tracking.js';
 
 /**

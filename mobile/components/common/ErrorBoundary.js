@@ -1,5 +1,5 @@
 import { Component } from 'react';
-import { useOutside } from '../../hooks/common/useOutside';
+import { useLinks } from '../../hooks/common/useLinks';
 
 class Boundary extends Component {
   state = { failed: false };
@@ -21,6 +21,6 @@ class Boundary extends Component {
 
 /** Reports a crash below it and shows `fallback(retry)`. The store is above it, so no queued step is lost. */
 export function ErrorBoundary(props) {
-  const { reportError } = useOutside();
+  const { reportError } = useLinks();
   return <Boundary onError={reportError} {...props} />;
 }

@@ -1,7 +1,6 @@
 import { useController } from 'react-hook-form';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { colors, fonts, layout, radii, tones } from '../../constants/theme';
-import { FieldError } from './FieldError';
 import { Text } from './Text';
 
 /** A react-hook-form field with its label and error. `describe(value)` gives a note beside the label. */
@@ -60,3 +59,12 @@ const styles = StyleSheet.create({
   },
   multiline: { minHeight: 104, paddingVertical: 12, textAlignVertical: 'top' },
 });
+
+export function FieldError({ error }) {
+  if (!error) return null;
+  return (
+    <Text role="alert" variant="small" color={tones.bad.color}>
+      {error.message}
+    </Text>
+  );
+}

@@ -1,8 +1,8 @@
 import { isOver, isTakeable, MAX_ACTIVE_ORDERS, nextStatus } from '@courier-delivery/rules';
 import { useNavigation } from '@react-navigation/native';
 import { useTexts } from '../../hooks/common/useTexts';
-import { useConfirmStep, useTake } from '../../hooks/delivery/useOrderActions';
-import { useOrdersInSequence } from '../../hooks/orders/useHeldOrders';
+import { useConfirmStep, usePickupCheck, useTake } from '../../hooks/delivery/useOrderActions';
+import { useOrdersInSequence } from '../../hooks/orders/useOrders';
 import { StepButton } from './StepButton';
 
 /** Enough to swallow a double tap on the card, without costing a race for the order. */
@@ -57,6 +57,29 @@ function LeadOn() {
           ? navigation.setParams({ orderId: next.id })
           : navigation.popTo('OrderList', { tab: 'available' })
       }
+    />
+  );
+}
+
+function gateText({ complete, open, unticked, intact }) {
+  if (complete) return null;
+  if (open) return 'pickup.byReport';
+  if (unticked === 0) return 'pickup.package';
+  return intact ? 'pickup.unticked' : 'pickup.untickedAndPackage';
+}
+
+export function PickedUpButton({ order }) {
+  const { t } = useTexts();
+  const { gate } = usePickupCheck(order.id);
+  const confirmStep = useConfirmStep(order.id);
+  const hint = gateText(gate);
+  return (
+    <StepButton
+      step={order.status}
+      label={t('step.picked_up')}
+      disabled={!gate.open}
+      hint={hint && t(hint, { count: gate.unticked })}
+      onPress={() => confirmStep('picked_up')}
     />
   );
 }

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { colors, layout, radii } from '../../constants/theme';
-import { useOrdersInSequence } from '../../hooks/orders/useHeldOrders';
+import { useOrdersInSequence } from '../../hooks/orders/useOrders';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
 import { Countdown } from './Countdown';

@@ -1,13 +1,32 @@
 import { FlatList, StyleSheet, View } from 'react-native';
 import { colors, layout, sizes } from '../../constants/theme';
 import { useTexts } from '../../hooks/common/useTexts';
-import { usePickupCheck } from '../../hooks/delivery/useOrderActions';
+import { useItemTick, usePickupCheck } from '../../hooks/delivery/useOrderActions';
 import { Card } from '../common/Card';
+import { ChoiceRow } from '../common/ChoiceRow';
 import { SwitchRow } from '../common/SwitchRow';
 import { Text } from '../common/Text';
-import { CheckItem } from './CheckItem';
+import { ItemLine } from './ItemLine';
 import { OrderCode } from './OrderCode';
 import { perOrder } from './perOrder';
+
+function CheckItem({ orderId, item }) {
+  const { t } = useTexts();
+  const { ticked, toggle } = useItemTick(orderId, item.id);
+  const label = `${item.quantity}× ${item.name}${item.fragile ? `, ${t('offers.fragile')}` : ''}`;
+  return (
+    <ChoiceRow
+      role="checkbox"
+      testID={`check-item-${item.id}`}
+      label={label}
+      checked={ticked}
+      onPress={toggle}
+      style={styles.row}
+    >
+      <ItemLine item={item} style={layout.fill} />
+    </ChoiceRow>
+  );
+}
 
 function Heading({ order }) {
   const { t } = useTexts();
@@ -54,6 +73,7 @@ export const PickupList = perOrder(function PickupList({ order }) {
 });
 
 const styles = StyleSheet.create({
+  row: { minHeight: 56, marginBottom: 6, backgroundColor: colors.card },
   content: { padding: sizes.gutter },
   heading: { gap: 12, marginBottom: 8 },
   package: { marginTop: 6, paddingVertical: 8 },

@@ -1,9 +1,21 @@
 import { StyleSheet, View } from 'react-native';
-import { layout } from '../../constants/theme';
+import { layout, sizes } from '../../constants/theme';
 import { Card } from '../common/Card';
 import { StatusChip } from '../orders/StatusChip';
 import { Countdown } from './Countdown';
 import { StageRow } from './StageRow';
+
+/** The stages and the countdown in one line, for a screen that is about something else. */
+export function ProgressStrip({ order }) {
+  return (
+    <View style={styles.strip}>
+      <View style={layout.fill}>
+        <StageRow status={order.status} />
+      </View>
+      <Countdown order={order} variant="heading" />
+    </View>
+  );
+}
 
 export function ProgressCard({ order }) {
   return (
@@ -18,6 +30,7 @@ export function ProgressCard({ order }) {
 }
 
 const styles = StyleSheet.create({
+  strip: { ...layout.row, paddingHorizontal: sizes.gutter, paddingBottom: 8 },
   card: { gap: 4, paddingVertical: 14 },
   top: { ...layout.wrap, alignItems: 'flex-start', justifyContent: 'space-between' },
 });

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { colors } from '../../constants/theme';
-import { useRest } from '../../hooks/delivery/useRest';
+import { useJustChanged } from '../../hooks/common/useJustChanged';
 import { Button } from '../common/Button';
 import { Text } from '../common/Text';
 
@@ -10,7 +10,7 @@ const REST_MS = 800;
 /** The large button. Each new one ignores taps at first, so that repeated taps advance one step. */
 export function StepButton({ step, hint, restMs = REST_MS, testID = 'step-button', ...button }) {
   const focused = useIsFocused();
-  const resting = useRest(`${step} ${focused}`, restMs);
+  const resting = useJustChanged(`${step} ${focused}`, restMs);
   return (
     <>
       {hint ? (

@@ -1,3 +1,4 @@
+import { stopsOf } from '@courier-delivery/rules';
 import { StyleSheet, View } from 'react-native';
 import { colors, layout, radii, tones } from '../../constants/theme';
 import { useTexts } from '../../hooks/common/useTexts';
@@ -24,7 +25,7 @@ export function StopCard({ order, kind }) {
   const { venue, status } = order;
   const pickup = kind === 'pickup';
   const there = status === (pickup ? 'at_venue' : 'at_guest');
-  const [name, address] = pickup ? [venue.name, venue.address] : [order.guestLabel, order.guestAddress];
+  const { name, address } = stopsOf(order).find((stop) => stop.kind === kind);
   const venueType = t(`venue.${venue.type}`);
   const note = !pickup && order.guestNote ? <GuestNote text={order.guestNote} /> : null;
   return (

@@ -2,7 +2,7 @@ import * as Leaflet from 'leaflet';
 import 'leaflet/dist/leaflet.css';
 import { useEffect, useRef, useState } from 'react';
 import { colors } from '../../constants/theme';
-import { useStreets } from '../../hooks/delivery/useMapData';
+import { useStreets } from '../../hooks/delivery/useRoute';
 import { frameCorners } from './mapShapes';
 
 export const CAN_DRAW_MAP = true;

@@ -1,7 +1,7 @@
 import { remainingStops } from '@courier-delivery/rules';
 import { StyleSheet, View } from 'react-native';
 import { colors, layout, radii } from '../../constants/theme';
-import { useOutside } from '../../hooks/common/useOutside';
+import { useLinks } from '../../hooks/common/useLinks';
 import { useCoarseNow } from '../../hooks/common/useServerTime';
 import { useTexts } from '../../hooks/common/useTexts';
 import { useTrip } from '../../hooks/delivery/useTrip';
@@ -16,10 +16,10 @@ const PADDING = { top: 32, left: 24, right: 24, bottom: radii.sheet + 16 };
 /** The ride to an order's next stop. */
 export function RouteGuide({ order }) {
   const { t, format } = useTexts();
-  const { openInMaps } = useOutside();
+  const { openInMaps } = useLinks();
   const now = useCoarseNow();
   const trip = useTrip(order);
-  const [{ kind, point }] = remainingStops(order);
+  const [{ kind, point, address }] = remainingStops(order);
   const toVenue = kind === 'pickup';
   const route = toVenue ? trip.toVenue : trip.toGuest;
 
@@ -37,7 +37,7 @@ export function RouteGuide({ order }) {
           <Text variant="label" color={colors.muted}>
             {t(`map.to.${kind}`)}
           </Text>
-          <Text variant="action">{toVenue ? order.venue.address : order.guestAddress}</Text>
+          <Text variant="action">{address}</Text>
           {route ? (
             <View style={layout.wrap}>
               <Chip

@@ -1,13 +1,39 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useOfferChoices } from '../../hooks/offers/useOfferChoices';
-import { useHasOfferList } from '../../hooks/offers/useOffers';
-import { EmptyState } from '../common/EmptyState';
+import { useLinks } from '../../hooks/common/useLinks';
+import { useTexts } from '../../hooks/common/useTexts';
+import {
+  useHasOfferList,
+  useOfferChoices,
+  useOffersState,
+  useSetAsideCount,
+} from '../../hooks/offers/useOffers';
+import { useRefresh } from '../../hooks/orders/useOrders';
 import { Page } from '../common/Page';
-import { PullToRefresh } from '../orders/PullToRefresh';
-import { NoOffers } from './NoOffers';
+import { PullToRefresh } from '../common/PullToRefresh';
+import { StateMessage } from '../common/StateMessage';
 import { OfferChoicesSheet } from './OfferChoicesSheet';
 import { OfferRows } from './OfferRows';
 import { OfferToolbar } from './OfferToolbar';
+
+/** Says why no offer is shown, and what to do about it. */
+function NoOffers({ onShowSetAside }) {
+  const { t } = useTexts();
+  const navigation = useNavigation();
+  const state = useOffersState();
+  const count = useSetAsideCount();
+  const { clearFilters } = useOfferChoices();
+  const { openSystemSettings } = useLinks();
+  const { refresh } = useRefresh();
+
+  const actions = {
+    presenceOff: { label: t('offers.goToSettings'), onPress: () => navigation.navigate('Settings') },
+    locationNeeded: { label: t('common.openSettings'), onPress: openSystemSettings },
+    filtered: { label: t('offers.clearFilters'), onPress: clearFilters },
+    allSetAside: { label: t('offers.showSetAside', { count }), onPress: () => onShowSetAside(true) },
+  };
+  return <StateMessage state={state} action={actions[state]} onRetry={refresh} />;
+}
 
 export function AvailableList({ onOpen }) {
   const hasList = useHasOfferList();
@@ -31,7 +57,7 @@ export function AvailableList({ onOpen }) {
             onChoose={() => setChoosing(true)}
           />
         }
-        empty={showingSetAside ? <EmptyState state="noneSetAside" /> : noOffers}
+        empty={showingSetAside ? <StateMessage state="noneSetAside" /> : noOffers}
       />
       {choosing && <OfferChoicesSheet onClose={() => setChoosing(false)} />}
     </>

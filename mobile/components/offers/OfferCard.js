@@ -3,16 +3,23 @@ import { StyleSheet, View } from 'react-native';
 import { colors, sizes } from '../../constants/theme';
 import { useTexts } from '../../hooks/common/useTexts';
 import { useOfferAssessment } from '../../hooks/offers/useOfferAssessment';
+import { useGoneReason } from '../../hooks/offers/useOffers';
 import { Card } from '../common/Card';
+import { CardFooter } from '../common/CardFooter';
 import { Chip } from '../common/Chip';
 import { IconButton } from '../common/IconButton';
 import { Text, useLargeText } from '../common/Text';
-import { CardFooter } from '../common/CardFooter';
 import { LoadMarks } from '../orders/LoadMarks';
 import { StopLine } from '../orders/StopLine';
 import { VenueHeading } from '../orders/VenueHeading';
-import { GoneChip } from './GoneChip';
 import { VerdictChip } from './VerdictChip';
+
+function GoneChip({ orderId }) {
+  const { t } = useTexts();
+  const reason = useGoneReason(orderId);
+  const known = reason === 'taken' || reason === 'cancelled';
+  return <Chip large lines={1} icon="close-circle" label={t(`offers.gone.${known ? reason : 'other'}`)} />;
+}
 
 /** The lines that change while a card is up keep their height, so that the rows below stay put. */
 export const OfferCard = memo(function OfferCard({ offer, gone, isSetAside, onOpen, onSetAside }) {

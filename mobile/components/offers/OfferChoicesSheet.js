@@ -1,7 +1,7 @@
 import { VENUE_TYPES } from '@courier-delivery/rules';
 import { colors } from '../../constants/theme';
 import { useTexts } from '../../hooks/common/useTexts';
-import { useOfferChoices } from '../../hooks/offers/useOfferChoices';
+import { useOfferChoices } from '../../hooks/offers/useOffers';
 import { Button } from '../common/Button';
 import { ChoiceRow } from '../common/ChoiceRow';
 import { RadioGroup } from '../common/RadioGroup';

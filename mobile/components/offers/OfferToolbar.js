@@ -2,8 +2,7 @@ import { VENUE_TYPES } from '@courier-delivery/rules';
 import { StyleSheet, View } from 'react-native';
 import { layout } from '../../constants/theme';
 import { useTexts } from '../../hooks/common/useTexts';
-import { useOfferChoices } from '../../hooks/offers/useOfferChoices';
-import { useSetAsideCount } from '../../hooks/offers/useOffers';
+import { useOfferChoices, useSetAsideCount } from '../../hooks/offers/useOffers';
 import { Button } from '../common/Button';
 
 export function OfferToolbar({ showingSetAside, onShowSetAside, onChoose }) {

@@ -3,10 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import { colors, layout } from '../../constants/theme';
 import { useTexts } from '../../hooks/common/useTexts';
 import { Card } from '../common/Card';
+import { CardFooter } from '../common/CardFooter';
 import { Chip } from '../common/Chip';
 import { Text } from '../common/Text';
 import { Countdown } from '../delivery/Countdown';
-import { CardFooter } from '../common/CardFooter';
 import { LoadMarks } from './LoadMarks';
 import { StatusChip } from './StatusChip';
 import { StopDot } from './StopDot';
@@ -14,7 +14,7 @@ import { VenueHeading } from './VenueHeading';
 
 export function HeldOrderCard({ order, onOpen }) {
   const { t, format } = useTexts();
-  const [{ kind }] = remainingStops(order);
+  const [{ kind, address }] = remainingStops(order);
   const assigned = order.status === 'assigned';
   return (
     <Card testID={`order-${order.id}`} onPress={() => onOpen(order.id)}>
@@ -31,7 +31,7 @@ export function HeldOrderCard({ order, onOpen }) {
           <Text variant="label" color={colors.muted}>
             {t(`orders.next.${kind}`)}
           </Text>
-          <Text variant="strong">{kind === 'pickup' ? order.venue.address : order.guestAddress}</Text>
+          <Text variant="strong">{address}</Text>
         </View>
       </View>
       <CardFooter>

@@ -1,17 +1,16 @@
 import { Fragment } from 'react';
 import { colors } from '../../constants/theme';
 import { useTexts } from '../../hooks/common/useTexts';
-import { useHeldOrders } from '../../hooks/orders/useHeldOrders';
-import { useRefresh } from '../../hooks/orders/useOrdersOverview';
-import { EmptyState } from '../common/EmptyState';
+import { useHeldOrders, useRefresh } from '../../hooks/orders/useOrders';
 import { Page } from '../common/Page';
+import { PullToRefresh } from '../common/PullToRefresh';
+import { StateMessage } from '../common/StateMessage';
 import { Text } from '../common/Text';
 import { HeldOrderCard } from './HeldOrderCard';
-import { PullToRefresh } from './PullToRefresh';
 
 export function HeldOrderList({ onOpen, onSeeAvailable }) {
   const { t } = useTexts();
-  const { active, assigned, emptyState } = useHeldOrders();
+  const { active, assigned, whyEmpty } = useHeldOrders();
   const { refresh } = useRefresh();
   const sections = [
     { title: t('orders.inHand'), orders: active },
@@ -31,13 +30,11 @@ export function HeldOrderList({ onOpen, onSeeAvailable }) {
         </Fragment>
       ))}
       {sections.length === 0 && (
-        <EmptyState
-          state={emptyState}
+        <StateMessage
+          state={whyEmpty}
           onRetry={refresh}
           action={
-            emptyState === 'noneHeld'
-              ? { label: t('offers.seeAvailable'), onPress: onSeeAvailable }
-              : undefined
+            whyEmpty === 'noneHeld' ? { label: t('offers.seeAvailable'), onPress: onSeeAvailable } : undefined
           }
         />
       )}

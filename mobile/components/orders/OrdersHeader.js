@@ -1,8 +1,8 @@
-import { MAX_ACTIVE_ORDERS } from '@courier-delivery/rules';
+import { isAtOrderLimit, MAX_ACTIVE_ORDERS } from '@courier-delivery/rules';
 import { View } from 'react-native';
 import { layout } from '../../constants/theme';
 import { useTexts } from '../../hooks/common/useTexts';
-import { useOfferCount, useOrderCounts, useRefresh } from '../../hooks/orders/useOrdersOverview';
+import { useOfferCount, useOrderCounts, useRefresh } from '../../hooks/orders/useOrders';
 import { Chip } from '../common/Chip';
 import { IconButton } from '../common/IconButton';
 import { Segments } from '../common/Segments';
@@ -10,7 +10,7 @@ import { TitleBar } from '../common/TitleBar';
 
 export function OrdersHeader({ tab, onSelectTab }) {
   const { t } = useTexts();
-  const { presenceOn, active, held } = useOrderCounts();
+  const { presenceOn, active, own } = useOrderCounts();
   const offerCount = useOfferCount();
   const { refreshing, refresh } = useRefresh();
   return (
@@ -28,7 +28,7 @@ export function OrdersHeader({ tab, onSelectTab }) {
             <Chip label={t('orders.presenceOff')} />
           )}
           <Chip
-            tone={active >= MAX_ACTIVE_ORDERS ? 'warn' : 'neutral'}
+            tone={isAtOrderLimit(active) ? 'warn' : 'neutral'}
             label={t('orders.active', { count: active, limit: MAX_ACTIVE_ORDERS })}
           />
         </View>
@@ -37,7 +37,7 @@ export function OrdersHeader({ tab, onSelectTab }) {
         selected={tab}
         onSelect={onSelectTab}
         segments={[
-          { key: 'assigned', label: t('orders.assigned'), count: held },
+          { key: 'assigned', label: t('orders.assigned'), count: own },
           { key: 'available', label: t('orders.available'), count: offerCount },
         ]}
       />

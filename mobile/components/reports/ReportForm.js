@@ -3,9 +3,8 @@ import { useController } from 'react-hook-form';
 import { useTexts } from '../../hooks/common/useTexts';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
-import { FieldError } from '../common/FieldError';
 import { RadioGroup } from '../common/RadioGroup';
-import { TextField } from '../common/TextField';
+import { FieldError, TextField } from '../common/TextField';
 
 export function ReportForm({ control, onCancel }) {
   const { t } = useTexts();

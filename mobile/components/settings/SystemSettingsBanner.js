@@ -1,4 +1,4 @@
-import { useOutside } from '../../hooks/common/useOutside';
+import { useLinks } from '../../hooks/common/useLinks';
 import { useTexts } from '../../hooks/common/useTexts';
 import { Banner } from '../common/Banner';
 import { Button } from '../common/Button';
@@ -6,7 +6,7 @@ import { Button } from '../common/Button';
 /** For a permission that only the system's settings can give. */
 export function SystemSettingsBanner({ title }) {
   const { t } = useTexts();
-  const { openSystemSettings } = useOutside();
+  const { openSystemSettings } = useLinks();
   return (
     <>
       <Banner title={title} />

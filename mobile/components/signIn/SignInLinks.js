@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { FORGOT_PASSWORD_URL, JOIN_URL } from '../../constants/config';
 import { layout } from '../../constants/theme';
 import { useDialog } from '../../context/DialogContext';
-import { useOutside } from '../../hooks/common/useOutside';
+import { useLinks } from '../../hooks/common/useLinks';
 import { useTexts } from '../../hooks/common/useTexts';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
@@ -11,7 +11,7 @@ const LINKS = { forgot: FORGOT_PASSWORD_URL, join: JOIN_URL };
 
 export function SignInLinks() {
   const { t } = useTexts();
-  const { openPage } = useOutside();
+  const { openPage } = useLinks();
   const ask = useDialog();
   const explain = (title) => ask({ title, lines: [t('signIn.noLink')], confirm: t('common.ok') });
 

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useDispatch, useSelector } from 'react-redux';
-import { selectOffline } from '../../store/device/slice';
 import { signIn } from '../../store/session/signIn';
-import { selectSignedIn } from '../../store/session/slice';
+import { selectOffline } from '../../store/state/device';
+import { selectSignedIn } from '../../store/state/session';
 
 export function useSignIn() {
   const dispatch = useDispatch();

@@ -1,10 +1,10 @@
 import { useEffect } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
-import { selectOffline } from '../../store/device/slice';
-import { dismissCancellation, dismissRefusedReport } from '../../store/notices/dismiss';
-import { noticeEnded, unreadableEntriesNoted } from '../../store/notices/slice';
-import { selectUnseenCancellations } from '../../store/orders/selectors';
-import { selectWaitingCount } from '../../store/outbox/slice';
+import { dismissCancellation, dismissRefusedReport } from '../../store/orders/dismiss';
+import { selectOffline } from '../../store/state/device';
+import { noticeEnded, unreadableEntriesNoted } from '../../store/state/notices';
+import { selectUnseenCancellations } from '../../store/state/orderSelectors';
+import { selectWaitingCount } from '../../store/state/outbox';
 
 const PASSING_MS = 7000;
 

@@ -1,10 +1,10 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
-import { selectOffline } from '../../store/device/slice';
-import { noticeShown } from '../../store/notices/slice';
-import { lookUpOrder } from '../../store/orders/refresh';
-import { selectOrder } from '../../store/orders/selectors';
+import { selectOffline } from '../../store/state/device';
+import { noticeShown } from '../../store/state/notices';
+import { selectOrder } from '../../store/state/orderSelectors';
+import { lookUpOrder } from '../../store/sync/refresh';
 
 export const useOrder = (orderId) => useSelector((state) => selectOrder(state, orderId));
 

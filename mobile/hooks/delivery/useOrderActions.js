@@ -1,8 +1,8 @@
 import { useDispatch, useSelector } from 'react-redux';
 import { toggleItem, togglePackageIntact } from '../../store/orders/pickupCheck';
-import { selectCheck, selectGate, selectTakeObstacle } from '../../store/orders/selectors';
 import { takeOrder } from '../../store/orders/take';
 import { confirmStep } from '../../store/outbox/taps';
+import { selectCheck, selectGate, selectTakeObstacle } from '../../store/state/orderSelectors';
 
 export function useTake(orderId) {
   const dispatch = useDispatch();

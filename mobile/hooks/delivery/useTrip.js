@@ -1,14 +1,14 @@
 import { estimateRideMeters, guestPoint, hasReached, isOver } from '@courier-delivery/rules';
 import { useSelector } from 'react-redux';
-import { selectPosition } from '../../store/device/slice';
-import { useRoute, useRouteStart } from './useRoute';
+import { selectPosition } from '../../store/state/device';
+import { useRoute } from './useRoute';
 
 const samePlace = (a, b) => a?.lat === b.lat && a?.lon === b.lon;
 
 /** The rides that an order still needs: `toVenue` until the pickup, and `toGuest`. Either may be null. */
 export function useTrip(order) {
   const position = useSelector(selectPosition);
-  const start = useRouteStart();
+  const start = useSelector(({ device }) => device.routeStart);
   const { guestLat, guestLon, status, venue } = order;
   const guest = isOver(status) ? null : guestPoint({ guestLat, guestLon });
   const carrying = hasReached(status, 'picked_up');

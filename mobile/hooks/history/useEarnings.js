@@ -1,25 +1,21 @@
 import { useState } from 'react';
-import { useSelector } from 'react-redux';
-import { selectWaitingCount } from '../../store/outbox/slice';
+import { useEarningsQuery } from '../../store/sync/reads';
 import { mondayOf, plusDays } from '../../utils/days';
-import { useServerRead } from '../common/useServerRead';
-import { useToday } from './useToday';
+import { standingOf, useToday, useWhileOpen } from './useHistory';
 
 export function useEarnings() {
   const { today } = useToday();
   const [weeksBack, setWeeksBack] = useState(0);
   const from = plusDays(mondayOf(today), -7 * weeksBack);
   const to = plusDays(from, 6);
-  // A delivery counts once its last step has left the outbox.
-  const allSent = useSelector((state) => selectWaitingCount(state) === 0);
-  const { data = [], status, reload } = useServerRead(`/earnings?from=${from}&to=${to}`, allSent);
+  const earnings = useEarningsQuery({ from, to }, useWhileOpen());
+  const data = earnings.currentData ?? [];
   const sum = (field) => data.reduce((total, day) => total + Number(day[field]), 0);
 
   return {
     from,
     to,
-    status,
-    reload,
+    ...standingOf(earnings),
     days: data.filter(({ date }) => date <= today),
     week: {
       deliveries: sum('deliveries'),

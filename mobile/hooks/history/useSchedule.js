@@ -1,17 +1,17 @@
 import { useState } from 'react';
+import { useEarningsQuery, useShiftsQuery } from '../../store/sync/reads';
 import { daysOfShift, lastOfMonth, monthOf, plusMonths } from '../../utils/days';
-import { useServerRead } from '../common/useServerRead';
-import { useToday } from './useToday';
+import { standingOf, useToday, useWhileOpen } from './useHistory';
 
 export function useSchedule() {
   const { today, timeZone } = useToday();
   const [day, selectDay] = useState(today);
   const month = monthOf(day);
-  const shifts = useServerRead(`/shifts?month=${month}`);
-  const hours = useServerRead(`/earnings?from=${month}-01&to=${lastOfMonth(day)}`);
+  const shifts = useShiftsQuery(month, useWhileOpen());
+  const hours = useEarningsQuery({ from: `${month}-01`, to: lastOfMonth(day) }, useWhileOpen());
 
   const shiftsByDay = {};
-  for (const shift of shifts.data ?? []) {
+  for (const shift of shifts.currentData ?? []) {
     for (const touched of daysOfShift(shift, timeZone))
       shiftsByDay[touched] = [...(shiftsByDay[touched] ?? []), shift];
   }
@@ -21,12 +21,8 @@ export function useSchedule() {
     day,
     selectDay,
     moveMonth: (count) => selectDay(plusMonths(day, count)),
-    status: shifts.status === 'ready' ? hours.status : shifts.status,
+    ...standingOf(shifts, hours),
     shiftsByDay,
-    minutesLogged: hours.data?.find(({ date }) => date === day)?.presenceMinutes ?? 0,
-    reload() {
-      shifts.reload();
-      hours.reload();
-    },
+    minutesLogged: hours.currentData?.find(({ date }) => date === day)?.presenceMinutes ?? 0,
   };
 }

@@ -19,7 +19,7 @@ export function useListHold() {
   const lift = () => setFinger((before) => (before === 'down' ? 'lifted' : before));
 
   return {
-    held: finger !== 'away' || scrolled,
+    frozen: finger !== 'away' || scrolled,
     scrolled,
     // Phones send the touch events; the pointer events are for a mouse.
     touchHandlers: {

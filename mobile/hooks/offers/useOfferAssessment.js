@@ -1,7 +1,7 @@
-import { hasReached, judgeOffer, MAX_ACTIVE_ORDERS, offerFigures } from '@courier-delivery/rules';
+import { hasReached, isAtOrderLimit, judgeOffer, offerFigures } from '@courier-delivery/rules';
 import { useSelector } from 'react-redux';
-import { selectPosition } from '../../store/device/slice';
-import { selectActiveOrders } from '../../store/orders/selectors';
+import { selectPosition } from '../../store/state/device';
+import { selectActiveOrders } from '../../store/state/orderSelectors';
 import { useCoarseNow } from '../common/useServerTime';
 
 /** Is it worth it, can I make it, and what does it do to the orders I hold? `verdict` is null at the limit. */
@@ -11,7 +11,7 @@ export function useOfferAssessment(offer, rideMeters) {
   const now = useCoarseNow();
   return {
     ...offerFigures(offer, from, rideMeters),
-    verdict: held.length < MAX_ACTIVE_ORDERS ? judgeOffer({ offer, held, from, now, rideMeters }) : null,
+    verdict: isAtOrderLimit(held.length) ? null : judgeOffer({ offer, held, from, now, rideMeters }),
     sameVenue: held.some(
       (order) => order.venue.id === offer.venue.id && !hasReached(order.status, 'picked_up'),
     ),

@@ -3,14 +3,14 @@ import { arrangeRows, sweepRows } from '../../utils/steadyRows';
 
 const SWEEP_MS = 1000;
 
-/** Follows `offers`, except that nothing moves while the list is `held`. */
-export function useSteadyRows(offers, { held, dismissed }) {
+/** Follows `offers`, except that nothing moves while the list is `frozen`. */
+export function useSteadyRows(offers, { frozen, movedOut }) {
   const [previous, setPrevious] = useState([]);
-  const rows = arrangeRows(previous, offers, { held, dismissed });
+  const rows = arrangeRows(previous, offers, { frozen, movedOut });
   if (rows !== previous) setPrevious(rows);
 
   const goneCount = rows.filter((row) => row.gone).length;
-  const sweeping = goneCount > 0 && !held;
+  const sweeping = goneCount > 0 && !frozen;
   useEffect(() => {
     if (!sweeping) return undefined;
     const timer = setInterval(() => setPrevious(sweepRows), SWEEP_MS);
@@ -21,6 +21,6 @@ export function useSteadyRows(offers, { held, dismissed }) {
     rows,
     goneCount,
     waitingCount: offers.length - (rows.length - goneCount),
-    catchUp: () => setPrevious([]),
+    startAfresh: () => setPrevious([]),
   };
 }

@@ -1,5 +1,5 @@
 import { metersBetween, placeInside } from '@courier-delivery/rules';
-import { deviceChanged, selectPosition } from './slice.js';
+import { deviceChanged, selectPosition } from '../state/device.js';
 
 const RECENT_MS = 2 * 60_000;
 const WORTH_REDRAWING_METERS = 15;

@@ -1,8 +1,8 @@
-import { isSaved } from '../storage/isSaved.js';
-import { deviceChanged } from './slice.js';
+import { isSaved } from '../disk/tidy.js';
+import { deviceChanged } from '../state/device.js';
 
 export const restoreDevice = () => async (dispatch, _getState, runtime) => {
-  const { records } = await runtime.deviceShelf.load();
+  const { records } = await runtime.deviceRecords.load();
   for (const { kind, id, value } of records) {
     if (kind === 'clock') runtime.clock.restore(value);
     if (kind === 'preference') dispatch(deviceChanged({ [id]: value }));
@@ -11,7 +11,7 @@ export const restoreDevice = () => async (dispatch, _getState, runtime) => {
 
 export const setPreference = (name, value) => (dispatch, _getState, runtime) => {
   dispatch(deviceChanged({ [name]: value }));
-  return isSaved(runtime.deviceShelf.put('preference', name, value), {
+  return isSaved(runtime.deviceRecords.put('preference', name, value), {
     dispatch,
     services: runtime.services,
   });

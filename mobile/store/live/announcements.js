@@ -1,7 +1,7 @@
-import { noticeShown } from '../notices/slice.js';
-import { selectChosenOffers } from '../offers/selectors.js';
-import { selectAssignedOrders, selectAtLimit, selectUnseenCancellations } from '../orders/selectors.js';
-import { selectSignedIn } from '../session/slice.js';
+import { noticeShown } from '../state/notices.js';
+import { selectChosenOffers } from '../state/offerSelectors.js';
+import { selectAssignedOrders, selectAtLimit, selectUnseenCancellations } from '../state/orderSelectors.js';
+import { selectSignedIn } from '../state/session.js';
 import { runWhile, stopAll } from './jobs.js';
 
 /** A burst of offers rings once. */

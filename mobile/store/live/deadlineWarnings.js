@@ -1,13 +1,12 @@
 import { WARNING_SECONDS } from '@courier-delivery/rules';
 import { createSelector } from '@reduxjs/toolkit';
-import { selectActiveOrders } from '../orders/selectors.js';
+import { selectActiveOrders } from '../state/orderSelectors.js';
 import { runWhile } from './jobs.js';
 
-// As text, so that a step which changes no deadline reschedules nothing.
 const selectWanted = createSelector(
   [selectActiveOrders, ({ device }) => device.notifications, ({ device }) => device.language],
   (orders, on, language) =>
-    JSON.stringify(on ? orders.map(({ id, code, deadlineAt }) => ({ id, code, deadlineAt, language })) : []),
+    on ? orders.map(({ id, code, deadlineAt }) => ({ id, code, deadlineAt, language })) : [],
 );
 
 /** Keeps one scheduled notification for each active order. It also runs under the background task. */
@@ -16,7 +15,7 @@ export function keepDeadlineWarnings(store, { clock, services }) {
     store,
     (state) => state.session.status !== 'starting' && selectWanted(state),
     (wanted) => {
-      const warnings = JSON.parse(wanted).map(({ deadlineAt, ...warning }) => ({
+      const warnings = wanted.map(({ deadlineAt, ...warning }) => ({
         ...warning,
         inSeconds: Math.round((Date.parse(deadlineAt) - clock.now()) / 1000) - WARNING_SECONDS,
       }));

@@ -1,10 +1,9 @@
 import { restoreSession } from '../session/signIn.js';
 import { announceNewOrders } from './announcements.js';
-import { followDevice } from './deviceEvents.js';
+import { followDevice, retryWhatFailed } from './catchUp.js';
 import { stopAll } from './jobs.js';
 import { followPosition } from './position.js';
 import { receivePushes } from './push.js';
-import { retryWhatFailed } from './retries.js';
 import { followServerEvents } from './serverEvents.js';
 
 const JOBS = [

@@ -1,7 +1,9 @@
+import { dequal } from 'dequal';
 import { backoffMs } from '../../utils/backoff.js';
+import { reportError } from '../device/links.js';
 
 /**
- * Runs a job while `selectKey(state)` is truthy, and restarts it when the key changes.
+ * Runs a job while `selectKey(state)` is truthy, and restarts it when the key's value changes.
  * `start(key)` may return the function that stops the job. Returns the function that ends all this.
  */
 export function runWhile(store, selectKey, start) {
@@ -10,14 +12,22 @@ export function runWhile(store, selectKey, start) {
   let busy = false;
   let ended = false;
 
+  function attempt(work) {
+    try {
+      return work();
+    } catch (error) {
+      store.dispatch(reportError(error));
+    }
+  }
+
   function follow() {
     // Starting or stopping may dispatch, and Redux may call a listener once more after it has unsubscribed.
     if (busy || ended) return;
     busy = true;
-    while (selectKey(store.getState()) !== key) {
-      key = selectKey(store.getState());
-      stop?.();
-      stop = key ? start(key) : undefined;
+    for (let next; !dequal((next = attempt(() => selectKey(store.getState()))), key);) {
+      key = next;
+      if (stop) attempt(stop);
+      stop = key ? attempt(() => start(key)) : undefined;
     }
     busy = false;
   }

@@ -1,11 +1,11 @@
 import { MAX_OFFERS_LISTED, metersBetween } from '@courier-delivery/rules';
-import { accountThunk } from '../accountThunk.js';
 import { recentFix, takeFix } from '../device/position.js';
-import { deviceChanged, selectPosition } from '../device/slice.js';
-import { refreshOffers } from '../offers/refresh.js';
-import { selectKnownOffers } from '../offers/selectors.js';
-import { selectActiveOrders } from '../orders/selectors.js';
-import { selectPresenceOn } from '../session/slice.js';
+import { accountThunk } from '../runtime/accountThunk.js';
+import { deviceChanged, selectPosition } from '../state/device.js';
+import { selectKnownOffers } from '../state/offerSelectors.js';
+import { selectActiveOrders } from '../state/orderSelectors.js';
+import { selectPresenceOn } from '../state/session.js';
+import { refreshOffers } from '../sync/refresh.js';
 import { every, runWhile, stopAll } from './jobs.js';
 
 const REPORT_MS = 15_000;
@@ -57,7 +57,7 @@ export function followPosition(store, { location }) {
     runWhile(
       store,
       // A change of permission restarts the watch.
-      (state) => (isDelivering(state) || isChoosing(state)) && `denied: ${state.device.locationDenied}`,
+      (state) => (isDelivering(state) || isChoosing(state)) && { denied: state.device.locationDenied },
       () => watchLocation(store, location),
     ),
     runWhile(store, isDelivering, () => every(REPORT_MS, () => dispatch(reportPosition()))),

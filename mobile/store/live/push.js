@@ -1,7 +1,7 @@
-import { noticeShown } from '../notices/slice.js';
-import { refreshAll } from '../refreshAll.js';
-import { sendPushToken } from '../session/profile.js';
-import { selectSignedIn } from '../session/slice.js';
+import { noticeShown } from '../state/notices.js';
+import { selectSignedIn } from '../state/session.js';
+import { sendPushToken } from '../sync/profile.js';
+import { refreshAll } from '../sync/refresh.js';
 import { runWhile, stopAll } from './jobs.js';
 
 /** Keeps the server's `pushToken` in line with the notification toggle, and acts on push messages. */
@@ -16,8 +16,8 @@ export function receivePushes(store, { createPushGateway, crashReports }) {
       return stopAll([
         runWhile(
           store,
-          ({ device }) => !device.offline && (device.notifications ? 'on' : 'off'),
-          (setting) => void register(setting === 'on').catch(crashReports.record),
+          ({ device }) => !device.offline && { on: device.notifications },
+          ({ on }) => void register(on).catch(crashReports.record),
         ),
         runWhile(
           store,

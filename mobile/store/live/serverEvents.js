@@ -1,21 +1,20 @@
-import { deviceChanged } from '../device/slice.js';
-import { noticeShown } from '../notices/slice.js';
-import { loseOrder, receiveOrder } from '../orders/receive.js';
-import { refreshAll } from '../refreshAll.js';
-import { selectSignedIn } from '../session/slice.js';
-import { catchUp } from './deviceEvents.js';
+import { deviceChanged } from '../state/device.js';
+import { noticeShown } from '../state/notices.js';
+import { goneReasonOf } from '../state/orders.js';
+import { selectSignedIn } from '../state/session.js';
+import { loseOrder, receiveOrder } from '../sync/receive.js';
+import { refreshAll } from '../sync/refresh.js';
+import { catchUp } from './catchUp.js';
 import { runWhile, stopAll } from './jobs.js';
-
-const WITHDRAWALS = { taken: 'taken', assigned: 'taken', reassigned: 'reassigned', cancelled: 'cancelled' };
 
 const applyEvent = (event) => (dispatch, getState) => {
   if (event.type === 'resync') {
     dispatch(refreshAll());
   } else if (event.type === 'withdrawn') {
     const order = getState().orders.byId[event.orderId];
-    const reason = WITHDRAWALS[event.reason] ?? 'unavailable';
-    if (order?.status === 'assigned') dispatch(noticeShown({ kind: reason, code: order.code }));
-    dispatch(loseOrder(event.orderId, event.version, reason));
+    if (order?.status === 'assigned')
+      dispatch(noticeShown({ kind: goneReasonOf(event.reason), code: order.code }));
+    dispatch(loseOrder(event.orderId, event.version, event.reason));
   } else if (event.order) {
     dispatch(receiveOrder(event.order));
   }

@@ -1,15 +1,15 @@
 import { toggled } from '../../utils/toggled.js';
-import { accountThunk } from '../accountThunk.js';
-import { isSaved } from '../storage/isSaved.js';
-import { selectCheck } from './selectors.js';
-import { checkChanged } from './slice.js';
+import { isSaved } from '../disk/tidy.js';
+import { accountThunk } from '../runtime/accountThunk.js';
+import { checkChanged } from '../state/orders.js';
+import { selectCheck } from '../state/orderSelectors.js';
 
 const changeCheck = (orderId, change) =>
   accountThunk((scope) =>
     scope.inTurn(async () => {
       const before = selectCheck(scope.getState(), orderId);
       const check = { ...before, ...change(before) };
-      if (await isSaved(scope.account.shelf.put('check', orderId, check), scope)) {
+      if (await isSaved(scope.account.records.put('check', orderId, check), scope)) {
         scope.dispatch(checkChanged({ orderId, check }));
       }
     }),

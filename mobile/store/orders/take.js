@@ -1,30 +1,29 @@
 import { isActive } from '@courier-delivery/rules';
 import { backoffMs } from '../../utils/backoff.js';
-import { accountThunk } from '../accountThunk.js';
 import { recentCoordinates } from '../device/position.js';
-import { noticeShown } from '../notices/slice.js';
-import { refreshProfile } from '../session/profile.js';
-import { loseOrder, receiveOrder } from './receive.js';
-import { lookUpOrder, refreshHeldOrders } from './refresh.js';
-import { takingChanged } from './slice.js';
+import { accountThunk } from '../runtime/accountThunk.js';
+import { noticeShown } from '../state/notices.js';
+import { takingChanged } from '../state/orders.js';
+import { refreshProfile } from '../sync/profile.js';
+import { loseOrder, receiveOrder } from '../sync/receive.js';
+import { lookUpOrder, refreshOwnOrders } from '../sync/refresh.js';
 
 const REPEAT_FOR_MS = 30_000;
 const ATTEMPT_TIMEOUT_MS = 5000;
-const GONE_REASONS = { already_taken: 'taken', cancelled: 'cancelled', not_found: 'unavailable' };
 
 const explainRefusal = (orderId, { code, order }) =>
   accountThunk(async ({ dispatch, getState }) => {
     if (order) await dispatch(receiveOrder(order));
     if (code === 'order_limit') {
       dispatch(noticeShown({ kind: 'orderLimit' }));
-      await dispatch(refreshHeldOrders());
+      await dispatch(refreshOwnOrders());
     } else if (code === 'presence_off') {
       dispatch(noticeShown({ kind: 'presenceOff' }));
       await dispatch(refreshProfile());
-    } else if (!GONE_REASONS[code]) {
+    } else if (!['already_taken', 'cancelled', 'not_found'].includes(code)) {
       dispatch(noticeShown({ kind: 'notTaken' }));
     } else if (!order) {
-      await dispatch(loseOrder(orderId, getState().orders.byId[orderId]?.version ?? -1, GONE_REASONS[code]));
+      await dispatch(loseOrder(orderId, getState().orders.byId[orderId]?.version ?? -1, code));
     }
   });
 
@@ -33,12 +32,12 @@ export const takeOrder = (orderId) =>
   accountThunk(async ({ call, clock, dispatch, getState, services }) => {
     if (getState().orders.taking[orderId]) return;
     const setPhase = (phase) => dispatch(takingChanged({ orderId, phase }));
-    const isHeld = () => isActive(getState().orders.byId[orderId]?.status);
+    const isMine = () => isActive(getState().orders.byId[orderId]?.status);
     // The server's clock, unlike the monotonic one, also runs while the phone sleeps.
     const repeatUntil = clock.now() + REPEAT_FOR_MS;
     setPhase('sending');
 
-    for (let attempt = 0; !isHeld(); attempt += 1) {
+    for (let attempt = 0; !isMine(); attempt += 1) {
       if (clock.now() < repeatUntil) {
         const data = dispatch(recentCoordinates());
         const reply = await call({
@@ -52,7 +51,7 @@ export const takeOrder = (orderId) =>
           break;
         }
       } else if (await dispatch(lookUpOrder(orderId))) {
-        if (getState().orders.byId[orderId] && !isHeld()) dispatch(noticeShown({ kind: 'notTaken' }));
+        if (getState().orders.byId[orderId] && !isMine()) dispatch(noticeShown({ kind: 'notTaken' }));
         break;
       }
       setPhase('checking');
@@ -60,5 +59,5 @@ export const takeOrder = (orderId) =>
     }
 
     setPhase(null);
-    if (isHeld()) services.feedback.confirm();
+    if (isMine()) services.feedback.confirm();
   });

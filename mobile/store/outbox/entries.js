@@ -1,10 +1,5 @@
-import { judgeStep, STEPS } from '@courier-delivery/rules';
-
-/** By stage, which is tap order except that a redone step goes before those held behind it. */
-export const stepsInOrder = (entries) =>
-  entries
-    .filter((entry) => entry.kind === 'step')
-    .sort((a, b) => STEPS.indexOf(a.status) - STEPS.indexOf(b.status));
+import { judgeStep } from '@courier-delivery/rules';
+import { stepsInOrder } from '../state/overlay.js';
 
 const REQUESTS = {
   step: ({ id, orderId, status, at, lat, lon, pickupCheck }) => ({

@@ -1,7 +1,7 @@
-import { accountThunk } from '../accountThunk.js';
+import { accountThunk } from '../runtime/accountThunk.js';
+import { selectEntries } from '../state/outbox.js';
 import { nextToSend } from './entries.js';
 import { sendEntry } from './send.js';
-import { selectEntries } from './slice.js';
 
 /** A request that has hung this long is left to its timeout while a new one overtakes it. */
 const PATIENCE_MS = 5000;

@@ -1,10 +1,10 @@
-import { accountThunk } from '../accountThunk.js';
-import { noticeShown, reportRefused } from '../notices/slice.js';
-import { receiveOrder, rewindOrder } from '../orders/receive.js';
-import { lookUpOrder } from '../orders/refresh.js';
-import { tidyShelf } from '../storage/tidyShelf.js';
+import { tidyRecords } from '../disk/tidy.js';
+import { accountThunk } from '../runtime/accountThunk.js';
+import { noticeShown, reportRefused } from '../state/notices.js';
+import { entrySettled, selectEntries, sendingStalled } from '../state/outbox.js';
+import { receiveOrder, rewindOrder } from '../sync/receive.js';
+import { lookUpOrder } from '../sync/refresh.js';
 import { requestFor } from './entries.js';
-import { entrySettled, selectEntries, sendingStalled } from './slice.js';
 
 const showRefusal = (entry, reply) => (dispatch, getState) => {
   const code = getState().orders.byId[entry.orderId]?.code;
@@ -42,6 +42,6 @@ export const sendEntry = (entry) =>
     account.settled.set(entry.id, entry);
     account.attempts.delete(entry.id);
     dispatch(entrySettled(entry));
-    dispatch(tidyShelf());
+    dispatch(tidyRecords());
     return true;
   });

@@ -1,17 +1,17 @@
 import { canChangeReports, nextStatus } from '@courier-delivery/rules';
-import { accountThunk } from '../accountThunk.js';
 import { recentCoordinates } from '../device/position.js';
-import { selectCheck, selectGate, selectOrder } from '../orders/selectors.js';
-import { isSaved } from '../storage/isSaved.js';
+import { isSaved } from '../disk/tidy.js';
+import { accountThunk } from '../runtime/accountThunk.js';
+import { selectCheck, selectGate, selectOrder } from '../state/orderSelectors.js';
+import { entryQueued, selectEntries } from '../state/outbox.js';
 import { storeOrder } from '../storage/orderCopies.js';
 import { replayOutbox } from './replay.js';
-import { entryQueued, selectEntries } from './slice.js';
 
-async function writeEntry({ shelf, courierId }, state, entry) {
+async function writeEntry({ records, courierId }, state, entry) {
   const order = state.orders.byId[entry.orderId];
   // After a restart the entry can be shown only on top of its order.
-  if (order?.courierId === courierId) await storeOrder(shelf, order, selectEntries(state, order.id));
-  await shelf.put('entry', entry.id, entry);
+  if (order?.courierId === courierId) await storeOrder(records, order, selectEntries(state, order.id));
+  await records.put('entry', entry.id, entry);
 }
 
 /**
@@ -28,7 +28,7 @@ const queue = (orderId, describe) =>
       const entry = {
         ...change,
         id: services.newId(),
-        seq: ++account.lastSeq,
+        seq: account.nextSeq(),
         orderId,
         at,
         pendingSync: true,

@@ -1,11 +1,11 @@
-import { accountThunk } from '../accountThunk.js';
 import { allowLocation, recentCoordinates } from '../device/position.js';
 import { allowNotifications } from '../device/preferences.js';
-import { refreshHeldOrders } from '../orders/refresh.js';
-import { selectActiveOrders } from '../orders/selectors.js';
 import { replayOutbox } from '../outbox/replay.js';
-import { changeProfile, refreshProfile } from './profile.js';
-import { selectPresenceOn } from './slice.js';
+import { accountThunk } from '../runtime/accountThunk.js';
+import { selectActiveOrders } from '../state/orderSelectors.js';
+import { selectPresenceOn } from '../state/session.js';
+import { changeProfile, refreshProfile } from '../sync/profile.js';
+import { refreshOwnOrders } from '../sync/refresh.js';
 
 const whyNot = (reply) => (reply.kind === 'unreachable' ? 'offline' : 'failing');
 
@@ -33,7 +33,7 @@ export const stopPresence = () =>
     if (reply.kind !== 'refused') return whyNot(reply);
 
     // The server knows something that the phone doesn't.
-    await Promise.all([dispatch(refreshProfile()), dispatch(refreshHeldOrders())]);
+    await Promise.all([dispatch(refreshProfile()), dispatch(refreshOwnOrders())]);
     if (reply.code === 'active_orders') return 'activeOrders';
     return selectPresenceOn(getState()) ? 'failing' : null;
   });

@@ -1,36 +1,21 @@
-import { contact } from '../contact.js';
 import { restoreDevice } from '../device/preferences.js';
-import { loadShelf } from '../storage/loadShelf.js';
-import { createShelf } from '../storage/shelf.js';
-import { tidyShelf } from '../storage/tidyShelf.js';
-import { changeProfile } from './profile.js';
-import { accountClosed, accountOpened, accountReady } from './slice.js';
+import { loadRecords } from '../disk/load.js';
+import { tidyRecords } from '../disk/tidy.js';
+import { replayOutbox } from '../outbox/replay.js';
+import { createAccount } from '../runtime/account.js';
+import { callServer } from '../runtime/callServer.js';
+import { selectWaitingCount } from '../state/outbox.js';
+import { accountClosed, accountOpened, accountReady } from '../state/session.js';
+import { changeProfile } from '../sync/profile.js';
 
-const openAccount =
-  ({ courierId, token }, profile) =>
-  async (dispatch, getState, runtime) => {
-    runtime.account = {
-      courierId,
-      token,
-      shelf: createShelf(runtime.services.storage, `courier/${courierId}`),
-      turn: Promise.resolve(),
-      lastSeq: 0,
-      // Entries that the server has answered and that are still on disk.
-      settled: new Map(),
-      // Each order's running replay, and how often each entry has been sent.
-      lanes: new Map(),
-      attempts: new Map(),
-      // Counters by which a reply can tell that it has been overtaken.
-      profileChanges: 0,
-      offerRequests: 0,
-      offersAnswered: 0,
-    };
-    dispatch(accountOpened({ courierId, from: getState().session.status }));
-    await dispatch(loadShelf());
-    if (profile) await dispatch(changeProfile(profile));
-    dispatch(accountReady());
-    await dispatch(tidyShelf());
-  };
+const openAccount = (credentials, profile) => async (dispatch, getState, runtime) => {
+  runtime.account = createAccount(credentials, runtime.services.storage);
+  dispatch(accountOpened({ courierId: credentials.courierId, from: getState().session.status }));
+  await dispatch(loadRecords());
+  if (profile) await dispatch(changeProfile(profile));
+  dispatch(accountReady());
+  await dispatch(tidyRecords());
+};
 
 /** Opens what the phone stored, once, whether the screens or the background task ask first. */
 export const restoreSession = () => (dispatch, _getState, runtime) => {
@@ -52,7 +37,7 @@ function whyNot(reply) {
 
 /** Resolves to null, or to why the courier is still signed out. */
 export const signIn = (form) => async (dispatch, _getState, runtime) => {
-  const reply = await dispatch(contact({ method: 'post', url: '/auth/login', data: form }));
+  const reply = await dispatch(callServer({ method: 'post', url: '/auth/login', data: form }));
   const problem = whyNot(reply);
   // A late reply must not replace a session that has opened meanwhile.
   if (problem || runtime.account) return problem;
@@ -65,4 +50,12 @@ export const signIn = (form) => async (dispatch, _getState, runtime) => {
     runtime.services.keychain.write(credentials).catch(runtime.services.crashReports.record),
   ]);
   return null;
+};
+
+/** For the background task, which may be all that runs. Resolves to whether the outbox is empty. */
+export const replayInBackground = () => async (dispatch, getState) => {
+  await dispatch(restoreSession());
+  await dispatch(replayOutbox({ afresh: true }));
+  await dispatch(tidyRecords());
+  return selectWaitingCount(getState()) === 0;
 };

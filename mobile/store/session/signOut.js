@@ -1,11 +1,10 @@
-import { accountThunk } from '../accountThunk.js';
-import { selectOffline } from '../device/slice.js';
-import { selectActiveOrders } from '../orders/selectors.js';
 import { replayOutbox } from '../outbox/replay.js';
-import { selectWaitingCount } from '../outbox/slice.js';
-import { closeAccount } from './closeAccount.js';
+import { accountThunk, closeAccount } from '../runtime/accountThunk.js';
+import { selectOffline } from '../state/device.js';
+import { selectActiveOrders } from '../state/orderSelectors.js';
+import { selectWaitingCount } from '../state/outbox.js';
+import { selectPresenceOn } from '../state/session.js';
 import { stopPresence } from './presence.js';
-import { selectPresenceOn } from './slice.js';
 
 // Signing out must work in a basement too, so the server gets only a moment.
 const LOGOUT_TIMEOUT_MS = 3000;

@@ -42,6 +42,8 @@ test('a courier signs in, turns presence on, takes an order, checks it and deliv
   await tap('step-button');
   await sees('Arrived at venue');
   expect(screen.getByTestId('map').props.provider).toBe('google');
+  await until(() => expect(MapView.fitToCoordinates).toHaveBeenCalled());
+  expect(screen.getByTestId('map').props.mapPadding).toBeDefined();
 
   await until(async () => expect(await getAllScheduledNotificationsAsync()).toHaveLength(1));
   const [{ content, trigger }] = await getAllScheduledNotificationsAsync();

@@ -85,12 +85,18 @@ jest.mock('react-native-keychain', () => {
 });
 
 jest.mock('react-native-maps', () => {
-  const { createElement } = jest.requireActual('react');
+  const { createElement, useEffect, useImperativeHandle } = jest.requireActual('react');
   const { View } = jest.requireActual('react-native');
   const viewNamed = (testID) => jest.fn((props) => createElement(View, { ...props, testID }));
+  const fitToCoordinates = jest.fn();
+  function MapView({ ref, onMapReady, ...props }) {
+    useImperativeHandle(ref, () => ({ fitToCoordinates }));
+    useEffect(() => void onMapReady(), [onMapReady]);
+    return createElement(View, { ...props, testID: 'map' });
+  }
   return {
     __esModule: true,
-    default: viewNamed('map'),
+    default: Object.assign(jest.fn(MapView), { fitToCoordinates }),
     Marker: viewNamed('pin'),
     Polyline: viewNamed('route'),
     PROVIDER_GOOGLE: 'google',

@@ -1,14 +1,15 @@
 import { isActive, nextStatus, REPORT_REASONS } from '@courier-delivery/rules';
 import * as fc from 'fast-check';
-import { dismissCancellation } from '../../store/notices/dismiss.js';
-import { selectUnseenCancellations } from '../../store/orders/selectors.js';
+import { loadRecords } from '../../store/disk/load.js';
+import { dismissCancellation } from '../../store/orders/dismiss.js';
 import { replayOutbox } from '../../store/outbox/replay.js';
-import { replayInBackground } from '../../store/outbox/replayInBackground.js';
 import { confirmStep, createReport, deleteReport, editReport } from '../../store/outbox/taps.js';
-import { refreshAll } from '../../store/refreshAll.js';
-import { selectSignedIn } from '../../store/session/slice.js';
+import { replayInBackground } from '../../store/session/signIn.js';
 import { signOut } from '../../store/session/signOut.js';
-import { loadShelf } from '../../store/storage/loadShelf.js';
+import { selectUnseenCancellations } from '../../store/state/orderSelectors.js';
+import { selectSignedIn } from '../../store/state/session.js';
+import { refreshAll } from '../../store/sync/refresh.js';
+import { FAULTS } from '../support/faultyNetwork.js';
 
 const HOUR = 3_600_000;
 const pick = (list, number) => list[number % list.length];
@@ -41,7 +42,7 @@ export const ACTIONS = {
   deleteReport: [2, onReport(deleteReport)],
   replay: [6, (world, number) => world.run(replayOutbox({ afresh: number % 2 === 0 }))],
   refetch: [3, (world) => world.run(refreshAll())],
-  comeToFront: [1, (world) => world.run(loadShelf())],
+  comeToFront: [1, (world) => world.run(loadRecords())],
   releaseLateTraffic: [3, (world) => world.network.release()],
   kill: [2, (world) => world.app.kill()],
   killBetweenWrites: [3, (world, number) => (world.phone.writesUntilKill = number % 6)],
@@ -94,5 +95,9 @@ const anyAction = fc.oneof(
 /** What the courier and the world do, and the fates that requests meet in turn. Half of those go well. */
 export const anyStory = fc.record({
   actions: fc.array(anyAction, { minLength: 1, maxLength: 110, size: 'max' }),
-  fates: fc.array(fc.option(fc.nat(99), { freq: 2 }), { minLength: 1, maxLength: 20, size: 'max' }),
+  fates: fc.array(fc.oneof(fc.constant('fine'), fc.constantFrom(...FAULTS)), {
+    minLength: 1,
+    maxLength: 20,
+    size: 'max',
+  }),
 });

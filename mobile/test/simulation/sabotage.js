@@ -9,6 +9,12 @@ const SABOTAGES = {
     /if \(!\(await isSaved\(/,
     'dispatch(entryQueued(entry)); $&',
   ],
+  oneSignIn: ['/store/session/signIn.js', /problem \|\| runtime\.account/, 'problem'],
+  entriesBeforeCopy: [
+    '/store/storage/orderCopies.js',
+    /for \(const entry of entries\)/,
+    'for (const entry of [])',
+  ],
 };
 
 if (isMainThread) register(import.meta.url);

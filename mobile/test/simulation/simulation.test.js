@@ -1,7 +1,10 @@
 import assert from 'node:assert/strict';
 import { spawnSync } from 'node:child_process';
+import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { test } from 'node:test';
+import { server } from '../support/sharedServer.js';
+import { playStory } from './story.js';
 
 const STORIES = '300';
 const RUN = join(import.meta.dirname, 'run.js');
@@ -11,13 +14,10 @@ test('no story loses, repeats or reorders a tap', () => {
   assert.match(stdout, /^300 stories held/, stderr);
 });
 
-for (const [seed, name] of [
-  ['912', 'two sign-in replies that arrive together open one session'],
-  ['8979', 'a late reply cannot bring back a stage that a second tab has finished'],
-]) {
-  test(name, () => {
-    const { stdout, stderr } = spawnSync(process.execPath, [RUN, '1', seed], { encoding: 'utf8' });
-    assert.match(stdout, /^1 stories held/, stderr);
+const REGRESSIONS = JSON.parse(readFileSync(new URL('regressions.json', import.meta.url)));
+for (const [name, story] of Object.entries(REGRESSIONS)) {
+  test(name, async () => {
+    await assert.doesNotReject(playStory(server, await server.createCourier(), story));
   });
 }
 

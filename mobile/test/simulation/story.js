@@ -1,11 +1,11 @@
 import assert from 'node:assert/strict';
 import { hasReached, isActive, STAGES } from '@courier-delivery/rules';
+import { loadRecords } from '../../store/disk/load.js';
 import { replayOutbox } from '../../store/outbox/replay.js';
-import { selectWaitingCount } from '../../store/outbox/slice.js';
-import { refreshAll } from '../../store/refreshAll.js';
 import { signOut } from '../../store/session/signOut.js';
-import { selectSignedIn } from '../../store/session/slice.js';
-import { loadShelf } from '../../store/storage/loadShelf.js';
+import { selectWaitingCount } from '../../store/state/outbox.js';
+import { selectSignedIn } from '../../store/state/session.js';
+import { refreshAll } from '../../store/sync/refresh.js';
 import { createDeliveryWorld } from '../support/deliveryWorld.js';
 import { storedKeys } from '../support/standInPhone.js';
 import { ACTIONS } from './actions.js';
@@ -18,7 +18,7 @@ async function heal(world) {
   await world.run(refreshAll());
   if (world.state().session.courier?.id !== world.courier.id) await world.run(signOut(() => true));
   if (!selectSignedIn(world.state())) await world.signIn();
-  await world.run(loadShelf());
+  await world.run(loadRecords());
   await world.run(replayOutbox({ afresh: true }));
   await world.network.release();
   await world.run(refreshAll());
@@ -86,7 +86,7 @@ export async function playStory(server, otherCourier, { actions, fates }) {
 
   const { network, phone } = world;
   let requestCount = 0;
-  network.fateOf = () => network.fates[(fates[requestCount++ % fates.length] ?? 0) % network.fates.length];
+  network.fateOf = () => fates[requestCount++ % fates.length];
 
   for (const [name, number] of actions) {
     await ACTIONS[name][1](world, number);

@@ -1,6 +1,6 @@
 import { hasReached, isOver } from '@courier-delivery/rules';
-import { selectOrder } from '../../store/orders/selectors.js';
-import { selectSignedIn } from '../../store/session/slice.js';
+import { selectOrder } from '../../store/state/orderSelectors.js';
+import { selectSignedIn } from '../../store/state/session.js';
 
 /** Watches every state that the app passes through, across restarts, and notes what it showed. */
 export function createWitness({ courier, orders }) {

@@ -1,11 +1,11 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { createLocalPushGateway } from '../../services/pushGateway.js';
 import { CENTRE } from '../../../server/test/support/testServer.js';
+import { createLocalPushGateway } from '../../services/pushGateway.js';
 import { setPreference } from '../../store/device/preferences.js';
 import { goLive } from '../../store/live/goLive.js';
-import { selectOffersState } from '../../store/offers/selectors.js';
-import { refreshAll } from '../../store/refreshAll.js';
+import { selectOffersState } from '../../store/state/offerSelectors.js';
+import { refreshAll } from '../../store/sync/refresh.js';
 import { createDeliveryWorld } from '../support/deliveryWorld.js';
 import { server } from '../support/sharedServer.js';
 

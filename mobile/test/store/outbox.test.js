@@ -2,13 +2,13 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { STAGES, STEPS } from '@courier-delivery/rules';
 import { takeFix } from '../../store/device/position.js';
-import { dismissCancellation } from '../../store/notices/dismiss.js';
-import { selectAtLimit, selectGate, selectUnseenCancellations } from '../../store/orders/selectors.js';
+import { dismissCancellation } from '../../store/orders/dismiss.js';
 import { replayOutbox } from '../../store/outbox/replay.js';
-import { replayInBackground } from '../../store/outbox/replayInBackground.js';
-import { selectWaitingCount } from '../../store/outbox/slice.js';
 import { confirmStep, createReport, deleteReport, editReport } from '../../store/outbox/taps.js';
-import { refreshAll } from '../../store/refreshAll.js';
+import { replayInBackground } from '../../store/session/signIn.js';
+import { selectAtLimit, selectGate, selectUnseenCancellations } from '../../store/state/orderSelectors.js';
+import { selectWaitingCount } from '../../store/state/outbox.js';
+import { refreshAll } from '../../store/sync/refresh.js';
 import { courierHolding, server, statusesOf } from '../support/sharedServer.js';
 import { storedKeys } from '../support/standInPhone.js';
 

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { refreshAll } from '../../store/refreshAll.js';
-import { createServerClock } from '../../store/serverClock.js';
+import { createServerClock } from '../../store/runtime/serverClock.js';
+import { refreshAll } from '../../store/sync/refresh.js';
 import { courierHolding, server } from '../support/sharedServer.js';
 
 const HOUR = 3_600_000;

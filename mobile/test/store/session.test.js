@@ -1,12 +1,12 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { replayOutbox } from '../../store/outbox/replay.js';
-import { selectWaitingCount } from '../../store/outbox/slice.js';
-import { refreshAll } from '../../store/refreshAll.js';
 import { stopPresence } from '../../store/session/presence.js';
-import { sendPushToken } from '../../store/session/profile.js';
 import { signIn } from '../../store/session/signIn.js';
 import { signOut } from '../../store/session/signOut.js';
+import { selectWaitingCount } from '../../store/state/outbox.js';
+import { sendPushToken } from '../../store/sync/profile.js';
+import { refreshAll } from '../../store/sync/refresh.js';
 import { courierHolding, server } from '../support/sharedServer.js';
 
 test('an expired login returns to sign-in instead of showing no jobs, and queued steps follow', async () => {

@@ -3,12 +3,12 @@ import { test } from 'node:test';
 import { arrangeRows, sweepRows } from '../../utils/steadyRows.js';
 
 const orders = (ids) => [...ids].map((id) => ({ id }));
-const arrange = (rows, ids, held, dismissed = []) => arrangeRows(rows, orders(ids), { held, dismissed });
+const arrange = (rows, ids, frozen, movedOut = []) => arrangeRows(rows, orders(ids), { frozen, movedOut });
 /** Gone rows are in capitals. */
 const picture = (rows) => rows.map(({ order, gone }) => (gone ? order.id.toUpperCase() : order.id)).join('');
 const start = arrange([], 'abc', false);
 
-test('while held, nothing joins, leaves or changes place', () => {
+test('while frozen, nothing joins, leaves or changes place', () => {
   assert.equal(picture(arrange(start, 'xcya', true)), 'aBc');
 });
 
@@ -23,6 +23,6 @@ test('a row that the courier dismissed goes at once', () => {
 
 test('arranging again changes nothing, so the list settles in one pass', () => {
   const latest = orders('xay');
-  const rows = arrangeRows(start, latest, { held: false, dismissed: [] });
-  assert.equal(arrangeRows(rows, latest, { held: false, dismissed: [] }), rows);
+  const rows = arrangeRows(start, latest, { frozen: false, movedOut: [] });
+  assert.equal(arrangeRows(rows, latest, { frozen: false, movedOut: [] }), rows);
 });

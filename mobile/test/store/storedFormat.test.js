@@ -1,9 +1,13 @@
 import assert from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
 import { test } from 'node:test';
-import { selectActiveOrders, selectCheck, selectUnseenCancellations } from '../../store/orders/selectors.js';
 import { requestFor } from '../../store/outbox/entries.js';
 import { restoreSession } from '../../store/session/signIn.js';
+import {
+  selectActiveOrders,
+  selectCheck,
+  selectUnseenCancellations,
+} from '../../store/state/orderSelectors.js';
 import { createStandInPhone } from '../support/standInPhone.js';
 
 // What the first release wrote. It is never edited: every later release must open it whole.

@@ -3,10 +3,9 @@ import { test } from 'node:test';
 import { onDuty } from '../../../e2e/support/fleet.js';
 import { CENTRE } from '../../../server/test/support/testServer.js';
 import { takeFix } from '../../store/device/position.js';
-import { refreshOffers } from '../../store/offers/refresh.js';
-import { loseOrder, receiveOrder } from '../../store/orders/receive.js';
 import { takeOrder } from '../../store/orders/take.js';
-import { refreshAll } from '../../store/refreshAll.js';
+import { loseOrder, receiveOrder } from '../../store/sync/receive.js';
+import { refreshAll, refreshOffers } from '../../store/sync/refresh.js';
 import { courierHolding, server } from '../support/sharedServer.js';
 
 const isTake = ({ url }) => url.endsWith('/take');

@@ -1,9 +1,9 @@
 import { onDuty } from '../../../e2e/support/fleet.js';
-import { togglePackageIntact, toggleItem } from '../../store/orders/pickupCheck.js';
-import { selectCheck, selectOrder } from '../../store/orders/selectors.js';
+import { toggleItem, togglePackageIntact } from '../../store/orders/pickupCheck.js';
 import { confirmStep } from '../../store/outbox/taps.js';
-import { refreshAll } from '../../store/refreshAll.js';
 import { restoreSession, signIn } from '../../store/session/signIn.js';
+import { selectCheck, selectOrder } from '../../store/state/orderSelectors.js';
+import { refreshAll } from '../../store/sync/refresh.js';
 import { createFaultyNetwork } from './faultyNetwork.js';
 import { createStandInPhone } from './standInPhone.js';
 

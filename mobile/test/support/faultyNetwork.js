@@ -3,6 +3,19 @@ import { setImmediate as nextTurn } from 'node:timers/promises';
 const PORTAL = { status: 200, headers: { 'content-type': 'text/html' }, data: '<h1>Accept our terms</h1>' };
 const timeOut = () => Promise.reject(new Error('timeout'));
 
+export const FAULTS = [
+  'lostRequest',
+  'lostReply',
+  'lateRequest',
+  'lateReply',
+  'doubled',
+  'serverError',
+  'errorAfterCommit',
+  'throttled',
+  'portal',
+  'portalSignIn',
+];
+
 /** An axios adapter into a Fastify app, where `network.fateOf(request)` names what befalls each request. */
 export function createFaultyNetwork(app) {
   let busy = 0;
@@ -37,7 +50,6 @@ export function createFaultyNetwork(app) {
   };
 
   const network = {
-    fates: Object.keys(FATES),
     fateOf: () => 'fine',
     serverNow: Date.now,
     requests: [],

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { DAY, HOUR } from '../../time.js';
+import { DAY, HOUR } from '../../common/time.js';
 import { send } from '../support/client.js';
 import { assertRefused, outcome, scene, serverFor, statuses, times } from '../support/setup.js';
 

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { DAY, HOUR, MINUTE, SECOND } from '../../time.js';
+import { DAY, HOUR, MINUTE, SECOND } from '../../common/time.js';
 import { offDuty, onDuty } from '../support/courier.js';
 import { assertInvalid, cancel, scene, serverFor } from '../support/setup.js';
 

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { HOUR, MINUTE, SECOND } from '../../time.js';
+import { HOUR, MINUTE, SECOND } from '../../common/time.js';
 import { succeeding } from '../support/client.js';
 import { offDuty } from '../support/courier.js';
 import { connect } from '../support/listeners.js';

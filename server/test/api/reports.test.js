@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
-import { MINUTE } from '../../time.js';
+import { MINUTE } from '../../common/time.js';
 import { succeeding } from '../support/client.js';
 import { onDuty } from '../support/courier.js';
 import { assertInvalid, assertRefused, assign, ids, lookUp, scene, times } from '../support/setup.js';

@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import { once } from 'node:events';
 import { test } from 'node:test';
-import { offset } from '../../geo.js';
-import { LIMITS } from '../../limits.js';
-import { DAY, HOUR } from '../../time.js';
+import { offset } from '../../common/geo.js';
+import { LIMITS } from '../../common/limits.js';
+import { DAY, HOUR } from '../../common/time.js';
 import { CENTRE } from '../support/client.js';
 import { offDuty, onDuty } from '../support/courier.js';
 import { connect, openSocket } from '../support/listeners.js';

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { STAGES, STATUSES } from '../../../rules/index.js';
-import { MINUTE } from '../../time.js';
+import { MINUTE } from '../../common/time.js';
 import { CENTRE, succeeding } from '../support/client.js';
 import { fullCheck, onDuty } from '../support/courier.js';
 import {

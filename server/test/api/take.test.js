@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { offset } from '../../geo.js';
-import { HOUR, MINUTE } from '../../time.js';
+import { offset } from '../../common/geo.js';
+import { HOUR, MINUTE } from '../../common/time.js';
 import { CENTRE } from '../support/client.js';
 import { offDuty, onDuty } from '../support/courier.js';
 import {

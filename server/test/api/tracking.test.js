@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { estimateRideMeters, guestPoint, rideSeconds, STAGES } from '../../../rules/index.js';
-import { offset } from '../../geo.js';
-import { LIMITS } from '../../limits.js';
-import { DAY, HOUR, MINUTE } from '../../time.js';
+import { offset } from '../../common/geo.js';
+import { LIMITS } from '../../common/limits.js';
+import { DAY, HOUR, MINUTE } from '../../common/time.js';
 import { CENTRE, send } from '../support/client.js';
 import { watch } from '../support/listeners.js';
 import { cancel, lookUp, scene, serverFor, statuses, times } from '../support/setup.js';

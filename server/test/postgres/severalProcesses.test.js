@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { offset } from '../../common/geo.js';
 import { CHANNEL } from '../../db/postgresListener.js';
-import { offset } from '../../geo.js';
 import { CENTRE } from '../support/client.js';
 import { actAs, onDuty } from '../support/courier.js';
 import { connect, watch } from '../support/listeners.js';

@@ -1,11 +1,11 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { judgeOffer, placeInside, VENUE_TYPES } from '../../../rules/index.js';
+import { readSettings } from '../../assembly/settings.js';
+import { DAY, HOUR } from '../../common/time.js';
 import { startDemo } from '../../demo/demo.js';
 import { DEMO_COURIERS, DEMO_PASSWORD } from '../../demo/seed.js';
 import { FEWEST_OFFERS, MOST_OFFERS } from '../../demo/stream.js';
-import { readSettings } from '../../settings.js';
-import { DAY, HOUR } from '../../time.js';
 import { createClient } from '../support/client.js';
 import { actAs } from '../support/courier.js';
 import { programFor } from '../support/program.js';

@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { boundsOf, estimateRideMeters, metersBetween, rideSeconds } from '../../../rules/index.js';
-import { offset } from '../../geo.js';
-import { LIMITS } from '../../limits.js';
+import { offset } from '../../common/geo.js';
+import { LIMITS } from '../../common/limits.js';
 import { classifyWay } from '../../routing/cycling.js';
 import { createDrawing } from '../../routing/drawing.js';
 import { readMap } from '../../routing/readMap.js';

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { request as httpRequest } from 'node:http';
 import { json } from 'node:stream/consumers';
+import { offset } from '../../common/geo.js';
 import { TOWN_CENTRE } from '../../demo/town.js';
-import { offset } from '../../geo.js';
 
 export const CENTRE = TOWN_CENTRE;
 

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { HOUR } from '../../time.js';
+import { HOUR } from '../../common/time.js';
 import { CENTRE, succeeding } from './client.js';
 import { onDuty, stepBody } from './courier.js';
 import { iso, serverFor } from './setup.js';

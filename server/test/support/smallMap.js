@@ -1,6 +1,6 @@
 import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { offset } from '../../geo.js';
+import { offset } from '../../common/geo.js';
 import { CENTRE } from './client.js';
 import { encodeOsmPbf } from './osmPbf.js';
 import { temporaryFolder } from './setup.js';

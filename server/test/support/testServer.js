@@ -1,8 +1,8 @@
 import { createPasswords } from '../../accounts/passwords.js';
+import { readSettings } from '../../assembly/settings.js';
+import { startServer } from '../../assembly/start.js';
 import { IN_MEMORY } from '../../db/sqlite.js';
 import { makeTown } from '../../demo/town.js';
-import { readSettings } from '../../settings.js';
-import { startServer } from '../../start.js';
 import { CENTRE, createClient } from './client.js';
 
 export { CENTRE };

@@ -1,0 +1,39 @@
+import { View } from 'react-native';
+import { colors, layout } from '../../constants/theme';
+import { useTexts } from '../../hooks/common/useTexts';
+import { Card } from '../common/Card';
+import { Chip } from '../common/Chip';
+import { Text } from '../common/Text';
+
+export function DayTotals({ day }) {
+  const { t, format } = useTexts();
+  return (
+    <View accessible testID={`earnings-${day.date}`} style={layout.row}>
+      <View style={layout.fill}>
+        <Text variant="strong">{format.shortDay(day.date)}</Text>
+        <Text variant="small" color={colors.muted}>
+          {`${t('earnings.deliveries', { count: day.deliveries })} · ${format.hours(day.presenceMinutes)}`}
+        </Text>
+      </View>
+      <Text variant="heading">{format.money(day.amount, day.currency)}</Text>
+    </View>
+  );
+}
+
+export function WeekTotals({ week }) {
+  const { t, format } = useTexts();
+  return (
+    <Card testID="week-totals" label={t('earnings.total')}>
+      <Text variant="title">{format.money(week.amount, week.currency)}</Text>
+      <View style={layout.wrap}>
+        <Chip
+          large
+          tone="brand"
+          icon="bag-check"
+          label={t('earnings.deliveries', { count: week.deliveries })}
+        />
+        <Chip large icon="time" label={format.hours(week.presenceMinutes)} />
+      </View>
+    </Card>
+  );
+}

@@ -1,0 +1,13 @@
+import { useDispatch } from 'react-redux';
+import { openInMaps, openPage, openSystemSettings, reportError } from '../../store/device/links';
+
+/** What leaves the app. */
+export function useLinks() {
+  const dispatch = useDispatch();
+  return {
+    openPage: (url) => dispatch(openPage(url)),
+    openInMaps: (point) => dispatch(openInMaps(point)),
+    openSystemSettings: () => dispatch(openSystemSettings()),
+    reportError: (error) => dispatch(reportError(error)),
+  };
+}

@@ -1,0 +1,19 @@
+import { MAX_OFFERS_LISTED } from '@courier-delivery/rules';
+import { isSaved } from '../disk/tidy.js';
+import { accountThunk } from '../runtime/accountThunk.js';
+import { choicesChanged, selectChoices } from '../state/offers.js';
+
+export const changeChoices = (change) =>
+  accountThunk((scope) => {
+    scope.dispatch(choicesChanged(change));
+    const choices = selectChoices(scope.getState());
+    return scope.inTurn(() => isSaved(scope.account.records.put('choices', 'offers', choices), scope));
+  });
+
+/** Only ids are remembered, and only as many as a list can hold. */
+export const setOfferAside = (orderId, aside) => (dispatch, getState) => {
+  const others = selectChoices(getState()).setAside.filter((id) => id !== orderId);
+  return dispatch(
+    changeChoices({ setAside: aside ? [...others, orderId].slice(-MAX_OFFERS_LISTED) : others }),
+  );
+};

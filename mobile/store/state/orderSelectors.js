@@ -1,0 +1,56 @@
+import { isActive, isAtOrderLimit, pickupGate } from '@courier-delivery/rules';
+import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
+import { listSelector } from './listSelector.js';
+import { selectEntries } from './outbox.js';
+import { overlay } from './overlay.js';
+
+const shown = weakMapMemoize(overlay);
+
+/** The one way in which screens read an order. */
+export function selectOrder(state, orderId) {
+  const order = state.orders.byId[orderId];
+  return order && shown(order, selectEntries(state, orderId));
+}
+
+/** The server's copies of the courier's own orders. */
+export const selectOwnCopies = listSelector([(state) => state.orders.byId], (byId) =>
+  Object.values(byId).filter((order) => order.status !== 'available'),
+);
+
+const selectOwnOrders = listSelector([selectOwnCopies, (state) => state.outbox], (copies, outbox) =>
+  copies.map((order) => shown(order, selectEntries({ outbox }, order.id))),
+);
+
+export const selectActiveOrders = listSelector([selectOwnOrders], (orders) =>
+  orders.filter((order) => isActive(order.status)),
+);
+
+export const selectAssignedOrders = listSelector([selectOwnOrders], (orders) =>
+  orders.filter((order) => order.status === 'assigned'),
+);
+
+export const selectUnseenCancellations = listSelector(
+  [selectOwnOrders, (state) => state.orders.dismissed],
+  (orders, dismissed) => orders.filter((order) => order.status === 'cancelled' && !dismissed[order.id]),
+);
+
+/** By the server's count, so an order whose Delivered is still queued keeps its place. */
+export const selectAtLimit = createSelector([selectOwnCopies], (copies) =>
+  isAtOrderLimit(copies.filter((order) => isActive(order.status)).length),
+);
+
+const UNTOUCHED_CHECK = { checkedItemIds: [], packageIntact: false };
+export const selectCheck = (state, orderId) => state.orders.checks[orderId] ?? UNTOUCHED_CHECK;
+
+export const selectGate = createSelector(
+  [selectOrder, selectCheck],
+  (order, check) => order && pickupGate({ items: order.items, check, hasReport: order.reports.length > 0 }),
+);
+
+/** Why Take order is disabled, or null. */
+export function selectTakeObstacle(state) {
+  if (state.session.presence === null) return 'presenceOff';
+  if (isAtOrderLimit(selectActiveOrders(state).length)) return 'limit';
+  if (state.device.offline) return 'offline';
+  return selectAtLimit(state) ? 'limitUnsent' : null;
+}

@@ -1,0 +1,82 @@
+import { createSlice } from '@reduxjs/toolkit';
+import { profileChanged } from './session.js';
+
+/** Longer than any request can be in flight. */
+const REMEMBER_GONE_MS = 60_000;
+
+const GONE_REASONS = { cancelled: 'cancelled', reassigned: 'reassigned', not_found: 'unavailable' };
+
+/** Why an order went, from the server's word for it: a withdrawal, a refusal, or the status it now has. */
+export const goneReasonOf = (cause) => GONE_REASONS[cause] ?? 'taken';
+
+/** Whether a copy is newer than all that the phone knows of that order, its going included. */
+export const isNews = ({ byId, gone }, order) =>
+  order.version > Math.max(byId[order.id]?.version ?? -1, gone[order.id]?.version ?? -1);
+
+function receive(state, order) {
+  if (!isNews(state, order)) return;
+  state.byId[order.id] = order;
+  delete state.gone[order.id];
+}
+
+function dropOffers(state, ids) {
+  for (const id of ids) {
+    // An offer that is being taken also leaves the list; the take settles what became of it.
+    if (state.byId[id]?.status === 'available' && !state.taking[id]) delete state.byId[id];
+  }
+}
+
+/** What the server last said, offers and held orders alike. The outbox is applied on top in selectors.js. */
+export const ordersSlice = createSlice({
+  name: 'orders',
+  initialState: { byId: {}, gone: {}, taking: {}, checks: {}, dismissed: {}, syncStatus: 'loading' },
+  reducers: {
+    orderReceived: (state, { payload }) => receive(state, payload),
+    orderRewound: (state, { payload: order }) => void (state.byId[order.id] = order),
+    /** `knownBefore` spares the offers that the socket brought while the list was on its way. */
+    offersListed(state, { payload: { offers, knownBefore } }) {
+      const listed = new Set(offers.map((offer) => offer.id));
+      dropOffers(
+        state,
+        knownBefore.filter((id) => !listed.has(id)),
+      );
+      offers.forEach((offer) => receive(state, offer));
+    },
+    /** Copies up to `version` are void. An offer that is merely out of reach may come back unchanged. */
+    orderWent(state, { payload: { orderId, version, reason, at } }) {
+      if (state.byId[orderId]?.version > version) return;
+      const mayReturn =
+        reason === 'unavailable' && (state.byId[orderId]?.status ?? 'available') === 'available';
+      delete state.byId[orderId];
+      if (!(mayReturn && state.gone[orderId])) {
+        const voidUpTo = Math.max(mayReturn ? -1 : version, state.gone[orderId]?.version ?? -1);
+        state.gone[orderId] = { version: voidUpTo, reason, at };
+      }
+      for (const [id, went] of Object.entries(state.gone)) {
+        if (at - went.at > REMEMBER_GONE_MS) delete state.gone[id];
+      }
+    },
+    takingChanged(state, { payload: { orderId, phase } }) {
+      if (phase) state.taking[orderId] = phase;
+      else delete state.taking[orderId];
+    },
+    checkChanged: (state, { payload: { orderId, check } }) => void (state.checks[orderId] = check),
+    cancellationDismissed: (state, { payload: orderId }) => void (state.dismissed[orderId] = true),
+    syncStatusChanged: (state, { payload }) => void (state.syncStatus = payload),
+  },
+  extraReducers: (builder) =>
+    builder.addCase(profileChanged, (state, { payload }) => {
+      if (payload.presence === null) dropOffers(state, Object.keys(state.byId));
+    }),
+});
+
+export const {
+  orderReceived,
+  orderRewound,
+  offersListed,
+  orderWent,
+  takingChanged,
+  checkChanged,
+  cancellationDismissed,
+  syncStatusChanged,
+} = ordersSlice.actions;

@@ -1,0 +1,25 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const sessionSlice = createSlice({
+  name: 'session',
+  initialState: { status: 'starting', expired: false, courier: null, presence: null, service: null },
+  reducers: {
+    /** `from` is the status to show while the courier's records load. */
+    accountOpened(state, { payload: { courierId, from } }) {
+      state.status = from;
+      state.courier = { id: courierId };
+    },
+    accountReady: (state) => void (state.status = 'signedIn'),
+    accountClosed(state, { payload: { expired } }) {
+      state.status = 'signedOut';
+      state.expired = expired;
+    },
+    profileRestored: (state, { payload }) => void (state.service || Object.assign(state, payload)),
+    profileChanged: (state, { payload }) => void Object.assign(state, payload),
+  },
+});
+
+export const { accountOpened, accountReady, accountClosed, profileRestored, profileChanged } =
+  sessionSlice.actions;
+export const selectSignedIn = (state) => state.session.status === 'signedIn';
+export const selectPresenceOn = (state) => state.session.presence !== null;

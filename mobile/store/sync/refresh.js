@@ -1,0 +1,61 @@
+import { isOver } from '@courier-delivery/rules';
+import { recentCoordinates } from '../device/position.js';
+import { accountThunk } from '../runtime/accountThunk.js';
+import { selectPosition } from '../state/device.js';
+import { offersFailed } from '../state/offers.js';
+import { selectKnownOffers } from '../state/offerSelectors.js';
+import { offersListed, syncStatusChanged } from '../state/orders.js';
+import { selectOwnCopies } from '../state/orderSelectors.js';
+import { selectPresenceOn } from '../state/session.js';
+import { refreshProfile } from './profile.js';
+import { loseOrder, receiveOrder } from './receive.js';
+
+export const refreshOffers = () =>
+  accountThunk(async ({ account, call, dispatch, getState }) => {
+    if (!selectPosition(getState()) || !selectPresenceOn(getState())) return;
+
+    const stillCounts = account.raceForOffers();
+    const knownBefore = selectKnownOffers(getState()).map((offer) => offer.id);
+    const reply = await call({
+      url: '/orders',
+      params: { scope: 'available', ...dispatch(recentCoordinates()) },
+    });
+    if (!selectPresenceOn(getState()) || !stillCounts()) return;
+    dispatch(reply.kind === 'ok' ? offersListed({ offers: reply.data, knownBefore }) : offersFailed());
+  });
+
+/** Asks what became of one order. Resolves to whether the server answered. */
+export const lookUpOrder = (orderId) =>
+  accountThunk(async ({ call, dispatch, getState }) => {
+    const versionBefore = getState().orders.byId[orderId]?.version ?? -1;
+    const reply = await call({ url: `/orders/${orderId}` });
+    if (reply.kind === 'ok') await dispatch(receiveOrder(reply.data));
+    else if (reply.code === 'not_found') await dispatch(loseOrder(orderId, versionBefore, reply.code));
+    else return false;
+    return true;
+  });
+
+/** Resolves to whether the server answered everything. A held order that isn't listed is looked up. */
+export const refreshOwnOrders = () =>
+  accountThunk(async ({ call, dispatch, getState }) => {
+    const reply = await call({ url: '/orders', params: { scope: 'assigned' } });
+    if (reply.kind !== 'ok') return false;
+    await Promise.all(reply.data.map((order) => dispatch(receiveOrder(order))));
+
+    const missing = selectOwnCopies(getState()).filter(
+      (order) => !isOver(order.status) && !reply.data.some((listed) => listed.id === order.id),
+    );
+    const answers = await Promise.all(missing.map((order) => dispatch(lookUpOrder(order.id))));
+    return answers.every(Boolean);
+  });
+
+/** Fetches everything that the socket would otherwise keep current. */
+export const refreshAll = () =>
+  accountThunk(async ({ dispatch }) => {
+    const [profileAnswered, ordersAnswered] = await Promise.all([
+      dispatch(refreshProfile()),
+      dispatch(refreshOwnOrders()),
+      dispatch(refreshOffers()),
+    ]);
+    dispatch(syncStatusChanged(profileAnswered && ordersAnswered ? 'ready' : 'failed'));
+  });

@@ -1,1 +1,0 @@
-export const VENUE_TYPES = ['dark_store', 'shop', 'restaurant'];

@@ -1,0 +1,96 @@
+import compress from '@fastify/compress';
+import cors from '@fastify/cors';
+import rateLimit from '@fastify/rate-limit';
+import Fastify from 'fastify';
+import { forCouriers, forDispatch } from '../accounts/guards.js';
+import { accountRoutes, signInRoutes } from '../accounts/routes.js';
+import { deleteExpiredSessions } from '../accounts/sessions.js';
+import { LIMITS } from '../common/limits.js';
+import { repeat } from '../common/repeat.js';
+import { dispatchRoutes } from '../dispatch/routes.js';
+import { earningsRoutes } from '../earnings/routes.js';
+import { healthRoutes } from '../http/health.js';
+import { loggingOptions, logRequests } from '../http/logging.js';
+import { describeApi } from '../http/openapi.js';
+import { addCommonHeaders, sendError, shapeReplies } from '../http/replies.js';
+import { readRequests } from '../http/requests.js';
+import { webApp } from '../http/webApp.js';
+import { acceptSockets, socketRoutes } from '../live/routes.js';
+import { orderRoutes } from '../orders/routes.js';
+import { closeOverlongPresence } from '../presence/presence.js';
+import { presenceRoutes } from '../presence/routes.js';
+import { reportRoutes } from '../reports/routes.js';
+import { mapRoutes } from '../routing/routes.js';
+import { shiftRoutes } from '../shifts/routes.js';
+import { trackingRoutes } from '../tracking/routes.js';
+
+/** What happens because time has passed. Every process may do it: a second attempt finds nothing to do. */
+async function keepHouse(service) {
+  await closeOverlongPresence(service);
+  await deleteExpiredSessions(service);
+}
+
+// Tokens travel in a header, never in a cookie, so another origin gains nothing by calling.
+const CORS = {
+  origin: '*',
+  methods: ['GET', 'POST', 'PATCH', 'DELETE'],
+  exposedHeaders: 'X-Server-Time, Retry-After',
+  maxAge: 7200,
+  strictPreflight: false,
+};
+
+export function buildApp(service, logStream) {
+  const { settings, clock } = service;
+  const app = Fastify({
+    ...loggingOptions(settings.logLevel, logStream),
+    bodyLimit: LIMITS.bodyBytes,
+    requestTimeout: 30_000,
+    trustProxy: settings.trustProxy,
+    // A request that arrives while the server drains is still answered.
+    return503OnClosing: false,
+    routerOptions: { ignoreTrailingSlash: true },
+    frameworkErrors(error, request, reply) {
+      // An address that can't be routed reaches no hooks.
+      addCommonHeaders(reply, clock);
+      reply.header('access-control-allow-origin', CORS.origin);
+      reply.header('access-control-expose-headers', CORS.exposedHeaders);
+      sendError(error, request, reply);
+    },
+  });
+
+  app.decorateRequest('session', null);
+  readRequests(app);
+  shapeReplies(app, clock);
+  logRequests(app);
+  app.register(cors, CORS);
+  app.register(rateLimit, { global: false });
+  app.register(compress, { threshold: 8192, encodings: ['gzip'], globalDecompression: false });
+  acceptSockets(app);
+  describeApi(app);
+
+  [
+    healthRoutes,
+    signInRoutes,
+    socketRoutes,
+    trackingRoutes,
+    forCouriers(
+      accountRoutes,
+      presenceRoutes,
+      orderRoutes,
+      reportRoutes,
+      shiftRoutes,
+      earningsRoutes,
+      mapRoutes,
+    ),
+    forDispatch(dispatchRoutes),
+  ].forEach((routes) => app.register(routes, { service }));
+  app.register(webApp, { root: settings.webDir });
+
+  let stopHousekeeping;
+  app.addHook('onReady', async () => {
+    const onError = (err) => app.log.warn({ err }, 'housekeeping failed');
+    stopHousekeeping = repeat(() => keepHouse(service), settings.housekeepingMs, onError);
+  });
+  app.addHook('onClose', async () => stopHousekeeping?.());
+  return app;
+}

@@ -1,0 +1,69 @@
+import { isIP } from 'node:net';
+import { z } from 'zod';
+import { SetupError } from '../common/errors.js';
+import { TIMINGS } from '../common/limits.js';
+
+function canonicalTimeZone(timeZone, context) {
+  try {
+    return new Intl.DateTimeFormat('en', { timeZone }).resolvedOptions().timeZone;
+  } catch {
+    context.addIssue('must be an IANA time zone such as Europe/Helsinki');
+    return z.NEVER;
+  }
+}
+
+function isAddressOrRange(text) {
+  const [address, bits = '1', ...rest] = text.split('/');
+  const most = { 4: 32, 6: 128 }[isIP(address)];
+  return rest.length === 0 && /^\d+$/.test(bits) && Number(bits) >= 1 && Number(bits) <= most;
+}
+
+const numberBetween = (least, most) => {
+  const error = `must be a number from ${least} to ${most}`;
+  return z.coerce.number({ error }).min(least, error).max(most, error);
+};
+
+const LOG_LEVELS = ['debug', 'info', 'warn', 'error', 'silent'];
+
+const environment = z.object({
+  PORT: numberBetween(0, 65535).int('must be a whole number').default(3000),
+  HOST: z.string().default('127.0.0.1'),
+  DATA_DIR: z.string().default('data'),
+  DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/, error: 'must be a postgres:// address' }).optional(),
+  DISPATCH_KEY: z
+    .string()
+    .regex(/^[!-~]+$/, 'must be ASCII with no spaces')
+    .optional(),
+  MAP_FILE: z.string().optional(),
+  TIME_ZONE: z.string().transform(canonicalTimeZone).default('UTC'),
+  CURRENCY: z
+    .string()
+    .toUpperCase()
+    .pipe(z.enum(Intl.supportedValuesOf('currency'), 'must be an ISO 4217 code such as EUR'))
+    .default('EUR'),
+  OFFER_RADIUS_KM: numberBetween(0.1, 100).default(5),
+  SESSION_DAYS: numberBetween(0.00001, 365).default(30),
+  TRUST_PROXY: z
+    .string()
+    .transform((list) => list.split(/[\s,]+/))
+    .refine((list) => list.every(isAddressOrRange), "must list the proxies' IP addresses or CIDR ranges")
+    .default(false),
+  LOG_LEVEL: z
+    .string()
+    .toLowerCase()
+    .pipe(z.enum(LOG_LEVELS, `must be one of ${LOG_LEVELS.join(', ')}`))
+    .default('info'),
+});
+
+const camelCase = (name) => name.toLowerCase().replace(/_(.)/g, (_, letter) => letter.toUpperCase());
+
+/** Reads the settings from environment variables: DATA_DIR becomes `dataDir`. An empty one counts as unset. */
+export function readSettings(variables) {
+  const given = Object.keys(environment.shape).map((name) => [name, variables[name]?.trim() || undefined]);
+  const { data, error } = environment.safeParse(Object.fromEntries(given));
+  if (error) throw new SetupError(`${error.issues[0].path[0]} ${error.issues[0].message}.`);
+  return {
+    ...TIMINGS,
+    ...Object.fromEntries(Object.entries(data).map(([name, value]) => [camelCase(name), value])),
+  };
+}

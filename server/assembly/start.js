@@ -1,0 +1,59 @@
+import { createPasswords } from '../accounts/passwords.js';
+import { SetupError } from '../common/errors.js';
+import { systemClock } from '../common/time.js';
+import { openDatabase } from '../db/database.js';
+import { openStreets } from '../routing/streets.js';
+import { buildApp } from './app.js';
+import { createService } from './service.js';
+
+const LISTEN_PROBLEMS = {
+  EADDRINUSE: 'the port is taken. Set PORT to a free one',
+  EACCES: 'this user may not use that port. Set PORT to another',
+  EADDRNOTAVAIL: "HOST isn't an address of this machine",
+};
+
+async function listen(app, { host, port }) {
+  await app.ready();
+  try {
+    // A whole fleet reconnects at once after a restart.
+    await app.listen({ host, port, backlog: 4096 });
+  } catch (error) {
+    throw new SetupError(`Can't listen on ${host}:${port}: ${LISTEN_PROBLEMS[error.code] ?? error.message}.`);
+  }
+  const shownHost = { '0.0.0.0': '127.0.0.1', '::': '::1' }[host] ?? host;
+  return `http://${shownHost.includes(':') ? `[${shownHost}]` : shownHost}:${app.server.address().port}`;
+}
+
+/**
+ * Starts the server. `map` is a street map as readMap gives it. `prepare({app, service})` runs before the
+ * first request can arrive.
+ */
+export async function startServer({
+  settings,
+  map,
+  demo,
+  prepare,
+  clock = systemClock,
+  passwords = createPasswords(),
+  logStream,
+}) {
+  const database = await openDatabase(settings);
+  const streets = openStreets(map);
+  const service = createService({ database, clock, settings, passwords, streets, demo });
+  const app = buildApp(service, logStream);
+
+  async function close() {
+    const cutOff = setTimeout(() => app.server.closeAllConnections(), settings.drainMs);
+    await app.close();
+    clearTimeout(cutOff);
+    await Promise.all([streets.close(), database.close()]);
+  }
+
+  try {
+    await prepare?.({ app, service });
+    return { url: await listen(app, settings), app, service, close };
+  } catch (error) {
+    await close();
+    throw error;
+  }
+}

@@ -1,0 +1,61 @@
+import { MAX_PRESENCE_MINUTES, metersBetween } from '../../rules/index.js';
+import { MINUTE, toIso, wholeMinutes } from '../common/time.js';
+import { around, reachOf } from '../db/nearby.js';
+
+export const MAX_PRESENCE_MS = MAX_PRESENCE_MINUTES * MINUTE;
+
+/**
+ * The session on a courier's row, or null. One that has run past the limit reads as ended at the limit, so
+ * nothing depends on the server having been up at that moment.
+ */
+export function currentPresenceOf({ id, presenceId, presenceStartedAt }, now) {
+  if (presenceId === null) return null;
+  const limit = presenceStartedAt + MAX_PRESENCE_MS;
+  return {
+    id: presenceId,
+    courierId: id,
+    startedAt: presenceStartedAt,
+    endedAt: now >= limit ? limit : null,
+  };
+}
+
+export function openPresenceOf(courier, now) {
+  const presence = currentPresenceOf(courier, now);
+  return presence?.endedAt === null ? presence : null;
+}
+
+/** The courier's sessions that touch the time from `start` to `end`, the current one included. */
+export async function presenceBetween(db, courier, { start, end, now }) {
+  const closed = await db
+    .selectFrom('presenceSessions')
+    .selectAll()
+    .where('courierId', '=', courier.id)
+    .where('startedAt', '>=', start - MAX_PRESENCE_MS)
+    .where('startedAt', '<=', end)
+    .execute();
+  const current = currentPresenceOf(courier, now);
+  // The current session may have been closed since the courier's row was read.
+  const all = current && !closed.some(({ id }) => id === current.id) ? [...closed, current] : closed;
+  return all.filter(({ startedAt, endedAt }) => startedAt <= end && (endedAt ?? now) >= start);
+}
+
+export const toPresenceSession = ({ id, courierId, startedAt, endedAt }, now) => ({
+  id,
+  courierId,
+  startedAt: toIso(startedAt),
+  endedAt: toIso(endedAt),
+  minutes: wholeMinutes((endedAt ?? now) - startedAt),
+});
+
+/** The ids of the couriers who have presence on within `meters` of `point`. */
+export async function presentCourierIdsNear({ db, clock }, point, meters) {
+  const { reach, band } = around(point, 'lat', 'lon');
+  const couriers = await db
+    .selectFrom('couriers')
+    .select(['id', 'lat', 'lon'])
+    .where(band(meters))
+    .where(reach, '<=', reachOf(meters))
+    .where('presenceStartedAt', '>', clock.now() - MAX_PRESENCE_MS)
+    .execute();
+  return couriers.filter((courier) => metersBetween(courier, point) <= meters).map(({ id }) => id);
+}
