@@ -10,7 +10,7 @@ export const LAYERS = {
     ['assembly'],
     ['dispatch', 'live'],
     ['accounts', 'tracking'],
-    ['presence', 'reports', 'earnings', 'shifts'],
+    ['presence', 'reports', 'earnings', 'shifts', 'learning'],
     ['orders'],
     ['couriers', 'routing'],
     ['http'],

@@ -6,7 +6,6 @@ import { SetupError } from './common/errors.js';
 import { VERSION } from './common/version.js';
 import { backUp } from './db/backup.js';
 import { startDemo } from './demo/demo.js';
-import { readMap } from './routing/readMap.js';
 
 const SAFE_KEY_LENGTH = 16;
 
@@ -21,7 +20,7 @@ async function serve() {
   if (!settings.dispatchKey) {
     throw new SetupError('Set DISPATCH_KEY to a long random secret, such as one from: openssl rand -hex 24');
   }
-  const server = await startServer({ settings, map: settings.mapFile && readMap(settings.mapFile) });
+  const server = await startServer({ settings });
   closeOnSignal(server);
   if (settings.dispatchKey.length < SAFE_KEY_LENGTH)
     server.app.log.warn('DISPATCH_KEY is short enough to guess');

@@ -1,4 +1,7 @@
+import { device } from './device.js';
+
 export const en = {
+  ...device.en,
   appName: 'Courier',
   common: {
     back: 'Back',
@@ -221,12 +224,6 @@ export const en = {
     reportRefused: 'A report change was not accepted',
     unreadable: 'A saved step could not be read. Check your orders, and confirm what is missing.',
     testPush: 'Test push message from the demo',
-  },
-  notification: {
-    offered: 'A new order is available',
-    assigned: 'Order %{code} is assigned to you',
-    cancelled: 'Order %{code} was cancelled by dispatch',
-    deadline: '5 minutes left for order %{code}',
   },
   schedule: {
     subtitle: 'Your shifts and hours',

@@ -1,4 +1,7 @@
+import { device } from './device.js';
+
 export const es = {
+  ...device.es,
   appName: 'Courier',
   common: {
     back: 'Atrás',
@@ -226,12 +229,6 @@ export const es = {
     reportRefused: 'No se aceptó un cambio en un aviso',
     unreadable: 'No se pudo leer un paso guardado. Revisa tus pedidos y confirma lo que falte.',
     testPush: 'Mensaje push de prueba de la demo',
-  },
-  notification: {
-    offered: 'Hay un pedido nuevo disponible',
-    assigned: 'Te han asignado el pedido %{code}',
-    cancelled: 'La central canceló el pedido %{code}',
-    deadline: 'Quedan 5 minutos para el pedido %{code}',
   },
   schedule: {
     subtitle: 'Tus turnos y tus horas',

@@ -2,14 +2,22 @@ import { toCourier } from '../couriers/couriers.js';
 import { openPresenceOf, toPresenceSession } from '../couriers/presencePeriods.js';
 import { findRow, updateRow } from '../db/rows.js';
 
-export function describeMe({ clock, settings, streets, demoArea }, courier) {
+export function describeMe({ clock, settings, streets, learned, demoArea }, courier) {
   const now = clock.now();
   const presence = openPresenceOf(courier, now);
-  const { timeZone, currency, offerRadiusKm } = settings;
+  const { timeZone, currency, offerRadiusKm, dispatchPhone = null } = settings;
   return {
     courier: toCourier(courier),
     presence: presence && toPresenceSession(presence, now),
-    service: { timeZone, currency, offerRadiusKm, mapCredit: streets.credit, demoArea },
+    service: {
+      timeZone,
+      currency,
+      offerRadiusKm,
+      dispatchPhone,
+      pace: learned.paceOf(courier.id),
+      mapCredit: streets.credit,
+      demoArea,
+    },
   };
 }
 

@@ -1,13 +1,29 @@
 import { z } from 'zod';
 import { LIMITS } from '../common/limits.js';
 import { reportPosition } from '../couriers/couriers.js';
-import { instant, lat, lon, text } from '../http/fields.js';
+import { accuracy, instant, lat, lon, text } from '../http/fields.js';
 import { DONE, operation } from '../http/operation.js';
-import { Done, Me } from '../http/records.js';
+import { Courier, Done, PresenceSession, record } from '../http/records.js';
 import { readMe, updateMe } from './me.js';
 import { credentials } from './passwords.js';
 import { signIn, signOut } from './signIn.js';
 import { createSignInThrottle } from './throttle.js';
+
+const Me = record('Me', {
+  courier: Courier,
+  presence: PresenceSession.nullable(),
+  service: z.strictObject({
+    timeZone: z.string(),
+    currency: z.string(),
+    offerRadiusKm: z.number(),
+    dispatchPhone: z.string().nullable(),
+    pace: z.looseObject({}),
+    mapCredit: z.string().nullable(),
+    demoArea: z
+      .strictObject({ south: z.number(), west: z.number(), north: z.number(), east: z.number() })
+      .nullable(),
+  }),
+});
 
 export async function signInRoutes(app, { service }) {
   const attemptOf = createSignInThrottle(app);
@@ -43,7 +59,7 @@ export async function accountRoutes(app, { service }) {
   app.post(
     '/me/position',
     operation('Report a position. The newest wins', {
-      body: z.object({ lat, lon, at: instant.nullish() }),
+      body: z.object({ lat, lon, accuracy: accuracy.nullish(), at: instant.nullish() }),
       reply: Done,
     }),
     async ({ session, body }) => {

@@ -8,6 +8,7 @@ import { deleteExpiredSessions } from '../accounts/sessions.js';
 import { LIMITS } from '../common/limits.js';
 import { repeat } from '../common/repeat.js';
 import { dispatchRoutes } from '../dispatch/routes.js';
+import { staffRoutes } from '../dispatch/staffRoutes.js';
 import { earningsRoutes } from '../earnings/routes.js';
 import { healthRoutes } from '../http/health.js';
 import { loggingOptions, logRequests } from '../http/logging.js';
@@ -82,7 +83,7 @@ export function buildApp(service, logStream) {
       earningsRoutes,
       mapRoutes,
     ),
-    forDispatch(dispatchRoutes),
+    forDispatch(dispatchRoutes, staffRoutes),
   ].forEach((routes) => app.register(routes, { service }));
   app.register(webApp, { root: settings.webDir });
 

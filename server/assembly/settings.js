@@ -2,6 +2,7 @@ import { isIP } from 'node:net';
 import { z } from 'zod';
 import { SetupError } from '../common/errors.js';
 import { TIMINGS } from '../common/limits.js';
+import { phone } from '../http/fields.js';
 
 function canonicalTimeZone(timeZone, context) {
   try {
@@ -42,6 +43,12 @@ const environment = z.object({
     .pipe(z.enum(Intl.supportedValuesOf('currency'), 'must be an ISO 4217 code such as EUR'))
     .default('EUR'),
   OFFER_RADIUS_KM: numberBetween(0.1, 100).default(5),
+  MAX_TRIP_KM: numberBetween(0.1, 20_000).default(50),
+  DISPATCH_PHONE: phone.optional(),
+  WEBHOOK_URL: z.url({ protocol: /^https?$/, error: 'must be an http:// or https:// address' }).optional(),
+  WEBHOOK_SECRET: z
+    .templateLiteral(['whsec_', z.base64().min(1)], 'must be whsec_ and then base64')
+    .optional(),
   SESSION_DAYS: numberBetween(0.00001, 365).default(30),
   TRUST_PROXY: z
     .string()
@@ -62,6 +69,9 @@ export function readSettings(variables) {
   const given = Object.keys(environment.shape).map((name) => [name, variables[name]?.trim() || undefined]);
   const { data, error } = environment.safeParse(Object.fromEntries(given));
   if (error) throw new SetupError(`${error.issues[0].path[0]} ${error.issues[0].message}.`);
+  if (!data.WEBHOOK_URL !== !data.WEBHOOK_SECRET) {
+    throw new SetupError('Set both WEBHOOK_URL and WEBHOOK_SECRET, or neither.');
+  }
   return {
     ...TIMINGS,
     ...Object.fromEntries(Object.entries(data).map(([name, value]) => [camelCase(name), value])),

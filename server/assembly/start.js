@@ -2,6 +2,7 @@ import { createPasswords } from '../accounts/passwords.js';
 import { SetupError } from '../common/errors.js';
 import { systemClock } from '../common/time.js';
 import { openDatabase } from '../db/database.js';
+import { openLearned } from '../learning/learned.js';
 import { openStreets } from '../routing/streets.js';
 import { buildApp } from './app.js';
 import { createService } from './service.js';
@@ -25,7 +26,7 @@ async function listen(app, { host, port }) {
 }
 
 /**
- * Starts the server. `map` is a street map as readMap gives it. `prepare({app, service})` runs before the
+ * Starts the server. `map` is a street map to use in place of MAP_FILE. `prepare({app, service})` runs before the
  * first request can arrive.
  */
 export async function startServer({
@@ -38,7 +39,10 @@ export async function startServer({
   logStream,
 }) {
   const database = await openDatabase(settings);
-  const streets = openStreets(map);
+  const streets = await openStreets(settings, map).catch(async (error) => {
+    await database.close();
+    throw error;
+  });
   const service = createService({ database, clock, settings, passwords, streets, demo });
   const app = buildApp(service, logStream);
 
@@ -46,10 +50,12 @@ export async function startServer({
     const cutOff = setTimeout(() => app.server.closeAllConnections(), settings.drainMs);
     await app.close();
     clearTimeout(cutOff);
+    await service.learned?.close();
     await Promise.all([streets.close(), database.close()]);
   }
 
   try {
+    service.learned = await openLearned(service, app.log);
     await prepare?.({ app, service });
     return { url: await listen(app, settings), app, service, close };
   } catch (error) {

@@ -1,3 +1,4 @@
+import { isCoarse } from '../../rules/index.js';
 import { lockRow } from '../db/rows.js';
 
 /** How far apart the clocks of two server processes may be. */
@@ -17,14 +18,15 @@ export const loginKey = (login) => login.normalize('NFC').toLowerCase();
 export const findCourierByLogin = (db, login) =>
   db.selectFrom('couriers').selectAll().where('loginKey', '=', loginKey(login)).executeTakeFirst();
 
-export const positionOf = ({ lat, lon }) => (lat === null ? undefined : { lat, lon });
+export const positionOf = ({ lat, lon, positionAt, positionAccuracy }) =>
+  lat === null ? undefined : { lat, lon, at: positionAt, coarse: isCoarse(positionAccuracy) };
 
 async function moveCourier({ db, now, locate, emit }, courierId, position) {
   const { lat, lon } = locate(position);
   const positionAt = Math.min(position.at ?? now, now);
   const moved = await db
     .updateTable('couriers')
-    .set({ lat, lon, positionAt })
+    .set({ lat, lon, positionAt, positionAccuracy: position.accuracy ?? null })
     .where('id', '=', courierId)
     // A stored time in the future means that the server's clock was set back. It must not block the present.
     .where((eb) => eb('positionAt', '<=', positionAt).or('positionAt', '>', now + CLOCK_SLACK_MS))

@@ -1,8 +1,13 @@
+import { readdirSync } from 'node:fs';
 import { Migrator } from 'kysely';
 import { SetupError } from '../common/errors.js';
-import * as firstRelease from './migrations/0001-first-release.js';
 
-const migrations = { '0001-first-release': firstRelease };
+const folder = new URL('migrations/', import.meta.url);
+const migrations = Object.fromEntries(
+  await Promise.all(
+    readdirSync(folder).map(async (file) => [file.slice(0, -3), await import(new URL(file, folder))]),
+  ),
+);
 
 /** Brings the schema up to date, all or nothing. Processes that start together take turns. */
 export async function migrate(db) {

@@ -1,15 +1,7 @@
 import { z } from 'zod';
 import { STATUSES, VENUE_TYPES } from '../../rules/index.js';
-import { credentials } from '../accounts/passwords.js';
 import { LIMITS } from '../common/limits.js';
-import { address, amount, id, instant, lat, lon, name, numeric, oneOf, storable } from '../http/fields.js';
-
-export const newCourier = z.object({
-  ...credentials,
-  displayName: name,
-  zoneId: name,
-  active: z.boolean().optional(),
-});
+import { address, amount, id, lat, lon, name, numeric, oneOf, storable } from '../http/fields.js';
 
 export const newVenue = z.object({ type: oneOf(VENUE_TYPES), name, address, lat, lon });
 
@@ -32,8 +24,6 @@ export const newOrder = z.object({
   courierId: id.nullish(),
   externalId: z.union([name, z.int().transform(String)], 'must be text or a whole number').nullish(),
 });
-
-export const newShift = z.object({ courierId: id, startAt: instant, endAt: instant, zoneId: name });
 
 export const page = z.object({
   limit: numeric(z.int().min(1).max(LIMITS.pageSize)).transform((limit) => limit ?? 100),

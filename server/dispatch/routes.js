@@ -1,14 +1,12 @@
 import { z } from 'zod';
 import { id, idParams } from '../http/fields.js';
-import { DONE, operation } from '../http/operation.js';
-import { Courier, DispatchOrder, Done, ProblemReport, Shift, Venue } from '../http/records.js';
-import { createShift, deleteShift } from '../shifts/shifts.js';
+import { operation } from '../http/operation.js';
+import { DispatchOrder, ProblemReport, Venue } from '../http/records.js';
 import { assignOrder } from './assign.js';
 import { cancelOrder } from './cancel.js';
-import { newCourier, newOrder, newShift, newVenue, orderPage, page } from './inputs.js';
+import { newOrder, newVenue, orderPage, page } from './inputs.js';
 import { listAllOrders, listAllReports, lookUpOrder } from './lookUp.js';
 import { publishOrder } from './publish.js';
-import { createCourier, listCouriers, signOutEverywhere, updateCourier } from './roster.js';
 import { createVenue, listVenues } from './venues.js';
 
 export async function dispatchRoutes(app, { service }) {
@@ -17,7 +15,6 @@ export async function dispatchRoutes(app, { service }) {
       create(service, request.body),
     );
 
-  creation('couriers', 'Add a courier', newCourier, Courier, createCourier);
   creation('venues', 'Add a venue', newVenue, Venue, createVenue);
   creation(
     'orders',
@@ -26,7 +23,6 @@ export async function dispatchRoutes(app, { service }) {
     DispatchOrder,
     publishOrder,
   );
-  creation('shifts', 'Publish a shift', newShift, Shift, createShift);
 
   const listing = (path, querystring, entry, list) =>
     app.get(
@@ -35,29 +31,9 @@ export async function dispatchRoutes(app, { service }) {
       (request) => list(service, request.query),
     );
 
-  listing('couriers', page, Courier, listCouriers);
   listing('venues', page, Venue, listVenues);
   listing('orders', orderPage, DispatchOrder, listAllOrders);
   listing('reports', page, ProblemReport, listAllReports);
-
-  app.patch(
-    '/dispatch/couriers/:id',
-    operation('Change a courier. Deactivating them or setting a password signs them out', {
-      params: idParams,
-      body: newCourier.partial(),
-      reply: Courier.extend({ heldOrderIds: z.array(z.string()) }),
-    }),
-    ({ params, body }) => updateCourier(service, params.id, body),
-  );
-
-  app.delete(
-    '/dispatch/couriers/:id/sessions',
-    operation('Sign a courier out everywhere', { params: idParams, reply: Done }),
-    async ({ params }) => {
-      await signOutEverywhere(service, params.id);
-      return DONE;
-    },
-  );
 
   app.get(
     '/dispatch/orders/:id',
@@ -82,11 +58,5 @@ export async function dispatchRoutes(app, { service }) {
     '/dispatch/orders/:id/cancel',
     operation('Cancel an order that is not yet delivered', { params: idParams, reply: DispatchOrder }),
     ({ params }) => cancelOrder(service, params.id),
-  );
-
-  app.delete(
-    '/dispatch/shifts/:id',
-    operation('Withdraw a shift', { params: idParams, reply: Shift }),
-    ({ params }) => deleteShift(service, params.id),
   );
 }

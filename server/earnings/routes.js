@@ -1,7 +1,15 @@
 import { z } from 'zod';
 import { operation } from '../http/operation.js';
-import { EarningsDay } from '../http/records.js';
+import { decimal, record } from '../http/records.js';
 import { listEarnings } from './earnings.js';
+
+const EarningsDay = record('EarningsDay', {
+  date: z.iso.date(),
+  deliveries: z.int(),
+  presenceMinutes: z.int(),
+  amount: decimal,
+  currency: z.string(),
+});
 
 const NOT_A_DATE = 'must be a date such as 2027-01-04';
 const date = z.iso.date(NOT_A_DATE).regex(/^(19|2)/, NOT_A_DATE);

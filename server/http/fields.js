@@ -10,6 +10,10 @@ export const storable = z
 export const text = (most) => storable.trim().min(1, 'must not be empty').max(most);
 export const name = text(LIMITS.nameLength);
 export const address = text(LIMITS.addressLength);
+export const phone = text(40).regex(
+  /^[+(\d][\d\s()./–-]*\d$/,
+  'must be a phone number such as +358 40 123 4567',
+);
 export const id = z.string().regex(/^[\w-]{1,64}$/, 'must be an id, such as a UUID');
 export const idParams = z.object({ id });
 
@@ -24,6 +28,8 @@ const degrees = (most) =>
     .overwrite((value) => (Math.abs(value) < 1e-12 ? 0 : value));
 export const lat = degrees(90);
 export const lon = degrees(180);
+/** How many metres a position may be out. */
+export const accuracy = z.number().min(0).overwrite(Math.round);
 
 /** An ISO 8601 time with `Z` or an offset, parsed to epoch milliseconds. */
 export const instant = z
@@ -56,12 +62,15 @@ export function commaSeparated(shape) {
     .pipe(z.object(shape));
 }
 
-/** `shape` plus an optional `lat` and `lon`, which come out as `position`: a point, or undefined. */
+/** `shape` plus an optional `lat`, `lon` and `accuracy`, which come out as `position`: a point, or undefined. */
 export const withPosition = (shape = {}, coordinate = (schema) => schema.nullish()) =>
   z
-    .object({ ...shape, lat: coordinate(lat), lon: coordinate(lon) })
+    .object({ ...shape, lat: coordinate(lat), lon: coordinate(lon), accuracy: coordinate(accuracy) })
     .refine((given) => (given.lat == null) === (given.lon == null), {
       path: ['lat'],
       error: 'lat and lon go together',
     })
-    .transform(({ lat, lon, ...rest }) => ({ ...rest, position: lat == null ? undefined : { lat, lon } }));
+    .transform(({ lat, lon, accuracy, ...rest }) => ({
+      ...rest,
+      position: lat == null ? undefined : { lat, lon, accuracy },
+    }));

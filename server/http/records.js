@@ -4,13 +4,13 @@ import { CONFLICT_CODES } from '../common/errors.js';
 
 // The shapes of replies. They make the OpenAPI description, and the tests hold every reply to them.
 
-const record = (id, shape) => z.strictObject(shape).meta({ id });
+export const record = (id, shape) => z.strictObject(shape).meta({ id });
 const string = z.string();
 const number = z.number();
 const integer = z.int();
 const boolean = z.boolean();
-const time = z.iso.datetime();
-const decimal = string.regex(/^\d+(\.\d+)?$/);
+export const time = z.iso.datetime();
+export const decimal = string.regex(/^\d+(\.\d+)?$/);
 const status = z.enum(STATUSES);
 const point = { lat: number, lon: number };
 
@@ -33,23 +33,12 @@ export const PresenceSession = record('PresenceSession', {
   minutes: integer,
 });
 
-export const Me = record('Me', {
-  courier: Courier,
-  presence: PresenceSession.nullable(),
-  service: z.strictObject({
-    timeZone: string,
-    currency: string,
-    offerRadiusKm: number,
-    mapCredit: string.nullable(),
-    demoArea: z.strictObject({ south: number, west: number, north: number, east: number }).nullable(),
-  }),
-});
-
 export const Venue = record('Venue', {
   id: string,
   type: z.enum(VENUE_TYPES),
   name: string,
   address: string,
+  phone: string.nullish(),
   ...point,
 });
 
@@ -98,6 +87,12 @@ export const Order = record('Order', {
   events: z.array(Step),
   refusedEvents: z.array(Step),
   reports: z.array(ProblemReport),
+  // Not versioned: see rules/distances.js.
+  toVenueMeters: integer.nullish(),
+  toGuestMeters: integer.optional(),
+  estimated: boolean.optional(),
+  legs: z.looseObject({}).optional(),
+  venueWaitSeconds: number.optional(),
 });
 
 const StatusEvent = record('StatusEvent', {
@@ -125,45 +120,6 @@ export const DispatchOrder = record('DispatchOrder', {
       completedAt: time.nullable(),
     })
     .nullable(),
-});
-
-export const Shift = record('Shift', {
-  id: string,
-  courierId: string,
-  startAt: time,
-  endAt: time,
-  zoneId: string,
-});
-
-export const EarningsDay = record('EarningsDay', {
-  date: z.iso.date(),
-  deliveries: integer,
-  presenceMinutes: integer,
-  amount: decimal,
-  currency: string,
-});
-
-export const Route = record('Route', {
-  meters: integer,
-  seconds: number,
-  line: z.array(z.strictObject(point)),
-  estimated: boolean,
-});
-
-export const Street = record('Street', {
-  kind: z.enum(['major', 'minor', 'path']),
-  line: z.array(z.array(number).length(2)),
-});
-
-export const Tracking = record('Tracking', {
-  code: string,
-  status,
-  version: integer,
-  venueName: string,
-  etaAt: time.nullable(),
-  late: boolean,
-  updatedAt: time,
-  history: z.array(z.strictObject({ status, at: time })),
 });
 
 export const Refusal = record('Refusal', {

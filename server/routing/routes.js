@@ -4,7 +4,7 @@ import { LIMITS } from '../common/limits.js';
 import { MINUTE } from '../common/time.js';
 import { commaSeparated, lat, lon } from '../http/fields.js';
 import { operation } from '../http/operation.js';
-import { Route, Street } from '../http/records.js';
+import { record } from '../http/records.js';
 import { findRoute } from './streets.js';
 
 const point = commaSeparated({ lat, lon });
@@ -12,6 +12,18 @@ const bbox = commaSeparated({ south: lat, west: lon, north: lat, east: lon }).re
   ({ south, west, north, east }) => south <= north && west <= east,
   'must be SOUTH,WEST,NORTH,EAST',
 );
+
+const Route = record('Route', {
+  meters: z.int(),
+  seconds: z.number(),
+  line: z.array(z.strictObject({ lat: z.number(), lon: z.number() })),
+  estimated: z.boolean(),
+});
+
+const Street = record('Street', {
+  kind: z.enum(['major', 'minor', 'path']),
+  line: z.array(z.array(z.number()).length(2)),
+});
 
 export async function mapRoutes(app, { service }) {
   // All couriers share one routing thread.

@@ -1,12 +1,14 @@
 import { Piscina } from 'piscina';
 import { estimateRideMeters, metersBetween, rideSeconds } from '../../rules/index.js';
 import { unavailable } from '../common/errors.js';
+import { readMap } from './readMap.js';
 
 const NO_MAP = { credit: null, findLine: async () => null, streetsIn: async () => [], close: async () => {} };
 const MOST_WAITING = 500;
 
 /** The street map, on its own thread: a search across a large city would hold up every other request. */
-export function openStreets(map) {
+export async function openStreets({ mapFile }, given) {
+  const map = given ?? (mapFile && readMap(mapFile));
   if (!map) return NO_MAP;
   const thread = new Piscina({
     filename: new URL('worker.js', import.meta.url).href,

@@ -1,7 +1,15 @@
 import { z } from 'zod';
 import { operation } from '../http/operation.js';
-import { Shift } from '../http/records.js';
+import { record, time } from '../http/records.js';
 import { listShifts } from './shifts.js';
+
+export const Shift = record('Shift', {
+  id: z.string(),
+  courierId: z.string(),
+  startAt: time,
+  endAt: time,
+  zoneId: z.string(),
+});
 
 const month = z
   .string()

@@ -1,13 +1,25 @@
 import { z } from 'zod';
+import { STATUSES } from '../../rules/index.js';
 import { id } from '../http/fields.js';
 import { operation } from '../http/operation.js';
-import { Tracking } from '../http/records.js';
+import { record, time } from '../http/records.js';
 import { addCommonHeaders } from '../http/replies.js';
 import { sendGuestPage } from './guestPage.js';
 import { findTrackedOrder, readTracking } from './tracking.js';
 import { createWatches } from './watches.js';
 
 const params = z.object({ token: id });
+
+const Tracking = record('Tracking', {
+  code: z.string(),
+  status: z.enum(STATUSES),
+  version: z.int(),
+  venueName: z.string(),
+  etaAt: time.nullable(),
+  late: z.boolean(),
+  updatedAt: time,
+  history: z.array(z.strictObject({ status: z.enum(STATUSES), at: time })),
+});
 
 function openEventStream(reply, clock) {
   addCommonHeaders(reply, clock);

@@ -7,7 +7,9 @@ const WORTH_REDRAWING_METERS = 15;
 export const takeFix = (point) => (dispatch, getState, runtime) => {
   const demoArea = getState().session.service?.demoArea;
   const { lat, lon } = demoArea ? placeInside(demoArea, point) : point;
-  runtime.fix = { lat, lon, at: runtime.clock.now() };
+  // The demo's town is where the courier is only pretended to be.
+  const placed = lat !== point.lat || lon !== point.lon;
+  runtime.fix = { lat, lon, accuracy: point.accuracy, placed, at: runtime.clock.now() };
   const shown = selectPosition(getState());
   if (!shown || metersBetween(shown, runtime.fix) >= WORTH_REDRAWING_METERS) {
     dispatch(deviceChanged({ position: { lat, lon } }));

@@ -1,4 +1,3 @@
-import { noticeShown } from '../state/notices.js';
 import { selectChosenOffers } from '../state/offerSelectors.js';
 import { selectAssignedOrders, selectAtLimit, selectUnseenCancellations } from '../state/orderSelectors.js';
 import { selectSignedIn } from '../state/session.js';
@@ -43,10 +42,7 @@ export function announceNewOrders(store, { clock, feedback, notifications }) {
   return stopAll([
     runWhile(store, selectSignedIn, () =>
       stopAll([
-        watchArrivals(store, selectAssignedOrders, ({ code }) => {
-          store.dispatch(noticeShown({ kind: 'assigned', code }));
-          alert('assigned', code);
-        }),
+        watchArrivals(store, selectAssignedOrders, ({ code }) => alert('assigned', code)),
         watchArrivals(store, selectUnseenCancellations, ({ code }) => alert('cancelled', code)),
       ]),
     ),

@@ -1,19 +1,14 @@
 import { deviceChanged } from '../state/device.js';
-import { noticeShown } from '../state/notices.js';
-import { goneReasonOf } from '../state/orders.js';
 import { selectSignedIn } from '../state/session.js';
 import { loseOrder, receiveOrder } from '../sync/receive.js';
 import { refreshAll } from '../sync/refresh.js';
 import { catchUp } from './catchUp.js';
 import { runWhile, stopAll } from './jobs.js';
 
-const applyEvent = (event) => (dispatch, getState) => {
+const applyEvent = (event) => (dispatch) => {
   if (event.type === 'resync') {
     dispatch(refreshAll());
   } else if (event.type === 'withdrawn') {
-    const order = getState().orders.byId[event.orderId];
-    if (order?.status === 'assigned')
-      dispatch(noticeShown({ kind: goneReasonOf(event.reason), code: order.code }));
     dispatch(loseOrder(event.orderId, event.version, event.reason));
   } else if (event.order) {
     dispatch(receiveOrder(event.order));

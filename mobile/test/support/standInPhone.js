@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { createApi } from '../../services/api.js';
 import { createStore } from '../../store/createStore.js';
+import { createStandInDevice } from './standInDevice.js';
 
 const never = () => new Promise(() => {});
 
@@ -57,9 +58,7 @@ export function createStandInPhone({ adapter, sleep }) {
       },
       newId: randomUUID,
       crashReports: { record: (error) => void phone.reportedErrors.push(error) },
-      feedback: { confirm() {} },
-      location: { requestPermission: async () => true },
-      notifications: { requestPermission: async () => true, setDeadlineWarnings() {} },
+      ...createStandInDevice(),
       ...overrides,
     };
     return Object.assign(app, createStore(services));

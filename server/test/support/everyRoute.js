@@ -25,6 +25,8 @@ export async function everyRoute(t, options) {
     '/orders': { scope: 'available', ...CENTRE },
     '/shifts': { month: '2027-01' },
     '/earnings': { from: '2027-01-04', to: '2027-01-10' },
+    '/dispatch/shifts': { month: '2027-01' },
+    '/dispatch/earnings': { from: '2027-01-04', to: '2027-01-10' },
     '/route': { from: point, to: point },
     '/map/streets': { bbox: `${point},${point}` },
     '/dispatch/orders': { status: 'at_venue', limit: 5, after: order.id },
