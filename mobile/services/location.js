@@ -28,7 +28,14 @@ export const location = {
       if (stopped || !granted) return;
       try {
         subscription = await watchFixes(
-          ({ coords }) => stopped || onFix({ lat: coords.latitude, lon: coords.longitude }),
+          ({ coords, timestamp }) =>
+            stopped ||
+            onFix({
+              lat: coords.latitude,
+              lon: coords.longitude,
+              accuracy: coords.accuracy ?? undefined,
+              takenAt: timestamp,
+            }),
           { mayAsk },
         );
         if (stopped) subscription.remove();

@@ -75,12 +75,15 @@ jest.mock('expo-notifications', () => {
 });
 
 jest.mock('react-native-keychain', () => {
-  let stored = false;
+  const stored = new Map();
   return {
     ACCESSIBLE: jest.requireActual('../../../node_modules/react-native-keychain/src/enums').ACCESSIBLE,
-    getGenericPassword: async () => stored,
-    setGenericPassword: jest.fn(async (username, password) => (stored = { username, password })),
-    resetGenericPassword: async () => (stored = false),
+    getGenericPassword: async ({ service } = {}) => stored.get(service) ?? false,
+    setGenericPassword: jest.fn(async (username, password, { service } = {}) =>
+      stored.set(service, { username, password }),
+    ),
+    resetGenericPassword: async ({ service } = {}) => stored.delete(service),
+    getAllGenericPasswordServices: async () => [...stored.keys()],
   };
 });
 

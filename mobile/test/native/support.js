@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { watchPositionAsync } from 'expo-location';
-import { resetGenericPassword } from 'react-native-keychain';
+import { getAllGenericPasswordServices, resetGenericPassword } from 'react-native-keychain';
 import { CENTRE, createClient } from '../../../server/test/support/client';
 import { App } from '../../App';
 import { services } from '../../services';
@@ -13,7 +13,8 @@ export const onServer = (order) => server.dispatch('GET', `/dispatch/orders/${or
 beforeEach(async () => {
   // The app runs against a real server and real timers, so its updates come outside act().
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
-  await Promise.all([AsyncStorage.clear(), resetGenericPassword()]);
+  await AsyncStorage.clear();
+  for (const service of await getAllGenericPasswordServices()) await resetGenericPassword({ service });
   watchPositionAsync.mockImplementation(async (_options, onFix) => {
     onFix({ coords: { latitude: CENTRE.lat, longitude: CENTRE.lon } });
     return { remove() {} };
