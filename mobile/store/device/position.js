@@ -37,8 +37,9 @@ export const recentFix =
 
 /** `{lat, lon, accuracy}` or `{}`, for the requests that take optional coordinates. */
 export const recentCoordinates = () => (dispatch) => {
-  const fix = dispatch(recentFix());
-  return fix ? { lat: fix.lat, lon: fix.lon, accuracy: fix.accuracy } : {};
+  const { lat, lon, accuracy } = dispatch(recentFix()) ?? {};
+  if (lat === undefined) return {};
+  return accuracy === undefined ? { lat, lon } : { lat, lon, accuracy };
 };
 
 export const allowLocation = () => async (dispatch, _getState, runtime) => {
