@@ -1,7 +1,7 @@
 import { timingSafeEqual } from 'node:crypto';
 import { unauthorized } from '../common/errors.js';
 import { hashToken } from '../common/tokens.js';
-import { findSession } from './sessions.js';
+import { findSession, refusalOfToken } from './sessions.js';
 
 const bearerToken = (request) => /^bearer +(\S+) *$/i.exec(request.headers.authorization ?? '')?.[1] ?? '';
 
@@ -15,8 +15,9 @@ const guarded = (scheme, check, plugins) => async (app, options) => {
 };
 
 async function checkCourier(service, request) {
-  request.session = await findSession(service, hashToken(bearerToken(request)));
-  if (!request.session) throw unauthorized();
+  const tokenHash = hashToken(bearerToken(request));
+  request.session = await findSession(service, tokenHash);
+  if (!request.session) throw await refusalOfToken(service, tokenHash);
 }
 
 async function checkDispatch({ settings }, request) {

@@ -24,7 +24,8 @@ export function describeMe({ clock, settings, streets, learned, demoArea }, cour
 export const readMe = async (service, courierId) =>
   describeMe(service, await findRow(service.db, 'couriers', courierId));
 
-export async function updateMe(service, courierId, { pushToken }) {
+export async function updateMe(service, { courierId, tokenHash }, { pushToken }) {
   if (pushToken === undefined) return readMe(service, courierId);
-  return describeMe(service, await updateRow(service.db, 'couriers', courierId, { pushToken }));
+  const changes = { pushToken, pushTokenOwner: tokenHash };
+  return describeMe(service, await updateRow(service.db, 'couriers', courierId, changes));
 }

@@ -38,10 +38,17 @@ export async function signInRoutes(app, { service }) {
 }
 
 export async function accountRoutes(app, { service }) {
-  app.post('/auth/logout', operation('Sign out', { reply: Done }), async ({ session }) => {
-    await signOut(service, session);
-    return DONE;
-  });
+  app.post(
+    '/auth/logout',
+    operation('Sign out, as of the time of the tap', {
+      body: z.object({ at: instant.nullish() }),
+      reply: Done,
+    }),
+    async ({ session, body }) => {
+      await signOut(service, session, body.at);
+      return DONE;
+    },
+  );
 
   app.get('/me', operation('The courier, their presence and the service', { reply: Me }), ({ session }) =>
     readMe(service, session.courierId),
@@ -53,7 +60,7 @@ export async function accountRoutes(app, { service }) {
       body: z.object({ pushToken: text(LIMITS.pushTokenLength).nullish() }),
       reply: Me,
     }),
-    ({ session, body }) => updateMe(service, session.courierId, body),
+    ({ session, body }) => updateMe(service, session, body),
   );
 
   app.post(

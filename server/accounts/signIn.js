@@ -1,7 +1,5 @@
 import { unauthorized } from '../common/errors.js';
 import { findCourierByLogin, lockCourier, toCourier } from '../couriers/couriers.js';
-import { countActiveOrders } from '../orders/queries.js';
-import { closePresence } from '../presence/presence.js';
 import { describeMe } from './me.js';
 import { endSessions, openSession } from './sessions.js';
 
@@ -26,9 +24,11 @@ export async function signIn(service, { login, password }, attempt) {
   });
 }
 
-export const signOut = (service, { courierId, tokenHash }) =>
-  service.transact(async (tx) => {
-    const courier = await lockCourier(tx, courierId);
-    if ((await countActiveOrders(tx.db, courierId)) === 0) await closePresence(tx, courier);
-    await endSessions(tx, courierId, tokenHash);
-  });
+/** `at` is the time of the tap, which is kept between the sign-in and now. */
+export const signOut = (service, { courierId, tokenHash, createdAt }, at) =>
+  service.transact(async (tx) =>
+    endSessions(tx, await lockCourier(tx, courierId), {
+      tokenHash,
+      at: Math.min(Math.max(at ?? tx.now, createdAt ?? 0), tx.now),
+    }),
+  );

@@ -1,4 +1,5 @@
 import { isCoarse } from '../../rules/index.js';
+import { ApiError } from '../common/errors.js';
 import { lockRow } from '../db/rows.js';
 
 /** How far apart the clocks of two server processes may be. */
@@ -12,6 +13,9 @@ export const toCourier = ({ id, login, displayName, zoneId, active, pushToken })
   active: Boolean(active),
   pushToken,
 });
+
+export const notActive = () =>
+  new ApiError(401, 'unauthorized', 'Account not active', { reason: 'inactive' });
 
 export const loginKey = (login) => login.normalize('NFC').toLowerCase();
 

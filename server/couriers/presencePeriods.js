@@ -8,13 +8,14 @@ export const MAX_PRESENCE_MS = MAX_PRESENCE_MINUTES * MINUTE;
  * The session on a courier's row, or null. One that has run past the limit reads as ended at the limit, so
  * nothing depends on the server having been up at that moment.
  */
-export function currentPresenceOf({ id, presenceId, presenceStartedAt }, now) {
+export function currentPresenceOf({ id, presenceId, presenceStartedAt, presenceRenewedAt }, now) {
   if (presenceId === null) return null;
   const limit = presenceStartedAt + MAX_PRESENCE_MS;
   return {
     id: presenceId,
     courierId: id,
     startedAt: presenceStartedAt,
+    renewedAt: presenceRenewedAt,
     endedAt: now >= limit ? limit : null,
   };
 }

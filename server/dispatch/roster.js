@@ -34,8 +34,9 @@ export async function updateCourier(service, id, fields) {
   return service.transact(async (tx) => {
     const before = orNotFound(await lockCourier(tx, id), 'courier');
     if (fields.login) await checkLoginIsFree(tx.db, fields.login, id);
-    if (fields.active === false) await closePresence(tx, before);
-    if (fields.active === false || fields.password) await endSessions(tx, id);
+    if (fields.active === false || fields.password) await endSessions(tx, before);
+    // Even an order in hand doesn't keep a deactivated courier's presence on.
+    if (fields.active === false) await closePresence(tx, await lockCourier(tx, id));
     const courier = await updateRow(tx.db, 'couriers', id, { active: before.active, ...columns });
     const held = await selectOrdersInHand(tx.db, id).execute();
     return { ...toCourier(courier), heldOrderIds: held.map((order) => order.id) };
@@ -43,9 +44,6 @@ export async function updateCourier(service, id, fields) {
 }
 
 export const signOutEverywhere = (service, id) =>
-  service.transact(async (tx) => {
-    orNotFound(await lockCourier(tx, id), 'courier');
-    await endSessions(tx, id);
-  });
+  service.transact(async (tx) => endSessions(tx, orNotFound(await lockCourier(tx, id), 'courier')));
 
 export const listCouriers = async ({ db }, page) => (await readPage(db, 'couriers', page)).map(toCourier);

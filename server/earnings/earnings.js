@@ -1,3 +1,5 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
+import { sum } from 'd3-array';
 import { daySpans } from '../common/calendar.js';
 import { invalid } from '../common/errors.js';
 import { LIMITS } from '../common/limits.js';
@@ -6,44 +8,62 @@ import { DAY, wholeMinutes } from '../common/time.js';
 import { presenceBetween } from '../couriers/presencePeriods.js';
 import { findRow } from '../db/rows.js';
 
-const sum = (numbers) => numbers.reduce((total, number) => total + number, 0);
-
 /** Minutes are counted from the session's start, so that its days add up to its own rounded-down total. */
-function minutesWithin(day, { startedAt, endedAt }, now) {
+function minutesWithin(span, { startedAt, endedAt }, now) {
   const minutesBy = (time) => wholeMinutes(Math.min(time, endedAt ?? now) - startedAt);
-  return minutesBy(day.end) - minutesBy(day.start);
+  return minutesBy(span.end) - minutesBy(span.start);
 }
 
-const deliveriesBetween = (db, courierId, { start, end }) =>
-  db
-    .selectFrom('orders')
-    .select(['endedAt', 'payout'])
-    .where('courierId', '=', courierId)
-    .where('endedAt', '>=', start)
-    .where('endedAt', '<', end)
-    .where('status', '=', 'delivered')
-    .execute();
-
-export async function listEarnings({ db, clock, settings }, courierId, { from, to }) {
+function rangeOf({ clock, settings }, { from, to }) {
   const count = (Date.parse(to) - Date.parse(from)) / DAY + 1;
   if (count < 1) throw invalid('to', 'must not be before from');
   if (count > LIMITS.earningsDays)
     throw invalid('to', `the range must be at most ${LIMITS.earningsDays} days`);
+  const days = daySpans(from, count, settings.timeZone);
+  return { days, start: days[0].start, end: days.at(-1).end, now: clock.now() };
+}
 
-  const { timeZone, currency } = settings;
-  const days = daySpans(from, count, timeZone);
-  const range = { start: days[0].start, end: days.at(-1).end, now: clock.now() };
-  const sessions = await presenceBetween(db, await findRow(db, 'couriers', courierId), range);
-  const deliveries = await deliveriesBetween(db, courierId, range);
+/** Reads a courier's work in `range`, and returns a function that totals any span within it. */
+async function readWork({ db, settings: { currency } }, courier, range) {
+  const sessions = await presenceBetween(db, courier, range);
+  const orders = await db
+    .selectFrom('orders')
+    .select(['status', 'endedAt', 'payout', 'settledPay'])
+    .where('courierId', '=', courier.id)
+    .where('endedAt', '>=', range.start)
+    .where('endedAt', '<', range.end)
+    .execute();
 
-  return days.map((day) => {
-    const delivered = deliveries.filter(({ endedAt }) => endedAt >= day.start && endedAt < day.end);
+  return (span) => {
+    const ended = orders.filter(({ endedAt }) => endedAt >= span.start && endedAt < span.end);
+    const delivered = ended.filter(({ status }) => status === 'delivered');
+    const settled = sum(ended, ({ settledPay }) => settledPay);
     return {
-      date: day.date,
       deliveries: delivered.length,
-      presenceMinutes: sum(sessions.map((session) => minutesWithin(day, session, range.now))),
-      amount: toDecimal(sum(delivered.map(({ payout }) => payout)), currency),
+      presenceMinutes: sum(sessions, (session) => minutesWithin(span, session, range.now)),
+      amount: toDecimal(sum(delivered, ({ payout }) => payout) + settled, currency),
+      settled: toDecimal(settled, currency),
       currency,
     };
-  });
+  };
+}
+
+export async function listEarnings(service, courierId, dates) {
+  const range = rangeOf(service, dates);
+  const totalsOf = await readWork(service, await findRow(service.db, 'couriers', courierId), range);
+  return range.days.map((day) => ({ date: day.date, ...totalsOf(day) }));
+}
+
+/** Every courier's totals, oldest courier first, from the same sums that each of them is shown. */
+export async function listPayroll(service, dates) {
+  const range = rangeOf(service, dates);
+  const couriers = service.db.selectFrom('couriers').selectAll().orderBy('createdAt').orderBy('id');
+  const payroll = [];
+  for (const courier of await couriers.execute()) {
+    const totalsOf = await readWork(service, courier, range);
+    payroll.push({ courierId: courier.id, ...totalsOf(range) });
+    // SQLite answers without yielding, and a large fleet's month must not hold up couriers' calls.
+    await nextTurn();
+  }
+  return payroll;
 }

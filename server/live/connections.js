@@ -2,6 +2,8 @@ import { LIMITS } from '../common/limits.js';
 
 export const CLOSE_CODES = { goingAway: 1001, tryLater: 1013, sessionEnded: 4401, noToken: 4408 };
 
+export const RESYNC = { type: 'resync' };
+
 /** Encoded once, however many sockets it goes to. */
 export const encode = (message) => Buffer.from(JSON.stringify(message));
 

@@ -1,6 +1,6 @@
 import websocket from '@fastify/websocket';
 import { LIMITS } from '../common/limits.js';
-import { CLOSE_CODES, createConnections } from './connections.js';
+import { CLOSE_CODES, createConnections, RESYNC } from './connections.js';
 import { fanOut } from './fanOut.js';
 import { serveSocket } from './socketSession.js';
 
@@ -19,6 +19,7 @@ export const acceptSockets = (app) =>
 export async function socketRoutes(app, { service }) {
   const connections = createConnections();
   fanOut(service, connections, app.log);
+  service.committed.on('presenceChanged', ({ courierId }) => connections.tell([courierId], RESYNC));
 
   const expiry = setInterval(() => {
     const now = service.clock.now();

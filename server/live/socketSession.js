@@ -4,8 +4,7 @@ import { SECOND } from '../common/time.js';
 import { hashToken } from '../common/tokens.js';
 import { CLOSE_CODES, encode, send } from './connections.js';
 
-const READY = encode({ type: 'ready' });
-const PONG = encode({ type: 'pong' });
+const sendTime = ({ clock }, socket, type) => send(socket, encode({ type, serverTime: clock.now() }));
 
 function parse(data) {
   try {
@@ -24,7 +23,7 @@ async function admit(service, connections, socket, token) {
   // A sign-out between the first look and joining the list would otherwise go unheard.
   if (!session || !(await findSession(service, tokenHash))) return socket.close(CLOSE_CODES.sessionEnded);
   connection.ready = true;
-  send(socket, READY);
+  sendTime(service, socket, 'ready');
 }
 
 /** Closes a socket whose peer has vanished. Every WebSocket client answers a protocol ping by itself. */
@@ -68,7 +67,7 @@ export function serveSocket(service, connections, socket) {
     if (typeof token !== 'string') return socket.close(CLOSE_CODES.noToken);
     admit(service, connections, socket, token).catch(() => socket.close(CLOSE_CODES.tryLater));
     socket.on('message', (data) => {
-      if (parse(data)?.type === 'ping') send(socket, PONG);
+      if (parse(data)?.type === 'ping') sendTime(service, socket, 'pong');
     });
   });
 }

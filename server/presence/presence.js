@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { conflict, unauthorized } from '../common/errors.js';
-import { lockCourier } from '../couriers/couriers.js';
+import { conflict } from '../common/errors.js';
+import { lockCourier, notActive } from '../couriers/couriers.js';
 import {
   currentPresenceOf,
   MAX_PRESENCE_MS,
@@ -10,13 +10,14 @@ import {
 import { updateRow } from '../db/rows.js';
 import { countActiveOrders } from '../orders/queries.js';
 
-/** Closes the locked courier's session, if there is one, and returns it. */
-export async function closePresence({ db, now }, courier) {
-  const current = currentPresenceOf(courier, now);
+/** Closes the locked courier's session, if there is one, at the time `at`, and returns it. */
+export async function closePresence({ db, now, emit }, courier, at = now) {
+  const current = currentPresenceOf(courier, at);
   if (!current) return null;
-  const closed = { ...current, endedAt: current.endedAt ?? Math.max(now, current.startedAt) };
+  const closed = { ...current, endedAt: current.endedAt ?? Math.max(at, current.startedAt) };
   await db.insertInto('presenceSessions').values(closed).execute();
   await updateRow(db, 'couriers', courier.id, { presenceId: null, presenceStartedAt: null });
+  emit({ type: 'presenceChanged', courierId: courier.id });
   return closed;
 }
 
@@ -24,13 +25,17 @@ export const startPresence = (service, courierId, position) =>
   service.transact(async (tx) => {
     let courier = await lockCourier(tx, courierId, position);
     // Dispatch may have deactivated the courier since their token was checked.
-    if (!courier.active) throw unauthorized();
-    if (!openPresenceOf(courier, tx.now)) {
+    if (!courier.active) throw notActive();
+    if (openPresenceOf(courier, tx.now)) {
+      await updateRow(tx.db, 'couriers', courierId, { presenceRenewedAt: tx.now });
+    } else {
       await closePresence(tx, courier);
       courier = await updateRow(tx.db, 'couriers', courierId, {
         presenceId: randomUUID(),
         presenceStartedAt: tx.now,
+        presenceRenewedAt: null,
       });
+      tx.emit({ type: 'presenceChanged', courierId });
     }
     return toPresenceSession(openPresenceOf(courier, tx.now), tx.now);
   });
@@ -65,9 +70,7 @@ export async function closeOverlongPresence(service) {
   for (const { id } of overlong) {
     await service.transact(async (tx) => {
       const courier = await lockCourier(tx, id);
-      if (!openPresenceOf(courier, tx.now) && (await closePresence(tx, courier))) {
-        tx.emit({ type: 'presenceExpired', courierId: id });
-      }
+      if (!openPresenceOf(courier, tx.now)) await closePresence(tx, courier);
     });
   }
 }

@@ -24,6 +24,8 @@ test('signing in gives a token, the courier, their presence and the service', as
       timeZone: 'Europe/Helsinki',
       currency: 'EUR',
       offerRadiusKm: 5,
+      dispatchPhone: null,
+      pace: server.service.learned.paceOf(courier.id),
       mapCredit: null,
       demoArea: null,
     },

@@ -49,8 +49,22 @@ test('pay falls on the day of the Delivered tap, and a cancelled order pays noth
   await courier.step(order, 'delivered', { at: '2027-01-04T23:59:59+02:00' });
 
   assert.deepEqual(await earnings(courier, '2027-01-04', '2027-01-05'), [
-    { date: '2027-01-04', deliveries: 2, presenceMinutes: 20, amount: '10.85', currency: 'EUR' },
-    { date: '2027-01-05', deliveries: 0, presenceMinutes: 40, amount: '0.00', currency: 'EUR' },
+    {
+      date: '2027-01-04',
+      deliveries: 2,
+      presenceMinutes: 20,
+      amount: '10.85',
+      settled: '0.00',
+      currency: 'EUR',
+    },
+    {
+      date: '2027-01-05',
+      deliveries: 0,
+      presenceMinutes: 40,
+      amount: '0.00',
+      settled: '0.00',
+      currency: 'EUR',
+    },
   ]);
 });
 
