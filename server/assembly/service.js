@@ -1,11 +1,20 @@
+import { createTurns } from '../common/turns.js';
+
 /**
  * What every use case is given: the database, the clock, the settings and the street map.
  *
  * `demo`, when present, is `{area, locate(point)}`, and moves far-off couriers into the demo's town.
  * `transact(work)` calls `work` with the same things inside a transaction, plus `now` and `emit(event)`.
+ * `transactFor(courierId, work)` is for one that locks a courier. It waits for that courier's earlier ones
+ * before it takes a connection, so one courier can't fill the pool. Never call it inside a transaction.
  */
 export function createService({ database, clock, settings, passwords, streets, demo }) {
   const shared = { clock, settings, locate: demo?.locate ?? ((point) => point) };
+  const inTurn = createTurns();
+  const transact = (work) =>
+    database.transact((db, events) =>
+      work({ ...shared, db, now: clock.now(), emit: (event) => events.push(event) }),
+    );
   return {
     ...shared,
     db: database.db,
@@ -13,9 +22,7 @@ export function createService({ database, clock, settings, passwords, streets, d
     passwords,
     streets,
     demoArea: demo?.area ?? null,
-    transact: (work) =>
-      database.transact((db, events) =>
-        work({ ...shared, db, now: clock.now(), emit: (event) => events.push(event) }),
-      ),
+    transact,
+    transactFor: (courierId, work) => (courierId ? inTurn(courierId, () => transact(work)) : transact(work)),
   };
 }

@@ -1,15 +1,36 @@
 import { z } from 'zod';
 import { STATUSES, VENUE_TYPES } from '../../rules/index.js';
 import { LIMITS } from '../common/limits.js';
-import { address, amount, id, lat, lon, name, numeric, oneOf, storable } from '../http/fields.js';
+import {
+  address,
+  amount,
+  id,
+  instant,
+  lat,
+  lon,
+  name,
+  numeric,
+  oneOf,
+  only,
+  optional,
+  phone,
+  storable,
+} from '../http/fields.js';
 
-export const newVenue = z.object({ type: oneOf(VENUE_TYPES), name, address, lat, lon });
+export const newVenue = z.object({
+  type: oneOf(VENUE_TYPES),
+  name,
+  address,
+  lat,
+  lon,
+  phone: optional(phone),
+});
 
 const item = z.object({
   name,
   quantity: z.int().min(1).max(LIMITS.itemQuantity),
   weightKg: z.number().min(0).max(LIMITS.itemKilograms),
-  fragile: z.boolean().default(false),
+  fragile: optional(z.boolean()),
 });
 
 export const newOrder = z.object({
@@ -18,16 +39,18 @@ export const newOrder = z.object({
   guestAddress: address,
   guestLat: lat,
   guestLon: lon,
-  guestNote: storable.trim().max(LIMITS.noteLength).nullish(),
+  guestNote: optional(storable.trim().max(LIMITS.noteLength)),
+  guestPhone: optional(phone),
+  readyAt: optional(instant),
   payout: amount,
   items: z.array(item).min(1).max(LIMITS.itemLines),
-  courierId: id.nullish(),
-  externalId: z.union([name, z.int().transform(String)], 'must be text or a whole number').nullish(),
+  courierId: optional(id),
+  externalId: optional(z.union([name, z.int().transform(String)], 'must be text or a whole number')),
 });
 
-export const page = z.object({
+export const page = only({
   limit: numeric(z.int().min(1).max(LIMITS.pageSize)).transform((limit) => limit ?? 100),
-  after: id.optional().meta({ description: 'The id of the last entry of the page before' }),
+  after: optional(id).meta({ description: 'The id of the last entry of the page before' }),
 });
 
 export const orderPage = page.extend({

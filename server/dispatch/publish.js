@@ -10,7 +10,7 @@ import { lockAssignee } from './assign.js';
 const findByExternalId = (db, externalId) =>
   db.selectFrom('orders').selectAll().where('externalId', '=', externalId).executeTakeFirst();
 
-const toStoredItem = ({ name, quantity, weightKg, fragile }) => ({
+const toStoredItem = ({ name, quantity, weightKg, fragile = false }) => ({
   id: randomUUID(),
   name,
   quantity,
@@ -38,6 +38,7 @@ async function insertOrder(tx, { venueId, courierId, items, payout, guestNote, .
       venueType: venue.type,
       venueName: venue.name,
       venueAddress: venue.address,
+      venuePhone: venue.phone,
       venueLat: venue.lat,
       venueLon: venue.lon,
       itemsJson: JSON.stringify(items.map(toStoredItem)),

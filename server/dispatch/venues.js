@@ -4,7 +4,7 @@ import { readPage } from '../db/rows.js';
 const toVenue = ({ createdAt, ...venue }) => venue;
 
 export async function createVenue({ db, clock }, fields) {
-  const venue = { id: randomUUID(), ...fields, createdAt: clock.now() };
+  const venue = { id: randomUUID(), ...fields, phone: fields.phone ?? null, createdAt: clock.now() };
   await db.insertInto('venues').values(venue).execute();
   return toVenue(venue);
 }

@@ -74,3 +74,31 @@ export const withPosition = (shape = {}, coordinate = (schema) => schema.nullish
       ...rest,
       position: lat == null ? undefined : { lat, lon, accuracy },
     }));
+
+const whenBlank = (meaning, schema) =>
+  z.preprocess((value) => (value === null || value?.trim?.() === '' ? meaning : value), schema).optional();
+
+/** An optional field of a new record, or a filter: null or empty counts as left out. */
+export const optional = (schema) => whenBlank(undefined, schema.optional());
+
+/** A field of a patch that null or empty clears. */
+export const clearable = (schema) => whenBlank(null, schema.nullable());
+
+/** Refuses any field outside `shape`, since a misspelt one would succeed and do nothing. */
+export const only = (shape, alsoAllowed = {}) =>
+  z.strictObject(
+    { ...alsoAllowed, ...shape },
+    {
+      error: ({ code }) =>
+        code === 'unrecognized_keys' ? `is not one of ${Object.keys(shape).join(', ')}` : undefined,
+    },
+  );
+
+/** Any of `shape`'s fields. It may also carry the read-only fields of `record`, which are dropped. */
+export function patchOf(shape, record) {
+  const readOnly = Object.keys(record.shape).map((key) => [key, z.unknown().meta({ readOnly: true })]);
+  const { shape: fields } = z.object(shape).partial();
+  return only(fields, z.object(Object.fromEntries(readOnly)).partial().shape).transform((given) =>
+    Object.fromEntries(Object.entries(given).filter(([key]) => key in shape)),
+  );
+}

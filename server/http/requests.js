@@ -8,8 +8,8 @@ function validatorCompiler({ schema, httpPart }) {
     if (!error) return { value: data };
     // An id that can't exist is as unknown as any other.
     if (httpPart === 'params') return { error: notFound('record') };
-    const [{ path, message }] = error.issues;
-    return { error: invalid(path.join('.') || httpPart, message) };
+    const [{ path, keys = [], message }] = error.issues;
+    return { error: invalid([...path, ...keys.slice(0, 1)].join('.') || httpPart, message) };
   };
 }
 

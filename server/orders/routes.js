@@ -1,7 +1,7 @@
 import { z } from 'zod';
-import { STATUSES } from '../../rules/index.js';
+import { STATUSES, VENUE_TYPES } from '../../rules/index.js';
 import { LIMITS } from '../common/limits.js';
-import { id, idParams, instant, numeric, oneOf, withPosition } from '../http/fields.js';
+import { id, idParams, instant, numeric, oneOf, optional, withPosition } from '../http/fields.js';
 import { operation } from '../http/operation.js';
 import { Order } from '../http/records.js';
 import { listOrders } from './lists.js';
@@ -18,11 +18,20 @@ const step = withPosition({
     .nullish(),
 });
 
+const venueTypes = z
+  .string()
+  .transform((list) => list.split(',').filter((type) => type.trim()))
+  .pipe(z.array(oneOf(VENUE_TYPES)).min(1))
+  .meta({ description: `Any of ${VENUE_TYPES.join(', ')}, joined by commas` });
+
 export async function orderRoutes(app, { service }) {
   app.get(
     '/orders',
     operation("The nearest available orders, or the courier's assigned and active ones", {
-      querystring: withPosition({ scope: oneOf(['available', 'assigned']) }, numeric),
+      querystring: withPosition(
+        { scope: oneOf(['available', 'assigned']), venueTypes: optional(venueTypes) },
+        numeric,
+      ),
       reply: z.array(Order),
     }),
     ({ session, query }) => listOrders(service, session.courierId, query),

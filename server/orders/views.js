@@ -37,13 +37,20 @@ const belongingTo = (order, rows) =>
 export const advancesOf = (order, events) =>
   belongingTo(order, events).filter((event) => event.outcome === 'advance');
 
-const guestDetails = ({ guestLabel, guestAddress, guestLat, guestLon, guestNote }) => ({
-  guestLabel,
-  guestAddress,
-  guestLat,
-  guestLon,
-  guestNote,
+const guestPlace = ({ guestAddress, guestLat, guestLon }) => ({ guestAddress, guestLat, guestLon });
+
+const guestDetails = (order) => ({
+  ...guestPlace(order),
+  guestLabel: order.guestLabel,
+  guestNote: order.guestNote,
+  guestPhone: order.guestPhone,
 });
+
+/** An offer says only where the guest is, and an order that is over says nothing of them. */
+function guestForCourier(order) {
+  if (isOver(order.status)) return null;
+  return order.status === 'available' ? guestPlace(order) : guestDetails(order);
+}
 
 const toOrder = (order, { events, reports }, toEvent) => ({
   id: order.id,
@@ -57,13 +64,16 @@ const toOrder = (order, { events, reports }, toEvent) => ({
     type: order.venueType,
     name: order.venueName,
     address: order.venueAddress,
+    phone: order.venuePhone,
     ...venuePoint(order),
   },
   items: itemsOf(order),
   payout: toDecimal(order.payout, order.currency),
+  settledPay: order.settledPay === null ? null : toDecimal(order.settledPay, order.currency),
   currency: order.currency,
   allowanceMinutes: order.allowanceMinutes,
   createdAt: toIso(order.createdAt),
+  readyAt: toIso(order.readyAt),
   acceptedAt: toIso(order.acceptedAt),
   deadlineAt: toIso(deadlineOf(order)),
   endedAt: toIso(order.endedAt),
@@ -80,7 +90,7 @@ const toStep = ({ id, status, at }) => ({ id, status, at: toIso(at) });
 
 /** An order as a courier sees it, from its rows. With none it is an offer, the same for everyone. */
 export const toCourierOrder = (order, { events = [], reports = [] } = {}) =>
-  Object.assign(toOrder(order, { events, reports }, toStep), !isOver(order.status) && guestDetails(order));
+  Object.assign(toOrder(order, { events, reports }, toStep), guestForCourier(order));
 
 export async function viewOrdersAsCourier(db, orders, courierId) {
   const held = orders.filter((order) => order.courierId === courierId);
