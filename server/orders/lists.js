@@ -1,9 +1,10 @@
 import { sql } from 'kysely';
-import { MAX_OFFERS_LISTED, metersBetween } from '../../rules/index.js';
+import { isActive, MAX_OFFERS_LISTED, metersBetween } from '../../rules/index.js';
 import { positionOf, reportPosition } from '../couriers/couriers.js';
 import { openPresenceOf } from '../couriers/presencePeriods.js';
 import { around, reachOf } from '../db/nearby.js';
 import { findRow } from '../db/rows.js';
+import { withFigures } from '../routing/figures.js';
 import { selectOrdersInHand } from './queries.js';
 import { venuePoint, viewOrdersAsCourier } from './views.js';
 import { offerRadiusMeters } from './visibility.js';
@@ -13,7 +14,7 @@ const RINGS = [1 / 16, 1 / 8, 1 / 4, 1 / 2, 1];
 // Written out, since a database can't match a parameter to the partial index on offers.
 const IS_OFFER = sql`status = 'available'`;
 
-async function nearestOfferIds(db, position, radius) {
+async function nearestOfferIds(db, position, radius, venueTypes) {
   const { reach, band } = around(position, 'venueLat', 'venueLon');
   let nearest;
   for (const meters of RINGS.map((share) => share * radius)) {
@@ -22,6 +23,7 @@ async function nearestOfferIds(db, position, radius) {
       .select(['id', reach.as('reach')])
       .where(IS_OFFER)
       .where(band(meters))
+      .$if(venueTypes !== undefined, (query) => query.where('venueType', 'in', venueTypes))
       .orderBy('reach')
       .orderBy('createdAt')
       .limit(sql.lit(MAX_OFFERS_LISTED))
@@ -32,8 +34,8 @@ async function nearestOfferIds(db, position, radius) {
   return nearest.map(({ id }) => id);
 }
 
-async function nearestOffers(db, position, radius) {
-  const ids = await nearestOfferIds(db, position, radius);
+async function nearestOffers(db, position, radius, venueTypes) {
+  const ids = await nearestOfferIds(db, position, radius, venueTypes);
   if (ids.length === 0) return [];
 
   const orders = await db.selectFrom('orders').selectAll().where('id', 'in', ids).execute();
@@ -44,18 +46,20 @@ async function nearestOffers(db, position, radius) {
     .map(({ order }) => order);
 }
 
-async function availableOrders({ db, clock, settings }, courier) {
+async function availableOrders({ db, clock, settings }, courier, venueTypes) {
   const position = positionOf(courier);
   if (!position || !openPresenceOf(courier, clock.now())) return [];
-  return nearestOffers(db, position, offerRadiusMeters(settings));
+  return nearestOffers(db, position, offerRadiusMeters(settings), venueTypes);
 }
 
-export async function listOrders(service, courierId, { scope, position }) {
+export async function listOrders(service, courierId, { scope, position, venueTypes }) {
   const { db } = service;
-  const moved = position && (await reportPosition(service, courierId, position));
-  const orders =
-    scope === 'assigned'
-      ? await selectOrdersInHand(db, courierId).execute()
-      : await availableOrders(service, moved ?? (await findRow(db, 'couriers', courierId)));
-  return viewOrdersAsCourier(db, orders, courierId);
+  const courier = position
+    ? await reportPosition(service, courierId, position)
+    : await findRow(db, 'couriers', courierId);
+  const own = await selectOrdersInHand(db, courierId).execute();
+  const orders = scope === 'assigned' ? own : await availableOrders(service, courier, venueTypes);
+  const inHand = own.filter((order) => isActive(order.status));
+  const views = await viewOrdersAsCourier(db, orders, courierId);
+  return withFigures(service, { position: positionOf(courier), inHand, courierId }, views);
 }

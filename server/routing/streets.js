@@ -3,7 +3,13 @@ import { estimateRideMeters, metersBetween, rideSeconds } from '../../rules/inde
 import { unavailable } from '../common/errors.js';
 import { readMap } from './readMap.js';
 
-const NO_MAP = { credit: null, findLine: async () => null, streetsIn: async () => [], close: async () => {} };
+const NO_MAP = {
+  credit: null,
+  findLine: async () => null,
+  measure: async (pairs) => pairs.map(() => null),
+  streetsIn: async () => [],
+  close: async () => {},
+};
 const MOST_WAITING = 500;
 
 /** The street map, on its own thread: a search across a large city would hold up every other request. */
@@ -23,6 +29,15 @@ export async function openStreets({ mapFile }, given) {
   return {
     credit: map.credit,
     findLine: (from, to) => run('findLine', { from, to }),
+    async measure(pairs) {
+      const rides = [];
+      for (const [from, to] of pairs) {
+        const line = await run('findLine', { from, to });
+        const meters = line && Math.round(lengthOf(line));
+        rides.push(line && { meters, rideMeters: meters });
+      }
+      return rides;
+    },
     streetsIn: (box) => run('streetsIn', box),
     close: () => thread.destroy(),
   };

@@ -1,0 +1,63 @@
+import { group } from 'd3-array';
+import { isActive } from '../../rules/index.js';
+import { positionOf } from '../couriers/couriers.js';
+import { presentCourierIdsNear } from '../couriers/presencePeriods.js';
+import { readReports } from '../orders/queries.js';
+import { toCourierOrder, venuePoint } from '../orders/views.js';
+import { offerRadiusMeters } from '../orders/visibility.js';
+import { measureFigures } from '../routing/figures.js';
+import { send } from './connections.js';
+
+async function readAudience(service, connections, order) {
+  const near = await presentCourierIdsNear(service, venuePoint(order), offerRadiusMeters(service.settings));
+  const ids = near.filter((id) => connections.of(id).length > 0);
+  if (ids.length === 0) return [];
+  return service.db
+    .selectFrom('couriers')
+    .select(['id', 'lat', 'lon', 'positionAt', 'positionAccuracy'])
+    .where('id', 'in', ids)
+    .execute();
+}
+
+async function readOrdersInHand(db, couriers) {
+  const ids = couriers.map(({ id }) => id);
+  const orders = await db
+    .selectFrom('orders')
+    .select(['id', 'courierId', 'status', 'venueLat', 'venueLon', 'guestLat', 'guestLon'])
+    .where('courierId', 'in', ids)
+    .where('endedAt', 'is', null)
+    .execute();
+  return group(
+    orders.filter((order) => isActive(order.status)),
+    (order) => order.courierId,
+  );
+}
+
+/**
+ * Prepares a message of `type` about the offer in the row `order` for every courier near it, each with their own
+ * figures and reports. Resolves to the function that sends them.
+ */
+export async function composeOffer(service, connections, type, order) {
+  const couriers = await readAudience(service, connections, order);
+  if (couriers.length === 0) return () => {};
+  const inHand = await readOrdersInHand(service.db, couriers);
+  const reports = group(await readReports(service.db, [order]), (report) => report.courierId);
+  const offer = toCourierOrder(order);
+  const asks = couriers.map((courier) => ({
+    order: offer,
+    position: positionOf(courier),
+    inHand: inHand.get(courier.id) ?? [],
+  }));
+  const figures = await measureFigures(service, asks, { urgent: true });
+
+  // What all share is encoded once: the message up to its order's closing brace.
+  const opening = (view) =>
+    JSON.stringify({ type, orderId: order.id, version: order.version, order: view }).slice(0, -2);
+  const shared = opening(offer);
+  return () =>
+    couriers.forEach(({ id }, index) => {
+      const start = reports.has(id) ? opening(toCourierOrder(order, { reports: reports.get(id) })) : shared;
+      const text = `${start},${JSON.stringify(figures[index]).slice(1)}}`;
+      for (const { socket, ready } of connections.of(id)) if (ready) send(socket, text);
+    });
+}

@@ -1,0 +1,53 @@
+import { estimateRideMeters, pairsAmong } from '../../rules/distances.js';
+import { guestPoint, hasReached, isOver } from '../../rules/index.js';
+
+/** Takes an order's view or its row. */
+const stopsOf = (order) => [order.venue ?? { lat: order.venueLat, lon: order.venueLon }, guestPoint(order)];
+const stopsAhead = (order) => stopsOf(order).slice(hasReached(order.status, 'picked_up') ? 1 : 0);
+
+const lengthOf = (ride, [from, to]) => ride?.meters ?? Math.round(estimateRideMeters(from, to));
+
+/**
+ * The FIGURE_FIELDS for each of `asks`, which are `{order, position, inHand}`. They are measured together, so
+ * many orders for one courier, or one order for many couriers, take a few searches. `options` go to `measure`.
+ */
+export async function measureFigures({ streets, learned }, asks, options) {
+  const plans = asks.map(({ order, position = null, inHand }) => {
+    const others = inHand.filter(({ id }) => id !== order.id).flatMap(stopsAhead);
+    const points = [position, ...stopsOf(order), ...others];
+    return { order, position, points, pairs: pairsAmong(points) };
+  });
+  const all = await streets.measure(
+    plans.flatMap(({ pairs }) => pairs),
+    options,
+  );
+
+  let next = 0;
+  return plans.map(({ order, position, points, pairs }) => {
+    const rides = all.slice(next, (next += pairs.length));
+    const [toGuest, toVenue] = rides;
+    return {
+      toVenueMeters: position && lengthOf(toVenue, pairs[1]),
+      toGuestMeters: lengthOf(toGuest, pairs[0]),
+      estimated: !toGuest || Boolean(position && (!toVenue || position.coarse)),
+      venueWaitSeconds: learned.waitAt(order.venueId),
+      legs: rides.some(Boolean)
+        ? {
+            points: points.map((point) => point && [point.lat, point.lon]),
+            meters: rides.map((ride) => ride && ride.rideMeters),
+          }
+        : {},
+    };
+  });
+}
+
+/**
+ * The `views` with their figures, for a courier at `position` whose active orders (views or rows) are `inHand`.
+ * It waits for the map's thread, so it is never called inside a transaction.
+ */
+export async function withFigures(service, { position, inHand, courierId = inHand[0]?.courierId }, views) {
+  const asks = views.filter((view) => !isOver(view.status)).map((order) => ({ order, position, inHand }));
+  const figures = await measureFigures(service, asks, { caller: courierId && `figures ${courierId}` });
+  let next = 0;
+  return views.map((view) => (isOver(view.status) ? view : { ...view, ...figures[next++] }));
+}
