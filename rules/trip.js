@@ -1,96 +1,158 @@
-import { guestPoint, metersBetween } from './geo.js';
+import { rideMetersAmong } from './distances.js';
+import { rideSeconds, withDefaults } from './pace.js';
 import { hasReached, isAtStop } from './statuses.js';
+import { dueAt, stageSince, stopsOf, takenAt } from './stops.js';
+import { findWhereabouts } from './whereabouts.js';
 
-const RIDING_METERS_PER_SECOND = 15_000 / 3600;
-/** How much longer a ride along streets is than the straight line. */
-const DETOUR_FACTOR = 1.4;
-const STOP_SECONDS = { pickup: 180, handover: 120 };
-const FURTHER_PICKUP_SECONDS = 60;
-/** A stop that overruns is still taken to need this long, which keeps estimates in the future. */
-const LEAST_SECONDS_AT_STOP = 45;
+const FURTHER_PICKUP_MS = 60_000;
+/** A stop that isn't confirmed yet is taken to need this long still, which keeps estimates in the future. */
+const LEAST_MS_AT_STOP = 45_000;
+const OVERRUN_MS = { least: 3 * 60_000, most: 10 * 60_000 };
 
-export const estimateRideMeters = (from, to) => metersBetween(from, to) * DETOUR_FACTOR;
-export const rideSeconds = (meters) => meters / RIDING_METERS_PER_SECOND;
+const toMs = (seconds) => Math.round(seconds * 1000);
+const readyAt = (order) => (order.readyAt ? Date.parse(order.readyAt) : -Infinity);
 
-/** An order's two stops, each `{order, kind, point, name, address}`. */
-export const stopsOf = (order) => [
-  { order, kind: 'pickup', point: order.venue, name: order.venue.name, address: order.venue.address },
-  { order, kind: 'handover', point: guestPoint(order), name: order.guestLabel, address: order.guestAddress },
-];
-
-/** The stops that an order still needs, in the order that they must be made. */
-export const remainingStops = (order) => stopsOf(order).slice(hasReached(order.status, 'picked_up') ? 1 : 0);
-
-/** When the order entered its present stage. */
-const stageSince = (order) => Date.parse(order.events.at(-1).at);
-
-/** The order at whose stop the courier stands: the latest arrival, unless another step came after it. */
-function standingAt(orders) {
-  const latest = orders
-    .filter((order) => hasReached(order.status, 'at_venue'))
-    .sort((a, b) => stageSince(b) - stageSince(a));
-  const waiting = latest.find((order) => isAtStop(order.status));
-  const stillThere = waiting === latest[0] || waiting?.venue.id === latest[0].venue.id;
-  return stillThere ? waiting : undefined;
+/** A wait that overruns is given another spell, so that its end holds still and doesn't creep with the clock. */
+function endOfWait(usualEnd, usualMs, now) {
+  const spell = Math.min(Math.max(usualMs, OVERRUN_MS.least), OVERRUN_MS.most);
+  return usualEnd + Math.max(0, Math.ceil((now - usualEnd) / spell)) * spell;
 }
 
-function secondsAt(stop, previous) {
-  const sameCounter =
-    stop.kind === 'pickup' && previous?.kind === 'pickup' && previous.order.venue.id === stop.order.venue.id;
-  return sameCounter ? FURTHER_PICKUP_SECONDS : STOP_SECONDS[stop.kind];
+/** The places to go to, each a list of stops: one for each counter, and one for each door. */
+function visitsFor(toCollect, toHandOver) {
+  const counters = [...new Set(toCollect.map(({ venue }) => venue.id))].map((venueId) =>
+    toCollect
+      .filter(({ venue }) => venue.id === venueId)
+      .sort((a, b) => readyAt(a) - readyAt(b) || 0)
+      .map((order) => stopsOf(order)[0]),
+  );
+  return [...counters, ...toHandOver.map((order) => [stopsOf(order)[1]])];
 }
 
-/** An order not yet taken gets the deadline that it would have if it were taken now. */
-export const dueAt = (order, now) =>
-  order.deadlineAt ? Date.parse(order.deadlineAt) : now + order.allowanceMinutes * 60_000;
+/** Gives `timeVisit(stops, previous)`, which times a visit that follows the stop `previous`, or comes first. */
+function visitTimer({ now, pace, rideMeters }, { place, origin, standing }) {
+  const usualMs = ({ kind, order }) =>
+    toMs(kind === 'pickup' ? (order.venueWaitSeconds ?? pace.waitSeconds) : pace.handoverSeconds);
+
+  function rideTo(point, previous) {
+    if (previous) return toMs(rideSeconds(rideMeters(previous.point, point), pace));
+    return place ? toMs(rideSeconds(rideMeters(place, point), pace, origin && rideMeters(origin, point))) : 0;
+  }
+
+  return function timeVisit(stops, previous) {
+    const isHere = standing && !previous;
+    const rideMs = isHere ? 0 : rideTo(stops[0].point, previous);
+    const taken = Math.min(...stops.map(({ order }) => takenAt(order, now)));
+    const arrivals = stops
+      .filter(({ order }) => isAtStop(order.status))
+      .map(({ order }) => stageSince(order));
+    const last = isHere && stops[0].kind === 'pickup' ? origin.order : undefined;
+    const pickedUpHere = last?.status === 'picked_up' && last.venue.id === stops[0].order.venue.id;
+    const arriveAt = isHere
+      ? Math.min(now, ...(pickedUpHere ? [origin.at] : arrivals))
+      : Math.max(previous?.doneAt ?? Math.min(place?.at ?? now, now), taken) + rideMs;
+
+    let doneAt = null;
+    return stops.map((stop) => {
+      const stayMs = doneAt !== null || pickedUpHere ? FURTHER_PICKUP_MS : usualMs(stop);
+      let end = (doneAt ?? arriveAt) + stayMs;
+      if (stop.kind === 'pickup') {
+        end = Math.max(end, readyAt(stop.order) + usualMs(stop));
+        if (isHere && doneAt === null) end = endOfWait(end, stayMs, now);
+      }
+      const ridden = doneAt === null ? rideMs : 0;
+      doneAt = Math.max(end, now + LEAST_MS_AT_STOP);
+      return { ...stop, arriveAt, doneAt, rideMs: ridden, stayMs };
+    });
+  };
+}
 
 /**
  * The best sequence of all remaining stops: least lateness in all, then earliest finish.
  *
- * `orders` are shaped as the API gives them. `from` is the courier's position; without one the trip starts
- * at its first stop. `rideMeters(from, to)` lets a caller supply routed distances.
- * Returns `{stops: [{order, kind, point, doneAt}], finishAt, lateMs}`, with times in epoch milliseconds.
+ * `orders` are shaped as the API gives them. `from` is the courier's position, `{lat, lon, at?, coarse?}`. With
+ * no position and no step, the trip starts at its first stop. A caller that knows the courier's history gives
+ * `setOut`, the `{lat, lon, at}` of their last delivery or of taking the first of these orders, or else null. The
+ * sequence then also follows the way that the courier has gone since.
+ *
+ * Returns `{stops, finishAt, lateMs}`, with times in epoch milliseconds. Each stop also has `arriveAt`, which is
+ * past if the courier is there or overdue, `doneAt`, and the `rideMs` and `stayMs` that it was allowed. A door
+ * that the courier has left, or where nobody answers, is listed last and takes none of the trip's time.
  */
-export function planTrip({ from, now, orders, rideMeters = estimateRideMeters }) {
-  const queues = orders.map(remainingStops);
-  const deadlines = orders.map((order) => dueAt(order, now));
-  const standing = standingAt(orders);
-  const made = [];
+export function planTrip({ from, setOut, now, pace, orders: given, rideMeters = rideMetersAmong(given) }) {
+  // The first of two equal sequences wins, so the orders' own order must not depend on the caller or the clock.
+  const orders = [...given].sort((a, b) => (a.id < b.id ? -1 : 1));
+  const trip = { from, setOut, now, orders, rideMeters, pace: withDefaults(pace) };
+  const whereabouts = findWhereabouts(trip);
+  const { standing, setAside, untapped, isAhead } = whereabouts;
+  const timeVisit = visitTimer(trip, whereabouts);
+  const deadlines = new Map(orders.map((order) => [order, dueAt(order, now)]));
+  const lateness = ({ kind, order, doneAt }) =>
+    kind === 'handover' ? Math.max(0, doneAt - deadlines.get(order)) : 0;
   let best = null;
 
-  function finishTime(stop, time) {
-    const previous = made.at(-1);
-    if (!previous && stop.order === standing) {
-      const plannedEnd = Math.min(stageSince(standing), now) + STOP_SECONDS[stop.kind] * 1000;
-      return Math.max(plannedEnd, now + LEAST_SECONDS_AT_STOP * 1000);
-    }
-    const start = previous?.point ?? from;
-    const riding = start ? rideSeconds(rideMeters(start, stop.point)) : 0;
-    return time + Math.round((riding + secondsAt(stop, previous)) * 1000);
+  function choices(visits, isFirst) {
+    const isBlocked = ([{ kind, order }]) =>
+      kind === 'handover' && visits.flat().some((stop) => stop.kind === 'pickup' && stop.order === order);
+    const possible = visits.filter((visit) => !isBlocked(visit));
+    if (!isFirst) return possible;
+    const likely = possible.filter((visit) =>
+      visit.some((stop) => (standing ? stop.order === standing.order : isAhead(stop))),
+    );
+    return likely.length > 0 ? likely : possible;
   }
 
-  function search(time, lateMs) {
+  function search(made, visits, lateMs) {
+    const finishAt = made.at(-1)?.doneAt ?? now;
     // Lateness and time only grow, so a sequence that is already no better can be dropped.
-    if (best && (lateMs > best.lateMs || (lateMs === best.lateMs && time >= best.finishAt))) return;
-    if (queues.every((queue) => queue.length === 0)) {
-      best = { stops: [...made], finishAt: time, lateMs };
-      return;
+    if (best && (lateMs > best.lateMs || (lateMs === best.lateMs && finishAt >= best.finishAt))) return;
+    if (visits.length === 0) best = { stops: made, finishAt, lateMs };
+    for (const visit of choices(visits, made.length === 0)) {
+      const stops = timeVisit(visit, made.at(-1));
+      const rest = visits.filter((other) => other !== visit);
+      search([...made, ...stops], rest, lateMs + lateness(stops[0]));
     }
-    queues.forEach((queue, index) => {
-      const [stop] = queue;
-      if (!stop || (standing && made.length === 0 && stop.order !== standing)) return;
-      const doneAt = finishTime(stop, time);
-      made.push({ ...queue.shift(), doneAt });
-      search(doneAt, lateMs + (stop.kind === 'handover' ? Math.max(0, doneAt - deadlines[index]) : 0));
-      made.pop();
-      queue.unshift(stop);
-    });
   }
 
-  search(now, 0);
-  return best;
+  const toCollect = orders.filter(
+    (order) => !hasReached(order.status, 'picked_up') && !untapped.includes(order),
+  );
+  const toHandOver = orders.filter((order) => !setAside.includes(order));
+  search([], visitsFor(toCollect, toHandOver), 0);
+
+  const inNoTime = (index) => (order) => ({
+    ...stopsOf(order)[index],
+    arriveAt: stageSince(order),
+    doneAt: now,
+    rideMs: 0,
+    stayMs: 0,
+  });
+  return { ...best, stops: [...untapped.map(inNoTime(0)), ...best.stops, ...setAside.map(inNoTime(1))] };
 }
 
+export const handoverOf = (plan, orderId) =>
+  plan.stops.find((stop) => stop.kind === 'handover' && stop.order.id === orderId);
+
 /** When a plan has the order in its guest's hands. */
-export const handoverAt = (plan, orderId) =>
-  plan.stops.find((stop) => stop.kind === 'handover' && stop.order.id === orderId).doneAt;
+export const handoverAt = (plan, orderId) => handoverOf(plan, orderId).doneAt;
+
+/**
+ * How much sooner or later than planned the courier may reach `stop`: four arrivals in five fall between.
+ * Rides and stops vary independently, so their spreads add as squares.
+ */
+export function spreadOf({ stops }, stop, { now, pace }) {
+  const { rideSpread, waitSpread } = withDefaults(pace);
+  const upTo = stops.slice(0, stops.indexOf(stop) + 1);
+  const rides = upTo.map(({ rideMs }) => rideMs);
+  const stays = upTo.slice(0, -1);
+  return {
+    soonerMs: Math.hypot(
+      ...rides.map((ms) => ms * (1 - rideSpread[0])),
+      ...stays.map(({ stayMs, doneAt }) => Math.min(stayMs * (1 - waitSpread[0]), doneAt - now)),
+    ),
+    laterMs: Math.hypot(
+      ...rides.map((ms) => ms * (rideSpread[1] - 1)),
+      ...stays.map(({ stayMs }) => stayMs * (waitSpread[1] - 1)),
+    ),
+  };
+}

@@ -1,4 +1,7 @@
-import { dueAt, handoverAt, planTrip } from './trip.js';
+import { rideMetersAmong } from './distances.js';
+import { withDefaults } from './pace.js';
+import { dueAt } from './stops.js';
+import { handoverAt, handoverOf, planTrip, spreadOf } from './trip.js';
 
 const MINUTE = 60_000;
 const TIGHT_UNDER_MS = 3 * MINUTE;
@@ -7,24 +10,16 @@ const LATE_FROM_MS = MINUTE / 2;
 
 const toMinutes = (ms) => Math.round(ms / MINUTE);
 
-/**
- * Can the courier make `offer` on top of the `held` orders? The other arguments are planTrip's.
- *
- * | kind        | means                                                   |
- * | ----------- | ------------------------------------------------------- |
- * | spare       | alone, with `minutes` to spare                          |
- * | tight       | in time, but only just                                  |
- * | late        | the offer itself would be `minutes` late                |
- * | fits        | adds `minutes` to the trip, and all are on time         |
- * | delays      | the held order `code` would end up `minutes` late       |
- * | alreadyLate | adds `minutes`; the held order `code` is late either way |
- */
-export function judgeOffer({ offer, held, ...trip }) {
-  const withOffer = planTrip({ ...trip, orders: [...held, offer] });
+/** The margin that makes an order safe: 3 minutes, or more where this fleet's times are known to vary more. */
+function safeMarginMs(plan, order, trip) {
+  const { laterMs } = spreadOf(plan, handoverOf(plan, order.id), trip);
+  return Math.max(TIGHT_UNDER_MS, laterMs * withDefaults(trip.pace).learnedShare);
+}
+
+function verdictOn(offer, held, { withOffer, without, addedMs, trip }) {
   const lateness = (plan, order) => handoverAt(plan, order.id) - dueAt(order, trip.now);
   const ownLateness = lateness(withOffer, offer);
-  const without = planTrip({ ...trip, orders: held });
-
+  const ownMinutes = ownLateness >= LATE_FROM_MS ? toMinutes(ownLateness) : 0;
   const lateHeld = held
     .map((order) => ({
       code: order.code,
@@ -37,13 +32,39 @@ export function judgeOffer({ offer, held, ...trip }) {
     ({ before, after }) => before < LATE_FROM_MS || after - before >= LATE_FROM_MS,
   );
 
-  if (harmed) return { kind: 'delays', code: harmed.code, minutes: toMinutes(harmed.after) };
-  if (ownLateness >= LATE_FROM_MS) return { kind: 'late', minutes: toMinutes(ownLateness) };
-  if (held.length === 0) {
-    if (-ownLateness < TIGHT_UNDER_MS) return { kind: 'tight' };
-    return { kind: 'spare', minutes: Math.floor(-ownLateness / MINUTE) };
+  if (harmed) {
+    const harm = { code: harmed.code, minutes: toMinutes(harmed.after) };
+    return ownMinutes ? { kind: 'bothLate', ...harm, ownMinutes } : { kind: 'delays', ...harm };
   }
-  const minutes = Math.max(1, toMinutes(withOffer.finishAt - without.finishAt));
+  if (ownMinutes) return { kind: 'late', minutes: ownMinutes };
+  const minutes = Math.max(1, toMinutes(addedMs));
   if (lateHeld.length > 0) return { kind: 'alreadyLate', code: lateHeld[0].code, minutes };
-  return withOffer.lateMs > 0 ? { kind: 'tight' } : { kind: 'fits', minutes };
+  const isTight = (order) => -lateness(withOffer, order) < safeMarginMs(withOffer, order, trip);
+  if ([offer, ...held].some(isTight)) return { kind: 'tight' };
+  if (held.length > 0) return { kind: 'fits', minutes };
+  return { kind: 'spare', minutes: Math.floor(-ownLateness / MINUTE) };
+}
+
+/**
+ * Can the courier make `offer` on top of the `held` orders? Null with no position. The other arguments are
+ * planTrip's. Every verdict has `addedMs`, the time that the offer adds to the trip, waiting included.
+ *
+ * | kind        | means                                                            |
+ * | ----------- | ---------------------------------------------------------------- |
+ * | spare       | alone, with `minutes` to spare                                   |
+ * | fits        | adds `minutes` to the trip, and all are safely on time           |
+ * | tight       | all are in time, but one only just                               |
+ * | late        | the offer itself would be `minutes` late                         |
+ * | delays      | the held order `code` would end up `minutes` late                |
+ * | bothLate    | the same, and the offer itself would be `ownMinutes` late        |
+ * | alreadyLate | adds `minutes`; the held order `code` is late either way         |
+ */
+export function judgeOffer({ offer, held, from, now, pace, rideMeters = rideMetersAmong([...held, offer]) }) {
+  if (!from) return null;
+  // However old the fix is, the ride to an offer can't start before now.
+  const trip = { from: { ...from, at: undefined }, now, pace, rideMeters };
+  const withOffer = planTrip({ ...trip, orders: [...held, offer] });
+  const without = planTrip({ ...trip, orders: held });
+  const addedMs = Math.max(0, withOffer.finishAt - without.finishAt);
+  return { ...verdictOn(offer, held, { withOffer, without, addedMs, trip }), addedMs };
 }
