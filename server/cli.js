@@ -7,7 +7,8 @@ import { VERSION } from './common/version.js';
 import { backUp } from './db/backup.js';
 import { startDemo } from './demo/demo.js';
 
-const SAFE_KEY_LENGTH = 16;
+// A line that can't be written, as on a full disk, is dropped. Unheard, the error would end the program.
+for (const stream of [process.stdout, process.stderr]) stream.on('error', () => {});
 
 function closeOnSignal(server) {
   // Under npm, one Ctrl-C arrives twice: from the terminal and from npm.
@@ -22,8 +23,6 @@ async function serve() {
   }
   const server = await startServer({ settings });
   closeOnSignal(server);
-  if (settings.dispatchKey.length < SAFE_KEY_LENGTH)
-    server.app.log.warn('DISPATCH_KEY is short enough to guess');
   console.log(`Serving at ${server.url}`);
 }
 

@@ -9,7 +9,7 @@ const wrongCredentials = () => unauthorized('Login or password incorrect');
 export async function signIn(service, { login, password }, attempt) {
   await attempt.check();
   const found = await findCourierByLogin(service.db, login);
-  if (!(await service.passwords.matches(found?.passwordHash, password))) {
+  if (!(await service.passwords.matches(found?.passwordHash, password, attempt.check))) {
     await attempt.countFailure();
     throw wrongCredentials();
   }

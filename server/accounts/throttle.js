@@ -1,4 +1,4 @@
-import { rateLimited } from '../common/errors.js';
+import { rateLimited, unauthorized } from '../common/errors.js';
 import { MINUTE } from '../common/time.js';
 import { loginKey } from '../couriers/couriers.js';
 
@@ -24,5 +24,28 @@ export function createSignInThrottle(app) {
     }
   }
 
-  return (request) => ({ check: () => consult(request, false), countFailure: () => consult(request, true) });
+  return (request) => ({
+    async check() {
+      // Nobody would get the answer, so it is worth neither a hash nor a session.
+      if (request.socket.destroyed) throw unauthorized();
+      await consult(request, false);
+    },
+    countFailure: () => consult(request, true),
+  });
+}
+
+export const WRONG_KEYS_PER_MINUTE = 100;
+
+/**
+ * Returns a function that counts a wrong dispatch key, and throws past the budget. The right key never comes
+ * here, so nobody can lock the back office out. An address gets at most two lines of the log a minute.
+ */
+export function createKeyThrottle(app) {
+  const limiter = app.createRateLimit({ max: WRONG_KEYS_PER_MINUTE, timeWindow: MINUTE });
+  return async (request) => {
+    const { isExceeded, remaining, ttlInSeconds } = await limiter(request);
+    if (isExceeded) throw rateLimited(ttlInSeconds);
+    if (remaining === WRONG_KEYS_PER_MINUTE - 1) request.log.warn({ req: request }, 'wrong dispatch key');
+    if (remaining === 0) request.log.warn({ req: request }, 'too many wrong dispatch keys');
+  };
 }

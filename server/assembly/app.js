@@ -10,7 +10,7 @@ import { repeat } from '../common/repeat.js';
 import { dispatchRoutes } from '../dispatch/routes.js';
 import { staffRoutes } from '../dispatch/staffRoutes.js';
 import { earningsRoutes } from '../earnings/routes.js';
-import { healthRoutes } from '../http/health.js';
+import { reportHealth } from '../http/health.js';
 import { loggingOptions, logRequests } from '../http/logging.js';
 import { describeApi } from '../http/openapi.js';
 import { addCommonHeaders, sendError, shapeReplies } from '../http/replies.js';
@@ -68,9 +68,9 @@ export function buildApp(service, logStream) {
   app.register(compress, { threshold: 8192, encodings: ['gzip'], globalDecompression: false });
   acceptSockets(app);
   describeApi(app);
+  reportHealth(app, service);
 
   [
-    healthRoutes,
     signInRoutes,
     socketRoutes,
     trackingRoutes,

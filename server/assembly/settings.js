@@ -34,6 +34,7 @@ const environment = z.object({
   DISPATCH_KEY: z
     .string()
     .regex(/^[!-~]+$/, 'must be ASCII with no spaces')
+    .min(24, 'must have at least 24 characters. Make one with: openssl rand -hex 24')
     .optional(),
   MAP_FILE: z.string().optional(),
   TIME_ZONE: z.string().transform(canonicalTimeZone).default('UTC'),

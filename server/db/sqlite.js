@@ -1,4 +1,4 @@
-import { mkdirSync } from 'node:fs';
+import { appendFileSync, chmodSync, mkdirSync, statSync } from 'node:fs';
 import { join } from 'node:path';
 import Sqlite from 'better-sqlite3';
 import { Kysely, SqliteAdapter, SqliteDialect } from 'kysely';
@@ -8,6 +8,7 @@ import { createGroupCommit } from './groupCommit.js';
 
 export const IN_MEMORY = ':memory:';
 export const databaseFile = (dataDir) => join(dataDir, 'courier.sqlite');
+const lockFile = (dataDir) => join(dataDir, 'server.lock');
 
 /** SQLite can roll a schema change back, though Kysely assumes that it can't. */
 class AtomicMigrationsAdapter extends SqliteAdapter {
@@ -25,7 +26,7 @@ class Dialect extends SqliteDialect {
 /** The lock is the operating system's, so a killed server leaves none behind. */
 function lockFolder(dataDir) {
   mkdirSync(dataDir, { recursive: true, mode: 0o700 });
-  const lock = new Sqlite(join(dataDir, 'server.lock'), { timeout: 0 });
+  const lock = new Sqlite(lockFile(dataDir), { timeout: 0 });
   try {
     lock.pragma('journal_mode = MEMORY');
     lock.exec('begin exclusive');
@@ -34,6 +35,15 @@ function lockFolder(dataDir) {
     lock.close();
     if (error.code !== 'SQLITE_BUSY') throw error;
     throw new SetupError(`Another server is using ${dataDir}. To run several, set DATABASE_URL.`);
+  }
+}
+
+/** The folder may have been there already, and open to all. SQLite gives new files the database's own mode. */
+function makePrivate(dataDir) {
+  const file = databaseFile(dataDir);
+  appendFileSync(file, '', { mode: 0o600 });
+  for (const path of [file, `${file}-wal`, `${file}-shm`, lockFile(dataDir)]) {
+    if (statSync(path, { throwIfNoEntry: false })?.mode & 0o077) chmodSync(path, 0o600);
   }
 }
 
@@ -54,6 +64,7 @@ function withStatementCache(connection) {
 
 export function openSqlite(dataDir, deliver) {
   const lock = dataDir === IN_MEMORY ? null : lockFolder(dataDir);
+  if (lock) makePrivate(dataDir);
   // A wait for a lock would block the event loop, so it is kept short.
   const connection = new Sqlite(lock ? databaseFile(dataDir) : IN_MEMORY, { timeout: 250 });
   connection.pragma('journal_mode = WAL');

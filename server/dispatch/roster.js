@@ -1,9 +1,12 @@
 import { randomUUID } from 'node:crypto';
+import { group } from 'd3-array';
+import { isActive } from '../../rules/index.js';
 import { endSessions } from '../accounts/sessions.js';
 import { conflict } from '../common/errors.js';
-import { findCourierByLogin, lockCourier, loginKey, toCourier } from '../couriers/couriers.js';
+import { toIso } from '../common/time.js';
+import { findCourierByLogin, lockCourier, loginKey, positionOf, toCourier } from '../couriers/couriers.js';
+import { openPresenceOf, toPresenceSession } from '../couriers/presencePeriods.js';
 import { orNotFound, readPage, updateRow } from '../db/rows.js';
-import { selectOrdersInHand } from '../orders/queries.js';
 import { closePresence } from '../presence/presence.js';
 
 /** The columns for whichever of a courier's fields are given. */
@@ -13,6 +16,37 @@ const toColumns = async ({ passwords }, { password, active, ...fields }) => ({
   ...(password && { passwordHash: await passwords.hash(password) }),
   ...(active !== undefined && { active: Number(active) }),
 });
+
+/** Couriers as dispatch sees them: who is on duty, where, and with which assigned and active orders. */
+async function describeCouriers({ db, clock }, couriers) {
+  if (couriers.length === 0) return [];
+  const now = clock.now();
+  const orders = await db
+    .selectFrom('orders')
+    .select(['id', 'courierId', 'status'])
+    .where(
+      'courierId',
+      'in',
+      couriers.map(({ id }) => id),
+    )
+    .where('endedAt', 'is', null)
+    .orderBy('createdAt')
+    .orderBy('id')
+    .execute();
+  const ordersByCourier = group(orders, ({ courierId }) => courierId);
+
+  return couriers.map((courier) => {
+    const held = ordersByCourier.get(courier.id) ?? [];
+    const presence = openPresenceOf(courier, now);
+    const position = (presence || held.some(({ status }) => isActive(status))) && positionOf(courier);
+    return {
+      ...toCourier(courier),
+      presence: presence && toPresenceSession(presence, now),
+      position: position ? { lat: position.lat, lon: position.lon, at: toIso(position.at) } : null,
+      heldOrderIds: held.map(({ id }) => id),
+    };
+  });
+}
 
 async function checkLoginIsFree(db, login, ownId) {
   const owner = await findCourierByLogin(db, login);
@@ -38,12 +72,12 @@ export async function updateCourier(service, id, fields) {
     // Even an order in hand doesn't keep a deactivated courier's presence on.
     if (fields.active === false) await closePresence(tx, await lockCourier(tx, id));
     const courier = await updateRow(tx.db, 'couriers', id, { active: before.active, ...columns });
-    const held = await selectOrdersInHand(tx.db, id).execute();
-    return { ...toCourier(courier), heldOrderIds: held.map((order) => order.id) };
+    return (await describeCouriers(tx, [courier]))[0];
   });
 }
 
 export const signOutEverywhere = (service, id) =>
   service.transact(async (tx) => endSessions(tx, orNotFound(await lockCourier(tx, id), 'courier')));
 
-export const listCouriers = async ({ db }, page) => (await readPage(db, 'couriers', page)).map(toCourier);
+export const listCouriers = async (service, page) =>
+  describeCouriers(service, await readPage(service.db, 'couriers', page));

@@ -1,15 +1,25 @@
 import { z } from 'zod';
-import { credentials } from '../accounts/passwords.js';
+import { credentials, newPassword } from '../accounts/passwords.js';
+import { listPayroll } from '../earnings/earnings.js';
+import { CourierEarnings, dateRange } from '../earnings/routes.js';
 import { id, idParams, instant, name } from '../http/fields.js';
 import { DONE, operation } from '../http/operation.js';
-import { Courier, Done } from '../http/records.js';
-import { Shift } from '../shifts/routes.js';
-import { createShift, deleteShift } from '../shifts/shifts.js';
+import { Courier, Done, PresenceSession, record, time } from '../http/records.js';
+import { month, Shift } from '../shifts/routes.js';
+import { createShift, deleteShift, listShifts } from '../shifts/shifts.js';
 import { page } from './inputs.js';
 import { createCourier, listCouriers, signOutEverywhere, updateCourier } from './roster.js';
 
+const DispatchCourier = record('DispatchCourier', {
+  ...Courier.shape,
+  presence: PresenceSession.nullable(),
+  position: z.strictObject({ lat: z.number(), lon: z.number(), at: time }).nullable(),
+  heldOrderIds: z.array(z.string()),
+});
+
 const newCourier = z.object({
-  ...credentials,
+  login: credentials.login,
+  password: newPassword,
   displayName: name,
   zoneId: name,
   active: z.boolean().optional(),
@@ -26,7 +36,7 @@ export async function staffRoutes(app, { service }) {
 
   app.get(
     '/dispatch/couriers',
-    operation('A page of couriers, oldest first', { querystring: page, reply: z.array(Courier) }),
+    operation('A page of couriers, oldest first', { querystring: page, reply: z.array(DispatchCourier) }),
     ({ query }) => listCouriers(service, query),
   );
 
@@ -34,12 +44,30 @@ export async function staffRoutes(app, { service }) {
     createShift(service, body),
   );
 
+  app.get(
+    '/dispatch/shifts',
+    operation("The shifts that overlap a month in the service's time zone", {
+      querystring: z.strictObject({ month, courierId: id.optional() }),
+      reply: z.array(Shift),
+    }),
+    ({ query }) => listShifts(service, query.courierId, query.month),
+  );
+
+  app.get(
+    '/dispatch/earnings',
+    operation("Each courier's deliveries, presence and pay over a range, both ends included", {
+      querystring: z.strictObject(dateRange),
+      reply: z.array(CourierEarnings),
+    }),
+    ({ query }) => listPayroll(service, query),
+  );
+
   app.patch(
     '/dispatch/couriers/:id',
     operation('Change a courier. Deactivating them or setting a password signs them out', {
       params: idParams,
       body: newCourier.partial(),
-      reply: Courier.extend({ heldOrderIds: z.array(z.string()) }),
+      reply: DispatchCourier,
     }),
     ({ params, body }) => updateCourier(service, params.id, body),
   );

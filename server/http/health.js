@@ -1,10 +1,31 @@
-import { sql } from 'kysely';
+import { randomBytes } from 'node:crypto';
+import { LIMITS } from '../common/limits.js';
+import { isOutage } from '../db/failures.js';
 import { DONE, operation } from './operation.js';
 import { Done } from './records.js';
 
-export async function healthRoutes(app, { service }) {
-  app.get('/health', operation('Whether the server and its database answer', { reply: Done }), async () => {
-    await sql`select 1`.execute(service.db);
-    return DONE;
+/** Called on the root, so that it hears of every route's failures. */
+export function reportHealth(app, service) {
+  let troubled = false;
+  let probing;
+  app.addHook('onError', async (request, reply, error) => {
+    troubled ||= isOutage(error);
   });
+
+  // A full disk still answers reads, and may take a small write. So after a failure the probe is a large one.
+  async function probe() {
+    const padding = troubled ? randomBytes(LIMITS.bodyBytes / 2).toString('hex') : '';
+    await service.transact(async ({ db }) => {
+      await db.deleteFrom('healthProbes').execute();
+      await db.insertInto('healthProbes').values({ padding }).execute();
+    });
+    if (padding) troubled = false;
+  }
+
+  app.register(async (scope) =>
+    scope.get('/health', operation('Whether the database takes writes', { reply: Done }), async () => {
+      await (probing ??= probe().finally(() => (probing = null)));
+      return DONE;
+    }),
+  );
 }

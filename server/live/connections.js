@@ -13,6 +13,13 @@ export function send(socket, encoded) {
   else socket.send(encoded, { binary: false });
 }
 
+export const SOCKETS_PER_SESSION = 8;
+export const SOCKETS_PER_COURIER = 32;
+
+/** The oldest give way, since they are likely the dead links of the phone that is reconnecting. */
+const keepNewest = (connections, count) =>
+  connections.slice(0, -count).forEach(({ socket }) => socket.close(CLOSE_CODES.tryLater));
+
 /** This process's signed-in sockets, as `{socket, session, ready}`, by courier. */
 export function createConnections() {
   const byCourier = new Map();
@@ -25,8 +32,14 @@ export function createConnections() {
     isEmpty: () => byCourier.size === 0,
 
     add(connection) {
-      const { courierId } = connection.session;
+      const { courierId, tokenHash } = connection.session;
       byCourier.set(courierId, [...of(courierId), connection]);
+      const stillOpen = () => of(courierId).filter(({ socket }) => socket.readyState === socket.OPEN);
+      keepNewest(
+        stillOpen().filter(({ session }) => session.tokenHash === tokenHash),
+        SOCKETS_PER_SESSION,
+      );
+      keepNewest(stillOpen(), SOCKETS_PER_COURIER);
       connection.socket.once('close', () => {
         const others = of(courierId).filter((other) => other !== connection);
         if (others.length > 0) byCourier.set(courierId, others);

@@ -11,7 +11,7 @@ export const Shift = record('Shift', {
   zoneId: z.string(),
 });
 
-const month = z
+export const month = z
   .string()
   .trim()
   .regex(/^(19|2\d)\d\d-(0?[1-9]|1[0-2])$/, 'must be a month such as 2027-01');

@@ -23,16 +23,18 @@ export async function deleteShift({ db }, id) {
   return toShift(orNotFound(shift, 'shift'));
 }
 
+/** With no `courierId`, everybody's. */
 export async function shiftsBetween({ db }, courierId, { start, end }) {
   const shifts = await db
     .selectFrom('shifts')
     .selectAll()
-    .where('courierId', '=', courierId)
+    .$if(Boolean(courierId), (query) => query.where('courierId', '=', courierId))
     // The longest shift bounds how far back the index must be read.
     .where('startAt', '>', start - LIMITS.shiftMs)
     .where('startAt', '<', end)
     .where('endAt', '>', start)
     .orderBy('startAt')
+    .orderBy('id')
     .execute();
   return shifts.map(toShift);
 }

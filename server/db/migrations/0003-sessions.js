@@ -13,5 +13,6 @@ export async function up(db) {
         .addColumn(...column)
         .execute();
   }
+  await db.schema.createTable('healthProbes').addColumn('padding', 'text').execute();
   await db.schema.createIndex('shiftsByStart').on('shifts').column('startAt').execute();
 }
