@@ -27,5 +27,8 @@ export const readMe = async (service, courierId) =>
 export async function updateMe(service, { courierId, tokenHash }, { pushToken }) {
   if (pushToken === undefined) return readMe(service, courierId);
   const changes = { pushToken, pushTokenOwner: tokenHash };
-  return describeMe(service, await updateRow(service.db, 'couriers', courierId, changes));
+  return describeMe(
+    service,
+    await service.transactFor(courierId, ({ db }) => updateRow(db, 'couriers', courierId, changes)),
+  );
 }

@@ -65,7 +65,7 @@ export async function accountRoutes(app, { service }) {
 
   app.post(
     '/me/position',
-    operation('Report a position. The newest wins', {
+    operation('Report a position. It is kept only on duty, and the newest wins', {
       body: z.object({ lat, lon, accuracy: accuracy.nullish(), at: instant.nullish() }),
       reply: Done,
     }),

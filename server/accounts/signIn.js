@@ -16,7 +16,7 @@ export async function signIn(service, { login, password }, attempt) {
   // Guesses sent together all pass the first check, so the right one among them must pass another.
   await attempt.check();
 
-  return service.transact(async (tx) => {
+  return service.transactFor(found.id, async (tx) => {
     const courier = await lockCourier(tx, found.id);
     if (courier.passwordHash !== found.passwordHash) throw wrongCredentials();
     if (!courier.active) return { token: null, courier: toCourier(courier) };
@@ -26,7 +26,7 @@ export async function signIn(service, { login, password }, attempt) {
 
 /** `at` is the time of the tap, which is kept between the sign-in and now. */
 export const signOut = (service, { courierId, tokenHash, createdAt }, at) =>
-  service.transact(async (tx) =>
+  service.transactFor(courierId, async (tx) =>
     endSessions(tx, await lockCourier(tx, courierId), {
       tokenHash,
       at: Math.min(Math.max(at ?? tx.now, createdAt ?? 0), tx.now),

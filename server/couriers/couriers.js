@@ -1,9 +1,13 @@
-import { isCoarse } from '../../rules/index.js';
+import { sql } from 'kysely';
+import { COARSE_METERS, isCoarse } from '../../rules/index.js';
 import { ApiError } from '../common/errors.js';
 import { lockRow } from '../db/rows.js';
+import { MAX_PRESENCE_MS } from './presencePeriods.js';
 
 /** How far apart the clocks of two server processes may be. */
 const CLOCK_SLACK_MS = 10_000;
+/** A coarse fix counts as this much older than it is, so a precise one outranks it for that long. */
+const COARSE_HANDICAP_MS = 30_000;
 
 export const toCourier = ({ id, login, displayName, zoneId, active, pushToken }) => ({
   id,
@@ -25,27 +29,45 @@ export const findCourierByLogin = (db, login) =>
 export const positionOf = ({ lat, lon, positionAt, positionAccuracy }) =>
   lat === null ? undefined : { lat, lon, at: positionAt, coarse: isCoarse(positionAccuracy) };
 
-async function moveCourier({ db, now, locate, emit }, courierId, position) {
+/** With presence on or an active order. Neither is ever null, so this can be negated. */
+const isOnDuty = (now) => sql`(coalesce("presenceStartedAt", 0) > ${now - MAX_PRESENCE_MS} or exists (
+  select 1 from orders where "courierId" = couriers.id and "endedAt" is null and "acceptedAt" is not null))`;
+
+const STORED_WORTH = sql`"positionAt" - case when "positionAccuracy" > ${sql.lit(COARSE_METERS)}
+  then ${sql.lit(COARSE_HANDICAP_MS)} else 0 end`;
+
+/** Stores a position of a courier on duty, unless a better one is known. Gives their row if it was stored. */
+export async function moveCourier({ db, now, locate, emit }, courierId, position) {
   const { lat, lon } = locate(position);
   const positionAt = Math.min(position.at ?? now, now);
+  const worth = positionAt - (isCoarse(position.accuracy) ? COARSE_HANDICAP_MS : 0);
   const moved = await db
     .updateTable('couriers')
     .set({ lat, lon, positionAt, positionAccuracy: position.accuracy ?? null })
     .where('id', '=', courierId)
+    .where(isOnDuty(now))
     // A stored time in the future means that the server's clock was set back. It must not block the present.
-    .where((eb) => eb('positionAt', '<=', positionAt).or('positionAt', '>', now + CLOCK_SLACK_MS))
+    .where((eb) => eb(STORED_WORTH, '<=', worth).or('positionAt', '>', now + CLOCK_SLACK_MS))
     .returningAll()
     .executeTakeFirst();
   if (moved) emit({ type: 'courierMoved', courierId });
   return moved;
 }
 
+export const forgetPositionOffDuty = ({ db, now }, courierId) =>
+  db
+    .updateTable('couriers')
+    .set({ lat: null, lon: null, positionAt: 0, positionAccuracy: null })
+    .where('id', '=', courierId)
+    .where(({ not }) => not(isOnDuty(now)))
+    .execute();
+
 /**
  * Reads a courier and makes their other transactions wait, which is what keeps the order limit and repeated
- * steps safe. A `position` of `{lat, lon, at?}` is stored on the way, unless a newer one is known.
+ * steps safe. A `position` of `{lat, lon, accuracy?, at?}` goes to moveCourier on the way.
  */
 export const lockCourier = async (tx, courierId, position) =>
   (position && (await moveCourier(tx, courierId, position))) ?? lockRow(tx.db, 'couriers', courierId);
 
 export const reportPosition = (service, courierId, position) =>
-  service.transact((tx) => lockCourier(tx, courierId, position));
+  service.transactFor(courierId, (tx) => lockCourier(tx, courierId, position));

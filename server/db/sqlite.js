@@ -71,6 +71,8 @@ export function openSqlite(dataDir, deliver) {
   // A WAL file reopens with NORMAL, which would answer before the commit is on disk.
   connection.pragma('synchronous = FULL');
   connection.pragma('temp_store = MEMORY');
+  // An erased guest must not linger in the file's free pages. FAST would leave whole pages as they were.
+  connection.pragma('secure_delete = ON');
   const db = new Kysely({ dialect: new Dialect({ database: withStatementCache(connection) }) });
   const commit = createGroupCommit(db, connection);
 

@@ -56,7 +56,7 @@ async function checkLoginIsFree(db, login, ownId) {
 export async function createCourier(service, fields) {
   const { db, clock } = service;
   await checkLoginIsFree(db, fields.login);
-  const columns = await toColumns(service, { active: true, ...fields });
+  const columns = await toColumns(service, { ...fields, active: fields.active ?? true });
   const courier = { ...columns, id: randomUUID(), pushToken: null, positionAt: 0, createdAt: clock.now() };
   await db.insertInto('couriers').values(courier).execute();
   return toCourier(courier);
@@ -65,7 +65,7 @@ export async function createCourier(service, fields) {
 /** The reply lists the orders that the courier still holds, which dispatch must deal with after a deactivation. */
 export async function updateCourier(service, id, fields) {
   const columns = await toColumns(service, fields);
-  return service.transact(async (tx) => {
+  return service.transactFor(id, async (tx) => {
     const before = orNotFound(await lockCourier(tx, id), 'courier');
     if (fields.login) await checkLoginIsFree(tx.db, fields.login, id);
     if (fields.active === false || fields.password) await endSessions(tx, before);
@@ -77,7 +77,7 @@ export async function updateCourier(service, id, fields) {
 }
 
 export const signOutEverywhere = (service, id) =>
-  service.transact(async (tx) => endSessions(tx, orNotFound(await lockCourier(tx, id), 'courier')));
+  service.transactFor(id, async (tx) => endSessions(tx, orNotFound(await lockCourier(tx, id), 'courier')));
 
 export const listCouriers = async (service, page) =>
   describeCouriers(service, await readPage(service.db, 'couriers', page));

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { credentials, newPassword } from '../accounts/passwords.js';
 import { listPayroll } from '../earnings/earnings.js';
 import { CourierEarnings, dateRange } from '../earnings/routes.js';
-import { id, idParams, instant, name } from '../http/fields.js';
+import { id, idParams, instant, name, only, optional, patchOf } from '../http/fields.js';
 import { DONE, operation } from '../http/operation.js';
 import { Courier, Done, PresenceSession, record, time } from '../http/records.js';
 import { month, Shift } from '../shifts/routes.js';
@@ -17,13 +17,14 @@ const DispatchCourier = record('DispatchCourier', {
   heldOrderIds: z.array(z.string()),
 });
 
-const newCourier = z.object({
+const courierFields = {
   login: credentials.login,
   password: newPassword,
   displayName: name,
   zoneId: name,
-  active: z.boolean().optional(),
-});
+  active: z.boolean(),
+};
+const newCourier = z.object({ ...courierFields, active: optional(z.boolean()) });
 
 const newShift = z.object({ courierId: id, startAt: instant, endAt: instant, zoneId: name });
 
@@ -47,7 +48,7 @@ export async function staffRoutes(app, { service }) {
   app.get(
     '/dispatch/shifts',
     operation("The shifts that overlap a month in the service's time zone", {
-      querystring: z.strictObject({ month, courierId: id.optional() }),
+      querystring: only({ month, courierId: optional(id) }),
       reply: z.array(Shift),
     }),
     ({ query }) => listShifts(service, query.courierId, query.month),
@@ -56,7 +57,7 @@ export async function staffRoutes(app, { service }) {
   app.get(
     '/dispatch/earnings',
     operation("Each courier's deliveries, presence and pay over a range, both ends included", {
-      querystring: z.strictObject(dateRange),
+      querystring: only(dateRange),
       reply: z.array(CourierEarnings),
     }),
     ({ query }) => listPayroll(service, query),
@@ -66,7 +67,7 @@ export async function staffRoutes(app, { service }) {
     '/dispatch/couriers/:id',
     operation('Change a courier. Deactivating them or setting a password signs them out', {
       params: idParams,
-      body: newCourier.partial(),
+      body: patchOf(courierFields, DispatchCourier),
       reply: DispatchCourier,
     }),
     ({ params, body }) => updateCourier(service, params.id, body),

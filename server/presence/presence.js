@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { conflict } from '../common/errors.js';
-import { lockCourier, notActive } from '../couriers/couriers.js';
+import { forgetPositionOffDuty, lockCourier, moveCourier, notActive } from '../couriers/couriers.js';
 import {
   currentPresenceOf,
   MAX_PRESENCE_MS,
@@ -11,33 +11,36 @@ import { updateRow } from '../db/rows.js';
 import { countActiveOrders } from '../orders/queries.js';
 
 /** Closes the locked courier's session, if there is one, at the time `at`, and returns it. */
-export async function closePresence({ db, now, emit }, courier, at = now) {
+export async function closePresence(tx, courier, at = tx.now) {
   const current = currentPresenceOf(courier, at);
   if (!current) return null;
   const closed = { ...current, endedAt: current.endedAt ?? Math.max(at, current.startedAt) };
-  await db.insertInto('presenceSessions').values(closed).execute();
-  await updateRow(db, 'couriers', courier.id, { presenceId: null, presenceStartedAt: null });
-  emit({ type: 'presenceChanged', courierId: courier.id });
+  await tx.db.insertInto('presenceSessions').values(closed).execute();
+  await updateRow(tx.db, 'couriers', courier.id, { presenceId: null, presenceStartedAt: null });
+  await forgetPositionOffDuty(tx, courier.id);
+  tx.emit({ type: 'presenceChanged', courierId: courier.id });
   return closed;
 }
 
+async function openPresence(tx, courier) {
+  await closePresence(tx, courier);
+  // The last duty may have ended with an order, and where that was says nothing about today.
+  await forgetPositionOffDuty(tx, courier.id);
+  tx.emit({ type: 'presenceChanged', courierId: courier.id });
+  const opened = { presenceId: randomUUID(), presenceStartedAt: tx.now, presenceRenewedAt: null };
+  return updateRow(tx.db, 'couriers', courier.id, opened);
+}
+
 export const startPresence = (service, courierId, position) =>
-  service.transact(async (tx) => {
-    let courier = await lockCourier(tx, courierId, position);
+  service.transactFor(courierId, async (tx) => {
+    const courier = await lockCourier(tx, courierId);
     // Dispatch may have deactivated the courier since their token was checked.
     if (!courier.active) throw notActive();
-    if (openPresenceOf(courier, tx.now)) {
-      await updateRow(tx.db, 'couriers', courierId, { presenceRenewedAt: tx.now });
-    } else {
-      await closePresence(tx, courier);
-      courier = await updateRow(tx.db, 'couriers', courierId, {
-        presenceId: randomUUID(),
-        presenceStartedAt: tx.now,
-        presenceRenewedAt: null,
-      });
-      tx.emit({ type: 'presenceChanged', courierId });
-    }
-    return toPresenceSession(openPresenceOf(courier, tx.now), tx.now);
+    const present = openPresenceOf(courier, tx.now)
+      ? await updateRow(tx.db, 'couriers', courierId, { presenceRenewedAt: tx.now })
+      : await openPresence(tx, courier);
+    if (position) await moveCourier(tx, courierId, position);
+    return toPresenceSession(openPresenceOf(present, tx.now), tx.now);
   });
 
 const lastClosedPresence = (db, courierId) =>
@@ -50,9 +53,9 @@ const lastClosedPresence = (db, courierId) =>
     .executeTakeFirst();
 
 /** A repeat gives the last session again, and null if there has never been one. */
-export const stopPresence = (service, courierId, position) =>
-  service.transact(async (tx) => {
-    const courier = await lockCourier(tx, courierId, position);
+export const stopPresence = (service, courierId) =>
+  service.transactFor(courierId, async (tx) => {
+    const courier = await lockCourier(tx, courierId);
     if (openPresenceOf(courier, tx.now) && (await countActiveOrders(tx.db, courierId)) > 0) {
       throw conflict('active_orders');
     }
@@ -68,7 +71,7 @@ export async function closeOverlongPresence(service) {
     .limit(500)
     .execute();
   for (const { id } of overlong) {
-    await service.transact(async (tx) => {
+    await service.transactFor(id, async (tx) => {
       const courier = await lockCourier(tx, id);
       if (!openPresenceOf(courier, tx.now)) await closePresence(tx, courier);
     });

@@ -12,7 +12,7 @@ export async function presenceRoutes(app, { service }) {
 
   app.post(
     '/presence/stop',
-    operation('Turn presence off', { body: withPosition(), reply: PresenceSession.nullable() }),
-    ({ session, body }) => stopPresence(service, session.courierId, body.position),
+    operation('Turn presence off', { reply: PresenceSession.nullable() }),
+    ({ session }) => stopPresence(service, session.courierId),
   );
 }

@@ -1,12 +1,13 @@
 import assert from 'node:assert/strict';
-import { copyFileSync, readFileSync, statSync } from 'node:fs';
+import { chmodSync, copyFileSync, existsSync, readdirSync, readFileSync, statSync } from 'node:fs';
 import { join } from 'node:path';
 import { test } from 'node:test';
 import { sql } from 'kysely';
 import { LIMITS } from '../../common/limits.js';
 import { databaseFile } from '../../db/sqlite.js';
-import { launch, programFor } from '../support/program.js';
-import { ids, lookUp, scene, serverFor, temporaryFolder } from '../support/setup.js';
+import { send } from '../support/client.js';
+import { CLI, launch, launchServer, programFor } from '../support/program.js';
+import { assertRefused, ids, lookUp, scene, serverFor, temporaryFolder } from '../support/setup.js';
 import { DISPATCH_KEY } from '../support/testServer.js';
 
 test('a reopened database still syncs to disk at every commit', async (t) => {
@@ -34,9 +35,45 @@ test('a full disk gives 503 and writes nothing, and service resumes once there i
 
   await sql`pragma max_page_count = 1`.execute(server.service.db);
   await assert.rejects(server.createOrder(large), /503.*unavailable/);
+  assertRefused(await send(server.url, 'GET', '/health'), 503, 'unavailable');
   await sql`pragma max_page_count = 100000`.execute(server.service.db);
+  assert.equal((await send(server.url, 'GET', '/health')).status, 200);
   const order = await server.createOrder(large);
   assert.deepEqual(ids(await server.dispatch('GET', '/dispatch/orders')), [order.id]);
+});
+
+test('health fails on a database that answers reads but takes no writes', async (t) => {
+  const server = await serverFor(t);
+  await sql`pragma query_only = on`.execute(server.service.db);
+  assertRefused(await send(server.url, 'GET', '/health'), 503, 'unavailable');
+});
+
+test('a log on a full disk stops nothing', { skip: !existsSync('/dev/full') }, async (t) => {
+  const logOnFullDisk = ['sh', '-c', 'exec "$@" 2>/dev/full', 'sh', process.execPath, CLI];
+  const env = { DATA_DIR: temporaryFolder(), LOG_LEVEL: 'debug' };
+  const server = await launchServer(['serve'], env, logOnFullDisk);
+  t.after(() => server.stop('SIGKILL'));
+  assert.equal((await server.createOrder()).status, 'available');
+  assert.equal((await server.stop()).code, 0);
+});
+
+test('in a folder that is open to all, only the owner can read the files, new or old', async (t) => {
+  const DATA_DIR = temporaryFolder();
+  chmodSync(DATA_DIR, 0o755);
+  const files = () => readdirSync(DATA_DIR).map((name) => join(DATA_DIR, name));
+
+  for (const start of ['first', 'after a kill']) {
+    const server = await programFor(t, { DATA_DIR });
+    await server.createOrder();
+    await server.stop('SIGKILL');
+    assert.ok(files().includes(`${databaseFile(DATA_DIR)}-wal`));
+    assert.deepEqual(
+      files().filter((file) => statSync(file).mode & 0o077),
+      [],
+      start,
+    );
+    files().forEach((file) => chmodSync(file, 0o644));
+  }
 });
 
 test('a backup taken under writes can be restored', async (t) => {

@@ -32,7 +32,11 @@ test('a bad setting is named', () => {
     CURRENCY: ['euro', 'ABC'],
     OFFER_RADIUS_KM: ['0', '-1', 'five'],
     DATABASE_URL: ['mysql://localhost/db', 'localhost'],
-    DISPATCH_KEY: ['two words'],
+    DISPATCH_KEY: ['a key that is long but has spaces', 'a', 'x'.repeat(23)],
+    MAX_TRIP_KM: ['0'],
+    DISPATCH_PHONE: ['ask Maria'],
+    WEBHOOK_URL: ['ftp://127.0.0.1/hook'],
+    WEBHOOK_SECRET: ['secret'],
     TRUST_PROXY: ['true', '10.0.0.0/99'],
     LOG_LEVEL: ['loud'],
   };
@@ -50,6 +54,7 @@ test('whatever stops the program from starting is told in one line', async (t) =
   const closedDatabase = `postgres://user:hunter2@127.0.0.1:${await freePort()}/db`;
   const cases = [
     ['serve', { DISPATCH_KEY: '' }, /Set DISPATCH_KEY/],
+    ['serve', { DISPATCH_KEY: 'a' }, /DISPATCH_KEY must have at least 24 characters/],
     ['serve', { TIME_ZONE: 'Nowhere' }, /TIME_ZONE must be/],
     ['serve', { PORT: takenPort }, /the port is taken/],
     ['demo', { PORT: takenPort }, /the port is taken/],

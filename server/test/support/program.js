@@ -4,7 +4,7 @@ import { fileURLToPath } from 'node:url';
 import { createClient } from './client.js';
 import { DISPATCH_KEY } from './testServer.js';
 
-const CLI = fileURLToPath(new URL('../../cli.js', import.meta.url));
+export const CLI = fileURLToPath(new URL('../../cli.js', import.meta.url));
 
 /** Starts a program with no settings but `env`. `ended` resolves to `{code, stdout, stderr}`. */
 export function launch(args, env, command = [process.execPath, CLI]) {

@@ -1,0 +1,78 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { offset } from '../../common/geo.js';
+import { HOUR, SECOND } from '../../common/time.js';
+import { findRow } from '../../db/rows.js';
+import { CENTRE, succeeding } from '../support/client.js';
+import { offDuty, onDuty } from '../support/courier.js';
+import { ids, iso, scene, serverFor } from '../support/setup.js';
+
+const north = (meters) => offset(CENTRE, meters, 0);
+const report = (courier, body) => succeeding(courier.call('POST', '/me/position', body));
+const storedLat = async ({ service }, { id }) => (await findRow(service.db, 'couriers', id)).lat;
+const listed = async (server) => (await server.dispatch('GET', '/dispatch/couriers'))[0];
+
+test('off duty no call stores a position, even with an order assigned', async (t) => {
+  const server = await serverFor(t);
+  const courier = await offDuty(server);
+  const order = await server.createOrder({ courierId: courier.id });
+
+  await report(courier, CENTRE);
+  await courier.get(`/orders?scope=available&lat=${CENTRE.lat}&lon=${CENTRE.lon}`);
+  await courier.take(order, CENTRE);
+  await courier.call('POST', '/presence/stop', CENTRE);
+  assert.equal(await storedLat(server, courier), null);
+});
+
+test('turning presence off forgets the position', async (t) => {
+  const { server, courier } = await scene(t);
+  assert.equal(await storedLat(server, courier), CENTRE.lat);
+  await courier.call('POST', '/presence/stop', CENTRE);
+  assert.equal(await storedLat(server, courier), null);
+});
+
+test('an active order keeps the courier on duty after presence has ended, and no longer', async (t) => {
+  const { server, courier, order } = await scene(t, 'at_guest');
+  await server.createOrder();
+  server.clock.advance(17 * HOUR);
+  await report(courier, north(100));
+  const { presence, position } = await listed(server);
+  assert.deepEqual([presence, position.lat], [null, north(100).lat]);
+
+  await courier.step(order, 'delivered');
+  assert.equal((await listed(server)).position, null);
+  await courier.call('POST', '/presence/start');
+  assert.equal((await listed(server)).position, null);
+  assert.deepEqual(await courier.get('/orders?scope=available'), []);
+});
+
+test('a coarse position lists offers', async (t) => {
+  const server = await serverFor(t);
+  const courier = await onDuty(server, { ...CENTRE, accuracy: 2000 });
+  const order = await server.createOrder();
+  assert.deepEqual(ids(await courier.get('/orders?scope=available')), [order.id]);
+});
+
+test('the newest position wins, but a precise one outranks a coarse one for 30 seconds', async (t) => {
+  const { server, courier } = await scene(t);
+  const start = server.clock.now();
+  server.clock.advance(HOUR);
+  const fixes = [
+    [100, 10, 'kept'],
+    [99, 10, 'dropped'],
+    [129, 2000, 'dropped'],
+    [130, 2000, 'kept'],
+    [131, 2000, 'kept'],
+    [130, 2000, 'dropped'],
+    [110, null, 'kept'],
+  ];
+  for (const [index, [second, accuracy, expected]] of fixes.entries()) {
+    const point = north(index + 1);
+    await report(courier, { ...point, accuracy, at: iso(start + second * SECOND) });
+    assert.equal(
+      (await storedLat(server, courier)) === point.lat ? 'kept' : 'dropped',
+      expected,
+      `fix ${index}`,
+    );
+  }
+});

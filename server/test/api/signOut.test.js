@@ -1,0 +1,176 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { HOUR, MINUTE } from '../../common/time.js';
+import { succeeding } from '../support/client.js';
+import { actAs } from '../support/courier.js';
+import { connect } from '../support/listeners.js';
+import { assertRefused, cancel, iso, scene } from '../support/setup.js';
+import { eventually } from '../support/waiting.js';
+
+const START = Date.parse('2027-01-04T06:00:00Z');
+const after = (minutes) => ({ at: iso(START + minutes * MINUTE) });
+
+/** A courier with two phones and presence on since START, on a clock that moves only when it is told to. */
+async function twoPhones(t, stage) {
+  let now = START;
+  const clock = { now: () => now, advance: (ms) => (now += ms) };
+  const { server, courier, order } = await scene(t, stage, { clock });
+  const other = actAs(courier, await server.signIn(courier));
+  return {
+    server,
+    clock,
+    courier,
+    other,
+    order,
+    signOut: (body) => succeeding(courier.call('POST', '/auth/logout', body)),
+    async duty() {
+      const [row] = await server.dispatch('GET', '/dispatch/couriers');
+      const [{ presenceMinutes }] = await server.dispatch(
+        'GET',
+        '/dispatch/earnings?from=2027-01-04&to=2027-01-06',
+      );
+      return [row.presence ? 'on' : 'off', presenceMinutes];
+    },
+  };
+}
+
+/** Waits for the housekeeping that stores the close at 16 hours. */
+const stored16Hours = ({ service: { db } }) =>
+  eventually(() => db.selectFrom('presenceSessions').select('id').executeTakeFirstOrThrow());
+
+test('a late sign-out ends the token, and presence at the time of the tap', async (t) => {
+  const { clock, courier, signOut, duty } = await twoPhones(t);
+  clock.advance(3 * HOUR);
+  await signOut(after(20));
+
+  assertRefused(await courier.call('GET', '/me'), 401, 'unauthorized');
+  assert.deepEqual(await duty(), ['off', 20]);
+});
+
+test('it cuts back a session that has since been closed at 16 hours', async (t) => {
+  const { server, clock, signOut, duty } = await twoPhones(t);
+  clock.advance(20 * HOUR);
+  await stored16Hours(server);
+  await signOut(after(20));
+  assert.deepEqual(await duty(), ['off', 20]);
+});
+
+test("it leaves the next day's session alone, and still cuts back its own", async (t) => {
+  const { clock, other, order, signOut, duty } = await twoPhones(t);
+  clock.advance(24 * HOUR);
+  await other.call('POST', '/presence/start');
+  await other.bringTo(order, 'at_venue');
+  clock.advance(HOUR);
+  await signOut(after(20));
+  assert.deepEqual(await duty(), ['on', 20 + 60]);
+});
+
+test('a tap made with presence off changes no session before or after it', async (t) => {
+  const { clock, other, signOut, duty } = await twoPhones(t);
+  for (const change of ['stop', 'start']) {
+    clock.advance(HOUR);
+    await other.call('POST', `/presence/${change}`);
+  }
+  await signOut(after(90));
+  assert.deepEqual(await duty(), ['on', 60]);
+});
+
+const WORK_SINCE = {
+  'switched presence on': ({ other }) => succeeding(other.call('POST', '/presence/start')),
+  'taken an order': async ({ server, other, order }) =>
+    cancel(server, await other.bringTo(order, 'accepted')),
+  'delivered an order': ({ other, order }) => other.bringTo(order, 'delivered'),
+};
+for (const [what, work] of Object.entries(WORK_SINCE)) {
+  for (const [hours, expected] of [
+    [1, ['on', 120]],
+    [20, ['off', 960]],
+  ]) {
+    test(`it leaves presence alone if the courier has ${what} since, ${hours} h ago`, async (t) => {
+      const story = await twoPhones(t);
+      story.clock.advance(HOUR);
+      await work(story);
+      story.clock.advance(hours * HOUR);
+      if (hours > 16) await stored16Hours(story.server);
+      await story.signOut(after(20));
+      assert.deepEqual(await story.duty(), expected);
+    });
+  }
+}
+
+for (const [tappedAt, expected] of [
+  [15, ['off', 20]],
+  [25, ['on', 180]],
+]) {
+  test(`a step replayed just before it counts by its own time: minute ${tappedAt}`, async (t) => {
+    const { clock, courier, order, signOut, duty } = await twoPhones(t, 'at_guest');
+    clock.advance(3 * HOUR);
+    await succeeding(courier.step(order, 'delivered', after(tappedAt)));
+    await signOut(after(20));
+    assert.deepEqual(await duty(), expected);
+  });
+}
+
+test("dispatch's steps, and a replayed one that is moved up behind them, aren't the courier's taps", async (t) => {
+  const { server, clock, courier, order, signOut, duty } = await twoPhones(t, 'picked_up');
+  clock.advance(HOUR);
+  await server.dispatch('POST', `/dispatch/orders/${order.id}/status`, { status: 'at_guest' });
+  clock.advance(HOUR);
+  await succeeding(courier.step(order, 'delivered', after(15)));
+  await signOut(after(20));
+  assert.deepEqual(await duty(), ['off', 20]);
+});
+
+test('its time is kept between the sign-in and now', async (t) => {
+  const { server, clock, courier, signOut, duty } = await twoPhones(t);
+  clock.advance(HOUR);
+  const later = await server.signIn(courier);
+  clock.advance(HOUR);
+  await signOut(after(600));
+  assert.deepEqual(await duty(), ['off', 120]);
+  await later.call('POST', '/auth/logout', after(5));
+  assert.deepEqual(await duty(), ['off', 60]);
+});
+
+test("it leaves a newer session's push token", async (t) => {
+  const { courier, other, signOut } = await twoPhones(t);
+  for (const session of [courier, other]) await session.call('PATCH', '/me', { pushToken: 'same phone' });
+  await signOut(after(0));
+  assert.equal((await other.get('/me')).courier.pushToken, 'same phone');
+});
+
+const ENDINGS = {
+  'signing out': ({ signOut }) => signOut(),
+  'a new password': ({ server, courier }) =>
+    server.dispatch('PATCH', `/dispatch/couriers/${courier.id}`, { password: 'a new one' }),
+  "dispatch's sign-out": ({ server, courier }) =>
+    server.dispatch('DELETE', `/dispatch/couriers/${courier.id}/sessions`),
+};
+for (const [cause, end] of Object.entries(ENDINGS)) {
+  test(`${cause} turns presence off, unless an order is active`, async (t) => {
+    for (const [stage, expected] of [
+      [null, ['off', 60]],
+      ['accepted', ['on', 120]],
+    ]) {
+      const story = await twoPhones(t, stage);
+      story.clock.advance(HOUR);
+      await end(story);
+      story.clock.advance(HOUR);
+      assert.deepEqual(await story.duty(), expected);
+    }
+  });
+}
+
+test('another phone hears at once of each change of presence', async (t) => {
+  const { server, courier, other } = await twoPhones(t);
+  const socket = await connect(server, other);
+  for (const [path, on] of [
+    ['/presence/stop', false],
+    ['/presence/start', true],
+    ['/auth/logout', false],
+  ]) {
+    await courier.call('POST', path);
+    await socket.next('resync');
+    assert.equal((await other.get('/me')).presence !== null, on);
+  }
+});
