@@ -48,15 +48,24 @@ export const toPresenceSession = ({ id, courierId, startedAt, endedAt }, now) =>
   minutes: wholeMinutes((endedAt ?? now) - startedAt),
 });
 
-/** The ids of the couriers who have presence on within `meters` of `point`. */
-export async function presentCourierIdsNear({ db, clock }, point, meters) {
+/** The couriers who have presence on within `meters` of `point`, with the columns that positionOf reads. */
+export async function presentCouriersNear(
+  { db, clock },
+  point,
+  meters,
+  more = ['positionAt', 'positionAccuracy'],
+) {
   const { reach, band } = around(point, 'lat', 'lon');
   const couriers = await db
     .selectFrom('couriers')
-    .select(['id', 'lat', 'lon'])
+    .select(['id', 'lat', 'lon', ...more])
     .where(band(meters))
     .where(reach, '<=', reachOf(meters))
     .where('presenceStartedAt', '>', clock.now() - MAX_PRESENCE_MS)
     .execute();
-  return couriers.filter((courier) => metersBetween(courier, point) <= meters).map(({ id }) => id);
+  return couriers.filter((courier) => metersBetween(courier, point) <= meters);
 }
+
+/** Reads the index alone. */
+export const presentCourierIdsNear = async (service, point, meters) =>
+  (await presentCouriersNear(service, point, meters, [])).map(({ id }) => id);
