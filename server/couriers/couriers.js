@@ -40,10 +40,18 @@ const STORED_WORTH = sql`"positionAt" - case when "positionAccuracy" > ${sql.lit
 export async function moveCourier({ db, now, locate, emit }, courierId, position) {
   const { lat, lon } = locate(position);
   const positionAt = Math.min(position.at ?? now, now);
-  const worth = positionAt - (isCoarse(position.accuracy) ? COARSE_HANDICAP_MS : 0);
+  const coarse = isCoarse(position.accuracy);
+  const worth = positionAt - (coarse ? COARSE_HANDICAP_MS : 0);
   const moved = await db
     .updateTable('couriers')
-    .set({ lat, lon, positionAt, positionAccuracy: position.accuracy ?? null })
+    .set({
+      lat,
+      lon,
+      positionAt,
+      positionAccuracy: position.accuracy ?? null,
+      // Guests' times rest on the last precise fix, however many coarse ones follow it.
+      ...(!coarse && { fixLat: lat, fixLon: lon, fixAt: positionAt }),
+    })
     .where('id', '=', courierId)
     .where(isOnDuty(now))
     // A stored time in the future means that the server's clock was set back. It must not block the present.
@@ -57,7 +65,15 @@ export async function moveCourier({ db, now, locate, emit }, courierId, position
 export const forgetPositionOffDuty = ({ db, now }, courierId) =>
   db
     .updateTable('couriers')
-    .set({ lat: null, lon: null, positionAt: 0, positionAccuracy: null })
+    .set({
+      lat: null,
+      lon: null,
+      positionAt: 0,
+      positionAccuracy: null,
+      fixLat: null,
+      fixLon: null,
+      fixAt: null,
+    })
     .where('id', '=', courierId)
     .where(({ not }) => not(isOnDuty(now)))
     .execute();
