@@ -1,23 +1,12 @@
 import { group } from 'd3-array';
 import { isActive } from '../../rules/index.js';
 import { positionOf } from '../couriers/couriers.js';
-import { presentCourierIdsNear } from '../couriers/presencePeriods.js';
+import { presentCouriersNear } from '../couriers/presencePeriods.js';
 import { readReports } from '../orders/queries.js';
 import { toCourierOrder, venuePoint } from '../orders/views.js';
 import { offerRadiusMeters } from '../orders/visibility.js';
 import { measureFigures } from '../routing/figures.js';
 import { send } from './connections.js';
-
-async function readAudience(service, connections, order) {
-  const near = await presentCourierIdsNear(service, venuePoint(order), offerRadiusMeters(service.settings));
-  const ids = near.filter((id) => connections.of(id).length > 0);
-  if (ids.length === 0) return [];
-  return service.db
-    .selectFrom('couriers')
-    .select(['id', 'lat', 'lon', 'positionAt', 'positionAccuracy'])
-    .where('id', 'in', ids)
-    .execute();
-}
 
 async function readOrdersInHand(db, couriers) {
   const ids = couriers.map(({ id }) => id);
@@ -38,7 +27,8 @@ async function readOrdersInHand(db, couriers) {
  * figures and reports. Resolves to the function that sends them.
  */
 export async function composeOffer(service, connections, type, order) {
-  const couriers = await readAudience(service, connections, order);
+  const near = await presentCouriersNear(service, venuePoint(order), offerRadiusMeters(service.settings));
+  const couriers = near.filter(({ id }) => connections.of(id).length > 0);
   if (couriers.length === 0) return () => {};
   const inHand = await readOrdersInHand(service.db, couriers);
   const reports = group(await readReports(service.db, [order]), (report) => report.courierId);

@@ -1,40 +1,36 @@
-const neighbours = (node, from, to) =>
-  [...node.links].filter((link) => link[from] === node.id).map((link) => link[to]);
+import { INWARD, modeOf, MODES, OUTWARD } from './graph.js';
 
-/** Node ids in the order that a depth-first search finishes them. A loop, since a city would overflow the stack. */
-function finishingOrder(graph) {
-  const seen = new Set();
-  const finished = [];
-  const enter = (id) => {
-    seen.add(id);
-    return { id, ahead: neighbours(graph.getNode(id), 'fromId', 'toId') };
-  };
-  graph.forEachNode((root) => {
-    const trail = seen.has(root.id) ? [] : [enter(root.id)];
-    while (trail.length > 0) {
-      const next = trail.at(-1).ahead.pop();
-      if (next === undefined) finished.push(trail.pop().id);
-      else if (!seen.has(next)) trail.push(enter(next));
-    }
-  });
-  return finished;
-}
+/** A part this large is a town or an island of its own. A smaller one is a yard or a slip of the mapper's. */
+const LEAST_JUNCTIONS = 1000;
 
-/** The largest set of nodes that can all reach each other, one-way streets respected (Kosaraju's algorithm). */
-export function largestStronglyConnectedPart(graph) {
-  const placed = new Set();
-  let largest = [];
-  for (const root of finishingOrder(graph).reverse()) {
-    if (placed.has(root)) continue;
-    placed.add(root);
-    const part = [root];
-    for (const id of part) {
-      for (const behind of neighbours(graph.getNode(id), 'toId', 'fromId')) {
-        if (!placed.has(behind)) part.push(behind);
-        placed.add(behind);
+/**
+ * Numbers the parts of the graph within which every junction can reach every other. Gives each junction's
+ * number, or 0 where its part is too small to route in. The largest part always counts.
+ */
+export function findParts({ point, firstArc, arcTo, arcModes }) {
+  const part = new Int32Array(point.length);
+  const sizes = [0];
+
+  /** Renames to `name` all that are called `old` and can be reached from `root`. */
+  function flood(root, direction, old, name) {
+    const reached = [root];
+    part[root] = name;
+    for (const junction of reached) {
+      for (let arc = firstArc[junction]; arc < firstArc[junction + 1]; arc++) {
+        if (part[arcTo[arc]] !== old || modeOf(arcModes[arc], direction) === MODES.closed) continue;
+        part[arcTo[arc]] = name;
+        reached.push(arcTo[arc]);
       }
     }
-    if (part.length > largest.length) largest = part;
+    return reached;
   }
-  return largest.map((id) => graph.getNode(id));
+
+  for (let root = 0; root < part.length; root++) {
+    if (part[root] !== 0) continue;
+    const ahead = flood(root, OUTWARD, 0, -1);
+    sizes.push(flood(root, INWARD, -1, sizes.length).length);
+    for (const junction of ahead) if (part[junction] === -1) part[junction] = 0;
+  }
+  const largest = sizes.reduce((most, size) => Math.max(most, size));
+  return part.map((number) => (sizes[number] >= Math.min(largest, LEAST_JUNCTIONS) ? number : 0));
 }

@@ -1,25 +1,29 @@
-import { boundsOf, centreOf, metersBetween } from '../../rules/index.js';
+import Flatbush from 'flatbush';
+import { pointsOf, UNITS_PER_DEGREE } from './graph.js';
 
-const IMPORTANCE = { major: 0, minor: 1, path: 2 };
-
-const overlaps = (a, b) => a.south <= b.north && a.north >= b.south && a.west <= b.east && a.east >= b.west;
 /** Five decimals are about a metre. */
 const rounded = (degrees) => Math.round(degrees * 1e5) / 1e5;
 
 /** Returns `streetsIn(box, mostPoints)`. When not all fit, the bigger and more central streets are kept. */
-export function createDrawing(ways) {
-  const bounded = ways.map((way) => ({ ...way, bounds: boundsOf(way.points) }));
+export function createDrawing(graph) {
+  const layers = graph.drawn.map((layer) => ({ ...layer, index: Flatbush.from(layer.index) }));
+
   return (box, mostPoints) => {
-    const centre = centreOf(box);
+    const [west, south, east, north] = [box.west, box.south, box.east, box.north].map(
+      (degrees) => degrees * UNITS_PER_DEGREE,
+    );
+    const [x, y] = [(west + east) / 2, (south + north) / 2];
     let room = mostPoints;
-    return bounded
-      .filter(({ bounds }) => overlaps(bounds, box))
-      .map(({ kind, points }) => ({ kind, points, meters: metersBetween(centre, points[0]) }))
-      .sort((a, b) => IMPORTANCE[a.kind] - IMPORTANCE[b.kind] || a.meters - b.meters)
-      .filter(({ points }) => (room -= points.length) >= 0)
-      .map(({ kind, points }) => ({
-        kind,
-        line: points.map(({ lat, lon }) => [rounded(lat), rounded(lon)]),
-      }));
+    return layers.flatMap(({ kind, first, last, index }) => {
+      if (room < 2) return [];
+      const inBox = new Set(index.search(west, south, east, north));
+      return index
+        .neighbors(x, y, Math.min(inBox.size, room >> 1), Infinity, (way) => inBox.has(way))
+        .filter((way) => (room -= last[way] - first[way] + 1) >= 0)
+        .map((way) => ({
+          kind,
+          line: pointsOf(graph, first[way], last[way]).map(({ lat, lon }) => [rounded(lat), rounded(lon)]),
+        }));
+    });
   };
 }

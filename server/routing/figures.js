@@ -1,5 +1,4 @@
-import { estimateRideMeters, pairsAmong } from '../../rules/distances.js';
-import { guestPoint, hasReached, isOver } from '../../rules/index.js';
+import { estimateRideMeters, guestPoint, hasReached, isOver, pairsAmong } from '../../rules/index.js';
 
 /** Takes an order's view or its row. */
 const stopsOf = (order) => [order.venue ?? { lat: order.venueLat, lon: order.venueLon }, guestPoint(order)];

@@ -1,11 +1,11 @@
 import { z } from 'zod';
+import { estimateRideMeters, rideSeconds } from '../../rules/index.js';
 import { rateLimited } from '../common/errors.js';
 import { LIMITS } from '../common/limits.js';
 import { MINUTE } from '../common/time.js';
 import { commaSeparated, lat, lon } from '../http/fields.js';
 import { operation } from '../http/operation.js';
 import { record } from '../http/records.js';
-import { findRoute } from './streets.js';
 
 const point = commaSeparated({ lat, lon });
 const bbox = commaSeparated({ south: lat, west: lon, north: lat, east: lon }).refine(
@@ -25,6 +25,20 @@ const Street = record('Street', {
   line: z.array(z.array(z.number()).length(2)),
 });
 
+/** A call whose connection has closed by its turn is never searched. */
+const askedBy = ({ session, socket }) => ({
+  caller: `map ${session.courierId}`,
+  isAbandoned: () => socket.destroyed,
+});
+
+async function findRoute({ streets, learned, locate }, request) {
+  const [from, to] = [locate(request.query.from), request.query.to];
+  const route = await streets.findRoute(from, to, askedBy(request));
+  const meters = route?.meters ?? Math.round(estimateRideMeters(from, to));
+  const seconds = rideSeconds(route?.rideMeters ?? meters, learned.paceOf(request.session.courierId));
+  return { meters, seconds, line: route?.line ?? [from, to], estimated: !route };
+}
+
 export async function mapRoutes(app, { service }) {
   // All couriers share one routing thread.
   const limiter = app.createRateLimit({
@@ -43,7 +57,7 @@ export async function mapRoutes(app, { service }) {
       querystring: z.object({ from: point, to: point }),
       reply: Route,
     }),
-    ({ query }) => findRoute(service, query),
+    (request) => findRoute(service, request),
   );
 
   app.get(
@@ -52,6 +66,6 @@ export async function mapRoutes(app, { service }) {
       querystring: z.object({ bbox }),
       reply: z.array(Street),
     }),
-    ({ query }) => service.streets.streetsIn(query.bbox),
+    (request) => service.streets.streetsIn(request.query.bbox, askedBy(request)),
   );
 }

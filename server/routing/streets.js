@@ -1,54 +1,112 @@
+import pLimit from 'p-limit';
 import { Piscina } from 'piscina';
-import { estimateRideMeters, metersBetween, rideSeconds } from '../../rules/index.js';
-import { unavailable } from '../common/errors.js';
-import { readMap } from './readMap.js';
+import { SetupError } from '../common/errors.js';
+import { IN_MEMORY } from '../db/sqlite.js';
+import { toRide } from './costs.js';
+
+const CREDIT = '© OpenStreetMap contributors';
+
+const unmeasured = (pairs) => pairs.map(() => null);
 
 const NO_MAP = {
   credit: null,
-  findLine: async () => null,
-  measure: async (pairs) => pairs.map(() => null),
+  findRoute: async () => null,
+  measure: async (pairs) => unmeasured(pairs),
   streetsIn: async () => [],
   close: async () => {},
 };
-const MOST_WAITING = 500;
 
-/** The street map, on its own thread: a search across a large city would hold up every other request. */
-export async function openStreets({ mapFile }, given) {
-  const map = given ?? (mapFile && readMap(mapFile));
-  if (!map) return NO_MAP;
-  const thread = new Piscina({
-    filename: new URL('worker.js', import.meta.url).href,
-    workerData: { ways: map.ways },
-    minThreads: 1,
-    maxThreads: 1,
-  });
-  async function run(name, task) {
-    if (thread.queueSize >= MOST_WAITING) throw unavailable();
-    return thread.run(task, { name });
+/** Pairs of points as two typed arrays, which cross to a thread far faster than objects. */
+function pack(pairs) {
+  const indexes = new Map();
+  const coordinates = [];
+  const packed = new Uint32Array(2 * pairs.length);
+  let next = 0;
+  for (const pair of pairs) {
+    for (const point of pair) {
+      if (!indexes.has(point)) indexes.set(point, coordinates.push(point.lat, point.lon) / 2 - 1);
+      packed[next++] = indexes.get(point);
+    }
   }
-  return {
-    credit: map.credit,
-    findLine: (from, to) => run('findLine', { from, to }),
-    async measure(pairs) {
-      const rides = [];
-      for (const [from, to] of pairs) {
-        const line = await run('findLine', { from, to });
-        const meters = line && Math.round(lengthOf(line));
-        rides.push(line && { meters, rideMeters: meters });
-      }
-      return rides;
-    },
-    streetsIn: (box) => run('streetsIn', box),
-    close: () => thread.destroy(),
+  return { coordinates: Float64Array.from(coordinates), pairs: packed };
+}
+
+/** Returns `inLane(caller, work)`, which does each caller's work one piece at a time. */
+function createLanes() {
+  const lanes = new Map();
+  return async (caller, work) => {
+    if (!caller) return work();
+    const lane = lanes.get(caller) ?? { limit: pLimit(1), waiting: 0 };
+    lanes.set(caller, lane);
+    lane.waiting += 1;
+    try {
+      return await lane.limit(work);
+    } finally {
+      if (--lane.waiting === 0) lanes.delete(caller);
+    }
   };
 }
 
-export const lengthOf = (line) =>
-  line.slice(1).reduce((meters, point, at) => meters + metersBetween(line[at], point), 0);
+/**
+ * The street map, on its own thread: a search across a large city would hold up every other request. Resolves
+ * once routes work. `elements` are a made-up map's `{nodes, ways}`, to use in place of MAP_FILE.
+ *
+ * Each call takes `{caller, isAbandoned}`. The thread has one task of each caller at a time, and serves them in
+ * turn, so that nobody's searches starve anyone else's.
+ */
+export async function openStreets({ mapFile, dataDir }, elements) {
+  if (!elements && !mapFile) return NO_MAP;
+  const thread = new Piscina({
+    filename: new URL('worker.js', import.meta.url).href,
+    workerData: { elements, mapFile, folder: dataDir === IN_MEMORY ? undefined : dataDir },
+    minThreads: 1,
+    maxThreads: 1,
+    concurrentTasksPerWorker: Number.MAX_SAFE_INTEGER,
+    atomics: 'disabled',
+    recordTiming: false,
+    resourceLimits: { maxYoungGenerationSizeMb: 8 },
+  });
+  const inLane = createLanes();
+  const run = (name, task, { caller, isAbandoned } = {}) =>
+    inLane(caller, () => (isAbandoned?.() ? null : thread.run(task, { name })));
 
-export async function findRoute({ streets, locate }, ends) {
-  const [from, to] = [locate(ends.from), ends.to];
-  const line = await streets.findLine(from, to);
-  const meters = Math.round(line ? lengthOf(line) : estimateRideMeters(from, to));
-  return { meters, seconds: rideSeconds(meters), line: line ?? [from, to], estimated: !line };
+  try {
+    const problem = await run('problem');
+    if (problem) throw new SetupError(problem);
+  } catch (error) {
+    await thread.destroy();
+    throw error;
+  }
+
+  let closed = false;
+  return {
+    credit: elements ? null : CREDIT,
+
+    /** `{meters, rideMeters, line}`, or null where the map doesn't cover the ride. */
+    async findRoute(from, to, options) {
+      const route = await run('findRoute', { from, to }, options);
+      return route && { ...toRide(route.cost), line: route.line };
+    },
+
+    /**
+     * `{meters, rideMeters}` or null for each `[from, to]`. An `urgent` call needn't wait for other callers. It
+     * never fails: an order that has been taken must be answered, if only with figures marked as estimates.
+     */
+    async measure(pairs, { urgent, ...options } = {}) {
+      if (pairs.length === 0) return [];
+      try {
+        return Array.from(await run('measure', { ...pack(pairs), urgent }, options), toRide);
+      } catch (error) {
+        if (!closed) process.emitWarning(error);
+        return unmeasured(pairs);
+      }
+    },
+
+    streetsIn: async (box, options) => (await run('streetsIn', box, options)) ?? [],
+
+    close() {
+      closed = true;
+      return thread.destroy();
+    },
+  };
 }

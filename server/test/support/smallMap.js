@@ -5,11 +5,11 @@ import { CENTRE } from './client.js';
 import { encodeOsmPbf } from './osmPbf.js';
 import { temporaryFolder } from './setup.js';
 
-const at = (north, east) => offset(CENTRE, north, east);
+export const at = (north, east) => offset(CENTRE, north, east);
 
 /**
- * A block of 400 m by 400 m. Its south side is one-way, a footpath cuts across, and a one-way dead end and an
- * island lie beside it.
+ * A block of 400 m by 400 m. Its south side is one-way, a footpath cuts across, and a one-way dead end with no
+ * pavement and an island lie beside it.
  *
  *   4 ───── 3 ──> 5
  *   │     ╱ │
@@ -26,7 +26,7 @@ export const CORNERS = {
   7: at(50, 600),
 };
 
-const street = (nodes, tags) => ({ nodes, tags: { highway: 'residential', ...tags } });
+export const street = (nodes, tags) => ({ nodes, tags: { highway: 'residential', ...tags } });
 const door = (id, point, number, tags) => ({
   id,
   ...point,
@@ -45,7 +45,7 @@ export const SMALL_MAP = {
     // Node 99 is missing, as at the edge of a cut-out extract.
     street([2, 3, 4, 1, 99], { highway: 'secondary' }),
     street([1, 3], { highway: 'footway' }),
-    street([3, 5], { oneway: 'yes' }),
+    street([3, 5], { oneway: 'yes', foot: 'no' }),
     street([6, 7]),
   ],
 };

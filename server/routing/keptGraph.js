@@ -1,0 +1,64 @@
+import { execFile } from 'node:child_process';
+import { createHash, randomUUID } from 'node:crypto';
+import { readFileSync } from 'node:fs';
+import { mkdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { fileURLToPath } from 'node:url';
+import { promisify } from 'node:util';
+import { deserialize } from 'node:v8';
+import { SetupError } from '../common/errors.js';
+import { VERSION } from '../common/version.js';
+import { OUT_OF_MEMORY, readMapBytes, tooLarge } from './readMap.js';
+
+const source = (name) => fileURLToPath(new URL(`${name}.js`, import.meta.url));
+/** The code that decides what a graph holds. A change to any of it builds the graph again. */
+const FORMAT = ['cycling', 'layWays', 'buildGraph', 'connected', 'graph'].map(source);
+const SEAL_BYTES = 32;
+const REFUSED = 2;
+
+function fingerprintOf(mapFile) {
+  const hash = createHash('sha256').update(`${VERSION} ${process.versions.v8}`).update(readMapBytes(mapFile));
+  for (const file of FORMAT) hash.update(readFileSync(file));
+  return hash.digest();
+}
+
+/** Matches only the whole, undamaged graph of this map in this format. */
+const sealOf = (fingerprint, bytes) => createHash('sha256').update(fingerprint).update(bytes).digest();
+
+async function build(mapFile) {
+  const options = { encoding: 'buffer', maxBuffer: Infinity };
+  try {
+    return (await promisify(execFile)(process.execPath, [source('builder'), mapFile], options)).stdout;
+  } catch (error) {
+    if (error.code === REFUSED) throw new SetupError(String(error.stdout));
+    // The system kills a process that takes too much, and Node aborts one that fills its heap.
+    const starved = ['SIGKILL', 'SIGABRT'].includes(error.signal) || OUT_OF_MEMORY.test(error.stderr);
+    throw starved ? tooLarge(mapFile) : error;
+  }
+}
+
+/** Several servers may share a folder, so the file appears whole or not at all. */
+async function keep(folder, file, parts) {
+  const draft = `${file}.${randomUUID()}`;
+  try {
+    await mkdir(folder, { recursive: true, mode: 0o700 });
+    await writeFile(draft, parts);
+    await rename(draft, file);
+  } catch (error) {
+    await rm(draft, { force: true }).catch(() => {});
+    process.emitWarning(`The street graph will be built again at the next start: ${error.message}`);
+  }
+}
+
+/** The graph of `mapFile`, from the copy in `folder` if that is still right. With no folder, none is kept. */
+export async function loadGraph({ mapFile, folder }) {
+  const fingerprint = fingerprintOf(mapFile);
+  const file = folder && join(folder, 'streets.graph');
+  const kept = file && (await readFile(file).catch(() => null));
+  let bytes = kept?.subarray(SEAL_BYTES);
+  if (!kept || !sealOf(fingerprint, bytes).equals(kept.subarray(0, SEAL_BYTES))) {
+    bytes = await build(mapFile);
+    if (file) await keep(folder, file, [sealOf(fingerprint, bytes), bytes]);
+  }
+  return deserialize(bytes);
+}

@@ -1,0 +1,56 @@
+import { extent, max } from 'd3-array';
+import FlatQueue from 'flatqueue';
+import { longitudeScale, METERS_PER_DEGREE } from '../common/geo.js';
+import { CM_COSTS, RIDDEN_CM } from './costs.js';
+import { modeOf, MODES, UNITS_PER_DEGREE } from './graph.js';
+
+/** Just under the least that a unit of latitude can cost, so that the search never overrates what is left. */
+const UNIT_COST = ((0.999 * METERS_PER_DEGREE * 100) / UNITS_PER_DEGREE) * RIDDEN_CM;
+
+/** A* over the junctions, towards a box of targets. What a search finds holds until the next one. */
+export function createSearch({ lat, lon, point, firstArc, arcTo, arcCm, arcModes }) {
+  const scale = longitudeScale({ lat: max(lat, Math.abs) / UNITS_PER_DEGREE });
+  const [xs, ys] = [lon, lat].map((all) => point.map((at) => all[at]));
+  const costs = new Float64Array(point.length);
+  /** The arc by which each junction was reached, or -1 where the search began. */
+  const arrivals = new Int32Array(point.length);
+  // Marks hold the number of the search that set them, so nothing is cleared between searches.
+  const [seen, settled, wanted] = Array.from({ length: 3 }, () => new Uint32Array(point.length));
+  const queue = new FlatQueue();
+  let mark = 0;
+  let [west, east, south, north] = [0, 0, 0, 0];
+
+  function reach(junction, cost, arc) {
+    if (seen[junction] === mark && cost >= costs[junction]) return;
+    seen[junction] = mark;
+    costs[junction] = cost;
+    arrivals[junction] = arc;
+    const dx = Math.max(0, west - xs[junction], xs[junction] - east) * scale;
+    const dy = Math.max(0, south - ys[junction], ys[junction] - north);
+    queue.push(junction, cost + Math.sqrt(dx * dx + dy * dy) * UNIT_COST);
+  }
+
+  /** Finds the cost from `starts` of `{junction, cost}` to all the `targets`, or from them if INWARD. */
+  function run(starts, targets, direction) {
+    mark += 1;
+    queue.clear();
+    const distinct = targets.filter((junction) => wanted[junction] !== mark && (wanted[junction] = mark));
+    [west, east] = extent(distinct, (junction) => xs[junction]);
+    [south, north] = extent(distinct, (junction) => ys[junction]);
+    for (const { junction, cost } of starts) reach(junction, cost, -1);
+
+    for (let left = distinct.length; left > 0 && queue.length > 0;) {
+      const junction = queue.pop();
+      if (settled[junction] === mark) continue;
+      settled[junction] = mark;
+      if (wanted[junction] === mark) left -= 1;
+      const cost = costs[junction];
+      for (let arc = firstArc[junction], end = firstArc[junction + 1]; arc < end; arc++) {
+        const mode = modeOf(arcModes[arc], direction);
+        if (mode !== MODES.closed) reach(arcTo[arc], cost + CM_COSTS[mode] * arcCm[arc], arc);
+      }
+    }
+  }
+
+  return { run, costs, arrivals };
+}
