@@ -1,10 +1,23 @@
 import { createTurns } from '../common/turns.js';
 
+/** SQLite has one writer and no round trips, so there is nothing to put off. */
+const directWriter = (events) => ({
+  write: (query) => query.execute(),
+  async append(query, event) {
+    await query.execute();
+    events.push(event);
+  },
+});
+
 /**
  * What every use case is given: the database, the clock, the settings and the street map.
  *
  * `demo`, when present, is `{area, locate(point)}`, and moves far-off couriers into the demo's town.
- * `transact(work)` calls `work` with the same things inside a transaction, plus `now` and `emit(event)`.
+ * `transact(work)` calls `work` with the same things inside a transaction, plus `now` and these:
+ * - `emit(event)` announces an event once the transaction has committed.
+ * - `write(query)` runs a query without waiting for its answer. A failure fails the transaction.
+ * - `append(query, event)` does both, and runs the query after every earlier commit's appends.
+ *
  * `transactFor(courierId, work)` is for one that locks a courier. It waits for that courier's earlier ones
  * before it takes a connection, so one courier can't fill the pool. Never call it inside a transaction.
  */
@@ -12,8 +25,8 @@ export function createService({ database, clock, settings, passwords, streets, d
   const shared = { clock, settings, locate: demo?.locate ?? ((point) => point) };
   const inTurn = createTurns();
   const transact = (work) =>
-    database.transact((db, events) =>
-      work({ ...shared, db, now: clock.now(), emit: (event) => events.push(event) }),
+    database.transact((db, events, writer = directWriter(events)) =>
+      work({ ...shared, ...writer, db, now: clock.now(), emit: (event) => events.push(event) }),
     );
   return {
     ...shared,

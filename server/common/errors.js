@@ -18,6 +18,7 @@ const CONFLICTS = {
   pickup_incomplete: 'The pickup check is incomplete and no report is attached',
   active_orders: 'Finish active deliveries first',
   report_closed: "Reports can't be changed once the order is delivered",
+  replaced: 'The order has been reissued. Use its replacedBy',
   duplicate: 'That id is already in use',
 };
 

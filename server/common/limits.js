@@ -12,6 +12,8 @@ export const LIMITS = {
   itemKilograms: 1000,
   stepsPerOrder: 200,
   reportsPerOrder: 50,
+  openedOffers: 30,
+  openedOffersMs: 10 * MINUTE,
   earningsDays: 366,
   shiftMs: DAY,
   pageSize: 500,
@@ -28,5 +30,7 @@ export const TIMINGS = {
   guestRefreshMs: 20 * SECOND,
   socketGreetingMs: 5 * SECOND,
   socketSilenceMs: MINUTE,
+  listCallsPerMinute: 120,
+  webhookBeatMs: SECOND,
   drainMs: 5 * SECOND,
 };

@@ -1,7 +1,8 @@
 import { Socket } from 'node:net';
-import { Kysely, PostgresDialect, sql } from 'kysely';
+import { Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
-import { CHANNEL, listenForEvents } from './postgresListener.js';
+import { listenForEvents } from './postgresListener.js';
+import { runTransaction } from './postgresTransaction.js';
 
 const types = {
   // Every stored integer fits a JavaScript number.
@@ -39,6 +40,7 @@ export async function openPostgres(connectionString, deliver) {
     Client: PreparingClient,
     types,
     max: 10,
+    pipeline: true,
     stream: impatientSocket,
     idle_in_transaction_session_timeout: 10_000,
   });
@@ -47,15 +49,7 @@ export async function openPostgres(connectionString, deliver) {
 
   return {
     db,
-    transact: (work) =>
-      db.transaction().execute(async (trx) => {
-        const events = [];
-        const result = await work(trx, events);
-        // PostgreSQL holds a notification until the commit, and hands them to every process in commit order.
-        if (events.length > 0)
-          await sql`select pg_notify(${CHANNEL}, ${JSON.stringify(events)})`.execute(trx);
-        return result;
-      }),
+    transact: async (work) => runTransaction(await pool.connect(), work),
     async close() {
       await listener.close();
       await db.destroy();

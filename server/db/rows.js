@@ -1,7 +1,7 @@
 import { invalid, notFound } from '../common/errors.js';
 
 /** Columns that no index covers, so that locking writes as little as it can. */
-const LOCK_COLUMNS = { couriers: 'active', orders: 'version' };
+const LOCK_COLUMNS = { couriers: 'active', orders: 'version', venues: 'name' };
 
 export const findRow = (db, table, id) =>
   db.selectFrom(table).selectAll().where('id', '=', id).executeTakeFirst();
@@ -11,10 +11,16 @@ export const updateRow = (db, table, id, changes) =>
 
 /**
  * Reads a row and keeps other transactions off it, by an update that changes nothing: both databases run
- * that. To rule out deadlocks, a transaction locks a courier before any order.
+ * that. To rule out deadlocks, a transaction locks a courier, then a venue, then an order.
  */
 export const lockRow = (db, table, id) =>
   updateRow(db, table, id, ({ ref }) => ({ [LOCK_COLUMNS[table]]: ref(LOCK_COLUMNS[table]) }));
+
+/** The `fields` that differ from the row's, or null if none does. */
+export function differences(row, fields) {
+  const changed = Object.entries(fields).filter(([column, value]) => value !== row[column]);
+  return changed.length > 0 ? Object.fromEntries(changed) : null;
+}
 
 export function orNotFound(row, what) {
   if (!row) throw notFound(what);

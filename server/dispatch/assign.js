@@ -19,13 +19,12 @@ async function handOver(tx, order, courierId) {
     await tx.db.insertInto('formerAssignees').values(former).execute();
     tx.emit({ type: 'orderReassigned', ...former, version: assigned.version });
   }
-  tx.emit({ type: 'orderAssigned', orderId: order.id, courierId });
   return assigned;
 }
 
 /** Gives an order to a courier, at any time until someone has accepted it. A repeat changes nothing. */
-export const assignOrder = (service, orderId, courierId) =>
-  service.transact(async (tx) => {
+export const assignOrder = (service, orderId, { courierId }) =>
+  service.transactFor(courierId, async (tx) => {
     await lockAssignee(tx, courierId);
     const order = await lockOrder(tx, orderId);
     const present = await viewOrderAsDispatch(tx.db, order);

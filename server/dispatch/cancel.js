@@ -1,12 +1,12 @@
 import { isOver } from '../../rules/index.js';
-import { conflict } from '../common/errors.js';
 import { lockOrder, reviseOrder, withdrawOffer } from '../orders/changes.js';
 import { viewOrderAsDispatch } from '../orders/views.js';
+import { refusalAsOver } from './refusals.js';
 
-async function cancel(tx, order) {
-  const cancelled = await reviseOrder(tx, order, { status: 'cancelled', endedAt: tx.now });
+/** Cancels a locked order that isn't over, and makes `changes` in the same version. */
+export async function cancel(tx, order, changes) {
+  const cancelled = await reviseOrder(tx, order, { ...changes, status: 'cancelled', endedAt: tx.now });
   if (order.status === 'available') withdrawOffer(tx, cancelled, 'cancelled');
-  else tx.emit({ type: 'orderCancelled', orderId: order.id, courierId: order.courierId });
   return cancelled;
 }
 
@@ -14,9 +14,6 @@ async function cancel(tx, order) {
 export const cancelOrder = (service, orderId) =>
   service.transact(async (tx) => {
     const found = await lockOrder(tx, orderId);
-    const order = await viewOrderAsDispatch(tx.db, isOver(found.status) ? found : await cancel(tx, found));
-    if (order.status === 'delivered') {
-      throw conflict('wrong_step', { message: "A delivered order can't be cancelled", order });
-    }
-    return order;
+    if (found.replacedBy || found.status === 'delivered') throw await refusalAsOver(tx, found, 'cancelled');
+    return viewOrderAsDispatch(tx.db, isOver(found.status) ? found : await cancel(tx, found));
   });

@@ -4,6 +4,7 @@ import { LIMITS } from '../common/limits.js';
 import {
   address,
   amount,
+  clearable,
   id,
   instant,
   lat,
@@ -13,18 +14,17 @@ import {
   oneOf,
   only,
   optional,
+  patchOf,
   phone,
   storable,
 } from '../http/fields.js';
+import { DispatchOrder, Venue } from '../http/records.js';
 
-export const newVenue = z.object({
-  type: oneOf(VENUE_TYPES),
-  name,
-  address,
-  lat,
-  lon,
-  phone: optional(phone),
-});
+// `spare` says what a blank means in a field that a record can do without: `optional` or `clearable`.
+const venueFields = (spare) => ({ type: oneOf(VENUE_TYPES), name, address, lat, lon, phone: spare(phone) });
+
+export const newVenue = z.object(venueFields(optional));
+export const venuePatch = patchOf(venueFields(clearable), Venue);
 
 const item = z.object({
   name,
@@ -33,31 +33,57 @@ const item = z.object({
   fragile: optional(z.boolean()),
 });
 
-export const newOrder = z.object({
-  venueId: id,
+const correctable = (spare) => ({
   guestLabel: name,
   guestAddress: address,
   guestLat: lat,
   guestLon: lon,
-  guestNote: optional(storable.trim().max(LIMITS.noteLength)),
-  guestPhone: optional(phone),
-  readyAt: optional(instant),
+  guestNote: spare(storable.trim().max(LIMITS.noteLength)),
+  guestPhone: spare(phone),
+  readyAt: spare(instant),
   payout: amount,
+});
+
+const orderFields = (spare) => ({
+  venueId: id,
+  ...correctable(spare),
   items: z.array(item).min(1).max(LIMITS.itemLines),
   courierId: optional(id),
-  externalId: optional(z.union([name, z.int().transform(String)], 'must be text or a whole number')),
 });
+
+const externalId = optional(z.union([name, z.int().transform(String)], 'must be text or a whole number'));
+
+export const newOrder = z.object({ ...orderFields(optional), externalId });
+export const overrides = only(orderFields(clearable)).partial();
+export const orderPatch = patchOf(correctable(clearable), DispatchOrder, [
+  'version',
+  'status',
+  'courierId',
+  'venueId',
+  'items',
+]);
+export const holdersStep = z.object({ status: oneOf(STATUSES), at: optional(instant) });
+
+const after = (schema) =>
+  optional(schema).meta({ description: 'The id of the last entry of the page before' });
 
 export const page = only({
   limit: numeric(z.int().min(1).max(LIMITS.pageSize)).transform((limit) => limit ?? 100),
-  after: optional(id).meta({ description: 'The id of the last entry of the page before' }),
+  after: after(id),
 });
 
-export const orderPage = page.extend({
-  status: z
-    .union(
-      [z.literal('').transform(() => undefined), oneOf(STATUSES)],
-      `must be one of ${STATUSES.join(', ')}`,
-    )
-    .optional(),
+export const orderPage = only({
+  ...page.shape,
+  status: optional(oneOf(STATUSES)),
+  courierId: optional(id),
+  externalId,
+});
+
+export const eventPage = page.extend({
+  after: after(
+    z
+      .string()
+      .regex(/^\d{1,16}$/, "must be an event's id")
+      .transform(Number),
+  ),
 });

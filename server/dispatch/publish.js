@@ -1,11 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { allowanceMinutes, toGrams } from '../../rules/index.js';
+import { conflict } from '../common/errors.js';
 import { toMinorUnits } from '../common/money.js';
-import { newToken } from '../common/tokens.js';
-import { findRow, orNotFound } from '../db/rows.js';
+import { hashToken, newToken } from '../common/tokens.js';
 import { newOrderCode } from '../orders/codes.js';
-import { viewOrderAsDispatch } from '../orders/views.js';
+import { logEvent } from '../orders/log.js';
+import { guestDetails, viewOrderAsDispatch } from '../orders/views.js';
 import { lockAssignee } from './assign.js';
+import { checkTrip } from './refusals.js';
+import { lockVenue, venueColumns } from './venues.js';
 
 const findByExternalId = (db, externalId) =>
   db.selectFrom('orders').selectAll().where('externalId', '=', externalId).executeTakeFirst();
@@ -18,50 +21,76 @@ const toStoredItem = ({ name, quantity, weightKg, fragile = false }) => ({
   fragile,
 });
 
-async function insertOrder(tx, { venueId, courierId, items, payout, guestNote, ...fields }) {
-  const { db, now, settings } = tx;
-  const venue = orNotFound(await findRow(db, 'venues', venueId), 'venue');
-  if (courierId) await lockAssignee(tx, courierId);
+/** The columns that come straight from publishing's fields. */
+const contentOf = ({ currency }, { venueId, items, payout, readyAt, ...guest }) => ({
+  ...guestDetails(guest),
+  venueId,
+  readyAt,
+  itemsJson: JSON.stringify(items.map(toStoredItem)),
+  allowanceMinutes: allowanceMinutes(items),
+  payout: toMinorUnits(payout, currency, 'payout'),
+  currency,
+});
 
+/** A digest of the venue, guest, items and pay as first published. Store it before changing any of them. */
+export function publishedHashOf(order) {
+  if (order.publishedHash) return order.publishedHash;
+  const items = JSON.parse(order.itemsJson).map(({ id, ...item }) => JSON.stringify(item));
+  return hashToken(
+    JSON.stringify([order.venueId, Object.values(guestDetails(order)), items.sort(), order.payout]),
+  );
+}
+
+/** Locks what a new order depends on, and returns its venue. */
+export async function lockParties(tx, { courierId, venueId }) {
+  if (courierId) await lockAssignee(tx, courierId);
+  return lockVenue(tx, venueId);
+}
+
+/** `identity` holds its code, token and version. Gives nothing if its `externalId` has just been used. */
+export async function insertOrder(tx, venue, { courierId, ...fields }, identity) {
+  const { db, now, settings } = tx;
+  const content = { ...contentOf(settings, fields), ...venueColumns(venue) };
+  checkTrip(settings, content);
   const order = await db
     .insertInto('orders')
     .values({
-      ...fields,
       id: randomUUID(),
-      code: await newOrderCode(db),
-      trackingToken: newToken(),
-      version: 1,
+      ...identity,
+      ...content,
       status: courierId ? 'assigned' : 'available',
       courierId,
       wasOffered: Number(!courierId),
-      venueId,
-      venueType: venue.type,
-      venueName: venue.name,
-      venueAddress: venue.address,
-      venuePhone: venue.phone,
-      venueLat: venue.lat,
-      venueLon: venue.lon,
-      itemsJson: JSON.stringify(items.map(toStoredItem)),
-      guestNote: guestNote || null,
-      payout: toMinorUnits(payout, settings.currency, 'payout'),
-      currency: settings.currency,
-      allowanceMinutes: allowanceMinutes(items),
       createdAt: now,
       statusChangedAt: now,
     })
     .onConflict((twin) => twin.column('externalId').doNothing())
     .returningAll()
     .executeTakeFirst();
-  // Another process published the same order at the same moment.
-  if (!order) return findByExternalId(db, fields.externalId);
-
-  tx.emit({ type: courierId ? 'orderAssigned' : 'orderOffered', orderId: order.id, courierId });
+  if (order) await logEvent(tx, order, { type: 'status' });
   return order;
 }
 
-/** Publishes an order as an offer, or straight to `courierId`. A repeated `externalId` gives the first order. */
+async function findRepeated(tx, fields) {
+  const order = fields.externalId && (await findByExternalId(tx.db, fields.externalId));
+  if (order && publishedHashOf(order) !== publishedHashOf(contentOf(tx.settings, fields))) {
+    throw conflict('duplicate', {
+      message: 'externalId: was first published with another venue, guest, items or pay',
+    });
+  }
+  return order;
+}
+
+async function publishNew(tx, { externalId, ...fields }) {
+  const identity = { externalId, code: await newOrderCode(tx.db), trackingToken: newToken(), version: 1 };
+  return insertOrder(tx, await lockParties(tx, fields), fields, identity);
+}
+
+/** Publishes an order as an offer, or straight to `courierId`. A true repeat gives its newest order. */
 export const publishOrder = (service, fields) =>
-  service.transact(async (tx) => {
-    const first = fields.externalId && (await findByExternalId(tx.db, fields.externalId));
-    return viewOrderAsDispatch(tx.db, first || (await insertOrder(tx, fields)));
+  service.transactFor(fields.courierId, async (tx) => {
+    // The second look finds an order that another call published at the same moment.
+    const order =
+      (await findRepeated(tx, fields)) || (await publishNew(tx, fields)) || (await findRepeated(tx, fields));
+    return viewOrderAsDispatch(tx.db, order);
   });

@@ -1,15 +1,31 @@
 import { z } from 'zod';
-import { id, idParams } from '../http/fields.js';
+import { amount, id, idParams } from '../http/fields.js';
 import { operation } from '../http/operation.js';
-import { DispatchOrder, ProblemReport, Venue } from '../http/records.js';
+import { DispatchOrder, Event, ProblemReport, Venue } from '../http/records.js';
+import { listEvents } from '../orders/log.js';
 import { assignOrder } from './assign.js';
 import { cancelOrder } from './cancel.js';
-import { newOrder, newVenue, orderPage, page } from './inputs.js';
+import { confirmForHolder, correctOrder, eraseGuest, settleOrder } from './corrections.js';
+import {
+  eventPage,
+  holdersStep,
+  newOrder,
+  newVenue,
+  orderPage,
+  orderPatch,
+  overrides,
+  page,
+  venuePatch,
+} from './inputs.js';
 import { listAllOrders, listAllReports, lookUpOrder } from './lookUp.js';
 import { publishOrder } from './publish.js';
-import { createVenue, listVenues } from './venues.js';
+import { reissueOrder } from './reissue.js';
+import { createVenue, listVenues, updateVenue } from './venues.js';
+import { startWebhook } from './webhook.js';
 
 export async function dispatchRoutes(app, { service }) {
+  if (service.settings.webhookUrl) app.addHook('onClose', await startWebhook(service, app.log));
+
   const creation = (path, summary, body, reply, create) =>
     app.post(`/dispatch/${path}`, operation(summary, { body, reply }), (request) =>
       create(service, request.body),
@@ -18,7 +34,7 @@ export async function dispatchRoutes(app, { service }) {
   creation('venues', 'Add a venue', newVenue, Venue, createVenue);
   creation(
     'orders',
-    'Publish an order. A repeated externalId gives the first',
+    'Publish an order. A true repeat of an externalId gives its newest order',
     newOrder,
     DispatchOrder,
     publishOrder,
@@ -34,29 +50,43 @@ export async function dispatchRoutes(app, { service }) {
   listing('venues', page, Venue, listVenues);
   listing('orders', orderPage, DispatchOrder, listAllOrders);
   listing('reports', page, ProblemReport, listAllReports);
+  listing('events', eventPage, Event, listEvents);
 
-  app.get(
-    '/dispatch/orders/:id',
-    operation('An order with its steps, pickup check and reports', {
+  app.patch(
+    '/dispatch/venues/:id',
+    operation('Change a venue and its unfinished orders', {
       params: idParams,
-      reply: DispatchOrder,
+      body: venuePatch,
+      reply: Venue,
     }),
-    ({ params }) => lookUpOrder(service, params.id),
+    ({ params, body }) => updateVenue(service, params.id, body),
   );
 
-  app.post(
-    '/dispatch/orders/:id/assign',
-    operation('Assign an order that nobody has accepted', {
-      params: idParams,
-      body: z.object({ courierId: id }),
-      reply: DispatchOrder,
-    }),
-    ({ params, body }) => assignOrder(service, params.id, body.courierId),
-  );
+  const onOrder = (method, path, summary, act, body) =>
+    app[method](
+      `/dispatch/orders/:id${path}`,
+      operation(summary, { params: idParams, ...(body && { body }), reply: DispatchOrder }),
+      (request) => act(service, request.params.id, request.body),
+    );
 
-  app.post(
-    '/dispatch/orders/:id/cancel',
-    operation('Cancel an order that is not yet delivered', { params: idParams, reply: DispatchOrder }),
-    ({ params }) => cancelOrder(service, params.id),
+  onOrder('get', '', 'An order with its steps, pickup check and reports', lookUpOrder);
+  onOrder('patch', '', "Correct a live order's guest, readyAt or pay", correctOrder, orderPatch);
+  onOrder(
+    'post',
+    '/assign',
+    'Assign an order that nobody has accepted',
+    assignOrder,
+    z.object({ courierId: id }),
   );
+  onOrder('post', '/cancel', 'Cancel an order that is not yet delivered', cancelOrder);
+  onOrder('post', '/reissue', 'Cancel an order and publish its successor', reissueOrder, overrides);
+  onOrder('post', '/status', "Confirm the holder's next step for them", confirmForHolder, holdersStep);
+  onOrder(
+    'post',
+    '/settle',
+    "Set what a cancelled order's holder is paid",
+    settleOrder,
+    z.object({ amount }),
+  );
+  onOrder('delete', '/guest', "Erase the guest's details from an order that is over", eraseGuest);
 }

@@ -17,7 +17,13 @@ export const phone = text(40).regex(
 export const id = z.string().regex(/^[\w-]{1,64}$/, 'must be an id, such as a UUID');
 export const idParams = z.object({ id });
 
-export const oneOf = (values) => z.string().trim().toLowerCase().pipe(z.enum(values)).meta({ enum: values });
+export const oneOf = (values) =>
+  z
+    .string()
+    .trim()
+    .toLowerCase()
+    .pipe(z.enum(values, `must be one of ${values.join(', ')}`))
+    .meta({ enum: values });
 
 const degrees = (most) =>
   z
@@ -94,11 +100,11 @@ export const only = (shape, alsoAllowed = {}) =>
     },
   );
 
-/** Any of `shape`'s fields. It may also carry the read-only fields of `record`, which are dropped. */
-export function patchOf(shape, record) {
+/** Any of `shape`'s fields. It may also carry the read-only fields of `record`, dropped unless `kept`. */
+export function patchOf(shape, record, kept = []) {
   const readOnly = Object.keys(record.shape).map((key) => [key, z.unknown().meta({ readOnly: true })]);
   const { shape: fields } = z.object(shape).partial();
   return only(fields, z.object(Object.fromEntries(readOnly)).partial().shape).transform((given) =>
-    Object.fromEntries(Object.entries(given).filter(([key]) => key in shape)),
+    Object.fromEntries(Object.entries(given).filter(([key]) => key in shape || kept.includes(key))),
   );
 }

@@ -106,12 +106,20 @@ const StatusEvent = record('StatusEvent', {
   lat: number.nullable(),
   lon: number.nullable(),
   pendingSync: z.literal(false),
+  byDispatch: boolean,
   refusal: z.enum(CONFLICT_CODES).optional(),
 });
 
 export const DispatchOrder = record('DispatchOrder', {
   ...Order.shape,
+  // Null once the guest has been erased.
+  guestLabel: string.nullable(),
+  guestAddress: string.nullable(),
+  guestLat: number.nullable(),
+  guestLon: number.nullable(),
   externalId: string.nullable(),
+  replaces: string.nullable(),
+  replacedBy: string.nullable(),
   trackingToken: string,
   events: z.array(StatusEvent),
   refusedEvents: z.array(StatusEvent),
@@ -123,6 +131,23 @@ export const DispatchOrder = record('DispatchOrder', {
       completedAt: time.nullable(),
     })
     .nullable(),
+});
+
+export const Event = record('Event', {
+  id: string,
+  type: z.enum(['status', 'changed', 'refused_step', 'report']),
+  at: time,
+  orderId: string,
+  externalId: string.nullable(),
+  version: integer,
+  status,
+  courierId: string.nullable(),
+  replaces: string.optional(),
+  replacedBy: string.optional(),
+  byDispatch: z.literal(true).optional(),
+  fields: z.array(string).optional(),
+  step: Step.extend({ refusal: z.enum(CONFLICT_CODES) }).optional(),
+  report: ProblemReport.extend({ deletedAt: time.nullable() }).optional(),
 });
 
 export const Refusal = record('Refusal', {

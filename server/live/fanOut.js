@@ -1,63 +1,74 @@
 import { findSession } from '../accounts/sessions.js';
 import { presentCourierIdsNear } from '../couriers/presencePeriods.js';
 import { findRow } from '../db/rows.js';
-import { toCourierOrder, venuePoint, viewOrderAsCourier } from '../orders/views.js';
-import { offerRadiusMeters } from '../orders/visibility.js';
-import { CLOSE_CODES } from './connections.js';
+import { withOwnFigures } from '../orders/open.js';
+import { viewOrderAsCourier } from '../orders/views.js';
+import { offerRadiusMeters, viewIfVisible } from '../orders/visibility.js';
+import { CLOSE_CODES, RESYNC } from './connections.js';
+import { composeOffer } from './offers.js';
 
 /** A courier may have ridden out of the radius with the offer still on screen. */
 const WITHDRAWAL_MARGIN_METERS = 500;
-const RESYNC = { type: 'resync' };
-
-const orderMessage = (type, order) => ({ type, orderId: order.id, version: order.version, order });
+const MESSAGE_FOR_STATUS = { available: 'offered', assigned: 'assigned', cancelled: 'cancelled' };
 
 /**
- * For each type of committed event, a function that gives `{to, message}`, or nothing if there is nobody to
- * tell. The audience is read from the database, so any position or presence that has been acknowledged
- * already counts, whichever process took it.
+ * For each type of committed event, a function that prepares its messages, and gives the function that sends
+ * them, if any. The audience is read from the database, so any position or presence that has been
+ * acknowledged already counts, whichever process took it.
  */
 function createComposers(service, connections) {
   const { db } = service;
   const radius = offerRadiusMeters(service.settings);
+  const letter = (to, message) => () => connections.tell(to, message);
+  const orderLetter = (courierId, type, order) =>
+    order && letter([courierId], { type, orderId: order.id, version: order.version, order });
 
-  async function toOwner(type, { orderId, courierId }) {
+  async function toNearby(type, { orderId }) {
+    const order = await findRow(db, 'orders', orderId);
+    if (order.status === 'available') return composeOffer(service, connections, type, order);
+  }
+
+  /** A report on an offer shows to its author alone. */
+  async function toReporter({ orderId, reporterId }) {
+    const [courier, order] = [
+      await findRow(db, 'couriers', reporterId),
+      await findRow(db, 'orders', orderId),
+    ];
+    return orderLetter(reporterId, 'changed', await viewIfVisible(service, courier, order));
+  }
+
+  async function toOwner(type, { orderId, courierId, cause }) {
     if (connections.of(courierId).length === 0) return;
     const order = await findRow(db, 'orders', orderId);
     if (order.courierId !== courierId) return;
-    return { to: [courierId], message: orderMessage(type, await viewOrderAsCourier(db, order, courierId)) };
+    const view = await viewOrderAsCourier(db, order, courierId);
+    // A step or a report moves no stop, and mustn't wait for the map.
+    const mayBeNewTrip = cause === 'changed' || order.status === 'assigned' || order.status === 'accepted';
+    return orderLetter(courierId, type, mayBeNewTrip ? await withOwnFigures(service, courierId, view) : view);
   }
 
   return {
-    async orderOffered({ orderId }) {
-      const order = await findRow(db, 'orders', orderId);
-      if (order.status !== 'available') return;
-      return {
-        to: await presentCourierIdsNear(service, venuePoint(order), radius),
-        message: orderMessage('offered', toCourierOrder(order)),
-      };
+    async orderChanged(event) {
+      const type = (event.cause === 'status' && MESSAGE_FOR_STATUS[event.status]) || 'changed';
+      if (event.status !== 'available') return toOwner(type, event);
+      return event.reporterId ? toReporter(event) : toNearby(type, event);
     },
 
-    async offerWithdrawn({ orderId, version, reason, venue, ownerId }) {
+    async offerWithdrawn({ orderId, version, reason, venue, movedTo, ownerId }) {
       const nearby = await presentCourierIdsNear(service, venue, radius + WITHDRAWAL_MARGIN_METERS);
-      return {
-        to: nearby.filter((courierId) => courierId !== ownerId),
-        message: { type: 'withdrawn', orderId, version, reason },
-      };
+      const spared = new Set(movedTo ? await presentCourierIdsNear(service, movedTo, radius) : [ownerId]);
+      const to = nearby.filter((courierId) => !spared.has(courierId));
+      return letter(to, { type: 'withdrawn', orderId, version, reason });
     },
 
-    orderAssigned: (event) => toOwner('assigned', event),
-    orderCancelled: (event) => toOwner('cancelled', event),
-    orderReassigned: async ({ orderId, version, courierId }) => ({
-      to: [courierId],
-      message: { type: 'withdrawn', orderId, version, reason: 'reassigned' },
-    }),
-    presenceExpired: async ({ courierId }) => ({ to: [courierId], message: RESYNC }),
+    orderReassigned: async ({ orderId, version, courierId }) =>
+      letter([courierId], { type: 'withdrawn', orderId, version, reason: 'reassigned' }),
 
     async eventsMissed() {
       for (const { socket, session } of connections.all()) {
         if (!(await findSession(service, session.tokenHash))) socket.close(CLOSE_CODES.sessionEnded);
       }
-      return { to: connections.courierIds(), message: RESYNC };
+      return letter(connections.courierIds(), RESYNC);
     },
   };
 }
@@ -75,9 +86,7 @@ export function fanOut(service, connections, log) {
   for (const [type, compose] of Object.entries(createComposers(service, connections))) {
     service.committed.on(type, (event) => {
       if (connections.isEmpty()) return;
-      sent = Promise.all([compose(event).catch(giveUp), sent]).then(([letter]) => {
-        if (letter) connections.tell(letter.to, letter.message);
-      });
+      sent = Promise.all([compose(event).catch(giveUp), sent]).then(([send]) => send?.());
     });
   }
 

@@ -1,13 +1,15 @@
 import { z } from 'zod';
 import { STATUSES, VENUE_TYPES } from '../../rules/index.js';
+import { rateLimited } from '../common/errors.js';
 import { LIMITS } from '../common/limits.js';
+import { MINUTE } from '../common/time.js';
 import { id, idParams, instant, numeric, oneOf, optional, withPosition } from '../http/fields.js';
 import { operation } from '../http/operation.js';
 import { Order } from '../http/records.js';
 import { listOrders } from './lists.js';
+import { openOrder } from './open.js';
 import { confirmStep } from './steps.js';
 import { takeOrder } from './take.js';
-import { readOrder } from './visibility.js';
 
 const step = withPosition({
   id: id.nullish(),
@@ -25,6 +27,12 @@ const venueTypes = z
   .meta({ description: `Any of ${VENUE_TYPES.join(', ')}, joined by commas` });
 
 export async function orderRoutes(app, { service }) {
+  const limitLists = app.createRateLimit({
+    max: service.settings.listCallsPerMinute,
+    timeWindow: MINUTE,
+    keyGenerator: ({ session, query }) => `${session.courierId} ${query.scope}`,
+  });
+
   app.get(
     '/orders',
     operation("The nearest available orders, or the courier's assigned and active ones", {
@@ -34,11 +42,15 @@ export async function orderRoutes(app, { service }) {
       ),
       reply: z.array(Order),
     }),
-    ({ session, query }) => listOrders(service, session.courierId, query),
+    async (request) => {
+      const { isExceeded, ttlInSeconds } = await limitLists(request);
+      if (isExceeded) throw rateLimited(ttlInSeconds);
+      return listOrders(service, request.session.courierId, request.query);
+    },
   );
 
   app.get('/orders/:id', operation('One order', { params: idParams, reply: Order }), ({ session, params }) =>
-    readOrder(service, session.courierId, params.id),
+    openOrder(service, session.courierId, params.id),
   );
 
   app.post(

@@ -4,6 +4,7 @@ import { conflict, notFound } from '../common/errors.js';
 import { lockCourier, positionOf } from '../couriers/couriers.js';
 import { openPresenceOf } from '../couriers/presencePeriods.js';
 import { lockOrder, recordEvent, reviseOrder, withdrawOffer } from './changes.js';
+import { withOwnFigures } from './open.js';
 import { countActiveOrders } from './queries.js';
 import { viewOrderAsCourier } from './views.js';
 import { isNear, viewIfVisible } from './visibility.js';
@@ -39,8 +40,8 @@ async function accept(tx, courier, order, position) {
 }
 
 /** Takes an available order, or confirms an assigned one. */
-export const takeOrder = (service, courierId, orderId, position) =>
-  service.transact(async (tx) => {
+export async function takeOrder(service, courierId, orderId, position) {
+  const view = await service.transactFor(courierId, async (tx) => {
     const courier = await lockCourier(tx, courierId, position);
     const order = await lockOrder(tx, orderId);
     const refusal = await refusalOfTake(tx, courier, order);
@@ -48,3 +49,5 @@ export const takeOrder = (service, courierId, orderId, position) =>
     const held = isTakeable(order.status) ? await accept(tx, courier, order, position) : order;
     return viewOrderAsCourier(tx.db, held, courierId);
   });
+  return withOwnFigures(service, courierId, view);
+}

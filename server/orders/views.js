@@ -17,15 +17,25 @@ export const itemsOf = (order) =>
     fragile,
   }));
 
+/** Whether the courier has taken the order. One who is only assigned to it hasn't. */
+export const isHeldBy = (order, courierId) => order.courierId === courierId && order.acceptedAt !== null;
+
+/** What ties an order to the platform's own, and to those before and after a reissue. */
+export const lineageOf = ({ externalId, formerExternalId, replaces, replacedBy }) => ({
+  externalId: externalId ?? formerExternalId,
+  ...(replaces && { replaces }),
+  ...(replacedBy && { replacedBy }),
+});
+
 export const isRefusal = (outcome) => outcome !== 'advance' && outcome !== 'reached';
 
-export const toReport = ({ id, orderId, courierId, reason, comment, createdAt, updatedAt }) => ({
+export const toReport = ({ id, orderId, courierId, reason, comment, madeAt, createdAt, updatedAt }) => ({
   id,
   orderId,
   courierId,
   reason,
   comment,
-  createdAt: toIso(createdAt),
+  createdAt: toIso(madeAt ?? createdAt),
   updatedAt: toIso(updatedAt),
 });
 
@@ -39,12 +49,14 @@ export const advancesOf = (order, events) =>
 
 const guestPlace = ({ guestAddress, guestLat, guestLon }) => ({ guestAddress, guestLat, guestLon });
 
-const guestDetails = (order) => ({
+export const guestDetails = (order) => ({
   ...guestPlace(order),
   guestLabel: order.guestLabel,
   guestNote: order.guestNote,
   guestPhone: order.guestPhone,
 });
+
+const ERASED_GUEST = Object.fromEntries(Object.keys(guestDetails({})).map((field) => [field, null]));
 
 /** An offer says only where the guest is, and an order that is over says nothing of them. */
 function guestForCourier(order) {
@@ -109,13 +121,14 @@ const toStatusEvent = (event) => ({
   lat: event.lat,
   lon: event.lon,
   pendingSync: false,
+  byDispatch: Boolean(event.byDispatch),
   ...(isRefusal(event.outcome) && { refusal: event.outcome }),
 });
 
 /** The check that came with the pickup, or else with the last pickup that was refused. */
 function pickupCheckOf(order, events) {
   const checked = belongingTo(order, events).filter(
-    (event) => event.pickupCheckJson && event.outcome !== 'reached',
+    (event) => event.pickupCheckJson && isHeldBy(order, event.courierId) && event.outcome !== 'reached',
   );
   const event = advancesOf(order, checked)[0] ?? checked.at(-1);
   if (!event) return null;
@@ -128,9 +141,11 @@ export async function viewOrdersAsDispatch(db, orders) {
   const rows = { events: await readEvents(db, orders), reports: await readReports(db, orders) };
   return orders.map((order) => ({
     ...toOrder(order, rows, toStatusEvent),
-    ...guestDetails(order),
-    externalId: order.externalId,
-    trackingToken: order.trackingToken,
+    ...(order.guestErasedAt === null ? guestDetails(order) : ERASED_GUEST),
+    replaces: null,
+    replacedBy: null,
+    ...lineageOf(order),
+    trackingToken: order.formerTrackingToken ?? order.trackingToken,
     pickupCheck: pickupCheckOf(order, rows.events),
   }));
 }

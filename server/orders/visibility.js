@@ -13,7 +13,7 @@ export function isNear(settings, courier, order) {
 }
 
 /** An order shows to its own courier and, while it is available, to those near it with presence on. */
-export function canSee({ settings, clock }, courier, order) {
+function canSee({ settings, clock }, courier, order) {
   if (order.status !== 'available') return order.courierId === courier.id;
   return openPresenceOf(courier, clock.now()) !== null && isNear(settings, courier, order);
 }
@@ -22,10 +22,10 @@ export function canSee({ settings, clock }, courier, order) {
 export const viewIfVisible = async (context, courier, order) =>
   canSee(context, courier, order) ? viewOrderAsCourier(context.db, order, courier.id) : undefined;
 
-export async function readOrder(service, courierId, orderId) {
+/** The order's row, if the courier may see it. */
+export async function findVisibleOrder(service, courierId, orderId) {
   const courier = await findRow(service.db, 'couriers', courierId);
   const order = await findRow(service.db, 'orders', orderId);
-  const view = order && (await viewIfVisible(service, courier, order));
-  if (!view) throw notFound('order');
-  return view;
+  if (!order || !canSee(service, courier, order)) throw notFound('order');
+  return order;
 }

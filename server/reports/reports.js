@@ -2,11 +2,12 @@ import { randomUUID } from 'node:crypto';
 import { canChangeReports } from '../../rules/index.js';
 import { conflict, invalid, notFound } from '../common/errors.js';
 import { LIMITS } from '../common/limits.js';
+import { toIso } from '../common/time.js';
 import { lockCourier } from '../couriers/couriers.js';
 import { findRow, updateRow } from '../db/rows.js';
 import { lockOrder, reviseOrder } from '../orders/changes.js';
-import { readReports } from '../orders/queries.js';
-import { toReport } from '../orders/views.js';
+import { readEvents, readReports } from '../orders/queries.js';
+import { advancesOf, toReport } from '../orders/views.js';
 import { viewIfVisible } from '../orders/visibility.js';
 import { mayReportOn } from './permission.js';
 
@@ -15,8 +16,20 @@ const withOrder = async (tx, { courier, order }, reply) => ({
   order: await viewIfVisible(tx, courier, order),
 });
 
-export const createReport = (service, courierId, orderId, { id, reason, comment }) =>
-  service.transact(async (tx) => {
+const logReport = (tx, order, report) =>
+  reviseOrder(
+    tx,
+    order,
+    {},
+    {
+      type: 'report',
+      at: report.updatedAt,
+      report: { ...toReport(report), deletedAt: toIso(report.deletedAt) },
+    },
+  );
+
+export const createReport = (service, courierId, orderId, { id, reason, comment, at }) =>
+  service.transactFor(courierId, async (tx) => {
     const courier = await lockCourier(tx, courierId);
     const first = id && (await findRow(tx.db, 'reports', id));
     if (first && (first.orderId !== orderId || first.courierId !== courierId)) throw conflict('duplicate');
@@ -27,19 +40,21 @@ export const createReport = (service, courierId, orderId, { id, reason, comment 
     if ((await readReports(tx.db, [order], courierId)).length >= LIMITS.reportsPerOrder) {
       throw invalid('id', `a courier can make at most ${LIMITS.reportsPerOrder} reports on one order`);
     }
-    const revised = await reviseOrder(tx, order);
+    const madeAt = Math.max(order.createdAt, Math.min(at ?? tx.now, tx.now));
     const report = {
       id: id ?? randomUUID(),
       orderId,
       courierId,
       reason,
       comment: comment ?? '',
-      orderVersion: revised.version,
+      orderVersion: order.version + 1,
       createdAt: tx.now,
-      updatedAt: tx.now,
+      madeAt,
+      updatedAt: madeAt,
+      deletedAt: null,
     };
     await tx.db.insertInto('reports').values(report).execute();
-    return withOrder(tx, { courier, order: revised }, toReport(report));
+    return withOrder(tx, { courier, order: await logReport(tx, order, report) }, toReport(report));
   });
 
 async function lockOwnReport(tx, courierId, reportId) {
@@ -49,17 +64,45 @@ async function lockOwnReport(tx, courierId, reportId) {
   return { courier, report, order: await lockOrder(tx, report.orderId) };
 }
 
-async function changeReport(tx, { courier, report, order }, changes) {
-  if (!canChangeReports(order.status)) {
+/** The tap on Delivered may have been clamped, so a change is also compared with what the phone claimed. */
+async function wasTappedInTime(db, order, at) {
+  if (canChangeReports(order.status)) return true;
+  if (at === undefined) return false;
+  const { tappedAt } = advancesOf(order, await readEvents(db, [order])).at(-1);
+  return at <= Math.max(order.endedAt, tappedAt ?? 0);
+}
+
+/** `changesAt(time)` gives the columns that a change tapped at that time may still set. */
+async function changeReport(tx, before, at, changesAt) {
+  const { courier, report, order } = before;
+  if (!(await wasTappedInTime(tx.db, order, at))) {
     throw conflict('report_closed', { order: await viewIfVisible(tx, courier, order) });
   }
-  if (report.deletedAt !== null) throw notFound('report');
-  return {
-    courier,
-    report: await updateRow(tx.db, 'reports', report.id, { ...changes, updatedAt: tx.now }),
-    order: await reviseOrder(tx, order),
-  };
+  const time = Math.max(report.madeAt ?? order.createdAt, Math.min(at ?? tx.now, tx.now));
+  if (report.deletedAt !== null && (at === undefined || time > report.deletedAt)) throw notFound('report');
+  const changes = report.deletedAt === null ? changesAt(time) : {};
+  if (Object.keys(changes).length === 0) return before;
+
+  const updatedAt = Math.max(time, report.updatedAt);
+  const changed = await updateRow(tx.db, 'reports', report.id, { ...changes, updatedAt });
+  return { courier, report: changed, order: await logReport(tx, order, changed) };
 }
+
+const isNewest = (report, field, time) => time >= (report[`${field}At`] ?? 0);
+
+/** Each field keeps its newest edit, in whatever order the edits arrive. */
+const editsAt = (report, fields) => (time) =>
+  Object.fromEntries(
+    Object.entries(fields)
+      .filter(([field]) => isNewest(report, field, time))
+      .flatMap(([field, value]) => [
+        [field, value],
+        [`${field}At`, time],
+      ]),
+  );
+
+const deletionAt = (report) => (time) =>
+  isNewest(report, 'reason', time) && isNewest(report, 'comment', time) ? { deletedAt: time } : {};
 
 /** Notes the change's id, and says whether this is the first time. A refusal rolls the note back. */
 async function isNewChange(db, reportId, changeId) {
@@ -73,20 +116,22 @@ async function isNewChange(db, reportId, changeId) {
   return !seen;
 }
 
-export const editReport = (service, courierId, reportId, { changeId, ...changes }) =>
-  service.transact(async (tx) => {
+export const editReport = (service, courierId, reportId, { changeId, at, ...fields }) =>
+  service.transactFor(courierId, async (tx) => {
     const before = await lockOwnReport(tx, courierId, reportId);
     const after = (await isNewChange(tx.db, reportId, changeId))
-      ? await changeReport(tx, before, changes)
+      ? await changeReport(tx, before, at, editsAt(before.report, fields))
       : before;
     return withOrder(tx, after, toReport(after.report));
   });
 
 /** The row stays, so that a late repeat can't revive the report and the pickup gate still counts it. */
-export const deleteReport = (service, courierId, reportId) =>
-  service.transact(async (tx) => {
+export const deleteReport = (service, courierId, reportId, at) =>
+  service.transactFor(courierId, async (tx) => {
     const before = await lockOwnReport(tx, courierId, reportId);
     const after =
-      before.report.deletedAt === null ? await changeReport(tx, before, { deletedAt: tx.now }) : before;
+      before.report.deletedAt === null
+        ? await changeReport(tx, before, at, deletionAt(before.report))
+        : before;
     return withOrder(tx, after, { id: reportId });
   });

@@ -1,8 +1,9 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
+import { CENTRE } from '../support/client.js';
 import { onDuty } from '../support/courier.js';
-import { assertRefused, assign, cancel, ids, scene, serverFor, times } from '../support/setup.js';
+import { assertRefused, assign, cancel, correct, ids, scene, serverFor, times } from '../support/setup.js';
 
 const item = (weightKg, overrides) => ({ name: 'Rice', quantity: 1, weightKg, ...overrides });
 
@@ -29,12 +30,64 @@ test('a repeated externalId gives the first order, even when the repeats race', 
   const server = await serverFor(t);
   const venueId = (await server.createVenue()).id;
   const orders = await times(8, (index) =>
-    server.createOrder({ venueId, externalId: 'shop-1', payout: index }),
+    server.createOrder({ venueId, externalId: 'shop-1', payout: index % 2 ? 6.5 : '6.50' }),
   );
 
   orders.forEach((order) => assert.deepEqual(order, orders[0]));
   assert.equal((await server.dispatch('GET', '/dispatch/orders')).length, 1);
   assert.match(orders[0].code, /^[A-Z2-9]{4}$/);
+});
+
+test('an externalId repeated with another order is refused, and a true repeat outlives a correction', async (t) => {
+  const server = await serverFor(t);
+  const first = { externalId: 'shop-1', venueId: (await server.createVenue()).id };
+  const order = await correct(server, await server.createOrder(first), { guestLabel: 'Mary', payout: 8 });
+
+  const otherVenue = { venueId: (await server.createVenue()).id };
+  for (const other of [
+    otherVenue,
+    { guestLabel: 'Mary' },
+    { guestNote: null },
+    { items: [item(1)] },
+    { payout: 8 },
+  ]) {
+    await assert.rejects(
+      server.createOrder({ ...first, ...other }),
+      /409: {"code":"duplicate","message":"[^"]+"}$/,
+    );
+  }
+  assert.deepEqual(await server.createOrder({ ...first, readyAt: order.createdAt }), order);
+
+  const race = await Promise.allSettled(
+    [1, 2, 3, 4].map((payout) => server.createOrder({ externalId: 2, payout })),
+  );
+  assert.equal(race.filter(({ value }) => value).length, 1);
+});
+
+test('a trip that must be a mistake is refused with its likely cause', async (t) => {
+  const server = await serverFor(t);
+  const publish = (guestLat, guestLon) => server.createOrder({ guestLat, guestLon });
+  await assert.rejects(publish(0, 0), /400.*guestLat: the guest is \d+ km.*0,0/);
+  await assert.rejects(publish(CENTRE.lon, CENTRE.lat), /400.*swapped/);
+  await assert.rejects(publish(CENTRE.lat + 0.46, CENTRE.lon), /400.*52 km.*MAX_TRIP_KM is 50/);
+  assert.equal((await publish(CENTRE.lat + 0.44, CENTRE.lon)).status, 'available');
+});
+
+test('on creating, an optional field that is null or empty counts as left out', async (t) => {
+  const server = await serverFor(t);
+  for (const blank of [null, '', ' ']) {
+    const fields = {
+      guestNote: blank,
+      guestPhone: blank,
+      readyAt: blank,
+      courierId: blank,
+      externalId: blank,
+    };
+    const venueId = (await server.createVenue({ phone: blank })).id;
+    const order = await server.createOrder({ ...fields, venueId, items: [item(1, { fragile: blank })] });
+    Object.keys(fields).forEach((field) => assert.equal(order[field], null));
+    assert.deepEqual([order.venue.phone, order.items[0].fragile], [null, false]);
+  }
 });
 
 test('an order needs a known venue, and an assignee who is known and active', async (t) => {
@@ -97,4 +150,21 @@ test('orders can be listed by status', async (t) => {
   assert.deepEqual(await listed('available'), [open.id]);
   assert.deepEqual(await listed(''), ids([order, open]).sort());
   await assert.rejects(listed('lost'), /400.*status: must be one of/);
+});
+
+test('orders can be listed by courier and externalId, and no list takes an unknown filter', async (t) => {
+  const { server, courier, order } = await scene(t, 'delivered');
+  const assigned = await server.createOrder({ courierId: courier.id });
+  const external = await server.createOrder({ externalId: 1001 });
+  const listed = async (query) => ids(await server.dispatch('GET', `/dispatch/orders?${query}`));
+
+  assert.deepEqual(await listed(`courierId=${courier.id}`), ids([order, assigned]));
+  assert.deepEqual(await listed(`courierId=${courier.id}&status=assigned`), [assigned.id]);
+  assert.deepEqual([await listed('externalId=1001'), await listed('externalId=1002')], [[external.id], []]);
+  for (const list of ['orders', 'venues', 'reports', 'events']) {
+    await assert.rejects(
+      server.dispatch('GET', `/dispatch/${list}?colour=red`),
+      /400.*colour: is not one of limit/,
+    );
+  }
 });

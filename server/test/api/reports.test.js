@@ -4,7 +4,7 @@ import { test } from 'node:test';
 import { MINUTE } from '../../common/time.js';
 import { succeeding } from '../support/client.js';
 import { onDuty } from '../support/courier.js';
-import { assertInvalid, assertRefused, assign, ids, lookUp, scene, times } from '../support/setup.js';
+import { assertInvalid, assertRefused, assign, ids, iso, lookUp, scene, times } from '../support/setup.js';
 
 const commentsOn = async (courier, order) =>
   (await courier.get(`/orders/${order.id}/reports`)).map(({ comment }) => comment);
@@ -85,4 +85,65 @@ test('a comment holds 500 code points', async (t) => {
   const comment = '🚲'.repeat(500);
   assert.equal((await courier.report(order, { comment })).body.comment, comment);
   assertInvalid(await courier.report(order, { comment: `${comment}!` }), 'comment');
+});
+
+/** A report's calls with their times given in minutes from now. They all arrive ten minutes from now. */
+function tappedOffline({ server, courier, order }) {
+  const [id, start] = [randomUUID(), server.clock.now()];
+  const at = (minutes) => iso(start + minutes * MINUTE);
+  server.clock.advance(10 * MINUTE);
+  return {
+    at,
+    create: (minutes) => succeeding(courier.report(order, { id, at: at(minutes) })),
+    edit: (minutes, fields) =>
+      courier.call('PATCH', `/reports/${id}`, { changeId: randomUUID(), at: at(minutes), ...fields }),
+    remove: (minutes) => courier.call('DELETE', `/reports/${id}`, { at: at(minutes) }),
+    deliver: (minutes) => succeeding(courier.step(order, 'delivered', { at: at(minutes) })),
+  };
+}
+
+test('a report and its changes keep their tap times, and those before Delivered count whenever they arrive', async (t) => {
+  const given = await scene(t, 'at_guest');
+  const { at, create, edit, remove, deliver } = tappedOffline(given);
+  await deliver(4);
+  await create(1);
+
+  const edited = (await edit(2, { comment: 'Torn' })).body;
+  assert.deepEqual([edited.comment, edited.createdAt, edited.updatedAt], ['Torn', at(1), at(2)]);
+  assertRefused(await edit(5, { comment: 'Too late' }), 409, 'report_closed');
+  assertRefused(await remove(5), 409, 'report_closed');
+  assert.deepEqual((await remove(3)).body.order.reports, []);
+});
+
+test("a change before Delivered counts even when the phone's clock runs ahead", async (t) => {
+  const given = await scene(t, 'at_guest');
+  const { create, edit, deliver } = tappedOffline(given);
+  const { createdAt } = await create(60);
+  await deliver(62);
+  given.server.clock.advance(MINUTE);
+
+  assert.ok(Date.parse(createdAt) < given.server.clock.now());
+  assert.equal((await edit(61, { comment: 'Torn' })).body.comment, 'Torn');
+  assertRefused(await edit(63, { comment: 'Too late' }), 409, 'report_closed');
+});
+
+test('a late change never undoes a newer one', async (t) => {
+  const { at, create, edit, remove } = tappedOffline(await scene(t, 'accepted'));
+  await create(1);
+  await edit(4, { comment: 'Newer' });
+
+  const { body } = await edit(2, { comment: 'Older', reason: 'venue_delay' });
+  assert.deepEqual([body.comment, body.reason, body.updatedAt], ['Newer', 'venue_delay', at(4)]);
+  assert.deepEqual((await remove(3)).body.order, body.order);
+  await remove(6);
+  assert.deepEqual((await edit(5, { comment: 'Revived' })).body.order.reports, []);
+});
+
+test("a reader who pages through dispatch's reports doesn't miss one that was made offline", async (t) => {
+  const given = await scene(t, 'accepted');
+  const { create } = tappedOffline(given);
+  const seen = await succeeding(given.courier.report(given.order));
+  given.server.clock.advance(MINUTE);
+  const late = await create(1);
+  assert.deepEqual(ids(await given.server.dispatch('GET', `/dispatch/reports?after=${seen.id}`)), [late.id]);
 });

@@ -98,7 +98,11 @@ test('coordinates at the edges of what a number can be never give a 500', async 
   ].map(([lat, lon]) => ({ lat, lon }));
   await connect(server, courier);
   for (const point of edges) {
-    await server.createOrder({ venueId: (await server.createVenue(point)).id, guestLat: 0, guestLon: 0 });
+    await server.createOrder({
+      venueId: (await server.createVenue(point)).id,
+      guestLat: point.lat,
+      guestLon: point.lon,
+    });
   }
   for (const { lat, lon } of edges) {
     assert.ok((await courier.get(`/orders?scope=available&lat=${lat}&lon=${lon}`)).length > 0);

@@ -67,8 +67,8 @@ test('a step sent many times at once is applied once', async (t) => {
 });
 
 test('a step to a stage already reached changes nothing', async (t) => {
-  const { courier, order } = await scene(t, 'picked_up');
-  const before = await courier.get(`/orders/${order.id}`);
+  const { courier, order } = await scene(t);
+  const before = await courier.bringTo(order, 'picked_up');
   assert.deepEqual((await courier.step(order, 'at_venue')).body, before);
 });
 

@@ -1,21 +1,22 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
+import pg from 'pg';
 import { offset } from '../../common/geo.js';
 import { CHANNEL } from '../../db/postgresListener.js';
 import { CENTRE } from '../support/client.js';
-import { actAs, onDuty } from '../support/courier.js';
+import { onDuty, through } from '../support/courier.js';
 import { connect, watch } from '../support/listeners.js';
 import { runSql } from '../support/postgresCluster.js';
 import { environmentFor, programFor } from '../support/program.js';
-import { cancel, lastingDatabase, scene, serverFor, times } from '../support/setup.js';
+import { receiverFor, withoutRepeats } from '../support/receiver.js';
+import { cancel, ids, lastingDatabase, outcome, readLog, scene, serverFor, times } from '../support/setup.js';
+import { eventually } from '../support/waiting.js';
 
 async function twoProcesses(t) {
   const env = environmentFor(await lastingDatabase());
   return times(2, () => programFor(t, env));
 }
-
-const through = (server, courier) =>
-  actAs(courier, { token: courier.token, call: server.callWith(courier.token) });
 
 test('servers that start together on an empty database migrate it once', async (t) => {
   const settings = await lastingDatabase();
@@ -73,4 +74,105 @@ test('when the listening connection drops, clients resync and what they missed i
   assert.equal(await leaving.closed, 4401);
   await cancel(server, order);
   assert.equal((await socket.next('cancelled')).orderId, order.id);
+});
+
+test('a step sent to two processes at once is applied once', async (t) => {
+  const settings = await lastingDatabase();
+  const servers = await times(2, () => serverFor(t, { settings }));
+  await times(10, async () => {
+    const courier = await onDuty(servers[0]);
+    const order = await courier.bringTo(await servers[0].createOrder(), 'accepted');
+    const step = { id: randomUUID(), ...CENTRE };
+    const [one, other] = await times(2, (at) => through(servers[at], courier).step(order, 'at_venue', step));
+    assert.deepEqual([one.status, one], [200, other]);
+  });
+});
+
+const WRITES = Number(process.env.LOG_WRITES ?? 1200);
+const WRITES_PER_ORDER = 6;
+
+test(`a reader that follows the cursor during ${WRITES} writes on two processes sees each event once`, async (t) => {
+  const servers = await twoProcesses(t);
+  const couriers = await times(12, () => onDuty(servers[0]));
+  let ordersLeft = Math.ceil(WRITES / WRITES_PER_ORDER);
+  const expected = [];
+  let writing = true;
+  const writes = times(couriers.length, async (at) => {
+    const [server, other] = at % 2 ? servers : servers.toReversed();
+    const venueId = (await server.createVenue()).id;
+    while (ordersLeft-- > 0) {
+      const { id, version } = await through(other, couriers[at]).bringTo(
+        await server.createOrder({ venueId }),
+        'delivered',
+      );
+      expected.push(...Array.from({ length: version }, (_, index) => `${id} ${index + 1}`));
+    }
+  }).finally(() => (writing = false));
+
+  const seen = [];
+  for (let turn = 0, last = false; !last; turn++) {
+    last = !writing;
+    seen.push(...(await readLog(servers[turn % 2], seen.at(-1)?.id)));
+  }
+  await writes;
+
+  assert.ok(expected.length >= WRITES);
+  const byOrder = (a, b) => a.split(' ')[0].localeCompare(b.split(' ')[0]);
+  assert.deepEqual(
+    seen.map(({ orderId, version }) => `${orderId} ${version}`).sort(byOrder),
+    expected.sort(byOrder),
+  );
+});
+
+test("one process sends webhooks at a time, and a dead one's turn passes", async (t) => {
+  const receiver = await receiverFor(t);
+  const env = { ...environmentFor(await lastingDatabase()), ...receiver.env };
+  const sender = await programFor(t, env);
+  await sender.createOrder();
+  await receiver.next();
+  const standby = await programFor(t, env);
+  const courier = await onDuty(standby);
+  const order = await courier.bringTo(await standby.createOrder(), 'at_venue');
+  await receiver.next(({ status }) => status === 'at_venue');
+  assert.deepEqual(ids(receiver.received), ids(await readLog(standby)));
+
+  await sender.stop('SIGKILL');
+  await courier.bringTo(order, 'delivered');
+
+  await receiver.next(({ status }) => status === 'delivered');
+  assert.deepEqual(withoutRepeats(receiver.received), await readLog(standby));
+});
+
+test("one courier's blocked calls leave the pool to everyone else", async (t) => {
+  const settings = await lastingDatabase();
+  const { server, courier, order } = await scene(t, 'accepted', { settings });
+  const other = await onDuty(server);
+  const socket = await connect(server, other);
+  const blocker = new pg.Client(settings.databaseUrl);
+  await blocker.connect();
+  t.after(() => blocker.end());
+  await blocker.query('begin');
+  await blocker.query('select from couriers where id = $1 for update', [courier.id]);
+
+  const calls = [
+    () => courier.step(order, 'at_venue', CENTRE),
+    () => courier.take(order),
+    () => courier.report(order),
+    () => courier.call('POST', '/me/position', CENTRE),
+    () => courier.call('POST', '/presence/start'),
+    () => courier.call('GET', `/orders?scope=available&lat=${CENTRE.lat}&lon=${CENTRE.lon}`),
+  ];
+  const blocked = times(15 * calls.length, (index) => calls[index % calls.length]());
+  await eventually(async () =>
+    assert.ok(
+      (await blocker.query('select from pg_locks where pg_backend_pid() = any(pg_blocking_pids(pid))'))
+        .rowCount,
+    ),
+  );
+
+  const offer = await server.createOrder();
+  assert.equal((await socket.next('offered')).orderId, offer.id);
+  assert.equal((await other.bringTo(offer, 'delivered')).status, 'delivered');
+  await blocker.query('commit');
+  assert.deepEqual(new Set((await blocked).map(outcome)), new Set(['ok']));
 });

@@ -44,6 +44,10 @@ export function actAs(courier, { token, call }) {
   };
 }
 
+/** The same courier, calling another server. */
+export const through = (server, courier) =>
+  actAs(courier, { token: courier.token, call: server.callWith(courier.token) });
+
 /** A new courier, signed in with presence off. */
 export async function offDuty(server, overrides) {
   const courier = await server.createCourier(overrides);

@@ -19,7 +19,13 @@ export async function everyRoute(t, options) {
   const shiftBody = { courierId: courier.id, startAt: iso(0), endAt: iso(HOUR), zoneId: 'centre' };
   const shift = await server.dispatch('POST', '/dispatch/shifts', shiftBody);
 
-  const idAfter = { orders: order.id, reports: report.id, couriers: courier.id, shifts: shift.id };
+  const idAfter = {
+    orders: order.id,
+    reports: report.id,
+    couriers: courier.id,
+    shifts: shift.id,
+    venues: order.venueId,
+  };
   const point = `${CENTRE.lat},${CENTRE.lon}`;
   const queries = {
     '/orders': { scope: 'available', ...CENTRE },
@@ -29,15 +35,22 @@ export async function everyRoute(t, options) {
     '/dispatch/earnings': { from: '2027-01-04', to: '2027-01-10' },
     '/route': { from: point, to: point },
     '/map/streets': { bbox: `${point},${point}` },
-    '/dispatch/orders': { status: 'at_venue', limit: 5, after: order.id },
+    '/dispatch/orders': {
+      status: 'at_venue',
+      limit: 5,
+      after: order.id,
+      courierId: courier.id,
+      externalId: 'first',
+    },
+    '/dispatch/events': { after: '0', limit: 5 },
   };
   const bodies = {
     '/auth/login': { login: courier.login, password: courier.password },
     '/me': { pushToken: 'push-token-of-the-phone' },
     '/me/position': { ...CENTRE, at: iso(0) },
     '/orders/:id/status': stepBody(order, 'picked_up', { at: iso(0), ...CENTRE }),
-    '/orders/:id/reports': { id: randomUUID(), reason: 'other', comment: 'Wet bag' },
-    '/reports/:id': { changeId: randomUUID(), reason: 'venue_delay', comment: 'Slow' },
+    '/orders/:id/reports': { id: randomUUID(), reason: 'other', comment: 'Wet bag', at: iso(0) },
+    '/reports/:id': { changeId: randomUUID(), reason: 'venue_delay', comment: 'Slow', at: iso(0) },
     '/dispatch/couriers': {
       login: 'new',
       password: 'pass word',
@@ -49,6 +62,11 @@ export async function everyRoute(t, options) {
     '/dispatch/venues': order.venue,
     '/dispatch/orders': { ...order, externalId: null },
     '/dispatch/orders/:id/assign': { courierId: courier.id },
+    '/dispatch/venues/:id': { ...order.venue, phone: '+358 9 123 456' },
+    '/dispatch/orders/:id': { guestNote: 'Side door', guestLat: CENTRE.lat, payout: 7, readyAt: iso(0) },
+    '/dispatch/orders/:id/status': { status: 'picked_up', at: iso(0) },
+    '/dispatch/orders/:id/reissue': { guestPhone: '+358 40 123', courierId: courier.id, items: order.items },
+    '/dispatch/orders/:id/settle': { amount: '3.00' },
     '/dispatch/shifts': shiftBody,
   };
 
@@ -95,4 +113,4 @@ export async function dumpDatabase({ service: { db } }) {
 }
 
 /** The calls that end by themselves: all but the guest's event stream and the web app's files. */
-export const finite = (calls) => calls.filter(({ name }) => !/\/events$|\*$/.test(name));
+export const finite = (calls) => calls.filter(({ name }) => !/token\/events$|\*$/.test(name));

@@ -74,6 +74,21 @@ export const cancel = (server, order) => server.dispatch('POST', `/dispatch/orde
 export const assign = (server, order, courier) =>
   server.dispatch('POST', `/dispatch/orders/${order.id}/assign`, { courierId: courier.id });
 
+export const correct = (server, order, fields) =>
+  server.dispatch('PATCH', `/dispatch/orders/${order.id}`, fields);
+export const reissue = (server, order, overrides) =>
+  server.dispatch('POST', `/dispatch/orders/${order.id}/reissue`, overrides);
+export const settle = (server, order, amount) =>
+  server.dispatch('POST', `/dispatch/orders/${order.id}/settle`, { amount });
+export const confirmFor = (server, order, status, at) =>
+  server.dispatch('POST', `/dispatch/orders/${order.id}/status`, { status, at });
+
+/** The log's events after the one whose id is `after`, to the end. */
+export async function readLog(server, after = '') {
+  const page = await server.dispatch('GET', `/dispatch/events?limit=500&after=${after}`);
+  return page.length < 500 ? page : [...page, ...(await readLog(server, page.at(-1).id))];
+}
+
 /** A reply in a word: `ok`, or its refusal's code. */
 export const outcome = ({ status, body }) => (status === 200 ? 'ok' : body.code);
 

@@ -1,0 +1,30 @@
+import { metersBetween } from '../../rules/index.js';
+import { conflict, invalid } from '../common/errors.js';
+import { venuePoint, viewOrderAsDispatch } from '../orders/views.js';
+
+/** A 409 that shows dispatch the order's present state. */
+export const refusal = async ({ db }, order, code, message) =>
+  conflict(code, { message, order: await viewOrderAsDispatch(db, order) });
+
+/** Why an order that is over can't be `done`, such as "corrected". */
+export function refusalAsOver(tx, order, done) {
+  if (order.status === 'cancelled') return refusal(tx, order, order.replacedBy ? 'replaced' : 'cancelled');
+  return refusal(tx, order, 'wrong_step', `A delivered order can't be ${done}`);
+}
+
+function likelyCause(venue, guest, isNear) {
+  if ([venue, guest].some(({ lat, lon }) => lat === 0 && lon === 0))
+    return '0,0 usually means a failed address look-up';
+  if (isNear({ lat: guest.lon, lon: guest.lat })) return 'latitude and longitude look swapped';
+  return "check the guest's and the venue's coordinates";
+}
+
+/** Refuses a trip so long that it must be a mistake, blaming `field`. */
+export function checkTrip({ maxTripKm }, order, field = 'guestLat') {
+  const [venue, guest] = [venuePoint(order), { lat: order.guestLat, lon: order.guestLon }];
+  const kilometresTo = (point) => metersBetween(venue, point) / 1000;
+  const isNear = (point) => kilometresTo(point) <= maxTripKm;
+  if (isNear(guest)) return;
+  const distance = `the guest is ${Math.ceil(kilometresTo(guest))} km from the venue`;
+  throw invalid(field, `${distance}, and MAX_TRIP_KM is ${maxTripKm}: ${likelyCause(venue, guest, isNear)}`);
+}

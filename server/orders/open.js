@@ -1,0 +1,40 @@
+import { LIMITS } from '../common/limits.js';
+import { lockCourier, positionOf } from '../couriers/couriers.js';
+import { findRow } from '../db/rows.js';
+import { withFigures } from '../routing/figures.js';
+import { readActiveOrders } from './queries.js';
+import { viewOrderAsCourier } from './views.js';
+import { findVisibleOrder } from './visibility.js';
+
+/** The view with its distances for this courier. It waits for the map, so it is never called in a transaction. */
+export async function withOwnFigures(service, courierId, view) {
+  const position = positionOf(await findRow(service.db, 'couriers', courierId));
+  const inHand = await readActiveOrders(service.db, courierId);
+  return (await withFigures(service, { position, inHand, courierId }, [view]))[0];
+}
+
+/** Counts the offer against the courier's allowance. It is kept in the database, for every process. */
+const mayNameGuest = (service, courierId, orderId) =>
+  service.transactFor(courierId, async (tx) => {
+    const { db, now, write } = tx;
+    const theirs = (query) => query.where('courierId', '=', courierId);
+    await lockCourier(tx, courierId);
+    await write(theirs(db.deleteFrom('openedOffers')).where('at', '<=', now - LIMITS.openedOffersMs));
+    const opened = await theirs(db.selectFrom('openedOffers')).select('orderId').execute();
+    if (opened.some((offer) => offer.orderId === orderId)) return true;
+    if (opened.length >= LIMITS.openedOffers) return false;
+    await write(db.insertInto('openedOffers').values({ courierId, orderId, at: now }));
+    return true;
+  });
+
+/** One order. This is the only call that gives an offer's guest's name and note. */
+export async function openOrder(service, courierId, orderId) {
+  const order = await findVisibleOrder(service, courierId, orderId);
+  const view = await withOwnFigures(
+    service,
+    courierId,
+    await viewOrderAsCourier(service.db, order, courierId),
+  );
+  const named = order.status === 'available' && (await mayNameGuest(service, courierId, orderId));
+  return named ? { ...view, guestLabel: order.guestLabel, guestNote: order.guestNote } : view;
+}
