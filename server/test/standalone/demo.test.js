@@ -11,7 +11,7 @@ import { actAs } from '../support/courier.js';
 import { programFor } from '../support/program.js';
 import { iso, lookUp, statuses, temporaryFolder } from '../support/setup.js';
 import { writeMapFile } from '../support/smallMap.js';
-import { createTestClock } from '../support/testServer.js';
+import { createTestClock, DISPATCH_KEY } from '../support/testServer.js';
 import { eventually, freePort } from '../support/waiting.js';
 
 const SYDNEY = { lat: -33.87, lon: 151.21 };
@@ -23,8 +23,8 @@ async function demoFor(t, env, options) {
   let closing;
   const close = () => (closing ??= demo.close());
   t.after(close);
-  const client = createClient(demo.url, /Dispatch key: (\S+)/.exec(printed[0])[1]);
-  return { ...client, url: demo.url, printed, close };
+  const client = createClient(demo.url, /Dispatch key: (\S+)/.exec(printed[0])?.[1]);
+  return { ...client, url: demo.url, settings: demo.service.settings, printed, close };
 }
 
 async function arriveFromSydney(demo) {
@@ -48,7 +48,13 @@ test('a visitor from anywhere sees nearby offers of every kind, on streets, and 
   assert.deepEqual(new Set(offers.map(({ venue }) => venue.type)), new Set(VENUE_TYPES));
   assert.ok(new Set(verdicts).size > 1, verdicts.join());
   for (const offer of offers) {
-    assert.equal((await routeFor(courier, offer)).estimated, false);
+    assert.deepEqual(
+      [offer.estimated, offer.toGuestMeters],
+      [false, (await routeFor(courier, offer)).meters],
+    );
+    assert.equal(offer.readyAt !== null, offer.venue.type === 'restaurant');
+    assert.match(offer.venue.phone, /^\+44 20 7946 0\d{3}$/);
+    assert.match((await lookUp(demo, offer)).guestPhone, /^\+44 7700 900\d{3}$/);
     const link = `${demo.url}/t/${(await lookUp(demo, offer)).trackingToken}`;
     assert.ok(demo.printed.some((line) => line.includes(link)));
   }
@@ -89,6 +95,14 @@ test('the demo keeps its key, sessions, orders and shifts across a restart, apar
 
   const real = await programFor(t, { DATA_DIR });
   assert.deepEqual(await real.dispatch('GET', '/dispatch/couriers'), []);
+});
+
+test("the demo never prints a real server's key, and posts nothing to its webhook", async (t) => {
+  const WEBHOOK_URL = `http://127.0.0.1:${await freePort()}/events`;
+  const demo = await demoFor(t, { DISPATCH_KEY, WEBHOOK_URL, WEBHOOK_SECRET: 'whsec_c2VjcmV0' });
+  assert.ok(!demo.printed.join().includes(DISPATCH_KEY));
+  assert.equal((await demo.callWith(DISPATCH_KEY)('GET', '/dispatch/venues')).status, 200);
+  assert.equal(demo.settings.webhookUrl, undefined);
 });
 
 test('with --map, venues and addresses come from the extract', async (t) => {
