@@ -77,14 +77,14 @@ function visitTimer({ now, pace, rideMeters }, { place, origin, standing }) {
  *
  * Returns `{stops, finishAt, lateMs}`, with times in epoch milliseconds. Each stop also has `arriveAt`, which is
  * past if the courier is there or overdue, `doneAt`, and the `rideMs` and `stayMs` that it was allowed. A door
- * that the courier has left, or where nobody answers, is listed last and takes none of the trip's time.
+ * that the courier has `left`, or where nobody answers, is listed last and takes none of the trip's time.
  */
 export function planTrip({ from, setOut, now, pace, orders: given, rideMeters = rideMetersAmong(given) }) {
   // The first of two equal sequences wins, so the orders' own order must not depend on the caller or the clock.
   const orders = [...given].sort((a, b) => (a.id < b.id ? -1 : 1));
   const trip = { from, setOut, now, orders, rideMeters, pace: withDefaults(pace) };
   const whereabouts = findWhereabouts(trip);
-  const { standing, setAside, untapped, isAhead } = whereabouts;
+  const { standing, setAside, untapped, hasLeft, isAhead } = whereabouts;
   const timeVisit = visitTimer(trip, whereabouts);
   const deadlines = new Map(orders.map((order) => [order, dueAt(order, now)]));
   const lateness = ({ kind, order, doneAt }) =>
@@ -127,7 +127,8 @@ export function planTrip({ from, setOut, now, pace, orders: given, rideMeters = 
     rideMs: 0,
     stayMs: 0,
   });
-  return { ...best, stops: [...untapped.map(inNoTime(0)), ...best.stops, ...setAside.map(inNoTime(1))] };
+  const leftDoors = setAside.map(inNoTime(1)).map((stop) => ({ ...stop, left: hasLeft(stop.point) }));
+  return { ...best, stops: [...untapped.map(inNoTime(0)), ...best.stops, ...leftDoors] };
 }
 
 export const handoverOf = (plan, orderId) =>

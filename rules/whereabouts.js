@@ -23,6 +23,7 @@ function lastStepOf(order) {
  * | standing  | The next stop of the order at whose counter or door they stand             |
  * | setAside  | Orders at a door that they have left, or where nobody answers              |
  * | untapped  | Orders that they have evidently picked up, though no step says so          |
+ * | hasLeft   | Whether they are far from a point                                          |
  * | isAhead   | Whether a stop can be the next one, given the way that they are going      |
  */
 export function findWhereabouts({ from, setOut, now, orders, rideMeters }) {
@@ -75,5 +76,5 @@ export function findWhereabouts({ from, setOut, now, orders, rideMeters }) {
     // An order taken on the way is a reason to turn round.
     return approached.length === 0 || takenAt(order, now) > origin.at || isNearer(point);
   }
-  return { place, origin, standing, setAside, untapped, isAhead };
+  return { place, origin, standing, setAside, untapped, hasLeft, isAhead };
 }

@@ -1,17 +1,22 @@
 import { createHash } from 'node:crypto';
 import { readFileSync } from 'node:fs';
-import { isOver, STAGES, STATUSES } from '../../rules/index.js';
+import { STAGES } from '../../rules/index.js';
 import { ApiError } from '../common/errors.js';
 import { id } from '../http/fields.js';
 import { readTracking } from './tracking.js';
+import { chooseLanguage, WORDS } from './words.js';
 
 const [html, css, script] = ['page.html', 'page.css', 'browser.js'].map((name) =>
   // Browsers hash inline code with Unix line ends, whatever the checkout gave it.
   readFileSync(new URL(`page/${name}`, import.meta.url), 'utf8').replaceAll('\r\n', '\n'),
 );
-const [beforeScripts, afterScripts] = html
-  .replace('<!--style-->', () => `<style>${css}</style>`)
-  .split('<!--scripts-->');
+
+/** The page before and after its scripts. */
+const frameIn = (language) =>
+  html
+    .replace(/\{(\w+)\}/g, (_, name) => ({ language, ...WORDS[language] })[name])
+    .replace('<!--style-->', () => `<style>${css}</style>`)
+    .split('<!--scripts-->');
 
 const hashOf = (code) => `'sha256-${createHash('sha256').update(code).digest('base64')}'`;
 const POLICY = [
@@ -34,9 +39,18 @@ async function trackingOrNull(service, token) {
 }
 
 /** The page carries the order's present state, so it shows before its event stream has connected. */
-export async function sendGuestPage(service, token, reply) {
-  const tracking = await trackingOrNull(service, token);
-  const start = { tracking, now: service.clock.now(), stages: STAGES, endings: STATUSES.filter(isOver) };
+export async function sendGuestPage(service, { params, headers }, reply) {
+  const tracking = await trackingOrNull(service, params.token);
+  const language = chooseLanguage(headers['accept-language']);
+  const { dispatchPhone, guestRefreshMs } = service.settings;
+  const start = {
+    tracking,
+    now: service.clock.now(),
+    stages: STAGES,
+    words: WORDS[language],
+    dispatchPhone,
+    guestRefreshMs,
+  };
   // With no "<" left in it, a venue's name can't close the script element.
   const data = JSON.stringify(start).replaceAll('<', '\\u003c');
   const scripts = `<script id="start" type="application/json">${data}</script><script type="module">${script}</script>`;
@@ -44,5 +58,6 @@ export async function sendGuestPage(service, token, reply) {
     .code(tracking ? 200 : 404)
     .type('text/html; charset=utf-8')
     .header('content-security-policy', POLICY)
-    .send(beforeScripts + scripts + afterScripts);
+    .header('vary', 'accept-language')
+    .send(frameIn(language).join(scripts));
 }

@@ -5,7 +5,7 @@ import { operation } from '../http/operation.js';
 import { record, time } from '../http/records.js';
 import { addCommonHeaders } from '../http/replies.js';
 import { sendGuestPage } from './guestPage.js';
-import { findTrackedOrder, readTracking } from './tracking.js';
+import { findTrackedOrder, readTracking, SITUATIONS } from './tracking.js';
 import { createWatches } from './watches.js';
 
 const params = z.object({ token: id });
@@ -16,7 +16,12 @@ const Tracking = record('Tracking', {
   version: z.int(),
   venueName: z.string(),
   etaAt: time.nullable(),
+  etaFrom: time.nullable(),
+  etaTo: time.nullable(),
   late: z.boolean(),
+  stopsBefore: z.int(),
+  situation: z.enum(SITUATIONS).nullable(),
+  courierLeft: z.boolean(),
   updatedAt: time,
   history: z.array(z.strictObject({ status: z.enum(STATUSES), at: time })),
 });
@@ -50,7 +55,7 @@ export async function trackingRoutes(app, { service }) {
   app.get(
     '/track/:token/events',
     {
-      ...operation('The same as Server-Sent Events: at once, then at each change', {
+      ...operation('The same as Server-Sent Events: at once, at each change, and every 20 seconds', {
         params,
         reply: { description: 'A stream of events', content: { 'text/event-stream': { schema: Tracking } } },
       }),
@@ -63,6 +68,6 @@ export async function trackingRoutes(app, { service }) {
   );
 
   app.get('/t/:token', { schema: { summary: "The guest's page, as HTML" } }, (request, reply) =>
-    sendGuestPage(service, request.params.token, reply),
+    sendGuestPage(service, request, reply),
   );
 }

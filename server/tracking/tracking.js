@@ -1,12 +1,13 @@
-import { handoverAt, isActive, planTrip } from '../../rules/index.js';
+import { isActive, isHeldUp, isTakeable } from '../../rules/index.js';
 import { notFound } from '../common/errors.js';
 import { DAY, toIso } from '../common/time.js';
-import { positionOf } from '../couriers/couriers.js';
-import { findRow } from '../db/rows.js';
-import { readActiveOrders, readEvents } from '../orders/queries.js';
-import { advancesOf, deadlineOf, toCourierOrder } from '../orders/views.js';
+import { readEvents } from '../orders/queries.js';
+import { deadlineOf, toCourierOrder } from '../orders/views.js';
+import { readProgress } from './progress.js';
 
-/** The order that a guest's token opens, until a day after it ends. */
+export const SITUATIONS = ['waiting_for_venue', 'guest_unreachable', 'finding_new_courier', 'no_news'];
+
+/** The order that a guest's token opens, until a day after it ends. A reissue moves the token to the successor. */
 export async function findTrackedOrder({ db, clock }, token) {
   const order = await db
     .selectFrom('orders')
@@ -18,40 +19,35 @@ export async function findTrackedOrder({ db, clock }, token) {
   return order;
 }
 
-async function readProgress({ db, clock }, order) {
-  if (!isActive(order.status)) {
-    return { events: await readEvents(db, [order]), etaAt: null, updatedAt: order.statusChangedAt };
-  }
-  const courier = await findRow(db, 'couriers', order.courierId);
-  const others = (await readActiveOrders(db, courier.id)).filter(({ id }) => id !== order.id);
-  // Every guest of one courier must be given the same plan, so ties are broken alike.
-  const held = [order, ...others].sort((a, b) => a.createdAt - b.createdAt || (a.id < b.id ? -1 : 1));
-  const events = await readEvents(db, held);
-  const orders = held.map((each) => toCourierOrder(each, { events }));
-  const plan = planTrip({ from: positionOf(courier), now: clock.now(), orders });
-  return {
-    events,
-    etaAt: handoverAt(plan, order.id),
-    updatedAt: Math.max(order.statusChangedAt, courier.positionAt),
-  };
+function situationOf({ status, replaces, readyAt }, { view, isSilent }, now) {
+  if (isTakeable(status) && replaces) return 'finding_new_courier';
+  if (status === 'at_venue' && (readyAt > now || isHeldUp(view))) return 'waiting_for_venue';
+  if (isHeldUp(view)) return 'guest_unreachable';
+  return isSilent ? 'no_news' : null;
 }
 
-/** What a guest may know: no address, note, pay or courier position. */
+/** What a guest may know: no address, note, pay, report's comment or courier position. */
 export async function describeTracking(service, order) {
-  const { events, etaAt, updatedAt } = await readProgress(service, order);
-  const cancellation = order.status === 'cancelled' ? [{ status: 'cancelled', at: order.endedAt }] : [];
+  const progress = isActive(order.status)
+    ? await readProgress(service, order)
+    : { view: toCourierOrder(order, { events: await readEvents(service.db, [order]) }) };
+  const { etaAt = null, etaFrom = null, etaTo = null, stopsBefore = 0, courierLeft = false } = progress;
+  const cancellation =
+    order.status === 'cancelled' ? [{ status: 'cancelled', at: toIso(order.endedAt) }] : [];
   return {
     code: order.code,
     status: order.status,
     version: order.version,
     venueName: order.venueName,
     etaAt: toIso(etaAt),
+    etaFrom: toIso(etaFrom),
+    etaTo: toIso(etaTo),
     late: etaAt !== null && etaAt > deadlineOf(order),
-    updatedAt: toIso(updatedAt),
-    history: [...advancesOf(order, events), ...cancellation].map(({ status, at }) => ({
-      status,
-      at: toIso(at),
-    })),
+    stopsBefore,
+    situation: situationOf(order, progress, service.clock.now()),
+    courierLeft,
+    updatedAt: toIso(progress.updatedAt ?? order.statusChangedAt),
+    history: [...progress.view.events, ...cancellation].map(({ status, at }) => ({ status, at })),
   };
 }
 

@@ -4,26 +4,29 @@ import { LIMITS } from '../common/limits.js';
 import { describeTracking, findTrackedOrder } from './tracking.js';
 
 /**
- * Keeps this process's listening guests up to date. A watch is one order with its open event streams, and
+ * Keeps this process's listening guests up to date. A watch is one link with its open event streams, and
  * nothing is worked out for an order that nobody watches.
  */
 export function createWatches(service) {
-  const byOrder = new Map();
-  const byCourier = new Map();
+  const byToken = new Map();
+  /** From the id of an order or a courier to the watches that it concerns. */
+  const bySubject = new Map();
 
-  function follow(watch, courierId) {
-    if (watch.courierId === courierId) return;
-    const former = byCourier.get(watch.courierId);
-    former?.delete(watch);
-    if (former?.size === 0) byCourier.delete(watch.courierId);
-    watch.courierId = courierId;
-    if (courierId) byCourier.set(courierId, (byCourier.get(courierId) ?? new Set()).add(watch));
+  function follow(watch, subjects) {
+    for (const id of watch.subjects) {
+      bySubject.get(id).delete(watch);
+      if (bySubject.get(id).size === 0) bySubject.delete(id);
+    }
+    // News of a subject that wasn't followed yet may have been missed.
+    watch.stale ||= subjects.some((id) => !watch.subjects.includes(id));
+    watch.subjects = subjects;
+    for (const id of subjects) bySubject.set(id, (bySubject.get(id) ?? new Set()).add(watch));
   }
 
   function forget(watch) {
     clearInterval(watch.timer);
-    follow(watch, null);
-    byOrder.delete(watch.orderId);
+    follow(watch, []);
+    byToken.delete(watch.token);
   }
 
   function broadcast({ streams }, tracking) {
@@ -37,7 +40,7 @@ export function createWatches(service) {
 
   const endStreams = ({ streams }) => streams.forEach((lastFrame, stream) => stream.end());
 
-  /** One read at a time for each order, so that an older state can't overtake a newer one. */
+  /** One read at a time for each link, so that an older state can't overtake a newer one. */
   async function refresh(watch) {
     watch.stale = true;
     if (watch.reading) return;
@@ -46,7 +49,7 @@ export function createWatches(service) {
       while (watch.stale && watch.streams.size > 0) {
         watch.stale = false;
         const order = await findTrackedOrder(service, watch.token);
-        if (watch.streams.size > 0) follow(watch, order.courierId);
+        if (watch.streams.size > 0) follow(watch, [order.id, order.courierId].filter(Boolean));
         broadcast(watch, await describeTracking(service, order));
       }
     } catch {
@@ -56,30 +59,28 @@ export function createWatches(service) {
     watch.reading = false;
   }
 
-  function startWatch({ id, trackingToken }) {
-    const watch = { orderId: id, token: trackingToken, courierId: null, streams: new Map() };
+  function startWatch({ id, trackingToken: token }) {
+    const watch = { token, subjects: [], streams: new Map() };
     watch.timer = setInterval(() => {
-      // The comment keeps proxies from closing a stream that has nothing new to say.
-      watch.streams.forEach((lastFrame, stream) => stream.writableEnded || stream.write(':\n\n'));
+      // Even an unchanged state is sent again: it keeps proxies open, and shows a page that its stream is alive.
+      watch.streams.forEach((lastFrame, stream) => watch.streams.set(stream, null));
       refresh(watch);
     }, service.settings.guestRefreshMs);
-    byOrder.set(id, watch);
+    byToken.set(token, watch);
+    follow(watch, [id]);
     return watch;
   }
 
   // One order's step, or the courier's move, shifts the arrival of every order in their hands.
-  function refreshAround({ orderId, courierId }) {
-    new Set([byOrder.get(orderId), ...(byCourier.get(courierId) ?? [])]).forEach(
-      (watch) => watch && refresh(watch),
-    );
-  }
+  const refreshAround = ({ orderId, courierId }) =>
+    new Set([orderId, courierId].flatMap((id) => [...(bySubject.get(id) ?? [])])).forEach(refresh);
   service.committed.on('orderChanged', refreshAround).on('courierMoved', refreshAround);
-  service.committed.on('eventsMissed', () => byOrder.forEach(refresh));
+  service.committed.on('eventsMissed', () => byToken.forEach(refresh));
 
   return {
-    /** `openStream()` starts the reply. It isn't called if the order has too many listeners. */
+    /** `openStream()` starts the reply. It isn't called if the link has too many listeners. */
     add(order, openStream) {
-      const watch = byOrder.get(order.id) ?? startWatch(order);
+      const watch = byToken.get(order.trackingToken) ?? startWatch(order);
       if (watch.streams.size >= LIMITS.guestsPerOrder) throw rateLimited(30);
       const stream = openStream();
       watch.streams.set(stream, null);
@@ -90,6 +91,6 @@ export function createWatches(service) {
       });
       refresh(watch);
     },
-    endAll: () => byOrder.forEach(endStreams),
+    endAll: () => byToken.forEach(endStreams),
   };
 }

@@ -1,45 +1,22 @@
 /* global document, EventSource, location */
 
-const WAITING = { title: 'Finding a courier', detail: 'This page updates by itself as your order moves.' };
-const WORDS = {
-  available: WAITING,
-  assigned: WAITING,
-  accepted: {
-    step: 'Courier assigned',
-    title: 'A courier has your order',
-    detail: 'They are on their way to collect it.',
-  },
-  at_venue: {
-    step: 'Collecting',
-    title: 'Your order is being collected',
-    detail: 'The courier is checking that it is all there.',
-  },
-  picked_up: {
-    step: 'On the way',
-    title: 'On the way to you',
-    detail: 'The courier has picked your order up.',
-  },
-  at_guest: {
-    step: 'At your address',
-    title: 'Your courier has arrived',
-    detail: 'Match the order code at the door.',
-  },
-  delivered: { step: 'Delivered', title: 'Delivered', detail: 'Thank you for your order.' },
-  cancelled: { step: 'Cancelled', title: 'Order cancelled', detail: 'This order will not be delivered.' },
-  expired: {
-    title: 'This link does not work',
-    detail: 'Check that it is complete. A link lasts until a day after its order ends.',
-  },
-};
+const MINUTE = 60_000;
 const RETRY_MS = 3000;
+const TICK_MS = 5000;
 
 const byId = (id) => document.getElementById(id);
 const start = JSON.parse(byId('start').textContent);
+const { words, dispatchPhone } = start;
 const clockOffset = start.now - Date.now();
 const trackingUrl = location.pathname.replace('/t/', '/track/').replace(/\/$/, '');
-const clockTime = (iso) => new Date(iso).toLocaleTimeString([], { hour: 'numeric', minute: '2-digit' });
+const clock = new Intl.DateTimeFormat([], { hour: 'numeric', minute: '2-digit' });
+const clockTime = (time) => clock.format(new Date(time));
+const say = (name, value) => words[name].replace('{}', value);
 
 let tracking = start.tracking;
+let connected = true;
+/** The arrival on the screen, `{from, to}` in whole minutes. They are equal once the window is narrow. */
+let shown = null;
 let source;
 let retry;
 
@@ -54,67 +31,123 @@ function stageRow(status) {
   const row = document.createElement('li');
   row.className = at ? `reached ${status}` : '';
   if (status === tracking.status) row.setAttribute('aria-current', 'step');
-  row.append(WORDS[status].step);
+  row.append(words.states[status].step);
   if (at)
     row.append(Object.assign(document.createElement('time'), { dateTime: at, textContent: clockTime(at) }));
   return row;
 }
 
-function showArrival({ etaAt, late }) {
-  byId('arrival').hidden = !etaAt;
-  byId('late').hidden = !late;
-  byId('eta').dateTime = etaAt ?? '';
-  show('eta', etaAt ? clockTime(etaAt) : '');
-  const minutes = Math.round((Date.parse(etaAt) - Date.now() - clockOffset) / 60_000);
-  show('minutes', minutes > 1 ? `in ${minutes} min` : 'any minute');
+/** A time stays on the screen until the estimate has clearly left it, and a range until it is clearly narrow. */
+function steadyArrival({ etaAt, etaFrom, etaTo }, now) {
+  const [at, from, to] = [etaAt, etaFrom, etaTo].map((time) => Date.parse(time) / MINUTE);
+  const slack = 1 + (to - from) / 20;
+  const steady = (minute, before) =>
+    Math.max(Math.abs(minute - before) <= slack ? before : Math.round(minute), Math.floor(now));
+  const isWide = to - from > (shown?.from < shown?.to ? 3 : 4);
+  if (isWide) return { from: steady(from, shown?.from), to: steady(to, shown?.to) };
+  const minute = steady(at, shown?.from === shown?.to ? shown?.to : NaN);
+  return { from: minute, to: minute };
 }
 
-function render({ connected = true } = {}) {
-  const status = tracking?.status ?? 'expired';
-  document.body.dataset.status = status;
-  document.title = WORDS[status].title;
-  show('stage', WORDS[status].title);
-  show('detail', WORDS[status].detail);
-  showArrival(tracking ?? {});
+function minutesText({ from, to }, now) {
+  const [least, most] = [from, to].map((minute) => Math.round(minute - now));
+  if (most <= 1) return words.anyMinute;
+  if (least <= 1) return say('withinMinutes', most);
+  return say('inMinutes', least === most ? most : `${least}–${most}`);
+}
+
+function showArrival() {
+  const now = (Date.now() + clockOffset) / MINUTE;
+  // With no news there is nothing to rest a time on.
+  const isComing = tracking?.etaAt && tracking.status !== 'at_guest' && tracking.situation !== 'no_news';
+  shown = isComing ? steadyArrival(tracking, now) : null;
+  byId('arrival').hidden = !shown;
+  if (!shown) return;
+
+  const [from, to] = [shown.from, shown.to].map((minute) => new Date(minute * MINUTE));
+  // Across midnight, formatRange would add both dates.
+  const sameDay = from.getDate() === to.getDate();
+  show('eta', sameDay ? clock.formatRange(from, to) : `${clockTime(from)} – ${clockTime(to)}`);
+  byId('eta').dateTime = tracking.etaAt;
+  show('minutes', minutesText(shown, now));
+  const { stopsBefore, late } = tracking;
+  show('before', stopsBefore ? say(stopsBefore === 1 ? 'oneBefore' : 'manyBefore', stopsBefore) : '');
+  byId('late').hidden = !late;
+}
+
+function render() {
+  const { status = 'expired', situation, courierLeft, updatedAt } = tracking ?? {};
+  const { states } = words;
+  const state = courierLeft ? states.courier_left : (states[situation] ?? states[status] ?? states.available);
+  Object.assign(document.body.dataset, { status, situation: situation ?? '' });
+  document.title = state.title;
+  show('stage', state.title);
+  show('detail', state.detail);
+  const silence = situation === 'no_news' ? say('noNews', clockTime(updatedAt)) : '';
+  show('warning', connected || !tracking ? silence : words.reconnecting);
+  showArrival();
   byId('progress').hidden = !tracking;
-  if (!tracking) return show('updated', '');
+  show('updated', tracking ? say('updated', clockTime(updatedAt)) : '');
+  if (!tracking) return;
 
   show('venue', tracking.venueName);
   show('code', tracking.code);
   const stages = status === 'cancelled' ? tracking.history.map((entry) => entry.status) : start.stages;
   byId('stages').replaceChildren(...stages.map(stageRow));
-  show('updated', `${connected ? '' : 'Reconnecting. '}Last updated ${clockTime(tracking.updatedAt)}`);
+}
+
+function later(work, ms) {
+  clearTimeout(retry);
+  retry = setTimeout(work, ms);
 }
 
 /** A stream's error doesn't say whether the link has expired, so a plain call asks. */
 async function recover() {
+  listen();
   const reply = await fetch(trackingUrl).catch(() => null);
-  if (reply?.status === 404) {
-    tracking = null;
-    render();
-  }
+  if (reply?.status !== 404) return;
+  tracking = null;
+  render();
   listen();
 }
+
+function lose() {
+  source.close();
+  connected = false;
+  render();
+  later(recover, RETRY_MS * (0.5 + Math.random()));
+}
+
+/** The server repeats itself, so a stream that has missed a turn is dead, whatever the browser believes. */
+const expectNews = () => later(lose, start.guestRefreshMs * 1.5 + RETRY_MS);
 
 function listen() {
   source?.close();
   clearTimeout(retry);
-  if (!tracking || start.endings.includes(tracking.status)) return;
+  // A cancelled order may yet be reissued.
+  if (!tracking || tracking.status === 'delivered') return;
   source = new EventSource(`${trackingUrl}/events`);
+  expectNews();
+  source.onerror = lose;
   source.onmessage = ({ data }) => {
     tracking = JSON.parse(data);
+    connected = true;
     render();
-    if (start.endings.includes(tracking.status)) source.close();
-  };
-  source.onerror = () => {
-    source.close();
-    render({ connected: false });
-    retry = setTimeout(recover, RETRY_MS * (0.5 + Math.random()));
+    if (tracking.status === 'delivered') listen();
+    else expectNews();
   };
 }
 
+if (dispatchPhone) {
+  show('phone', dispatchPhone);
+  Object.assign(byId('call'), {
+    hidden: false,
+    href: `tel:${dispatchPhone.replace(/[^\d+]/g, '')}`,
+  });
+}
 // A phone that has slept may hold a stream that is dead without knowing it.
 document.addEventListener('visibilitychange', () => document.hidden || listen());
 globalThis.addEventListener('online', listen);
+setInterval(showArrival, TICK_MS);
 render();
 listen();

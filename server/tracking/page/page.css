@@ -92,7 +92,7 @@ h2 {
   justify-content: space-between;
 }
 #eta {
-  font-size: clamp(1.75rem, 9vw, 2.25rem);
+  font-size: clamp(1.5rem, 7.5vw, 2.25rem);
   font-weight: 800;
 }
 #minutes {
@@ -102,10 +102,32 @@ h2 {
   font-size: 0.875rem;
   font-weight: 700;
 }
+#before,
 #late {
   margin-top: 10px;
+}
+#late {
   padding: 10px 14px;
   border-radius: 16px;
+}
+#call {
+  display: flex;
+  flex-wrap: wrap;
+  gap: 2px 12px;
+  justify-content: space-between;
+  padding: 16px 20px;
+  color: inherit;
+  font-weight: 800;
+  text-decoration: none;
+}
+#call:active {
+  background: var(--soft-brand);
+}
+#phone {
+  font-weight: 400;
+  text-decoration: underline;
+}
+.warning {
   background: #fffbeb;
   color: #b45309;
   font-weight: 700;

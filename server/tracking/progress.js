@@ -1,0 +1,84 @@
+import { handoverOf, planTrip, spreadOf } from '../../rules/index.js';
+import { MINUTE, SECOND } from '../common/time.js';
+import { findRow } from '../db/rows.js';
+import { readActiveOrders, readEvents, readReports } from '../orders/queries.js';
+import { toCourierOrder } from '../orders/views.js';
+import { withFigures } from '../routing/figures.js';
+
+/** Longer than a listening guest waits for the next estimate, so that none is in the past by then. */
+const SOONEST_MS = 30 * SECOND;
+const SILENCE_MS = 5 * MINUTE;
+
+const readLastDelivery = (db, courierId) =>
+  db
+    .selectFrom('orders')
+    .selectAll()
+    .where('courierId', '=', courierId)
+    .where('endedAt', 'is not', null)
+    .where('status', '!=', 'cancelled')
+    .orderBy('endedAt', 'desc')
+    .limit(1)
+    .executeTakeFirst();
+
+/** Where the courier last set out, apart from the held orders' stops: a guest's door, or where the trip began. */
+function findSetOut(fix, events, delivery) {
+  const [taken] = events.filter(({ status }) => status === 'accepted').sort((a, b) => a.at - b.at);
+  if (delivery && !delivery.guestErasedAt && delivery.endedAt > Math.min(taken.at, fix?.at ?? 0)) {
+    return { lat: delivery.guestLat, lon: delivery.guestLon, at: delivery.endedAt };
+  }
+  // With no fix as new as the step, the step's position was coarse.
+  return taken.lat !== null && fix?.at >= taken.at ? { lat: taken.lat, lon: taken.lon, at: taken.at } : null;
+}
+
+/** Whether the courier should have confirmed their next step by now. */
+function isOverdue({ stops }, now) {
+  const { kind, order, arriveAt, stayMs } = stops.find((stop) => stop.stayMs > 0);
+  if (kind === 'pickup') return Math.max(arriveAt, Date.parse(order.readyAt) || 0) + stayMs < now;
+  return arriveAt + (order.status === 'at_guest' ? stayMs : 0) < now;
+}
+
+function forecast(plan, door, trip) {
+  const { soonerMs, laterMs } = spreadOf(plan, door, trip);
+  const soonest = trip.now + SOONEST_MS;
+  const etaAt = Math.max(door.arriveAt, soonest);
+  return {
+    etaAt,
+    etaFrom: Math.max(etaAt - Math.round(soonerMs), soonest),
+    etaTo: etaAt + Math.max(Math.round(laterMs), MINUTE),
+    stopsBefore: plan.stops.slice(0, plan.stops.indexOf(door)).filter(({ kind }) => kind === 'handover')
+      .length,
+  };
+}
+
+/** How an active order's courier is getting on, by the plan for all that they hold. Times are epoch milliseconds. */
+export async function readProgress(service, order) {
+  const { db, clock, learned } = service;
+  await learned.catchUp();
+  const courier = await findRow(db, 'couriers', order.courierId);
+  const held = [order, ...(await readActiveOrders(db, courier.id)).filter(({ id }) => id !== order.id)];
+  const rows = { events: await readEvents(db, held), reports: await readReports(db, held, courier.id) };
+  const delivery = await readLastDelivery(db, courier.id);
+
+  const from =
+    courier.fixLat === null ? null : { lat: courier.fixLat, lon: courier.fixLon, at: courier.fixAt };
+  const setOut = findSetOut(from, rows.events, delivery);
+  const position = setOut?.at > (from?.at ?? 0) ? setOut : from;
+  const views = held.map((each) => toCourierOrder(each, rows));
+  const orders = await withFigures(service, { position, inHand: views }, views);
+  const trip = { from, setOut, orders, now: clock.now(), pace: learned.paceOf(courier.id) };
+  const plan = planTrip(trip);
+  const door = handoverOf(plan, order.id);
+
+  const heardAt = Math.max(
+    from?.at ?? 0,
+    delivery?.statusChangedAt ?? 0,
+    ...held.map((each) => each.statusChangedAt),
+  );
+  const progress = { view: door.order, updatedAt: heardAt };
+  if (order.status === 'at_guest') {
+    const etaAt = Date.parse(door.order.events.at(-1).at);
+    return { ...progress, etaAt, etaFrom: etaAt, etaTo: etaAt, courierLeft: door.left === true };
+  }
+  const isSilent = trip.now - heardAt >= SILENCE_MS && isOverdue(plan, trip.now);
+  return { ...progress, ...forecast(plan, door, trip), isSilent };
+}
