@@ -4,7 +4,9 @@ import { estimateRideMeters, guestPoint, rideSeconds, STAGES } from '../../../ru
 import { offset } from '../../common/geo.js';
 import { LIMITS } from '../../common/limits.js';
 import { DAY, HOUR, MINUTE } from '../../common/time.js';
+import { WORDS } from '../../tracking/words.js';
 import { CENTRE, send } from '../support/client.js';
+import { onDuty } from '../support/courier.js';
 import { watch } from '../support/listeners.js';
 import { cancel, lookUp, scene, serverFor, statuses, times } from '../support/setup.js';
 import { eventually } from '../support/waiting.js';
@@ -26,7 +28,12 @@ test('a guest is told the present state at once, then each stage, and nothing pr
     version: 1,
     venueName: 'Corner Grocer',
     etaAt: null,
+    etaFrom: null,
+    etaTo: null,
     late: false,
+    stopsBefore: 0,
+    situation: null,
+    courierLeft: false,
     updatedAt: createdAt,
     history: [],
   });
@@ -52,8 +59,8 @@ test('the estimate comes from the trip that remains, not from the deadline', asy
   const { acceptedAt } = await lookUp(server, order);
   const elapsed = (server.clock.now() - Date.parse(acceptedAt)) / MINUTE;
 
-  // Three minutes at the counter and two at the door.
-  assert.ok(Math.abs(minutesAway(server, body) - (riding / 60 + 5)) <= elapsed + 0.01);
+  // Three minutes at the counter. The hand-over comes after the arrival.
+  assert.ok(Math.abs(minutesAway(server, body) - (riding / 60 + 3)) <= elapsed + 0.01);
   assert.equal(body.late, false);
 });
 
@@ -81,7 +88,7 @@ test("the estimate is pushed when another of the courier's orders shifts it", as
 });
 
 test('with nothing happening, the estimate is refreshed and never falls into the past', async (t) => {
-  const { server, order } = await scene(t, 'at_guest', { settings: { guestRefreshMs: 20 } });
+  const { server, order } = await scene(t, 'picked_up', { settings: { guestRefreshMs: 20 } });
   const guest = await watch(server, order);
   await guest.next();
   server.clock.advance(HOUR);
@@ -116,6 +123,47 @@ test("the guest's page is small, self-contained, and keeps a venue's name as tex
   assert.equal(JSON.parse(/json">(.*?)<\/script>/.exec(body)[1]).tracking.venueName, name);
   assert.equal(headers['referrer-policy'], 'no-referrer');
   assert.match(headers['content-security-policy'], /^default-src 'none'/);
+});
+
+test("the guest's page is in the language that the browser likes best", async (t) => {
+  const { server, order } = await scene(t);
+  const wanted = {
+    'es-MX,es;q=0.9,en;q=0.8': 'es',
+    'ca, en;q=0.5, ES;q=0.7': 'es',
+    'en-GB,es': 'en',
+    'es;q=0': 'en',
+    'fi,constructor,*': 'en',
+    '': 'en',
+  };
+  for (const [header, language] of Object.entries(wanted)) {
+    const { body } = await server.app.inject({
+      url: `/t/${order.trackingToken}`,
+      headers: { 'accept-language': header },
+    });
+    assert.equal(/<html lang="(\w+)"/.exec(body)[1], language, header);
+  }
+  const shapeOf = (words) =>
+    JSON.stringify(words, (key, value) => (typeof value === 'string' ? value.includes('{}') : value));
+  assert.equal(shapeOf(WORDS.es), shapeOf(WORDS.en));
+});
+
+test('a stream with nothing new repeats itself, so that a guest can tell that it is alive', async (t) => {
+  const { server, order } = await scene(t, undefined, { settings: { guestRefreshMs: 20 } });
+  const guest = await watch(server, order);
+  assert.deepEqual(await guest.next(), await guest.next());
+});
+
+test("a listening guest follows a reissue, and sees only the successor's stages", async (t) => {
+  const { server, order } = await scene(t, 'picked_up', { settings: { guestRefreshMs: HOUR } });
+  const guest = await watch(server, order);
+  await guest.next();
+  const successor = await server.dispatch('POST', `/dispatch/orders/${order.id}/reissue`, {});
+  const { situation, history, etaAt } = await guest.next(inStatus('available'));
+  assert.deepEqual([situation, history, etaAt], ['finding_new_courier', [], null]);
+
+  await (await onDuty(server)).bringTo(successor, 'accepted');
+  assert.equal((await guest.next(inStatus('accepted'))).situation, null);
+  assert.ok(!guest.received.some(inStatus('cancelled')));
 });
 
 test('an order takes only so many listeners, and one that leaves frees a place', async (t) => {

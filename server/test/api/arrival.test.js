@@ -1,0 +1,179 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { guestPoint } from '../../../rules/index.js';
+import { MINUTE } from '../../common/time.js';
+import { succeeding } from '../support/client.js';
+import { iso } from '../support/setup.js';
+import { stoppedScene } from '../support/stoppedScene.js';
+
+/** With no map and nothing learned, the metres of straight line that take a minute. */
+const MIN = 250 / 1.4;
+
+async function guests(t, options) {
+  const scene = await stoppedScene(t, options);
+  const { server, courier, spot, tap, taken, track } = scene;
+  const minutesTo = (time) => Math.round(((Date.parse(time) - server.clock.now()) / MINUTE) * 10) / 10;
+  return {
+    ...scene,
+    minutesTo,
+    eta: async (order) => minutesTo((await track(order)).etaAt),
+    move: (north, fields) => succeeding(courier.call('POST', '/me/position', { ...spot(north), ...fields })),
+    async carrying(...doors) {
+      const orders = [];
+      for (const north of doors) orders.push(await taken(north));
+      for (const status of ['at_venue', 'picked_up'])
+        for (const order of orders) await tap(0.01, order, status);
+      return orders;
+    },
+  };
+}
+
+test('with the phone silent the time counts down, and once overdue there is no news', async (t) => {
+  const { carrying, after, eta, track, move, server } = await guests(t);
+  const [order] = await carrying(10 * MIN);
+  const pickedUpAt = iso(server.clock.now());
+  const told = [];
+  for (const minutes of [0, 4, 4, 3]) {
+    after(minutes);
+    told.push([await eta(order), (await track(order)).situation]);
+  }
+  assert.deepEqual(told, [
+    [10, null],
+    [6, null],
+    [2, null],
+    [0.5, 'no_news'],
+  ]);
+  assert.equal((await track(order)).updatedAt, pickedUpAt);
+
+  await move(8 * MIN);
+  after(4);
+  assert.equal((await track(order)).situation, null);
+  after(1);
+  assert.equal((await track(order)).situation, 'no_news');
+});
+
+test('the window holds the estimate, and narrows as the courier nears', async (t) => {
+  const { carrying, move, after, track, minutesTo } = await guests(t);
+  const [order] = await carrying(10 * MIN);
+  const windows = [];
+  for (const done of [0, 6, 10]) {
+    after(1);
+    await move(done * MIN);
+    const { etaFrom, etaAt, etaTo } = await track(order);
+    windows.push([etaFrom, etaAt, etaTo].map(minutesTo));
+  }
+  assert.deepEqual(windows, [
+    [7, 10, 15],
+    [2.8, 4, 6],
+    [0.5, 0.5, 1.5],
+  ]);
+});
+
+test('a coarse position changes nothing', async (t) => {
+  const { carrying, move, after, track } = await guests(t);
+  const [order] = await carrying(10 * MIN);
+  after(1);
+  await move(5 * MIN, { accuracy: 20 });
+  const before = await track(order);
+  after(1);
+  await move(-9 * MIN, { accuracy: 2000 });
+  assert.deepEqual(await track(order), before);
+});
+
+test('the next guest counts from the last door, though no step had a position, and after its guest is erased', async (t) => {
+  const { server, carrying, tap, eta, track } = await guests(t);
+  const [first, second] = await carrying(4 * MIN, 7 * MIN);
+  assert.deepEqual(
+    [(await track(first)).stopsBefore, (await track(second)).stopsBefore, await eta(second)],
+    [0, 1, 9],
+  );
+  await tap(20, first, 'at_guest');
+  await tap(2, first, 'delivered');
+  assert.deepEqual([(await track(second)).stopsBefore, await eta(second)], [0, 3]);
+
+  await server.dispatch('DELETE', `/dispatch/orders/${first.id}/guest`);
+  assert.equal((await track(first)).status, 'delivered');
+  assert.ok((await eta(second)) <= 7);
+});
+
+test('an order left at a stop does not pin the courier there', async (t) => {
+  const { carrying, taken, tap, move, after, eta, track } = await guests(t);
+  const [left, near] = await carrying(-4 * MIN, 10 * MIN);
+  const waiting = await taken(-2 * MIN);
+  await tap(0, waiting, 'at_venue');
+  await tap(4, left, 'at_guest');
+  assert.equal((await track(left)).courierLeft, false);
+  after(14);
+  await move(10 * MIN - 55);
+  assert.deepEqual([await eta(near), (await track(near)).stopsBefore], [0.5, 0]);
+  assert.deepEqual([await eta(waiting), (await track(waiting)).stopsBefore], [17.3, 1]);
+  assert.equal((await track(left)).courierLeft, true);
+});
+
+test('the sequence follows a courier who goes to the farther guest first', async (t) => {
+  const { carrying, move, after, eta, track } = await guests(t);
+  const [near, far] = await carrying(-3 * MIN, 12 * MIN);
+  assert.equal((await track(far)).stopsBefore, 1);
+  after(3);
+  await move(3 * MIN);
+  assert.deepEqual([await eta(far), await eta(near), (await track(near)).stopsBefore], [9, 26, 1]);
+});
+
+test('at the door the time is that of the arrival, and a report says only that the guest is unreachable', async (t) => {
+  const { courier, carrying, tap, after, track } = await guests(t);
+  const [order, next] = await carrying(4 * MIN, 9 * MIN);
+  const report = (await courier.report(order, { reason: 'guest_unreachable', comment: 'Rude' })).body;
+  assert.equal((await track(order)).situation, null);
+  await tap(4, order, 'at_guest');
+  after(30);
+  const told = await track(order);
+  const arrival = told.history.at(-1).at;
+  assert.deepEqual(
+    [told.etaAt, told.etaFrom, told.etaTo, told.late, told.situation],
+    [arrival, arrival, arrival, false, 'guest_unreachable'],
+  );
+  assert.doesNotMatch(JSON.stringify([told, await track(next)]), /Rude/);
+
+  await succeeding(courier.call('DELETE', `/reports/${report.id}`));
+  assert.equal((await track(order)).situation, null);
+});
+
+test('a wait for the kitchen holds the time still, and is called a wait for the venue', async (t) => {
+  const { server, courier, taken, tap, move, after, eta, track } = await guests(t);
+  const order = await taken(5 * MIN, { readyAt: iso(server.clock.now() + 12 * MINUTE) });
+  await tap(2, order, 'at_venue');
+  const told = [];
+  for (const minutes of [0, 5, 6]) {
+    after(minutes);
+    await move(10);
+    told.push([await eta(order), (await track(order)).situation]);
+  }
+  assert.deepEqual(told, [
+    [18, 'waiting_for_venue'],
+    [13, 'waiting_for_venue'],
+    [7, null],
+  ]);
+
+  await courier.report(order, { reason: 'venue_delay' });
+  assert.equal((await track(order)).situation, 'waiting_for_venue');
+  await tap(1, order, 'picked_up');
+  assert.equal((await track(order)).situation, null);
+});
+
+test("with a map, the time is the route's, and follows a corrected address", async (t) => {
+  const { server, courier, carrying, spot, track } = await guests(t, { streets: true });
+  const [order] = await carrying(-600);
+  for (const door of [guestPoint(order), spot(400)]) {
+    await server.dispatch('PATCH', `/dispatch/orders/${order.id}`, {
+      guestLat: door.lat,
+      guestLon: door.lon,
+    });
+    const route = await courier.get(
+      `/route?from=${order.venue.lat},${order.venue.lon}&to=${door.lat},${door.lon}`,
+    );
+    assert.equal(route.estimated, false);
+    assert.ok(
+      Math.abs(Date.parse((await track(order)).etaAt) - server.clock.now() - route.seconds * 1000) < 1000,
+    );
+  }
+});
