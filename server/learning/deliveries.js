@@ -29,7 +29,7 @@ const readStepsAtStops = (db, courierId, since) =>
   db
     .selectFrom('orders')
     .innerJoin('statusEvents as step', 'step.orderId', 'orders.id')
-    .select(['orderId', 'step.status', 'at', 'clamped', 'byDispatch', 'endedAt', 'readyAt'])
+    .select(['orderId', 'step.status', 'at', 'tappedAt', 'clamped', 'byDispatch', 'endedAt', 'readyAt'])
     .select(['venueId', 'venueLat', 'venueLon', 'guestLat', 'guestLon', 'guestErasedAt'])
     .where('orders.id', 'in', (eb) => {
       const own = eb.selectFrom('orders').select('id').where('courierId', '=', courierId);

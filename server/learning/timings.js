@@ -6,11 +6,14 @@ import { venuePoint } from '../orders/views.js';
 const SHORTEST_RIDE_METERS = 100;
 const SHORTEST_RIDE_MS = 30 * SECOND;
 const TOP_METERS_PER_SECOND = 35;
+/** A phone whose clock is a moment fast has every step clamped, by too little to matter. */
+const CLOCK_SLACK_MS = 2 * SECOND;
 
 const isAtVenue = ({ status }) => status === 'at_venue' || status === 'picked_up';
 const placeOf = (step) => (isAtVenue(step) ? venuePoint(step) : step.guestErasedAt ? null : guestPoint(step));
-const isOwnTap = (step) => !step.clamped && !step.byDispatch;
-const between = (start, end) => (start && isOwnTap(start) && isOwnTap(end) ? end.at - start.at : null);
+const isTrueTap = ({ byDispatch, clamped, at, tappedAt }) =>
+  !byDispatch && (!clamped || Math.abs(tappedAt - at) <= CLOCK_SLACK_MS);
+const between = (start, end) => (start && isTrueTap(start) && isTrueTap(end) ? end.at - start.at : null);
 
 /** From the later of arrival and `readyAt`. Only the first pickup of a visit has a wait. */
 function waitBefore(steps, index) {

@@ -110,7 +110,7 @@ test('steps tapped together, clamped, or confirmed by dispatch teach nothing', a
   await tap(1, clamped, 'at_venue');
   await tap(9, clamped, 'picked_up', { at: iso(server.clock.now() + DAY) });
   await tap(20, clamped, 'at_guest');
-  await tap(4, clamped, 'delivered');
+  await tap(4, clamped, 'delivered', { at: iso(server.clock.now() + 4 * MINUTE + 50) });
 
   await tap(1, confirmed, 'at_venue');
   await tap(9, confirmed, 'picked_up');
