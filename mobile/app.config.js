@@ -24,11 +24,10 @@ const hasFirebase = Boolean(GOOGLE_SERVICES_JSON);
 const firebasePlugins = [
   ['@react-native-firebase/app', { ios: { disableSPM: true } }],
   '@react-native-firebase/crashlytics',
-  [
-    'expo-build-properties',
-    { ios: { useFrameworks: 'static', forceStaticLinking: ['RNFBApp', 'RNFBCrashlytics'] } },
-  ],
 ];
+const firebaseLinking = { useFrameworks: 'static', forceStaticLinking: ['RNFBApp', 'RNFBCrashlytics'] };
+
+const androidPermissions = (...names) => names.map((name) => `android.permission.${name}`);
 
 export default {
   name: 'Courier',
@@ -45,8 +44,12 @@ export default {
     adaptiveIcon: { foregroundImage: './assets/mark.png', backgroundColor: BRAND },
     // Guests' addresses and unsent steps must not travel to another phone in a backup.
     allowBackup: false,
-    blockedPermissions: ['READ_EXTERNAL_STORAGE', 'WRITE_EXTERNAL_STORAGE'].map(
-      (name) => `android.permission.${name}`,
+    // Lets the 5-minute warning come on time, where the system grants it.
+    permissions: androidPermissions('SCHEDULE_EXACT_ALARM'),
+    blockedPermissions: androidPermissions(
+      'READ_EXTERNAL_STORAGE',
+      'WRITE_EXTERNAL_STORAGE',
+      'SYSTEM_ALERT_WINDOW',
     ),
   },
   web: { output: 'single', favicon: './assets/logo.png' },
@@ -61,6 +64,9 @@ export default {
   },
   plugins: [
     './plugins/withoutVendorPush.cjs',
+    './plugins/withoutDataTransfer.cjs',
+    // Built with Xcode 27, an app without scenes stops at launch. Listed before Firebase, it runs after it.
+    ['expo-build-properties', { ios: { enableSceneSupport: true, ...(hasFirebase && firebaseLinking) } }],
     ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 200, backgroundColor: BRAND }],
     [
       'expo-audio',
@@ -70,10 +76,12 @@ export default {
       'expo-location',
       {
         locationWhenInUsePermission:
-          'Your position finds orders near you and tells guests when you will arrive.',
+          'While you are on duty, also with the screen off, your position finds orders near you and tells guests when you will arrive.',
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
         motionUsagePermission: false,
+        isIosBackgroundLocationEnabled: true,
+        isAndroidForegroundServiceEnabled: true,
       },
     ],
     ['expo-notifications', { icon: './assets/mark.png', color: BRAND }],

@@ -1,10 +1,12 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { DefaultTheme, NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
+import { useState } from 'react';
 import { Platform } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 import { colors } from '../constants/theme';
 import { useSignedIn } from '../hooks/account/useSignIn';
 import { usePageLanguage } from '../hooks/common/usePageLanguage';
+import { useTappedOrder } from '../hooks/common/useTappedOrder';
 import { useTexts } from '../hooks/common/useTexts';
 import { EarningsScreen } from '../screens/EarningsScreen';
 import { ScheduleScreen } from '../screens/ScheduleScreen';
@@ -34,14 +36,25 @@ function MainTabs() {
   );
 }
 
-/** Signing out unmounts every screen, so nothing of one courier's is left for the next. */
-export function Navigation() {
+function SignedIn() {
   const { t } = useTexts();
-  usePageLanguage();
-  if (!useSignedIn()) return <SignInScreen />;
+  const navigation = useNavigationContainerRef();
+  const [ready, setReady] = useState(false);
+  useTappedOrder(ready ? navigation : null);
   return (
-    <NavigationContainer theme={THEME} documentTitle={{ formatter: () => t('appName') }}>
+    <NavigationContainer
+      ref={navigation}
+      onReady={() => setReady(true)}
+      theme={THEME}
+      documentTitle={{ formatter: () => t('appName') }}
+    >
       <MainTabs />
     </NavigationContainer>
   );
+}
+
+/** Signing out unmounts every screen, so nothing of one courier's is left for the next. */
+export function Navigation() {
+  usePageLanguage();
+  return useSignedIn() ? <SignedIn /> : <SignInScreen />;
 }

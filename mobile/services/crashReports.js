@@ -5,6 +5,15 @@ function startCrashlytics() {
   // eslint-disable-next-line @typescript-eslint/no-require-imports
   const { getCrashlytics, recordError } = require('@react-native-firebase/crashlytics');
   const crashlytics = getCrashlytics();
+  // Crashlytics listens to a Promise library that Hermes doesn't use.
+  globalThis.HermesInternal?.enablePromiseRejectionTracker?.({
+    allRejections: true,
+    onUnhandled(_id, error) {
+      crashReports.record(error);
+      // This takes the place of React Native's own tracker, which shows them in development.
+      if (__DEV__) console.error(error);
+    },
+  });
   return (error) => recordError(crashlytics, error);
 }
 
@@ -12,7 +21,7 @@ const send = HAS_FIREBASE ? startCrashlytics() : () => {};
 
 /** Keeps the error's name and stack frames. Its message and fields could quote a guest or a token. */
 function stripped(error) {
-  const clean = new Error(error?.name ?? 'Error');
+  const clean = new Error(error instanceof Error ? error.name : 'Error');
   const frames = String(error?.stack)
     .replace(error?.message, '')
     .split('\n')

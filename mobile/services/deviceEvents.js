@@ -1,3 +1,4 @@
+import { dequal } from 'dequal';
 import { addNetworkStateListener } from 'expo-network';
 import { AppState } from 'react-native';
 
@@ -16,7 +17,13 @@ export const appState = {
 export const network = {
   /** A hint that trying again may pay. What the phone believes about being online is left out. */
   onChange(onChange) {
-    const subscription = addNetworkStateListener(() => onChange());
+    let last;
+    const subscription = addNetworkStateListener((state) => {
+      // Android repeats the same state at every change of signal strength.
+      if (dequal(state, last)) return;
+      last = state;
+      onChange();
+    });
     return () => subscription.remove();
   },
 };

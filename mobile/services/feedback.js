@@ -7,8 +7,8 @@ let player;
 async function playChime() {
   if (!player) {
     player = createAudioPlayer(chime);
-    // A courier's music or spoken directions carry on.
-    await setAudioModeAsync({ interruptionMode: 'mixWithOthers' });
+    // A courier's music or spoken directions carry on. Whatever its docs say, iOS obeys the mute switch by default.
+    await setAudioModeAsync({ interruptionMode: 'mixWithOthers', playsInSilentMode: true });
   }
   await player.seekTo(0);
   player.play();

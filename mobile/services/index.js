@@ -5,6 +5,7 @@ import { createApi } from './api';
 import { clock } from './clock';
 import { crashReports } from './crashReports';
 import { appState, network } from './deviceEvents';
+import { dutyTask } from './dutyTask';
 import { feedback } from './feedback';
 import { keychain } from './keychain';
 import { links } from './links';
@@ -23,6 +24,7 @@ export const services = {
   appState,
   clock,
   crashReports,
+  dutyTask,
   feedback,
   keychain,
   links,

@@ -1,43 +1,23 @@
-import {
-  getForegroundPermissionsAsync,
-  PermissionStatus,
-  requestForegroundPermissionsAsync,
-} from 'expo-location';
+import { getForegroundPermissionsAsync, requestForegroundPermissionsAsync } from 'expo-location';
+import { toFix } from './fix';
 import { watchFixes } from './locationFixes';
+import { permissionAccess } from './permissionAccess';
 
 const RETRY_MS = 5000;
 
-const isGranted = (asking) =>
-  asking.then(
-    ({ status }) => status === PermissionStatus.GRANTED,
-    () => false,
-  );
-
 export const location = {
-  requestPermission: () => isGranted(requestForegroundPermissionsAsync()),
+  readPermission: () => permissionAccess(getForegroundPermissionsAsync()),
+  requestPermission: () => permissionAccess(requestForegroundPermissionsAsync()),
 
-  /** Reports the permission, then fixes for as long as it holds. Returns the function that stops it. */
-  watch({ onFix, onPermission }) {
+  /** Frequent fixes, in front only. `mayAsk` lets Android offer to switch location on. Returns its stop. */
+  watch({ onFix, mayAsk }) {
     let stopped = false;
     let subscription;
     let retryTimer;
 
-    async function start({ mayAsk }) {
-      const granted = await isGranted(getForegroundPermissionsAsync());
-      if (!stopped) onPermission(granted);
-      if (stopped || !granted) return;
+    async function start(options) {
       try {
-        subscription = await watchFixes(
-          ({ coords, timestamp }) =>
-            stopped ||
-            onFix({
-              lat: coords.latitude,
-              lon: coords.longitude,
-              accuracy: coords.accuracy ?? undefined,
-              takenAt: timestamp,
-            }),
-          { mayAsk },
-        );
+        subscription = await watchFixes((found) => stopped || onFix(toFix(found)), options);
         if (stopped) subscription.remove();
       } catch {
         // Location is switched off, and can be switched on without the app leaving the front.
@@ -45,7 +25,7 @@ export const location = {
       }
     }
 
-    start({ mayAsk: true });
+    start({ mayAsk });
     return () => {
       stopped = true;
       clearTimeout(retryTimer);

@@ -1,8 +1,12 @@
 import * as Notifications from 'expo-notifications';
 import { textsFor } from '../locales';
+import { createQueue } from '../utils/createQueue';
 import { crashReports } from './crashReports';
+import { permissionAccess } from './permissionAccess';
 
-const channelId = 'orders';
+/** Android's channels and their vibrations. Once made, only a channel's name can change: the rest needs a new id. */
+const CHANNELS = { offers: [0, 200, 150, 200], ownOrders: [0, 600, 200, 600] };
+const RETIRED_CHANNEL = 'orders';
 const WARNING_PREFIX = 'deadline-';
 
 Notifications.setNotificationHandler({
@@ -15,48 +19,71 @@ Notifications.setNotificationHandler({
 });
 
 /** Does nothing on iOS. Android 13 asks for permission only once a channel exists. */
-const createChannel = (language) =>
-  Notifications.setNotificationChannelAsync(channelId, {
-    name: textsFor(language).t('tabs.orders'),
-    importance: Notifications.AndroidImportance.HIGH,
-  });
+async function createChannels(language) {
+  await Notifications.deleteNotificationChannelAsync(RETIRED_CHANNEL);
+  for (const [id, vibrationPattern] of Object.entries(CHANNELS)) {
+    await Notifications.setNotificationChannelAsync(id, {
+      name: textsFor(language).t(`channel.${id}`),
+      importance: Notifications.AndroidImportance.HIGH,
+      enableVibrate: true,
+      vibrationPattern,
+    });
+  }
+}
 
-async function schedule({ identifier, kind, code, language }, trigger) {
-  await createChannel(language);
+/** A locked phone shows these to anybody, so they name an order by its code or venue, and never its guest. */
+async function schedule({ id, kind, orderId, code, venue, dueAt, language }, trigger) {
+  const { t, format } = textsFor(language);
+  await createChannels(language);
   await Notifications.scheduleNotificationAsync({
-    identifier,
-    content: { title: textsFor(language).t(`notification.${kind}`, { code }), sound: true },
-    trigger: { ...trigger, channelId },
+    identifier: id,
+    content: {
+      title: t(`notification.${kind}`, { code, venue, time: dueAt && format.time(dueAt) }),
+      data: { orderId },
+      sound: true,
+    },
+    trigger: { ...trigger, channelId: kind === 'offered' ? 'offers' : 'ownOrders' },
   });
 }
 
 async function replaceWarnings(warnings) {
   await Notifications.cancelAllScheduledNotificationsAsync();
   for (const { request } of await Notifications.getPresentedNotificationsAsync()) {
-    const stillHolds = warnings.some(({ id }) => WARNING_PREFIX + id === request.identifier);
+    const stillHolds = warnings.some(({ orderId }) => WARNING_PREFIX + orderId === request.identifier);
     if (request.identifier.startsWith(WARNING_PREFIX) && !stillHolds) {
       await Notifications.dismissNotificationAsync(request.identifier);
     }
   }
-  for (const { id, code, language, inSeconds } of warnings.filter((warning) => warning.inSeconds > 0)) {
-    // An interval, not a date, since the phone's clock may be hours out.
-    const trigger = { type: Notifications.SchedulableTriggerInputTypes.TIME_INTERVAL, seconds: inSeconds };
-    await schedule({ identifier: WARNING_PREFIX + id, kind: 'deadline', code, language }, trigger);
+  for (const warning of warnings.filter(({ inSeconds }) => inSeconds > 0)) {
+    await schedule(
+      { ...warning, id: WARNING_PREFIX + warning.orderId, kind: 'deadline' },
+      // An interval, not a date, since the phone's clock may be hours out.
+      { type: Notifications.SchedulableTriggerInputTypes.TIME_INTERVAL, seconds: warning.inSeconds },
+    );
   }
 }
 
-let latest = Promise.resolve();
-const inTurn = (work) => (latest = latest.then(work).catch(crashReports.record));
+const queue = createQueue();
+const inTurn = (work) => queue(work).catch(crashReports.record);
 
 /** Local notifications only. The app never asks for a vendor's push token. */
 export const notifications = {
-  requestPermission: () =>
-    createChannel('system')
-      .then(() => Notifications.requestPermissionsAsync())
-      .then(
-        ({ granted }) => granted,
-        () => false,
-      ),
-  show: (notice) => inTurn(() => schedule({ ...notice, identifier: notice.kind })),
+  readPermission: () => permissionAccess(Notifications.getPermissionsAsync()),
+  requestPermission: (language) =>
+    permissionAccess(createChannels(language).then(() => Notifications.requestPermissionsAsync())),
+  show: (notice) => inTurn(() => schedule(notice)),
+  withdraw: (id) => inTurn(() => Notifications.dismissNotificationAsync(id)),
   setDeadlineWarnings: (warnings) => inTurn(() => replaceWarnings(warnings)),
+
+  /** Calls back with the order of each tapped notification, also the one that launched the app. */
+  onTap(onOrder) {
+    function take(response) {
+      Notifications.clearLastNotificationResponse();
+      const orderId = response?.notification.request.content.data?.orderId;
+      if (orderId) onOrder(orderId);
+    }
+    take(Notifications.getLastNotificationResponse());
+    const subscription = Notifications.addNotificationResponseReceivedListener(take);
+    return () => subscription.remove();
+  },
 };

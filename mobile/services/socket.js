@@ -1,22 +1,39 @@
 import { backoffMs } from '../utils/backoff.js';
+import { startStopwatch } from '../utils/stopwatch.js';
 
 const PING_MS = 4000;
 /** Added to the ping interval, this finds a dead link within 9 seconds. */
 const ANSWER_MS = 5000;
+const OPENING_MS = 9000;
 const SESSION_ENDED = 4401;
 
-/** A WebSocket that signs in, notices silence and reconnects, until `close()`. */
-export function connectSocket({ url, token, onReady, onEvent, onDown }) {
+/**
+ * A WebSocket that signs in, notices silence and reconnects, until `close()`. Only an unanswered question
+ * counts as silence, so timers that fire late, after a pause, don't give up a sound link.
+ */
+export function connectSocket({ url, token, clock, onReady, onEvent, onTime, onDown }) {
   let socket = null;
   let failures = 0;
+  // A stopwatch for each question that the server has yet to answer.
+  let questions = [];
+  let awaited = null;
   let pingTimer;
-  let silenceTimer;
   let retryTimer;
+
+  function expectWord(withinMs) {
+    awaited ??= { withinMs, elapsed: startStopwatch(clock), timer: setTimeout(lose, withinMs) };
+  }
+
+  function stopExpecting() {
+    clearTimeout(awaited?.timer);
+    awaited = null;
+  }
 
   function close() {
     clearInterval(pingTimer);
-    clearTimeout(silenceTimer);
     clearTimeout(retryTimer);
+    stopExpecting();
+    questions = [];
     if (!socket) return;
     socket.onopen = socket.onmessage = socket.onclose = null;
     socket.close();
@@ -29,40 +46,46 @@ export function connectSocket({ url, token, onReady, onEvent, onDown }) {
     onDown({ sessionEnded: event?.code === SESSION_ENDED });
   }
 
-  function expectWord() {
-    clearTimeout(silenceTimer);
-    silenceTimer = setTimeout(lose, PING_MS + ANSWER_MS);
+  function ask(message) {
+    questions.push(startStopwatch(clock));
+    expectWord(ANSWER_MS);
+    socket.send(JSON.stringify(message));
   }
 
+  const ping = () => ask({ type: 'ping' });
+
   function hear({ data }) {
-    expectWord();
+    stopExpecting();
     const message = JSON.parse(data);
-    if (message.type === 'ready') {
-      failures = 0;
-      pingTimer = setInterval(() => socket.send(JSON.stringify({ type: 'ping' })), PING_MS);
-      onReady();
-    } else if (message.type !== 'pong') {
-      onEvent(message);
-    }
+    if (message.type !== 'ready' && message.type !== 'pong') return onEvent(message);
+
+    const roundTrip = questions.shift();
+    if (message.serverTime && roundTrip) onTime(message.serverTime, roundTrip());
+    if (message.type === 'pong') return;
+    failures = 0;
+    pingTimer = setInterval(ping, PING_MS);
+    onReady();
   }
 
   function open() {
     close();
     socket = new WebSocket(url);
-    socket.onopen = () => socket.send(JSON.stringify({ token }));
+    socket.onopen = () => ask({ token });
     socket.onmessage = hear;
     socket.onclose = lose;
     // A close follows every error.
     socket.onerror = () => {};
-    expectWord();
+    expectWord(OPENING_MS);
   }
 
   open();
   return {
     close,
-    /** Skips the rest of the wait before the next attempt. */
+    /** Does at once what the timers would do next: gives up a silent link, reconnects, or pings. */
     hurry() {
+      if (awaited && awaited.elapsed() >= awaited.withinMs) lose();
       if (!socket) open();
+      else if (!awaited) ping();
     },
   };
 }

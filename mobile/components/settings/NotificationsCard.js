@@ -1,12 +1,13 @@
 import { useNotificationSetting } from '../../hooks/account/usePreferences';
 import { useTexts } from '../../hooks/common/useTexts';
+import { Button } from '../common/Button';
 import { Card } from '../common/Card';
 import { SwitchRow } from '../common/SwitchRow';
 import { SystemSettingsBanner } from './SystemSettingsBanner';
 
 export function NotificationsCard() {
   const { t } = useTexts();
-  const { on, blocked, toggle } = useNotificationSetting();
+  const { on, blocked, toggle, turnOff } = useNotificationSetting();
   return (
     <Card>
       <SwitchRow
@@ -16,7 +17,15 @@ export function NotificationsCard() {
         on={on}
         onPress={toggle}
       />
-      {blocked && <SystemSettingsBanner title={t('settings.notificationsBlocked')} />}
+      {blocked && (
+        <>
+          <SystemSettingsBanner
+            title={t('settings.notificationsBlocked')}
+            lines={[t('notification.blocked')]}
+          />
+          <Button kind="quiet" label={t('notification.silence')} onPress={turnOff} />
+        </>
+      )}
     </Card>
   );
 }

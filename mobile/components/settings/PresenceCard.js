@@ -4,6 +4,7 @@ import { Banner } from '../common/Banner';
 import { Card } from '../common/Card';
 import { SwitchRow } from '../common/SwitchRow';
 import { SystemSettingsBanner } from './SystemSettingsBanner';
+import { TrackingNote } from './TrackingNote';
 
 export function PresenceCard() {
   const { t, format } = useTexts();
@@ -24,6 +25,7 @@ export function PresenceCard() {
         onPress={toggle}
       />
       {problem ? <Problem title={t(`settings.problem.${problem}`)} /> : null}
+      {problem !== 'locationNeeded' && <TrackingNote />}
     </Card>
   );
 }

@@ -4,12 +4,12 @@ import { Banner } from '../common/Banner';
 import { Button } from '../common/Button';
 
 /** For a permission that only the system's settings can give. */
-export function SystemSettingsBanner({ title }) {
+export function SystemSettingsBanner({ title, lines }) {
   const { t } = useTexts();
   const { openSystemSettings } = useLinks();
   return (
     <>
-      <Banner title={title} />
+      <Banner title={title} lines={lines} />
       <Button
         role="link"
         kind="secondary"

@@ -1,17 +1,19 @@
-import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { allowNotifications, setPreference } from '../../store/device/preferences';
 
+/** The switch is on only if the system agrees. Without that, the preference still governs the chime in front. */
 export function useNotificationSetting() {
   const dispatch = useDispatch();
-  const on = useSelector(({ device }) => device.notifications);
-  const [blocked, setBlocked] = useState(false);
+  const wanted = useSelector(({ device }) => device.notifications);
+  const access = useSelector(({ device }) => device.notificationAccess);
+  const on = wanted && access === 'granted';
+  const turnOff = () => dispatch(setPreference('notifications', false));
 
-  async function toggle() {
-    dispatch(setPreference('notifications', !on));
-    setBlocked(!on && !(await dispatch(allowNotifications())));
+  function turnOn() {
+    dispatch(setPreference('notifications', true));
+    dispatch(allowNotifications());
   }
-  return { on, blocked, toggle };
+  return { on, blocked: wanted && access === 'refused', toggle: on ? turnOff : turnOn, turnOff };
 }
 
 export function useLanguageSetting() {

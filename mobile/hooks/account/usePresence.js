@@ -1,23 +1,58 @@
+import { isActive } from '@courier-delivery/rules';
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
-import { useDispatch, useSelector } from 'react-redux';
+import { useCallback, useEffect, useState } from 'react';
+import { useDispatch, useSelector, useStore } from 'react-redux';
 import { startPresence, stopPresence } from '../../store/session/presence';
+import { selectOffline } from '../../store/state/device';
+import { selectOnDuty } from '../../store/state/duty';
+import { selectOwnCopies } from '../../store/state/orderSelectors';
 import { useBusy } from '../common/useBusy';
+
+/** Whether each reason for a refused switch still holds. */
+const CAUSES = {
+  // By the server's count, which is the one that refuses.
+  activeOrders: (state) => selectOwnCopies(state).some((order) => isActive(order.status)),
+  offline: selectOffline,
+  locationNeeded: ({ device }) => device.locationDenied,
+};
+/** Nothing tells when the server's trouble is over. */
+const FAILING_MS = 10_000;
 
 export function usePresence() {
   const dispatch = useDispatch();
+  const store = useStore();
   const presence = useSelector((state) => state.session.presence);
-  const [problem, setProblem] = useState(null);
+  const on = presence !== null;
+  const [refusal, setRefusal] = useState(null);
   const [busy, run] = useBusy();
 
-  // By the time the courier is back on this screen, the reason may no longer hold.
-  useFocusEffect(useCallback(() => () => setProblem(null), []));
+  const holds = useSelector((state) => refusal?.on === on && CAUSES[refusal.problem]?.(state) !== false);
+  if (refusal && !holds) setRefusal(null);
+  useFocusEffect(useCallback(() => () => setRefusal(null), []));
+  useEffect(() => {
+    if (refusal?.problem !== 'failing') return undefined;
+    const timer = setTimeout(() => setRefusal(null), FAILING_MS);
+    return () => clearTimeout(timer);
+  }, [refusal]);
 
   const toggle = () =>
     run(async () => {
-      setProblem(null);
-      setProblem(await dispatch(presence ? stopPresence() : startPresence()));
+      setRefusal(null);
+      const problem = await dispatch(on ? stopPresence() : startPresence());
+      // A switch that stays put must say something, even if its cause is already over.
+      const over = CAUSES[problem]?.(store.getState()) === false;
+      if (problem) setRefusal({ on, problem: over ? 'failing' : problem });
     });
 
-  return { presence, problem, busy, toggle };
+  return { presence, problem: refusal?.problem, busy, toggle };
 }
+
+/** What the duty lacks: denied, approximate, failed or unsupported. Else running, or null if there is none. */
+export const useTrackingState = () =>
+  useSelector((state) => {
+    const { locationDenied, locationAccess, dutyTask } = state.device;
+    if (!selectOnDuty(state)) return null;
+    if (locationDenied) return 'denied';
+    if (locationAccess === 'approximate') return 'approximate';
+    return dutyTask === 'stopped' ? null : dutyTask;
+  });

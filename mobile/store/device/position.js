@@ -1,26 +1,34 @@
 import { isCoarse, metersBetween, placeInside } from '@courier-delivery/rules';
-import { deviceChanged, selectPosition } from '../state/device.js';
+import { startStopwatch } from '../../utils/stopwatch.js';
+import { deviceChanged, isAllowed, selectPosition } from '../state/device.js';
+import { requestPermission } from './permissions.js';
 
 const RECENT_MS = 2 * 60_000;
+/** Allowed only approximate location, an app gets a few fixes an hour. */
+const RECENT_IF_APPROXIMATE_MS = 20 * 60_000;
 const WORTH_REDRAWING_METERS = 15;
 
-/** When a fix was taken, by the server's clock. Its stamp is the phone's time or the satellites', which may differ. */
-function timeOf({ takenAt }, { clock, services }) {
-  const now = clock.now();
-  if (takenAt === undefined) return now;
-  return now - Math.round(Math.min(Math.abs(services.clock.wall() - takenAt), Math.abs(now - takenAt)));
+/** A fix is stamped with the phone's time or the satellites', and the phone's may be hours out. */
+function ageOf({ takenAt }, { clock, services }) {
+  if (takenAt === undefined) return 0;
+  return Math.min(Math.abs(services.clock.wall() - takenAt), Math.abs(clock.now() - takenAt));
 }
+
+const isRecent = (ageMs, { device }) =>
+  ageMs < (device.locationAccess === 'approximate' ? RECENT_IF_APPROXIMATE_MS : RECENT_MS);
 
 /** `point` is `{lat, lon, accuracy?, takenAt?}`. The system may begin with an old one from its cache. */
 export const takeFix = (point) => (dispatch, getState, runtime) => {
-  const at = timeOf(point, runtime);
-  if (runtime.clock.now() - at >= RECENT_MS || at < dispatch(recentFix())?.at) return;
+  const ageMs = ageOf(point, runtime);
+  if (!isRecent(ageMs, getState()) || ageMs > runtime.fix?.age()) return;
 
   const demoArea = getState().session.service?.demoArea;
   const { lat, lon } = demoArea ? placeInside(demoArea, point) : point;
   // The demo's town is where the courier is only pretended to be.
   const placed = lat !== point.lat || lon !== point.lon;
-  runtime.fix = { lat, lon, accuracy: point.accuracy, placed, at };
+  // An age and not a time, since the app's idea of the server's time can still be corrected.
+  const elapsed = startStopwatch(runtime.services.clock);
+  runtime.fix = { lat, lon, accuracy: point.accuracy, placed, age: () => ageMs + elapsed() };
 
   const position = { lat, lon, coarse: isCoarse(point.accuracy) };
   const shown = selectPosition(getState());
@@ -30,10 +38,10 @@ export const takeFix = (point) => (dispatch, getState, runtime) => {
 };
 
 /** `{lat, lon, accuracy, placed, at}` if the phone knows where it has just been, else null. Never waits for a fix. */
-export const recentFix =
-  () =>
-  (_dispatch, _getState, { fix, clock }) =>
-    fix && Math.abs(clock.now() - fix.at) < RECENT_MS ? fix : null;
+export const recentFix = () => (_dispatch, getState, runtime) => {
+  const { age, ...fix } = runtime.fix ?? {};
+  return age && isRecent(age(), getState()) ? { ...fix, at: Math.round(runtime.clock.now() - age()) } : null;
+};
 
 /** `{lat, lon, accuracy}` or `{}`, for the requests that take optional coordinates. */
 export const recentCoordinates = () => (dispatch) => {
@@ -42,8 +50,10 @@ export const recentCoordinates = () => (dispatch) => {
   return accuracy === undefined ? { lat, lon } : { lat, lon, accuracy };
 };
 
-export const allowLocation = () => async (dispatch, _getState, runtime) => {
-  const granted = await runtime.services.location.requestPermission();
-  dispatch(deviceChanged({ locationDenied: !granted }));
-  return granted;
+export const forgetPosition = () => (dispatch, _getState, runtime) => {
+  runtime.fix = null;
+  dispatch(deviceChanged({ position: null, routeStart: null }));
 };
+
+export const allowLocation = () => async (dispatch) =>
+  isAllowed(await dispatch(requestPermission('location')));

@@ -1,5 +1,6 @@
 import { isSaved } from '../disk/tidy.js';
 import { deviceChanged } from '../state/device.js';
+import { requestPermission } from './permissions.js';
 
 export const restoreDevice = () => async (dispatch, _getState, runtime) => {
   const { records } = await runtime.deviceRecords.load();
@@ -17,6 +18,4 @@ export const setPreference = (name, value) => (dispatch, _getState, runtime) => 
   });
 };
 
-/** Resolves to whether the system lets the app show notifications. */
-export const allowNotifications = () => (_dispatch, _getState, runtime) =>
-  runtime.services.notifications.requestPermission();
+export const allowNotifications = () => requestPermission('notifications');

@@ -1,55 +1,93 @@
+import { createSelector } from '@reduxjs/toolkit';
+import { atMostEvery } from '../../utils/stopwatch.js';
+import { deviceChanged } from '../state/device.js';
 import { selectChosenOffers } from '../state/offerSelectors.js';
 import { selectAssignedOrders, selectAtLimit, selectUnseenCancellations } from '../state/orderSelectors.js';
 import { selectSignedIn } from '../state/session.js';
 import { runWhile, stopAll } from './jobs.js';
 
 /** A burst of offers rings once. */
-const QUIET_AFTER_OFFER_MS = 3000;
+const QUIET_IN_FRONT_MS = 3000;
+const QUIET_OUT_OF_SIGHT_MS = 60_000;
+/** All offers share one notification. */
+const OFFER_NOTICE = 'offered';
 
-/** Calls `onNew` once for each order that joins a list, whether by socket, poll or refetch. */
-function watchArrivals(store, selectList, onNew) {
-  const seen = new Set(selectList(store.getState()).map((order) => order.id));
-  return runWhile(store, selectList, (orders) => {
-    for (const order of orders.filter(({ id }) => !seen.has(id))) {
-      seen.add(order.id);
-      onNew(order);
-    }
-  });
+const noticesOf = (kind, things) =>
+  things.map(({ id, orderId = id, code }) => ({ id: `${kind}-${id}`, kind, orderId, code }));
+
+const selectOwnNews = createSelector(
+  [selectAssignedOrders, selectUnseenCancellations],
+  (assigned, cancelled) => [...noticesOf('assigned', assigned), ...noticesOf('cancelled', cancelled)],
+);
+
+/** Alerts once to each piece of news, whether by socket, poll or refetch, and withdraws it when it ends. */
+function watchOwnNews(store, { alert, withdraw }) {
+  const idsOf = (news) => news.map(({ id }) => id);
+  let known = idsOf(selectOwnNews(store.getState()));
+  function follow(news) {
+    known.filter((id) => !idsOf(news).includes(id)).forEach((id) => withdraw(id));
+    news.filter(({ id }) => !known.includes(id)).forEach(alert);
+    known = idsOf(news);
+  }
+  return stopAll([runWhile(store, selectOwnNews, follow), () => follow([])]);
 }
 
-/** Rings for fresh orders only, not for old ones that a filter or a move has brought into view. */
-function watchFreshOffers(store, clock, onFresh) {
+/** Alerts to fresh offers only, not to old ones that a filter or a move has brought into view. */
+function watchFreshOffers(store, { alert, withdraw }, clock) {
+  const mayRing = atMostEvery(QUIET_IN_FRONT_MS, clock);
+  const mayNotify = atMostEvery(QUIET_OUT_OF_SIGHT_MS, clock);
+  const publishedAt = (offer) => Date.parse(offer.createdAt);
   let freshAfter = store.serverNow();
-  let rangAt = -Infinity;
-  return runWhile(store, selectChosenOffers, (offers) => {
-    const newest = Math.max(...offers.map((offer) => Date.parse(offer.createdAt)));
-    if (newest <= freshAfter) return;
-    freshAfter = newest;
-    if (selectAtLimit(store.getState()) || clock.monotonic() - rangAt < QUIET_AFTER_OFFER_MS) return;
-    rangAt = clock.monotonic();
-    onFresh();
-  });
-}
+  let notifiedId;
 
-export function announceNewOrders(store, { clock, feedback, notifications }) {
-  function alert(kind, code) {
-    const { device } = store.getState();
-    if (!device.notifications) return;
-    if (device.inFront) feedback.ring();
-    else notifications.show({ kind, code, language: device.language });
+  function withdrawOffer() {
+    if (notifiedId) withdraw(OFFER_NOTICE);
+    notifiedId = undefined;
   }
 
+  function follow({ offers, inFront }) {
+    if (inFront || !offers.some(({ id }) => id === notifiedId)) withdrawOffer();
+    const fresh = offers.filter((offer) => publishedAt(offer) > freshAfter);
+    // Out of sight the list isn't there to be seen, so an offer in the quiet time waits for a later beat.
+    if (fresh.length === 0 || !(inFront || mayNotify())) return;
+    freshAfter = Math.max(...fresh.map(publishedAt));
+    if (selectAtLimit(store.getState()) || (inFront && !mayRing())) return;
+
+    const [{ id: orderId, venue }] = fresh;
+    if (!inFront) notifiedId = orderId;
+    alert({ id: OFFER_NOTICE, kind: 'offered', orderId, venue: venue.name });
+  }
+
+  const selectKey = (state) => {
+    const { inFront, beats } = state.device;
+    return { offers: selectChosenOffers(state), inFront, beats };
+  };
+  return stopAll([runWhile(store, selectKey, follow), withdrawOffer]);
+}
+
+/** A chime in front, and a notification out of sight. */
+export function announceNews(store, { clock, feedback, notifications }) {
+  const voice = {
+    withdraw: notifications.withdraw,
+    alert(notice) {
+      const { device } = store.getState();
+      if (!device.notifications) return;
+      if (device.inFront) feedback.ring();
+      else notifications.show({ ...notice, language: device.language });
+    },
+  };
+
   return stopAll([
-    runWhile(store, selectSignedIn, () =>
-      stopAll([
-        watchArrivals(store, selectAssignedOrders, ({ code }) => alert('assigned', code)),
-        watchArrivals(store, selectUnseenCancellations, ({ code }) => alert('cancelled', code)),
-      ]),
-    ),
+    runWhile(store, selectSignedIn, () => watchOwnNews(store, voice)),
     runWhile(
       store,
       (state) => state.offers.status !== 'loading',
-      () => watchFreshOffers(store, clock, () => alert('offered')),
+      () => watchFreshOffers(store, voice, clock),
     ),
   ]);
 }
+
+export const followTaps = (store, { notifications }) =>
+  runWhile(store, selectSignedIn, () =>
+    notifications.onTap((tappedOrderId) => store.dispatch(deviceChanged({ tappedOrderId }))),
+  );

@@ -6,7 +6,7 @@ import { runWhile } from './jobs.js';
 const selectWanted = createSelector(
   [selectActiveOrders, ({ device }) => device.notifications, ({ device }) => device.language],
   (orders, on, language) =>
-    on ? orders.map(({ id, code, deadlineAt }) => ({ id, code, deadlineAt, language })) : [],
+    on ? orders.map(({ id, code, deadlineAt }) => ({ orderId: id, code, dueAt: deadlineAt, language })) : [],
 );
 
 /** Keeps one scheduled notification for each active order. It also runs under the background task. */
@@ -15,9 +15,9 @@ export function keepDeadlineWarnings(store, { clock, services }) {
     store,
     (state) => state.session.status !== 'starting' && selectWanted(state),
     (wanted) => {
-      const warnings = wanted.map(({ deadlineAt, ...warning }) => ({
+      const warnings = wanted.map((warning) => ({
         ...warning,
-        inSeconds: Math.round((Date.parse(deadlineAt) - clock.now()) / 1000) - WARNING_SECONDS,
+        inSeconds: Math.round((Date.parse(warning.dueAt) - clock.now()) / 1000) - WARNING_SECONDS,
       }));
       services.notifications.setDeadlineWarnings(warnings);
     },

@@ -1,7 +1,8 @@
 import { restoreSession } from '../session/signIn.js';
-import { announceNewOrders } from './announcements.js';
+import { followTaps } from './announcements.js';
 import { followDevice, retryWhatFailed } from './catchUp.js';
 import { stopAll } from './jobs.js';
+import { followPermissions } from './permissions.js';
 import { followPosition } from './position.js';
 import { receivePushes } from './push.js';
 import { followServerEvents } from './serverEvents.js';
@@ -10,8 +11,9 @@ const JOBS = [
   followDevice,
   followServerEvents,
   retryWhatFailed,
+  followPermissions,
   followPosition,
-  announceNewOrders,
+  followTaps,
   receivePushes,
 ];
 

@@ -1,9 +1,9 @@
 import { MAX_OFFERS_LISTED, metersBetween } from '@courier-delivery/rules';
 import { recentFix, takeFix } from '../device/position.js';
 import { accountThunk } from '../runtime/accountThunk.js';
-import { deviceChanged, selectPosition } from '../state/device.js';
+import { deviceChanged, selectMayLocate, selectPosition } from '../state/device.js';
+import { selectDelivering, selectOnDuty } from '../state/duty.js';
 import { selectKnownOffers } from '../state/offerSelectors.js';
-import { selectActiveOrders } from '../state/orderSelectors.js';
 import { selectPresenceOn } from '../state/session.js';
 import { refreshOffers } from '../sync/refresh.js';
 import { every, runWhile, stopAll } from './jobs.js';
@@ -12,27 +12,37 @@ const REPORT_MS = 15_000;
 const REFETCH_AFTER_METERS = 100;
 const REFILL_MS = 2000;
 
-const isDelivering = (state) => state.device.inFront && selectActiveOrders(state).length > 0;
+const isDelivering = (state) => state.device.inFront && selectDelivering(state);
 const isChoosing = (state) => state.device.inFront && selectPresenceOn(state);
 
-const reportPosition = () =>
+export const reportPosition = () =>
   accountThunk(async ({ call, dispatch }) => {
     const fix = dispatch(recentFix());
-    if (fix)
-      await call({
-        method: 'post',
-        url: '/me/position',
-        data: { ...fix, at: new Date(fix.at).toISOString() },
-      });
+    if (!fix) return;
+    const { lat, lon, accuracy, at } = fix;
+    await call({
+      method: 'post',
+      url: '/me/position',
+      data: { lat, lon, accuracy, at: new Date(at).toISOString() },
+    });
   });
 
 function watchLocation(store, location) {
-  // After a while out of sight, the courier may be anywhere.
-  if (!store.dispatch(recentFix())) store.dispatch(deviceChanged({ position: null }));
-  return location.watch({
-    onFix: (point) => store.dispatch(takeFix(point)),
-    onPermission: (granted) => store.dispatch(deviceChanged({ locationDenied: !granted })),
-  });
+  // Android's offer to switch location on pauses the app, and so restarts the watch. Once is enough.
+  let mayAsk = true;
+  return runWhile(
+    store,
+    // A change of permission restarts the watch.
+    (state) =>
+      state.device.inFront && selectOnDuty(state) && selectMayLocate(state) && state.device.locationAccess,
+    () => {
+      // After a while with no fix, the courier may be anywhere.
+      if (!store.dispatch(recentFix())) store.dispatch(deviceChanged({ position: null }));
+      const stop = location.watch({ onFix: (fix) => store.dispatch(takeFix(fix)), mayAsk });
+      mayAsk = false;
+      return stop;
+    },
+  );
 }
 
 function refetchOffersOnMoving(store) {
@@ -50,16 +60,11 @@ function needsRefill(state) {
   return (state.offers.cutShort && known < MAX_OFFERS_LISTED) || known > 2 * MAX_OFFERS_LISTED;
 }
 
-/** Location is used only while the app is in front, and only while the courier is working. */
+/** The position in front. For the rest of the duty, see outOfSight.js. */
 export function followPosition(store, { location }) {
   const { dispatch } = store;
   return stopAll([
-    runWhile(
-      store,
-      // A change of permission restarts the watch.
-      (state) => (isDelivering(state) || isChoosing(state)) && { denied: state.device.locationDenied },
-      () => watchLocation(store, location),
-    ),
+    watchLocation(store, location),
     runWhile(store, isDelivering, () => every(REPORT_MS, () => dispatch(reportPosition()))),
     runWhile(store, isChoosing, () => refetchOffersOnMoving(store)),
     runWhile(

@@ -18,6 +18,8 @@ const applyEvent = (event) => (dispatch) => {
 const connect = (store) => (dispatch, getState, runtime) => {
   const socket = runtime.services.connectSocket({
     token: runtime.account.token,
+    clock: runtime.services.clock,
+    onTime: runtime.clock.observe,
     // Fetching after "ready" leaves no gap in which an event could be missed.
     onReady() {
       dispatch(deviceChanged({ socketUp: true }));
@@ -33,6 +35,7 @@ const connect = (store) => (dispatch, getState, runtime) => {
   });
   return stopAll([
     runWhile(store, ({ device }) => device.inFront && !device.offline, socket.hurry),
+    runWhile(store, ({ device }) => device.beats, socket.hurry),
     socket.close,
     () => dispatch(deviceChanged({ socketUp: false })),
   ]);

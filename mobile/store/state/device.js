@@ -14,6 +14,15 @@ export const deviceSlice = createSlice({
     // The position in steps that are worth a new route, so that all screens ask for the same one.
     routeStart: null,
     locationDenied: false,
+    // Null until read. Then granted, askable or refused, or for location approximate.
+    locationAccess: null,
+    notificationAccess: null,
+    // Location out of sight: stopped, running, failed or unsupported.
+    dutyTask: 'stopped',
+    // Counts the moments at which the app has woken out of sight, for jobs whose timers are paused there.
+    beats: 0,
+    tappedOrderId: null,
+    unsentSignOuts: false,
     language: 'system',
     notifications: true,
   },
@@ -30,3 +39,5 @@ export const deviceSlice = createSlice({
 export const { deviceChanged } = deviceSlice.actions;
 export const selectOffline = (state) => state.device.offline;
 export const selectPosition = (state) => state.device.position;
+export const isAllowed = (access) => access === 'granted' || access === 'approximate';
+export const selectMayLocate = (state) => isAllowed(state.device.locationAccess);

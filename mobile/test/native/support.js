@@ -1,27 +1,48 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
-import { watchPositionAsync } from 'expo-location';
+import { fireEvent, render, screen } from '@testing-library/react-native';
 import { getAllGenericPasswordServices, resetGenericPassword } from 'react-native-keychain';
-import { CENTRE, createClient } from '../../../server/test/support/client';
+import { onDuty } from '../../../e2e/support/fleet';
+import { createClient } from '../../../server/test/support/client';
 import { App } from '../../App';
 import { services } from '../../services';
 import { createStore } from '../../store/createStore';
+import { standBy } from '../../store/live/standBy';
+import { gps } from './standIns/location';
+import { tray } from './standIns/notifications';
+import { system } from './standIns/system';
 
+export { gps, system, tray };
 export const server = createClient(process.env.TEST_API_URL, process.env.TEST_DISPATCH_KEY);
 export const onServer = (order) => server.dispatch('GET', `/dispatch/orders/${order.id}`);
+
+let stopProcess;
 
 beforeEach(async () => {
   // The app runs against a real server and real timers, so its updates come outside act().
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   await AsyncStorage.clear();
   for (const service of await getAllGenericPasswordServices()) await resetGenericPassword({ service });
-  watchPositionAsync.mockImplementation(async (_options, onFix) => {
-    onFix({ coords: { latitude: CENTRE.lat, longitude: CENTRE.lon } });
-    return { remove() {} };
-  });
+  [system, gps, tray].forEach((part) => part.reset());
 });
 
-export const until = (check) => waitFor(check, { timeout: 30_000 });
+afterEach(() => {
+  system.timersFrozen = false;
+  stopProcess?.();
+});
+
+/** Repeats `check` until it doesn't throw, whether or not the app's timers are frozen. */
+export async function until(check) {
+  const giveUpAt = Date.now() + 30_000;
+  for (;;) {
+    await sleep(25);
+    try {
+      return await check();
+    } catch (error) {
+      if (Date.now() > giveUpAt) throw error;
+    }
+  }
+}
 export const sees = (text) => until(() => screen.getAllByText(text));
 
 export async function tap(testID) {
@@ -29,7 +50,28 @@ export async function tap(testID) {
   fireEvent.press(screen.getByTestId(testID));
 }
 
-export const launch = (overrides) => render(<App store={createStore({ ...services, ...overrides })} />);
+/** Starts the app as index.js does, in place of any earlier start, but mounts no screens. Returns its store. */
+export function startProcess(overrides) {
+  stopProcess?.();
+  const store = createStore({
+    ...services,
+    api: async (request) => (system.online ? services.api(request) : { kind: 'unreachable' }),
+    clock: {
+      ...services.clock,
+      wall: () => Date.now() + system.skippedMs,
+      monotonic: () => performance.now() + system.skippedMs,
+    },
+    ...overrides,
+  });
+  stopProcess = store.dispatch(standBy(store));
+  return store;
+}
+
+export function launch(overrides) {
+  const store = startProcess(overrides);
+  render(<App store={store} />);
+  return store;
+}
 
 export async function signIn({ login, password }) {
   await until(() => screen.getByTestId('login'));
@@ -42,4 +84,16 @@ export async function signIn({ login, password }) {
 export async function openHeld(order) {
   await tap('tab-assigned');
   await tap(`order-${order.id}`);
+}
+
+/** A courier with presence on, signed in and connected, who holds an order in `status` if one is given. */
+export async function startShift(status, overrides) {
+  const worker = await onDuty(server);
+  const order = status && (await worker.hold(status));
+  const store = launch(overrides);
+  await signIn(worker.courier);
+  await until(() =>
+    expect(store.getState()).toMatchObject({ device: { socketUp: true }, orders: { syncStatus: 'ready' } }),
+  );
+  return { ...worker, order, store };
 }

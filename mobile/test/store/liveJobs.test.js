@@ -4,10 +4,12 @@ import { CENTRE } from '../../../server/test/support/testServer.js';
 import { createLocalPushGateway } from '../../services/pushGateway.js';
 import { setPreference } from '../../store/device/preferences.js';
 import { goLive } from '../../store/live/goLive.js';
+import { standBy } from '../../store/live/standBy.js';
 import { selectOffersState } from '../../store/state/offerSelectors.js';
 import { refreshAll } from '../../store/sync/refresh.js';
 import { createDeliveryWorld } from '../support/deliveryWorld.js';
 import { server } from '../support/sharedServer.js';
+import { createStandInDevice } from '../support/standInDevice.js';
 
 /** The app's live jobs on a stand-in phone whose timers, socket and place in front the test controls. */
 async function goLiveHolding(t, ...holding) {
@@ -16,17 +18,23 @@ async function goLiveHolding(t, ...holding) {
     outside[name] = value;
     return () => delete outside[name];
   };
+  const device = createStandInDevice();
   const services = {
     appState: { watchFront: keep('setFront') },
     network: { onChange: keep('changeNetwork') },
-    location: { watch: keep('location') },
+    location: { ...device.location, watch: keep('location') },
     connectSocket: (handlers) => ({ close: keep('socket')(handlers), hurry() {} }),
     createPushGateway: (options) => createLocalPushGateway({ ...options, newId: () => 'id' }),
     feedback: { confirm() {}, ring: outside.ring },
-    notifications: { show: outside.show, setDeadlineWarnings: (warnings) => (outside.warnings = warnings) },
+    notifications: {
+      ...device.notifications,
+      show: outside.show,
+      setDeadlineWarnings: (warnings) => (outside.warnings = warnings),
+    },
   };
   const world = await createDeliveryWorld(server, holding, { services });
   t.mock.timers.enable({ apis: ['setTimeout', 'setInterval'] });
+  t.after(world.app.dispatch(standBy(world.app)));
   t.after(world.app.dispatch(goLive(world.app)));
 
   /** Resolves to the requests that `act` led to. */
@@ -70,11 +78,34 @@ test('a step is saved and sent while the location service hangs', async (t) => {
   assert.equal((await world.onServer(world.order)).status, 'at_venue');
 });
 
-test('the position is reported every 15 seconds with an order in hand, and never from the background', async (t) => {
-  const { outside, wait } = await goLiveHolding(t, 'accepted');
+test('in front, the position is reported every 15 seconds with an order in hand', async (t) => {
+  const { wait } = await goLiveHolding(t, 'accepted');
   assert.deepEqual(await wait(15_000), ['/me/position']);
+});
+
+test('out of sight, timers that do run stand in for fixes, until the position is too old to report', async (t) => {
+  const { world, outside, wait } = await goLiveHolding(t);
   outside.setFront(false);
-  assert.deepEqual([await wait(60_000), outside.location], [[], undefined]);
+  assert.deepEqual([await wait(15_000), outside.location], [['/me/position'], undefined]);
+  world.phone.elapsedMs += 10 * 60_000;
+  assert.deepEqual(await wait(15_000), []);
+});
+
+test("a clock set forward is corrected by the socket's time, with no call", async (t) => {
+  const { world, outside } = await goLiveHolding(t, 'accepted');
+  const minutesOut = () => Math.round((world.app.serverNow() - server.clock.now()) / 60_000) + 0;
+  world.phone.wallSkewMs = 3_600_000;
+  assert.equal(minutesOut(), 60);
+  outside.socket.onTime(server.clock.now(), 50);
+  assert.equal(minutesOut(), 0);
+});
+
+test("a fix that bears the satellites' time is fresh on a phone whose clock is hours out", async (t) => {
+  const { world, outside } = await goLiveHolding(t);
+  world.phone.wallSkewMs = 2 * 3_600_000;
+  await world.run(refreshAll());
+  outside.location.onFix({ ...CENTRE, accuracy: 500, takenAt: server.clock.now() });
+  assert.equal(world.state().device.position.coarse, true);
 });
 
 test('the list is fetched again once the courier has moved 100 metres', async (t) => {

@@ -1,6 +1,9 @@
+const allowed = { readPermission: async () => 'granted', requestPermission: async () => 'granted' };
+
 /** The sensors and alerts of a phone that allows everything and shows nothing. */
 export const createStandInDevice = () => ({
-  feedback: { confirm() {} },
-  location: { requestPermission: async () => true },
-  notifications: { requestPermission: async () => true, setDeadlineWarnings() {} },
+  dutyTask: { onFix() {}, start: async () => 'running', async stop() {} },
+  feedback: { confirm() {}, ring() {} },
+  location: { ...allowed, watch() {} },
+  notifications: { ...allowed, show() {}, withdraw() {}, onTap() {}, setDeadlineWarnings() {} },
 });

@@ -1,0 +1,2 @@
+/** A browser gives a hidden tab no position. */
+export const dutyTask = { onFix() {}, start: async () => 'unsupported', stop: async () => {} };

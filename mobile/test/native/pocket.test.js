@@ -1,0 +1,184 @@
+// Out of sight, with the app's timers frozen: whatever happens here, a fix or the socket has driven.
+import { fireEvent, screen } from '@testing-library/react-native';
+import { LocationAccuracy } from 'expo-location';
+import { north, orderAt } from '../../../e2e/support/fleet';
+import { isAndroid } from './standIns/system';
+import {
+  gps,
+  launch,
+  onServer,
+  openHeld,
+  sees,
+  server,
+  startProcess,
+  startShift,
+  system,
+  tap,
+  tray,
+  until,
+} from './support';
+
+const cancel = (order) => server.dispatch('POST', `/dispatch/orders/${order.id}/cancel`, {});
+const cancelled = ({ code }) => `Order ${code} was cancelled by dispatch`;
+const trayShows = (title) => until(() => expect(tray.titles()).toContain(title));
+const socketIs = (store, up) => until(() => expect(store.getState().device.socketUp).toBe(up));
+
+async function pocketWith(status) {
+  const shift = await startShift(status);
+  await until(() => expect(gps.task).not.toBeNull());
+  system.leaveFront();
+  return shift;
+}
+
+test('the task follows the duty, asks for precision only with an order, and fixes come at rest too', async () => {
+  const { order } = await startShift('accepted');
+  await until(() => expect(gps.task.options.accuracy).toBe(LocationAccuracy.High));
+  expect(gps.task.options).toMatchObject({
+    timeInterval: 15_000,
+    distanceInterval: 0,
+    pausesUpdatesAutomatically: false,
+    showsBackgroundLocationIndicator: true,
+    foregroundService: { notificationTitle: 'On duty' },
+  });
+  await cancel(order);
+  await until(() => expect(gps.task.options.accuracy).toBe(LocationAccuracy.Balanced));
+
+  await tap('tab-settings');
+  await sees('On duty, your position is used with the screen off too.');
+  await tap('presence-switch');
+  await until(() => expect([gps.task, gps.watchers.size]).toEqual([null, 0]));
+});
+
+test('a fix sends the steps that were queued, and brings the socket back', async () => {
+  const { store, order } = await startShift('picked_up');
+  await openHeld(order);
+  system.loseNetwork();
+  await tap('step-button');
+  await sees(/^Offline\. 1 step/);
+  system.leaveFront();
+  await gps.fix();
+
+  system.online = true;
+  expect((await onServer(order)).status).toBe('picked_up');
+  await gps.fix();
+  expect((await onServer(order)).status).toBe('at_guest');
+  await socketIs(store, true);
+  await cancel(order);
+  await trayShows(cancelled(order));
+});
+
+test('fixes find a socket that has gone deaf, and what it missed', async () => {
+  const { store, order } = await pocketWith('accepted');
+  system.loseNetwork({ silently: true });
+  system.online = true;
+  await cancel(order);
+  await gps.fix();
+  await gps.fix();
+  await trayShows(cancelled(order));
+  await socketIs(store, true);
+});
+
+test("fixes move the guest's estimate", async () => {
+  const { order } = await pocketWith('picked_up');
+  const { trackingToken } = await onServer(order);
+  const minutesLeftAt = async (point) => {
+    await gps.fix(point);
+    const { body } = await server.callWith()('GET', `/track/${trackingToken}`);
+    return (Date.parse(body.etaAt) - Date.now()) / 60_000;
+  };
+  const door = { lat: order.guestLat, lon: order.guestLon };
+  expect(await minutesLeftAt(north(3000))).toBeGreaterThan(10);
+  expect(await minutesLeftAt(door)).toBeLessThan(2);
+});
+
+test('own news vibrates on its own channel, names no guest, and a tap opens the order', async () => {
+  tray.channels.set('orders', { name: 'Orders' });
+  const { courier } = await pocketWith();
+  const order = await server.createOrder({ courierId: courier.id });
+  const title = `Order ${order.code} is assigned to you`;
+  await trayShows(title);
+
+  const { trigger } = tray.shown.get(`assigned-${order.id}`);
+  expect(tray.channels.get(trigger.channelId)).toMatchObject({ name: 'My orders', enableVibrate: true });
+  expect([...tray.channels.keys()]).toEqual(['offers', 'ownOrders']);
+  expect(JSON.stringify([...tray.shown.values()])).not.toMatch(/Maria|Garden|Ring twice/);
+  tray.tap(title);
+  await sees('Ring twice');
+  await sees('Take order');
+});
+
+test('a tap that launches the app opens the order, and news that is over is withdrawn', async () => {
+  const { courier } = await pocketWith();
+  const [kept, lost] = [
+    await server.createOrder({ courierId: courier.id, guestNote: 'Blue door' }),
+    await server.createOrder({ courierId: courier.id }),
+  ];
+  await trayShows(`Order ${lost.code} is assigned to you`);
+  await cancel(lost);
+  await trayShows(cancelled(lost));
+  await until(() => expect(tray.titles()).not.toContain(`Order ${lost.code} is assigned to you`));
+
+  screen.unmount();
+  tray.tap(`Order ${kept.code} is assigned to you`);
+  launch();
+  await sees('Blue door');
+});
+
+test('offers share one notification, sound at most once a minute, and go when they are taken away', async () => {
+  // Far from the orders of the tests that run alongside.
+  const here = isAndroid ? 100_000 : 200_000;
+  Object.assign(gps.at, north(here));
+  const { store } = await startShift();
+  await sees('No orders right now');
+  system.leaveFront();
+  const offerAt = (name) => orderAt(server, here + 300, here + 900, { venue: { name } });
+
+  const first = await offerAt('Bakery');
+  await trayShows('A new order is available at Bakery');
+  expect(tray.shown.get('offered').trigger.channelId).toBe('offers');
+  const second = await offerAt('Florist');
+  await until(() => expect(store.getState().orders.byId[second.id]).toBeDefined());
+  await cancel(first);
+  await until(() => expect(tray.titles()).toEqual([]));
+  await gps.fix();
+  expect(tray.heard).toHaveLength(1);
+
+  await gps.fix({}, 60_000);
+  await trayShows('A new order is available at Florist');
+  await cancel(second);
+});
+
+test('with no screens, a fix alone loads the session and turns a cancellation into a notification', async () => {
+  const { order } = await pocketWith('accepted');
+  screen.unmount();
+  await cancel(order);
+  startProcess();
+  await gps.fix();
+  await trayShows(cancelled(order));
+});
+
+test('a duty that dispatch ends stops the task, out of sight too', async () => {
+  const { courier } = await pocketWith();
+  await server.dispatch('DELETE', `/dispatch/couriers/${courier.id}/sessions`);
+  await until(() => expect(gps.task).toBeNull());
+});
+
+test('a sign-out with no network and an order in hand stops the task at once, and forgets the position', async () => {
+  const { store } = await startShift('accepted');
+  await until(() => expect(gps.task).not.toBeNull());
+  system.loseNetwork();
+  await tap('tab-settings');
+  await tap('sign-out');
+  fireEvent.press((await sees('Sign out anyway'))[0]);
+  await until(() => screen.getByTestId('login'));
+  expect([gps.task, gps.watchers.size, store.getState().device.position]).toEqual([null, 0, null]);
+});
+
+test('a task that wakes with no account stops itself and sends nothing', async () => {
+  const api = jest.fn();
+  system.leaveFront();
+  gps.task = { name: 'on-duty' };
+  const store = startProcess({ api });
+  await gps.fix();
+  expect([gps.task, api.mock.calls, store.getState().device.position]).toEqual([null, [], null]);
+});
