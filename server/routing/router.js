@@ -22,7 +22,7 @@ export function createRouter(graph) {
     let place = places.get(key);
     if (!place) {
       const joins = joinsOf({ lat, lon });
-      place = { id: placeCount++, lat, lon, joins, part: joins.length > 0 && part[from[joins[0].edge]] };
+      place = { id: ++placeCount, lat, lon, joins, part: joins.length > 0 && part[from[joins[0].edge]] };
       places.set(key, place);
     }
     return place;

@@ -16,7 +16,8 @@ export function createSearch({ lat, lon, point, firstArc, arcTo, arcCm, arcModes
   const arrivals = new Int32Array(point.length);
   // Marks hold the number of the search that set them, so nothing is cleared between searches.
   const [seen, settled, wanted] = Array.from({ length: 3 }, () => new Uint32Array(point.length));
-  const queue = new FlatQueue();
+  // Each arc is followed at most once. The rest is room for where a search starts.
+  const queue = new FlatQueue(arcTo.length + 1000);
   let mark = 0;
   let [west, east, south, north] = [0, 0, 0, 0];
 

@@ -64,7 +64,8 @@ export async function openStreets({ mapFile, dataDir }, elements) {
     concurrentTasksPerWorker: Number.MAX_SAFE_INTEGER,
     atomics: 'disabled',
     recordTiming: false,
-    resourceLimits: { maxYoungGenerationSizeMb: 8 },
+    // The graph is outside the heap. A low limit makes V8 collect garbage before it has piled up.
+    resourceLimits: { maxYoungGenerationSizeMb: 8, maxOldGenerationSizeMb: 512 },
   });
   const inLane = createLanes();
   const run = (name, task, { caller, isAbandoned } = {}) =>

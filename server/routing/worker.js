@@ -30,6 +30,8 @@ function createQueue() {
 
 // The two queues alternate, so neither a burst of new offers nor a crowd of callers can hold up the other.
 const [inTurn, urgently] = [createQueue(), createQueue()];
+/** A task that has begun holds memory, and a whole fleet asks at once after a restart. */
+const whenThereIsRoom = pLimit(32);
 
 export const problem = () => map.problem;
 export const findRoute = ({ from, to }) => inTurn(() => map.router.findRoute(from, to));
@@ -37,8 +39,16 @@ export const streetsIn = (box) => inTurn(() => map.drawing(box, LIMITS.streetPoi
 
 /** A task goes to the back of the queue after each search, so a large one can't hold up a small one. */
 export async function measure({ urgent, ...rides }) {
-  const { costs, searches } = map.plan(rides);
-  if (urgent) await urgently(() => searches.forEach((search) => search()));
-  else for (const search of searches) await inTurn(search);
-  return costs;
+  if (urgent) {
+    return urgently(() => {
+      const { costs, searches } = map.plan(rides);
+      for (const search of searches) search();
+      return costs;
+    });
+  }
+  return whenThereIsRoom(async () => {
+    const { costs, searches } = map.plan(rides);
+    for (const search of searches) await inTurn(search);
+    return costs;
+  });
 }
