@@ -5,14 +5,14 @@ import { mkdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
-import { deserialize } from 'node:v8';
+import { Deserializer } from 'node:v8';
 import { SetupError } from '../common/errors.js';
 import { VERSION } from '../common/version.js';
 import { OUT_OF_MEMORY, readMapBytes, tooLarge } from './readMap.js';
 
 const source = (name) => fileURLToPath(new URL(`${name}.js`, import.meta.url));
 /** The code that decides what a graph holds. A change to any of it builds the graph again. */
-const FORMAT = ['cycling', 'layWays', 'buildGraph', 'connected', 'graph'].map(source);
+const FORMAT = ['cycling', 'layWays', 'buildGraph', 'connected', 'graph', 'builder'].map(source);
 const SEAL_BYTES = 32;
 const REFUSED = 2;
 
@@ -60,5 +60,8 @@ export async function loadGraph({ mapFile, folder }) {
     bytes = await build(mapFile);
     if (file) await keep(folder, file, [sealOf(fingerprint, bytes), bytes]);
   }
-  return deserialize(bytes);
+  // Unlike `deserialize`, this copies every array out of the bytes, so that they can be freed.
+  const reader = new Deserializer(bytes);
+  reader.readHeader();
+  return reader.readValue();
 }

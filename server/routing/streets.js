@@ -65,7 +65,7 @@ export async function openStreets({ mapFile, dataDir }, elements) {
     atomics: 'disabled',
     recordTiming: false,
     // The graph is outside the heap. A low limit makes V8 collect garbage before it has piled up.
-    resourceLimits: { maxYoungGenerationSizeMb: 8, maxOldGenerationSizeMb: 512 },
+    resourceLimits: { maxYoungGenerationSizeMb: 4, maxOldGenerationSizeMb: 512 },
   });
   const inLane = createLanes();
   const run = (name, task, { caller, isAbandoned } = {}) =>

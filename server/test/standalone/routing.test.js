@@ -12,7 +12,7 @@ import { createRouter } from '../../routing/router.js';
 import { openStreets } from '../../routing/streets.js';
 import { CENTRE } from '../support/client.js';
 import { offDuty } from '../support/courier.js';
-import { generateCity, scatter } from '../support/generatedCity.js';
+import { generateCities, generateCity, scatter } from '../support/generatedCity.js';
 import { encodeOsmPbf } from '../support/osmPbf.js';
 import { assertInvalid, outcome, serverFor, times } from '../support/setup.js';
 import { at, CORNERS, SMALL_MAP, street, writeMapFile } from '../support/smallMap.js';
@@ -82,13 +82,8 @@ test('a closed gate cuts its street, and an open one does not', async (t) => {
 });
 
 test('two towns with no road between are each routed, and a ride from one to the other is not', async (t) => {
-  const { nodes, ways } = generateCity(7000);
-  const [ids, degrees] = [1e6, 0.2];
-  const moved = (point) => ({ ...point, lat: point.lat + degrees });
-  const { measure } = await streetsFor(t, {
-    nodes: [...nodes, ...nodes.map((node) => ({ ...moved(node), id: node.id + ids }))],
-    ways: [...ways, ...ways.map((way) => ({ ...way, nodes: way.nodes.map((id) => id + ids) }))],
-  });
+  const moved = (point) => offset(point, 20_000, 0);
+  const { measure } = await streetsFor(t, generateCities(7000, [CENTRE, moved(CENTRE)]));
   const [a, b] = scatter(2, 1000, 1);
   const rides = await measure([
     [a, b],

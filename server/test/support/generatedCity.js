@@ -20,18 +20,18 @@ function tagsOf(line, chance) {
 }
 
 /**
- * A crooked grid of about `nodeCount` street nodes around CENTRE, as `{nodes, ways}`. It has one-way streets,
+ * A crooked grid of about `nodeCount` street nodes around `centre`, as `{nodes, ways}`. It has one-way streets,
  * footways and private roads, and every 4 km a river that only main streets bridge.
  */
-export function generateCity(nodeCount) {
+export function generateCity(nodeCount, centre = CENTRE, firstId = 1) {
   const blocks = Math.round(Math.sqrt(nodeCount / NODES_PER_JUNCTION));
   const side = blocks * STEPS_PER_BLOCK + 1;
   const metersAt = (step, shake) => (step / STEPS_PER_BLOCK - blocks / 2 + (shake - 0.5) / 5) * BLOCK_METERS;
   const nodes = new Map();
   function nodeAt(row, column) {
-    const id = row * side + column + 1;
+    const id = row * side + column + firstId;
     const [north, east] = [metersAt(row, noise(row, column, 1)), metersAt(column, noise(row, column, 2))];
-    if (!nodes.has(id)) nodes.set(id, { id, ...offset(CENTRE, north, east) });
+    if (!nodes.has(id)) nodes.set(id, { id, ...offset(centre, north, east) });
     return id;
   }
 
@@ -50,6 +50,12 @@ export function generateCity(nodeCount) {
     }
   }
   return { nodes: [...nodes.values()].sort((a, b) => a.id - b.id), ways };
+}
+
+/** One map of such a city around each of the `centres`, with no road between them. */
+export function generateCities(nodeCount, centres) {
+  const cities = centres.map((centre, index) => generateCity(nodeCount, centre, 1 + index * 1e8));
+  return { nodes: cities.flatMap(({ nodes }) => nodes), ways: cities.flatMap(({ ways }) => ways) };
 }
 
 /** `count` points within `reach` metres north, south, east and west of `centre`, the same for the same seed. */
