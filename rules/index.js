@@ -7,6 +7,7 @@ export * from './offerFigures.js';
 export * from './pace.js';
 export * from './pickupGate.js';
 export * from './reports.js';
+export * from './spread.js';
 export * from './statuses.js';
 export * from './stops.js';
 export * from './trip.js';

@@ -19,6 +19,8 @@ export const dueAt = (order, now) =>
 
 export const takenAt = (order, now) => (order.acceptedAt ? Math.min(Date.parse(order.acceptedAt), now) : now);
 
+export const readyAt = (order) => (order.readyAt ? Date.parse(order.readyAt) : -Infinity);
+
 const HOLD_UPS = { at_venue: 'venue_delay', at_guest: 'guest_unreachable' };
 
 /** Whether a report stands that holds the order up at the stop where it is. */

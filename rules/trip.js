@@ -1,16 +1,16 @@
 import { rideMetersAmong } from './distances.js';
 import { rideSeconds, withDefaults } from './pace.js';
 import { hasReached, isAtStop } from './statuses.js';
-import { dueAt, stageSince, stopsOf, takenAt } from './stops.js';
+import { dueAt, readyAt, stageSince, stopsOf, takenAt } from './stops.js';
 import { findWhereabouts } from './whereabouts.js';
 
 const FURTHER_PICKUP_MS = 60_000;
 /** A stop that isn't confirmed yet is taken to need this long still, which keeps estimates in the future. */
 const LEAST_MS_AT_STOP = 45_000;
 const OVERRUN_MS = { least: 3 * 60_000, most: 10 * 60_000 };
+const NO_RIDE = { rideMs: 0, legShare: 1 };
 
 const toMs = (seconds) => Math.round(seconds * 1000);
-const readyAt = (order) => (order.readyAt ? Date.parse(order.readyAt) : -Infinity);
 
 /** A wait that overruns is given another spell, so that its end holds still and doesn't creep with the clock. */
 function endOfWait(usualEnd, usualMs, now) {
@@ -35,13 +35,15 @@ function visitTimer({ now, pace, rideMeters }, { place, origin, standing }) {
     toMs(kind === 'pickup' ? (order.venueWaitSeconds ?? pace.waitSeconds) : pace.handoverSeconds);
 
   function rideTo(point, previous) {
-    if (previous) return toMs(rideSeconds(rideMeters(previous.point, point), pace));
-    return place ? toMs(rideSeconds(rideMeters(place, point), pace, origin && rideMeters(origin, point))) : 0;
+    const start = previous?.point ?? place;
+    const meters = start ? rideMeters(start, point) : 0;
+    const whole = !previous && origin ? Math.max(meters, rideMeters(origin, point)) : meters;
+    return { rideMs: toMs(rideSeconds(meters, pace, whole)), legShare: meters ? meters / whole : 1 };
   }
 
   return function timeVisit(stops, previous) {
     const isHere = standing && !previous;
-    const rideMs = isHere ? 0 : rideTo(stops[0].point, previous);
+    const ride = isHere ? NO_RIDE : rideTo(stops[0].point, previous);
     const taken = Math.min(...stops.map(({ order }) => takenAt(order, now)));
     const arrivals = stops
       .filter(({ order }) => isAtStop(order.status))
@@ -50,19 +52,18 @@ function visitTimer({ now, pace, rideMeters }, { place, origin, standing }) {
     const pickedUpHere = last?.status === 'picked_up' && last.venue.id === stops[0].order.venue.id;
     const arriveAt = isHere
       ? Math.min(now, ...(pickedUpHere ? [origin.at] : arrivals))
-      : Math.max(previous?.doneAt ?? Math.min(place?.at ?? now, now), taken) + rideMs;
+      : Math.max(previous?.doneAt ?? Math.min(place?.at ?? now, now), taken) + ride.rideMs;
 
     let doneAt = null;
-    return stops.map((stop) => {
-      const stayMs = doneAt !== null || pickedUpHere ? FURTHER_PICKUP_MS : usualMs(stop);
+    return stops.map((stop, index) => {
+      const stayMs = index > 0 || pickedUpHere ? FURTHER_PICKUP_MS : usualMs(stop);
       let end = (doneAt ?? arriveAt) + stayMs;
       if (stop.kind === 'pickup') {
         end = Math.max(end, readyAt(stop.order) + usualMs(stop));
-        if (isHere && doneAt === null) end = endOfWait(end, stayMs, now);
+        if (isHere && index === 0) end = endOfWait(end, stayMs, now);
       }
-      const ridden = doneAt === null ? rideMs : 0;
       doneAt = Math.max(end, now + LEAST_MS_AT_STOP);
-      return { ...stop, arriveAt, doneAt, rideMs: ridden, stayMs };
+      return { ...stop, ...(index === 0 ? ride : NO_RIDE), arriveAt, doneAt, stayMs };
     });
   };
 }
@@ -76,15 +77,16 @@ function visitTimer({ now, pace, rideMeters }, { place, origin, standing }) {
  * sequence then also follows the way that the courier has gone since.
  *
  * Returns `{stops, finishAt, lateMs}`, with times in epoch milliseconds. Each stop also has `arriveAt`, which is
- * past if the courier is there or overdue, `doneAt`, and the `rideMs` and `stayMs` that it was allowed. A door
- * that the courier has `left`, or where nobody answers, is listed last and takes none of the trip's time.
+ * past if the courier is there or overdue, `doneAt`, the `rideMs` and `stayMs` that it was allowed, and the
+ * `legShare` of its ride that remains. A door that the courier has `left`, or where nobody answers, is listed last
+ * and takes none of the trip's time.
  */
 export function planTrip({ from, setOut, now, pace, orders: given, rideMeters = rideMetersAmong(given) }) {
   // The first of two equal sequences wins, so the orders' own order must not depend on the caller or the clock.
   const orders = [...given].sort((a, b) => (a.id < b.id ? -1 : 1));
   const trip = { from, setOut, now, orders, rideMeters, pace: withDefaults(pace) };
   const whereabouts = findWhereabouts(trip);
-  const { standing, setAside, untapped, hasLeft, isAhead } = whereabouts;
+  const { standing, left, setAside, untapped, isAhead } = whereabouts;
   const timeVisit = visitTimer(trip, whereabouts);
   const deadlines = new Map(orders.map((order) => [order, dueAt(order, now)]));
   const lateness = ({ kind, order, doneAt }) =>
@@ -122,13 +124,13 @@ export function planTrip({ from, setOut, now, pace, orders: given, rideMeters = 
 
   const inNoTime = (index) => (order) => ({
     ...stopsOf(order)[index],
+    ...NO_RIDE,
     arriveAt: stageSince(order),
     doneAt: now,
-    rideMs: 0,
     stayMs: 0,
+    left: left.includes(order),
   });
-  const leftDoors = setAside.map(inNoTime(1)).map((stop) => ({ ...stop, left: hasLeft(stop.point) }));
-  return { ...best, stops: [...untapped.map(inNoTime(0)), ...best.stops, ...leftDoors] };
+  return { ...best, stops: [...untapped.map(inNoTime(0)), ...best.stops, ...setAside.map(inNoTime(1))] };
 }
 
 export const handoverOf = (plan, orderId) =>
@@ -136,24 +138,3 @@ export const handoverOf = (plan, orderId) =>
 
 /** When a plan has the order in its guest's hands. */
 export const handoverAt = (plan, orderId) => handoverOf(plan, orderId).doneAt;
-
-/**
- * How much sooner or later than planned the courier may reach `stop`: four arrivals in five fall between.
- * Rides and stops vary independently, so their spreads add as squares.
- */
-export function spreadOf({ stops }, stop, { now, pace }) {
-  const { rideSpread, waitSpread } = withDefaults(pace);
-  const upTo = stops.slice(0, stops.indexOf(stop) + 1);
-  const rides = upTo.map(({ rideMs }) => rideMs);
-  const stays = upTo.slice(0, -1);
-  return {
-    soonerMs: Math.hypot(
-      ...rides.map((ms) => ms * (1 - rideSpread[0])),
-      ...stays.map(({ stayMs, doneAt }) => Math.min(stayMs * (1 - waitSpread[0]), doneAt - now)),
-    ),
-    laterMs: Math.hypot(
-      ...rides.map((ms) => ms * (rideSpread[1] - 1)),
-      ...stays.map(({ stayMs }) => stayMs * (waitSpread[1] - 1)),
-    ),
-  };
-}

@@ -1,19 +1,22 @@
 import { rideMetersAmong } from './distances.js';
 import { withDefaults } from './pace.js';
+import { spreadOf } from './spread.js';
 import { dueAt } from './stops.js';
-import { handoverAt, handoverOf, planTrip, spreadOf } from './trip.js';
+import { handoverAt, handoverOf, planTrip } from './trip.js';
 
 const MINUTE = 60_000;
 const TIGHT_UNDER_MS = 3 * MINUTE;
 /** Estimates are not good to the second, so less lateness than this reads as "tight". */
 const LATE_FROM_MS = MINUTE / 2;
+/** The spread leaves one arrival in ten late, and the hand-over varies too. Green has to do better. */
+const CAUTION = 1.35;
 
 const toMinutes = (ms) => Math.round(ms / MINUTE);
 
 /** The margin that makes an order safe: 3 minutes, or more where this fleet's times are known to vary more. */
 function safeMarginMs(plan, order, trip) {
   const { laterMs } = spreadOf(plan, handoverOf(plan, order.id), trip);
-  return Math.max(TIGHT_UNDER_MS, laterMs * withDefaults(trip.pace).learnedShare);
+  return Math.max(TIGHT_UNDER_MS, CAUTION * laterMs * withDefaults(trip.pace).learnedShare);
 }
 
 function verdictOn(offer, held, { withOffer, without, addedMs, trip }) {

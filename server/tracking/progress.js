@@ -1,24 +1,31 @@
-import { handoverOf, planTrip, spreadOf } from '../../rules/index.js';
+import { handoverOf, planTrip, readyAt, spreadOf } from '../../rules/index.js';
 import { MINUTE, SECOND } from '../common/time.js';
 import { findRow } from '../db/rows.js';
 import { readActiveOrders, readEvents, readReports } from '../orders/queries.js';
-import { toCourierOrder } from '../orders/views.js';
+import { advancesOf, toCourierOrder } from '../orders/views.js';
 import { withFigures } from '../routing/figures.js';
 
 /** Longer than a listening guest waits for the next estimate, so that none is in the past by then. */
 const SOONEST_MS = 30 * SECOND;
 const SILENCE_MS = 5 * MINUTE;
+/** News from further ahead than this is from before the server's clock was set back. */
+const CLOCK_SLACK_MS = MINUTE;
 
-const readLastDelivery = (db, courierId) =>
+const readLastDelivery = (db, courierId, latest) =>
   db
     .selectFrom('orders')
     .selectAll()
     .where('courierId', '=', courierId)
-    .where('endedAt', 'is not', null)
+    .where('endedAt', '<=', latest)
     .where('status', '!=', 'cancelled')
     .orderBy('endedAt', 'desc')
     .limit(1)
     .executeTakeFirst();
+
+function tapPlaceOf(order, events) {
+  const { lat, lon } = advancesOf(order, events).at(-1);
+  return lat === null ? null : { lat, lon };
+}
 
 /** Where the courier last set out, apart from the held orders' stops: a guest's door, or where the trip began. */
 function findSetOut(fix, events, delivery) {
@@ -33,7 +40,7 @@ function findSetOut(fix, events, delivery) {
 /** Whether the courier should have confirmed their next step by now. */
 function isOverdue({ stops }, now) {
   const { kind, order, arriveAt, stayMs } = stops.find((stop) => stop.stayMs > 0);
-  if (kind === 'pickup') return Math.max(arriveAt, Date.parse(order.readyAt) || 0) + stayMs < now;
+  if (kind === 'pickup') return Math.max(arriveAt, readyAt(order)) + stayMs < now;
   return arriveAt + (order.status === 'at_guest' ? stayMs : 0) < now;
 }
 
@@ -57,13 +64,17 @@ export async function readProgress(service, order) {
   const courier = await findRow(db, 'couriers', order.courierId);
   const held = [order, ...(await readActiveOrders(db, courier.id)).filter(({ id }) => id !== order.id)];
   const rows = { events: await readEvents(db, held), reports: await readReports(db, held, courier.id) };
-  const delivery = await readLastDelivery(db, courier.id);
+  const latest = clock.now() + CLOCK_SLACK_MS;
+  const delivery = await readLastDelivery(db, courier.id, latest);
 
-  const from =
-    courier.fixLat === null ? null : { lat: courier.fixLat, lon: courier.fixLon, at: courier.fixAt };
+  const { fixLat, fixLon, fixAt } = courier;
+  const from = fixLat === null || fixAt > latest ? null : { lat: fixLat, lon: fixLon, at: fixAt };
   const setOut = findSetOut(from, rows.events, delivery);
   const position = setOut?.at > (from?.at ?? 0) ? setOut : from;
-  const views = held.map((each) => toCourierOrder(each, rows));
+  const views = held.map((each) => ({
+    ...toCourierOrder(each, rows),
+    tapPlace: tapPlaceOf(each, rows.events),
+  }));
   const orders = await withFigures(service, { position, inHand: views }, views);
   const trip = { from, setOut, orders, now: clock.now(), pace: learned.paceOf(courier.id) };
   const plan = planTrip(trip);

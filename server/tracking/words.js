@@ -32,11 +32,11 @@ export const WORDS = {
       },
       finding_new_courier: {
         title: 'Finding a new courier',
-        detail: 'Your order is still coming. Sorry for the delay.',
+        detail: 'Your order still stands. Sorry for the delay.',
       },
       courier_left: {
         title: 'Your courier has been to your address',
-        detail: 'They have since moved on, and the order is not marked as delivered.',
+        detail: 'They have moved on, and your order is not marked as delivered.',
       },
       expired: {
         title: 'This link does not work',
@@ -93,7 +93,7 @@ export const WORDS = {
       },
       finding_new_courier: {
         title: 'Buscando otro repartidor',
-        detail: 'Tu pedido sigue en marcha. Disculpa el retraso.',
+        detail: 'Tu pedido sigue en pie. Disculpa el retraso.',
       },
       courier_left: {
         title: 'Tu repartidor pasó por tu dirección',

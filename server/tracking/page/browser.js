@@ -78,11 +78,11 @@ function showArrival() {
 function render() {
   const { status = 'expired', situation, courierLeft, updatedAt } = tracking ?? {};
   const { states } = words;
-  const state = courierLeft ? states.courier_left : (states[situation] ?? states[status] ?? states.available);
+  const state = states[situation] ?? states[courierLeft ? 'courier_left' : status] ?? states.available;
   Object.assign(document.body.dataset, { status, situation: situation ?? '' });
   document.title = state.title;
   show('stage', state.title);
-  show('detail', state.detail);
+  show('detail', (courierLeft ? states.courier_left : state).detail);
   const silence = situation === 'no_news' ? say('noNews', clockTime(updatedAt)) : '';
   show('warning', connected || !tracking ? silence : words.reconnecting);
   showArrival();

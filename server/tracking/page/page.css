@@ -37,6 +37,8 @@ body {
   overflow-wrap: anywhere;
 }
 main {
+  display: flex;
+  flex-direction: column;
   max-width: 30rem;
   margin: auto;
 }
@@ -119,6 +121,11 @@ h2 {
   color: inherit;
   font-weight: 800;
   text-decoration: none;
+}
+/* The number leads only when something has gone wrong. */
+[data-situation=''] #call,
+#updated {
+  order: 1;
 }
 #call:active {
   background: var(--soft-brand);
