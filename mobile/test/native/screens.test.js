@@ -53,6 +53,7 @@ function showMap(shapes) {
 test('routes that come and go leave the pins in place, and no old line', () => {
   const pins = [pin('venue', 1), pin('guest', 2)];
   const { change } = showMap({ pins });
+  change({ pins, routes: [route('toVenue', 0, 1)] });
   change({ pins, routes: [route('toGuest', 1, 2), route('toVenue', 0, 1)] });
   change({ pins: [pin('courier', 0), ...pins], routes: [route('toGuest', 0, 2)] });
   expect(drawn()).toEqual(['0-2', 'courier', 'guest', 'venue']);
