@@ -18,7 +18,7 @@ export const withDefaults = (pace) => ({ ...DEFAULT_PACE, ...pace });
 
 /** A ride's time. Given the whole leg's length, it is the share of the leg's time that `meters` still need. */
 export function rideSeconds(meters, pace, wholeMeters = meters) {
-  const { kmSeconds, exponent } = withDefaults(pace);
+  const { kmSeconds = DEFAULT_PACE.kmSeconds, exponent = DEFAULT_PACE.exponent } = pace ?? DEFAULT_PACE;
   const whole = Math.max(meters, wholeMeters);
   return meters > 0 ? kmSeconds * (whole / 1000) ** exponent * (meters / whole) : 0;
 }
