@@ -1,4 +1,5 @@
-import { mean, quantile, rollups, sort } from 'd3-array';
+import { setImmediate as afterPause } from 'node:timers/promises';
+import { mean, quantile, rollups } from 'd3-array';
 import { DEFAULT_PACE, rideSeconds } from '../../rules/index.js';
 import { SECOND } from '../common/time.js';
 
@@ -44,7 +45,7 @@ const stopError = (ms, seconds) => Math.log(Math.max(ms / SECOND, SHORTEST_STOP_
 
 /** The line through the shortest and the longest third of the rides. Rides of one length leave the slope alone. */
 function fitCurve(rides) {
-  const byLength = sort(rides, (ride) => ride.rideMeters);
+  const byLength = rides.toSorted((a, b) => a.rideMeters - b.rideMeters);
   const third = Math.floor(rides.length / 3);
   const gapIn = (value) =>
     middle(byLength.slice(rides.length - third).map(value)) - middle(byLength.slice(0, third).map(value));
@@ -67,17 +68,22 @@ function usualSeconds(deliveries, time, byDefault) {
   return Math.round(byDefault * pulled(errors, HALFWAY.fleet));
 }
 
-function fitUsualTimes(deliveries) {
+/** It pauses between its parts, since a large fleet's would hold requests up. */
+async function fitUsualTimes(deliveries) {
   const rides = ridesIn(deliveries);
-  const curve = fitCurve(rides);
+  const curve = await afterPause(fitCurve(rides));
+  const couriers = await afterPause(
+    factorsBy(rides, 'courierId', (ride) => rideError(ride, curve), HALFWAY.courier),
+  );
   const waitSeconds = usualSeconds(deliveries, 'waitMs', DEFAULT_PACE.waitSeconds);
-  const handoverSeconds = usualSeconds(deliveries, 'handoverMs', DEFAULT_PACE.handoverSeconds);
+  const handoverSeconds = await afterPause(
+    usualSeconds(deliveries, 'handoverMs', DEFAULT_PACE.handoverSeconds),
+  );
   const waitError = ({ waitMs }) => stopError(waitMs, waitSeconds);
-  return {
-    fleet: { ...curve, waitSeconds, handoverSeconds },
-    couriers: factorsBy(rides, 'courierId', (ride) => rideError(ride, curve), HALFWAY.courier),
-    venues: factorsBy(having(deliveries, 'waitMs'), 'venueId', waitError, HALFWAY.venue),
-  };
+  const venues = await afterPause(
+    factorsBy(having(deliveries, 'waitMs'), 'venueId', waitError, HALFWAY.venue),
+  );
+  return { fleet: { ...curve, waitSeconds, handoverSeconds }, couriers, venues };
 }
 
 /** A courier's own `pace`, for the estimator. */
@@ -97,19 +103,19 @@ function spreadIn(errors, byDefault) {
 }
 
 /** Learns `{fleet, couriers, venues}` from deliveries' times, oldest first. With none to learn from it is `{}`. */
-export function fitFigures(deliveries) {
+export async function fitFigures(deliveries) {
   const usable = deliveries.filter(
     ({ rideMs, waitMs, handoverMs }) => (rideMs ?? waitMs ?? handoverMs) !== null,
   );
   if (usable.length === 0) return {};
   const split = Math.ceil(usable.length * (1 - TRIAL_SHARE));
-  const [earlier, trial] = [fitUsualTimes(usable.slice(0, split)), usable.slice(split)];
+  const [earlier, trial] = [await fitUsualTimes(usable.slice(0, split)), usable.slice(split)];
   const rideErrors = ridesIn(trial).map((ride) => rideError(ride, paceIn(earlier, ride.courierId)));
   const waitErrors = having(trial, 'waitMs').map(({ waitMs, venueId }) =>
     stopError(waitMs, waitIn(earlier, venueId)),
   );
 
-  const figures = fitUsualTimes(usable);
+  const figures = await fitUsualTimes(usable);
   Object.assign(figures.fleet, {
     rideSpread: spreadIn(rideErrors, DEFAULT_PACE.rideSpread),
     waitSpread: spreadIn(waitErrors, DEFAULT_PACE.waitSpread),

@@ -32,7 +32,7 @@ export async function openLearned(service, log) {
   async function learn() {
     const startedAt = clock.now();
     try {
-      const figuresJson = JSON.stringify(fitFigures(await readRecentDeliveries(service)));
+      const figuresJson = JSON.stringify(await fitFigures(await readRecentDeliveries(service)));
       await service.transact(async (tx) => {
         await tx.db.updateTable('learned').set({ learnedAt: startedAt, figuresJson }).execute();
         tx.emit({ type: 'learned' });

@@ -26,16 +26,16 @@ const fleet = range(2000).map((index) => delivery(index));
 const assertNear = (actual, expected, share = 0.05) =>
   assert.ok(Math.abs(actual / expected - 1) < share, `${actual} is not near ${expected}`);
 
-test('with nothing to learn from, the defaults stand', () => {
-  const figures = fitFigures([
+test('with nothing to learn from, the defaults stand', async () => {
+  const figures = await fitFigures([
     delivery(0, { rideMeters: null, rideMs: null, waitMs: null, handoverMs: null }),
   ]);
   assert.deepEqual([paceIn(figures, 'c0'), waitIn(figures, 'usual')], [{}, 180]);
 });
 
-test('the curve and its spread are found, though one ride in 25 is wild', () => {
+test('the curve and its spread are found, though one ride in 25 is wild', async () => {
   const pace = paceIn(
-    fitFigures(
+    await fitFigures(
       fleet.map((each, index) => (index % 50 < 2 ? { ...each, rideMs: index % 2 ? 40_000 : 9e7 } : each)),
     ),
     'new',
@@ -46,39 +46,37 @@ test('the curve and its spread are found, though one ride in 25 is wild', () => 
   assertNear(pace.handoverSeconds, 60);
 });
 
-test("a courier's or a venue's own figure leaves the fleet's as its samples grow", () => {
-  const factors = [1, 8, 200].map((count) => {
-    const own = range(count).map(() => ({
+test("a courier's or a venue's own figure leaves the fleet's as its samples grow", async () => {
+  for (const [count, courier, venue] of [
+    [1, 1.08, 1.19],
+    [8, 1.41, 1.66],
+    [200, 1.95, 1.98],
+  ]) {
+    const slow = {
       ...delivery(0),
       courierId: 'slow',
       venueId: 'slow',
       rideMs: 2 * usualMs(1000),
       waitMs: 960_000,
-    }));
-    const figures = fitFigures([...fleet, ...own]);
-    return [paceIn(figures, 'slow').kmSeconds / 450, waitIn(figures, 'slow') / 480];
-  });
-  [
-    [1.08, 1.19],
-    [1.41, 1.66],
-    [1.95, 1.98],
-  ]
-    .flat()
-    .forEach((factor, index) => assertNear(factors.flat()[index], factor, 0.08));
+    };
+    const figures = await fitFigures([...fleet, ...Array(count).fill(slow)]);
+    assertNear(paceIn(figures, 'slow').kmSeconds / 450, courier, 0.08);
+    assertNear(waitIn(figures, 'slow') / 480, venue, 0.08);
+  }
 });
 
-test('rides of one length leave the shape of the curve alone', () => {
+test('rides of one length leave the shape of the curve alone', async () => {
   const pace = paceIn(
-    fitFigures(fleet.map((each) => ({ ...each, rideMeters: 2000, rideMs: 900_000 }))),
+    await fitFigures(fleet.map((each) => ({ ...each, rideMeters: 2000, rideMs: 900_000 }))),
     'new',
   );
   assert.equal(pace.exponent, 1);
   assertNear(rideSeconds(2000, pace), 900);
 });
 
-test('any few deliveries give finite figures', () => {
+test('any few deliveries give finite figures', async () => {
   for (const count of range(1, 12)) {
-    const { fleet: figures } = fitFigures(
+    const { fleet: figures } = await fitFigures(
       range(count).map((index) => delivery(index, { waitMs: 0, handoverMs: null })),
     );
     assert.ok(Object.values(figures).flat().every(Number.isFinite), JSON.stringify(figures));

@@ -1,0 +1,72 @@
+import { join } from 'node:path';
+import { MINUTE } from '../server/common/time.js';
+import { cancel, iso } from '../server/test/support/setup.js';
+import { stoppedScene } from '../server/test/support/stoppedScene.js';
+import { launchChromium } from './support/chromium.js';
+import { ROOT } from './support/run.js';
+
+const FOLDER = join(ROOT, '.cache/screens');
+const SIZES = [
+  { width: 390, height: 844 },
+  { width: 320, height: 568 },
+];
+
+const endings = [];
+const { server, courier, taken, tap, after, spot } = await stoppedScene(
+  { after: (ending) => endings.push(ending) },
+  { settings: { dispatchPhone: '+358 40 123 4567' } },
+);
+const browser = await launchChromium();
+const sheets = ['en', 'es'].flatMap((locale) =>
+  SIZES.map((viewport) => ({ locale, viewport, pictures: [] })),
+);
+const moveTo = (north) => courier.call('POST', '/me/position', spot(north));
+
+const capture = ({ trackingToken }) =>
+  Promise.all(
+    sheets.map(async ({ locale, viewport, pictures }) => {
+      const page = await browser.newPage({ locale, viewport });
+      await page.goto(`${server.url}/t/${trackingToken}`);
+      pictures.push((await page.screenshot({ animations: 'disabled' })).toString('base64'));
+      await page.close();
+    }),
+  );
+
+await capture(await server.createOrder());
+const other = await taken(300);
+const order = await taken(1600, { readyAt: iso(server.clock.now() + 5 * MINUTE) });
+await capture(order);
+await cancel(server, other);
+await tap(2, order, 'at_venue');
+await capture(order);
+after(4);
+await moveTo(0);
+await capture(order);
+await tap(1, order, 'picked_up');
+await capture(order);
+after(15);
+await capture(order);
+await moveTo(1200);
+await capture(order);
+await tap(2, order, 'at_guest');
+await capture(order);
+const report = await courier.report(order, { reason: 'guest_unreachable' });
+await capture(order);
+await courier.call('DELETE', `/reports/${report.body.id}`);
+after(3);
+await moveTo(1000);
+await capture(order);
+const successor = await server.dispatch('POST', `/dispatch/orders/${order.id}/reissue`, {});
+await capture(order);
+await courier.bringTo(successor, 'delivered');
+for (const ended of [order, other, { trackingToken: 'unknown' }]) await capture(ended);
+
+for (const { locale, viewport, pictures } of sheets) {
+  const page = await browser.newPage({ viewport: { ...viewport, width: 5 * (viewport.width + 8) + 16 } });
+  await page.setContent(
+    pictures.map((png) => `<img style="margin:4px" src="data:image/png;base64,${png}">`).join(''),
+  );
+  await page.screenshot({ path: join(FOLDER, `guest-${locale}-${viewport.width}.png`), fullPage: true });
+}
+await Promise.all([browser.close(), ...endings.map((ending) => ending())]);
+console.log(`Saved each state of the guest's page under ${FOLDER}`);
