@@ -7,6 +7,7 @@ import {
   metersBetween,
   offerFigures,
   planTrip,
+  remainingStops,
   rideSeconds,
   spreadOf,
 } from '../index.js';
@@ -103,20 +104,41 @@ test('with no position, the trip starts at its first stop', () => {
   );
 });
 
-test('every plan makes each stop once, with each pickup before its hand-over', () => {
-  const units = fc.integer({ min: -20, max: 20 });
-  const anyOrder = fc.tuple(fc.constantFrom('accepted', 'at_venue'), units, units, fc.nat(40));
-  const property = fc.property(fc.array(anyOrder, { minLength: 1, maxLength: 3 }), (rows) => {
-    const orders = rows.map((row, index) => held(`${index}`, ...row));
-    const { stops } = planTrip({ ...trip, orders });
+test('every plan makes each remaining stop once, in order, with finite times and none done in the past', () => {
+  const units = fc.integer({ min: -12, max: 12 }).map((halves) => halves / 2);
+  const ago = fc.integer({ min: -30, max: 0 });
+  const place = fc
+    .tuple(units, ago, fc.boolean())
+    .map(([at, minute, coarse]) => ({ ...spot(at), at: minute * MINUTE, coarse }));
+  const stage = fc.tuple(
+    fc.constantFrom('accepted', 'at_venue', 'picked_up', 'at_guest'),
+    units,
+    units,
+    fc.nat(40),
+    ago,
+  );
+  const extras = fc.record({
+    readyAt: fc.option(fc.nat(20).map(iso)),
+    tapPlace: fc.option(place),
+    reports: fc.subarray([{ reason: 'venue_delay' }, { reason: 'guest_unreachable' }]),
+  });
+  const rows = fc.array(fc.tuple(stage, extras), { minLength: 1, maxLength: 3 });
+  const property = fc.property(rows, fc.option(place), fc.option(place), (all, from, setOut) => {
+    const orders = all.map(([row, extra], index) => ({ ...held(`${index}`, ...row), ...extra }));
+    const plan = planTrip({ ...trip, orders, from, setOut });
+    const kinds = (stops) => stops.map(({ kind }) => kind);
     for (const order of orders) {
       assert.deepEqual(
-        stops.filter((stop) => stop.order === order).map(({ kind }) => kind),
-        ['pickup', 'handover'],
+        kinds(plan.stops.filter((stop) => stop.order === order)),
+        kinds(remainingStops(order)),
       );
     }
+    for (const stop of plan.stops) {
+      assert.ok(stop.doneAt >= Math.max(0, stop.arriveAt));
+      assert.ok(Object.values(spreadOf(plan, stop, trip)).every(Number.isFinite));
+    }
   });
-  fc.assert(property, { seed: 1 });
+  fc.assert(property, { seed: 1, numRuns: 2000 });
 });
 
 test("an offer's figures are the server's, and pay per km counts the ride to the venue too", () => {

@@ -79,7 +79,10 @@ function render() {
   const { status = 'expired', situation, courierLeft, updatedAt } = tracking ?? {};
   const { states } = words;
   const state = states[situation] ?? states[courierLeft ? 'courier_left' : status] ?? states.available;
-  Object.assign(document.body.dataset, { status, situation: situation ?? '' });
+  Object.assign(document.body.dataset, {
+    status,
+    situation: situation ?? (courierLeft ? 'courier_left' : ''),
+  });
   document.title = state.title;
   show('stage', state.title);
   show('detail', (courierLeft ? states.courier_left : state).detail);
