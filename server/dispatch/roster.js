@@ -6,7 +6,7 @@ import { conflict } from '../common/errors.js';
 import { toIso } from '../common/time.js';
 import { findCourierByLogin, lockCourier, loginKey, positionOf, toCourier } from '../couriers/couriers.js';
 import { openPresenceOf, toPresenceSession } from '../couriers/presencePeriods.js';
-import { findRow, orNotFound, readPage, updateRow } from '../db/rows.js';
+import { orNotFound, readPage, updateRow } from '../db/rows.js';
 import { closePresence } from '../presence/presence.js';
 
 /** The columns for whichever of a courier's fields are given. */
@@ -66,14 +66,13 @@ export async function createCourier(service, fields) {
 export async function updateCourier(service, id, fields) {
   const columns = await toColumns(service, fields);
   return service.transactFor(id, async (tx) => {
+    const before = orNotFound(await lockCourier(tx, id), 'courier');
     if (fields.login) await checkLoginIsFree(tx.db, fields.login, id);
-    // The update is the lock. On PostgreSQL a new login needs a stronger one, and raising a lock can deadlock.
-    const changes = ({ ref }) => ({ active: ref('active'), ...columns });
-    const courier = orNotFound(await updateRow(tx.db, 'couriers', id, changes), 'courier');
-    if (fields.active === false || fields.password) await endSessions(tx, courier);
+    if (fields.active === false || fields.password) await endSessions(tx, before);
     // Even an order in hand doesn't keep a deactivated courier's presence on.
-    if (fields.active === false) await closePresence(tx, await findRow(tx.db, 'couriers', id));
-    return (await describeCouriers(tx, [await findRow(tx.db, 'couriers', id)]))[0];
+    if (fields.active === false) await closePresence(tx, await lockCourier(tx, id));
+    const courier = await updateRow(tx.db, 'couriers', id, { active: before.active, ...columns });
+    return (await describeCouriers(tx, [courier]))[0];
   });
 }
 
