@@ -23,10 +23,13 @@ function impatientSocket() {
 
 const statementNames = new Map();
 
-/** Names each statement, so that a connection parses and plans it once. The program has a bounded set of them. */
+/** Each length of an `in` list makes another statement, and a connection never forgets a named one. */
+const MOST_NAMED_VALUES = 110;
+
+/** Names each statement, so that a connection parses and plans it once. */
 class PreparingClient extends pg.Client {
   query(text, values) {
-    if (!values?.length) return super.query(text);
+    if (!values?.length || values.length > MOST_NAMED_VALUES) return super.query(text, values);
     if (!statementNames.has(text)) statementNames.set(text, `s${statementNames.size}`);
     return super.query({ name: statementNames.get(text), text, values });
   }

@@ -25,6 +25,7 @@ export function checkTrip({ maxTripKm }, order, field = 'guestLat') {
   const kilometresTo = (point) => metersBetween(venue, point) / 1000;
   const isNear = (point) => kilometresTo(point) <= maxTripKm;
   if (isNear(guest)) return;
-  const distance = `the guest is ${Math.ceil(kilometresTo(guest))} km from the venue`;
+  const whose = order.code ? `the guest of order ${order.code}` : 'the guest';
+  const distance = `${whose} is ${Math.ceil(kilometresTo(guest))} km from the venue`;
   throw invalid(field, `${distance}, and MAX_TRIP_KM is ${maxTripKm}: ${likelyCause(venue, guest, isNear)}`);
 }

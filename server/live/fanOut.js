@@ -42,8 +42,8 @@ function createComposers(service, connections) {
     const order = await findRow(db, 'orders', orderId);
     if (order.courierId !== courierId) return;
     const view = await viewOrderAsCourier(db, order, courierId);
-    // A step or a report moves no stop, and mustn't wait for the map.
-    const mayBeNewTrip = cause === 'changed' || order.status === 'assigned' || order.status === 'accepted';
+    // A step or a report moves no stop, and the messages behind it mustn't wait for the map.
+    const mayBeNewTrip = cause === 'changed' || type === 'assigned';
     return orderLetter(courierId, type, mayBeNewTrip ? await withOwnFigures(service, courierId, view) : view);
   }
 
