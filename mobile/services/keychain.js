@@ -5,19 +5,21 @@ import {
   setGenericPassword,
 } from 'react-native-keychain';
 
-const service = 'courier-session';
+// The background task must be able to read them while the phone is locked.
+const accessible = ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY;
+const SESSION = 'courier-session';
+const SIGN_OUTS = 'courier-sign-outs';
 
 /** The courier's id is kept with the token, so that the two can never be mismatched. */
 export const keychain = {
   async read() {
-    const stored = await getGenericPassword({ service });
+    const stored = await getGenericPassword({ service: SESSION });
     return stored ? { courierId: stored.username, token: stored.password } : null;
   },
-  write: ({ courierId, token }) =>
-    // The background task must be able to read it while the phone is locked.
-    setGenericPassword(courierId, token, {
-      service,
-      accessible: ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
-    }),
-  clear: () => resetGenericPassword({ service }),
+  write: ({ courierId, token }) => setGenericPassword(courierId, token, { service: SESSION, accessible }),
+  clear: () => resetGenericPassword({ service: SESSION }),
+
+  readSignOuts: async () => JSON.parse((await getGenericPassword({ service: SIGN_OUTS })).password ?? '[]'),
+  writeSignOuts: (signOuts) =>
+    setGenericPassword('unsent', JSON.stringify(signOuts), { service: SIGN_OUTS, accessible }),
 };

@@ -27,16 +27,8 @@ function reducer(state, action) {
   return combined(changesHands ? { device: state.device } : state, action);
 }
 
-/** `services` is everything that touches the outside world; see services/index.js. */
-export function createStore(services) {
-  const deviceRecords = openRecords(services.storage, 'device');
-  const clock = createServerClock(services.clock, (offset) =>
-    deviceRecords.put('clock', 'offset', offset).catch(services.crashReports.record),
-  );
-  // What thunks share but no screen draws: the signed-in account, the newest location fix and the like.
-  const runtime = { services, clock, deviceRecords, account: null, fix: null, answeredAt: -Infinity };
-
-  const store = configureStore({
+const storeOn = (runtime) =>
+  configureStore({
     reducer,
     devTools: false,
     middleware: (defaults) =>
@@ -44,6 +36,27 @@ export function createStore(services) {
         reads.middleware,
       ),
   });
+
+/** `services` is everything that touches the outside world; see services/index.js. */
+export function createStore(services) {
+  const deviceRecords = openRecords(services.storage, 'device');
+  const clock = createServerClock(services.clock, (offset) =>
+    deviceRecords.put('clock', 'offset', offset).catch(services.crashReports.record),
+  );
+  // What thunks share but no screen draws: the signed-in account, the newest location fix and the like.
+  const runtime = {
+    services,
+    clock,
+    deviceRecords,
+    account: null,
+    fix: null,
+    answeredAt: -Infinity,
+    // By token, the function that sends each sign-out that the server hasn't had yet.
+    signOuts: new Map(),
+    createHiddenStore: (overrides) => storeOn({ ...runtime, services: { ...services, ...overrides } }),
+  };
+
+  const store = storeOn(runtime);
   runWhile(
     store,
     ({ session }) => session.courier?.id,

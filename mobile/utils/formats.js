@@ -1,8 +1,20 @@
-/** Numbers, money and times in a language's own way. Times are the service's, not the phone's. */
-export function createFormats({ tag, timeZone, t }) {
+/** Numbers, money and times in a language's own way. Only shifts are in the service's `timeZone`. */
+export function createFormats({ tag, timeZone, hour12, t }) {
   const oneDecimal = new Intl.NumberFormat(tag, { minimumFractionDigits: 1, maximumFractionDigits: 1 });
-  const clockTime = new Intl.DateTimeFormat(tag, { hour: 'numeric', minute: '2-digit', timeZone });
+  const upToOneDecimal = new Intl.NumberFormat(tag, { maximumFractionDigits: 1 });
   const moneyFormats = {};
+
+  function timeFormat(options) {
+    // Some languages would write midnight as 24:00, or noon as 0:00 PM, for a plain `hour12`.
+    const hourCycle = { true: 'h12', false: 'h23' }[hour12];
+    const format = new Intl.DateTimeFormat(tag, {
+      hour: 'numeric',
+      minute: '2-digit',
+      hourCycle,
+      ...options,
+    });
+    return (instant) => format.format(new Date(instant));
+  }
 
   /** Formats a `YYYY-MM-DD` day, which has no time zone of its own. */
   function dayFormat(options) {
@@ -21,10 +33,19 @@ export function createFormats({ tag, timeZone, t }) {
       return t('units.kilometers', { value: oneDecimal.format(meters / 1000) });
     },
     hours: (minutes) => t('units.hours', { hours: Math.floor(minutes / 60), minutes: minutes % 60 }),
-    time: (instant) => clockTime.format(new Date(instant)),
+    // Rounded up, so that a heavy order never reads as 10 kg.
+    weight: (grams) => t('units.kilograms', { value: upToOneDecimal.format(Math.ceil(grams / 100) / 10) }),
+    unsent: (counts) =>
+      Object.entries(counts)
+        .flatMap(([kind, count]) => (count > 0 ? t(`units.${kind}`, { count }) : []))
+        .join(t('units.and')),
+    time: timeFormat(),
+    shiftTime: timeFormat({ timeZone }),
     longDay: dayFormat({ weekday: 'long', day: 'numeric', month: 'long' }),
     shortDay: dayFormat({ weekday: 'short', day: 'numeric', month: 'short' }),
     dayAndMonth: dayFormat({ day: 'numeric', month: 'short' }),
+    fullDate: dayFormat({ day: 'numeric', month: 'short', year: 'numeric' }),
+    weekday: dayFormat({ weekday: 'short' }),
     weekdayInitial: dayFormat({ weekday: 'narrow' }),
     month: dayFormat({ month: 'long', year: 'numeric' }),
   };

@@ -1,35 +1,60 @@
 import { accountThunk } from '../runtime/accountThunk.js';
-import { reportRefused, unreadableEntriesNoted } from '../state/notices.js';
+import { draftChanged, orderCorrected, reportRefused, unreadableEntriesNoted } from '../state/notices.js';
 import { choicesChanged } from '../state/offers.js';
-import { cancellationDismissed, checkChanged, orderReceived } from '../state/orders.js';
-import { entryQueued } from '../state/outbox.js';
+import { cancellationDismissed, checkChanged, isNews, orderReceived } from '../state/orders.js';
+import { entriesEnded, entriesQueued } from '../state/outbox.js';
 import { profileRestored } from '../state/session.js';
 
 const RESTORE = {
   profile: ({ value }) => profileRestored(value),
   choices: ({ value }) => choicesChanged(value),
-  order: ({ value }) => orderReceived(value),
   check: ({ id, value }) => checkChanged({ orderId: id, check: value }),
   dismissed: ({ id }) => cancellationDismissed(id),
+  correction: ({ value }) => orderCorrected(value),
   refusedReport: ({ value }) => reportRefused(value),
-  entry: ({ value }) => entryQueued(value),
+  draft: ({ value }) => draftChanged(value),
 };
+
+/** These outlive their order, since news of it can come again: a settled pay, or a second copy's old entry. */
+const MARKS = ['dismissed', 'undone'];
+const KEEP_MARKS_MS = 30 * 24 * 3_600_000;
+
+/** Takes entries out of the outbox. They leave the disk at the next tidying. */
+export function endEntries({ account, dispatch }, entries) {
+  for (const entry of entries) account.settled.set(entry.id, entry);
+  dispatch(entriesEnded(entries));
+}
 
 /** Adds what the courier's records hold to the store. Repeating it picks up another browser tab's work. */
 export const loadRecords = () =>
-  accountThunk(({ account, dispatch, inTurn, services }) =>
-    inTurn(async () => {
+  accountThunk((scope) =>
+    scope.inTurn(async () => {
+      const { account, clock, dispatch, getState, services } = scope;
       const { records, unreadable } = await account.records
         .load()
         .catch(() => ({ records: [], unreadable: ['entry'] }));
+      const stored = (kind) => records.filter((record) => record.kind === kind);
+      const undone = new Set(stored('undone').map(({ id }) => id));
+      const entries = stored('entry').map(({ value }) => value);
 
-      for (const record of records) {
-        if (record.kind === 'entry') account.noteSeq(record.value.seq);
-        const alreadySettled = record.kind === 'entry' && account.settled.has(record.id);
-        if (RESTORE[record.kind] && !alreadySettled) dispatch(RESTORE[record.kind](record));
+      for (const record of records) if (RESTORE[record.kind]) dispatch(RESTORE[record.kind](record));
+      entries.forEach(({ seq }) => account.noteSeq(seq));
+      endEntries(
+        scope,
+        entries.filter(({ undoId }) => undone.has(undoId)),
+      );
+      dispatch(entriesQueued(entries.filter(({ id }) => !account.settled.has(id))));
+      for (const { value } of stored('order')) {
+        // A stored copy's distances are older than those in memory.
+        if (isNews(getState().orders, value)) dispatch(orderReceived(value));
       }
 
       if (unreadable.length > 0) services.crashReports.record(new Error(`Unreadable records: ${unreadable}`));
       if (unreadable.includes('entry')) dispatch(unreadableEntriesNoted(true));
+
+      for (const { kind, id, value } of MARKS.flatMap(stored)) {
+        const isOld = value < clock.now() - KEEP_MARKS_MS && !getState().orders.byId[id];
+        if (isOld) await account.records.remove(kind, id).catch(services.crashReports.record);
+      }
     }),
   );

@@ -1,13 +1,14 @@
 import { isOver } from '@courier-delivery/rules';
 import { accountThunk } from '../runtime/accountThunk.js';
 import { noticeShown } from '../state/notices.js';
+import { selectReturns, selectUnseenCancellations } from '../state/orderSelectors.js';
 import { selectEntries } from '../state/outbox.js';
 import { keepOnly, removeOrder, storedOrderIds } from '../storage/orderCopies.js';
 
-function isWorthKeeping(state, order) {
-  const unseenCancellation = order.status === 'cancelled' && !state.orders.dismissed[order.id];
-  return !isOver(order.status) || unseenCancellation || selectEntries(state, order.id).length > 0;
-}
+const isWorthKeeping = (state, { id, status }) =>
+  !isOver(status) ||
+  selectEntries(state, id).length > 0 ||
+  [...selectUnseenCancellations(state), ...selectReturns(state)].some((order) => order.id === id);
 
 async function tidyOrder({ records, settled, courierId }, state, orderId) {
   const order = state.orders.byId[orderId];
@@ -24,9 +25,7 @@ async function tidyOrder({ records, settled, courierId }, state, orderId) {
     settled.delete(entry.id);
   }
 
-  if (keep || selectEntries(state, orderId).length > 0) return;
-  await records.remove('check', orderId);
-  await records.remove('dismissed', orderId);
+  if (!keep && selectEntries(state, orderId).length === 0) await records.remove('check', orderId);
 }
 
 /** Brings the disk in line with the store: newest orders in; settled entries and finished orders out. */
@@ -38,7 +37,6 @@ export const tidyRecords = () =>
         ...storedOrderIds(records),
         ...[...settled.values()].map((entry) => entry.orderId),
         ...records.idsOf('check'),
-        ...records.idsOf('dismissed'),
       ]);
       for (const orderId of orderIds) {
         await tidyOrder(account, getState(), orderId).catch(services.crashReports.record);

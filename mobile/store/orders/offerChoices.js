@@ -2,11 +2,13 @@ import { MAX_OFFERS_LISTED } from '@courier-delivery/rules';
 import { isSaved } from '../disk/tidy.js';
 import { accountThunk } from '../runtime/accountThunk.js';
 import { choicesChanged, selectChoices } from '../state/offers.js';
+import { refreshOffers } from '../sync/refresh.js';
 
 export const changeChoices = (change) =>
   accountThunk((scope) => {
     scope.dispatch(choicesChanged(change));
     const choices = selectChoices(scope.getState());
+    if (change.venueTypes) scope.dispatch(refreshOffers());
     return scope.inTurn(() => isSaved(scope.account.records.put('choices', 'offers', choices), scope));
   });
 

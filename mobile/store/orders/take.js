@@ -2,7 +2,7 @@ import { isActive } from '@courier-delivery/rules';
 import { backoffMs } from '../../utils/backoff.js';
 import { recentCoordinates } from '../device/position.js';
 import { accountThunk } from '../runtime/accountThunk.js';
-import { noticeShown } from '../state/notices.js';
+import { noticeShown, ownershipNoted } from '../state/notices.js';
 import { takingChanged } from '../state/orders.js';
 import { refreshProfile } from '../sync/profile.js';
 import { loseOrder, receiveOrder } from '../sync/receive.js';
@@ -35,6 +35,7 @@ export const takeOrder = (orderId) =>
     const isMine = () => isActive(getState().orders.byId[orderId]?.status);
     // The server's clock, unlike the monotonic one, also runs while the phone sleeps.
     const repeatUntil = clock.now() + REPEAT_FOR_MS;
+    const { code } = getState().orders.byId[orderId] ?? {};
     setPhase('sending');
 
     for (let attempt = 0; !isMine(); attempt += 1) {
@@ -59,5 +60,8 @@ export const takeOrder = (orderId) =>
     }
 
     setPhase(null);
+    const gone = getState().orders.gone[orderId];
     if (isMine()) services.feedback.confirm();
+    // The courier may have left the order's screen by now.
+    else if (gone) dispatch(ownershipNoted({ orderId, code, kind: gone.reason }));
   });

@@ -2,25 +2,25 @@ import { judgeStep } from '@courier-delivery/rules';
 import { stepsInOrder } from '../state/overlay.js';
 
 const REQUESTS = {
-  step: ({ id, orderId, status, at, lat, lon, pickupCheck }) => ({
+  step: ({ id, orderId, status, at, lat, lon, accuracy, pickupCheck }) => ({
     method: 'post',
     url: `/orders/${orderId}/status`,
-    data: { id, status, at, lat, lon, pickupCheck },
+    data: { id, status, at, lat, lon, accuracy, pickupCheck },
   }),
-  createReport: ({ orderId, reportId, reason, comment }) => ({
+  createReport: ({ orderId, reportId, reason, comment, at }) => ({
     method: 'post',
     url: `/orders/${orderId}/reports`,
-    data: { id: reportId, reason, comment },
+    data: { id: reportId, reason, comment, at },
   }),
-  editReport: ({ id, reportId, reason, comment }) => ({
+  editReport: ({ id, reportId, reason, comment, at }) => ({
     method: 'patch',
     url: `/reports/${reportId}`,
-    data: { changeId: id, reason, comment },
+    data: { changeId: id, reason, comment, at },
   }),
-  deleteReport: ({ id, reportId }) => ({
+  deleteReport: ({ id, reportId, at }) => ({
     method: 'delete',
     url: `/reports/${reportId}`,
-    data: { changeId: id },
+    data: { changeId: id, at },
   }),
 };
 
@@ -39,5 +39,5 @@ export function nextToSend(entries, order, { skipReports }) {
     step.reliesOnReport &&
     !order?.reports.length &&
     reportChanges.some((entry) => entry.kind === 'createReport' && entry.seq < step.seq);
-  return awaitsReport ? undefined : step;
+  return awaitsReport || step.dueAt ? undefined : step;
 }

@@ -1,7 +1,8 @@
 import { accountThunk } from '../runtime/accountThunk.js';
-import { selectEntries } from '../state/outbox.js';
+import { isDue, selectEntries, selectWithheldSteps } from '../state/outbox.js';
 import { nextToSend } from './entries.js';
 import { sendEntry } from './send.js';
+import { releaseSteps } from './undo.js';
 
 /** A request that has hung this long is left to its timeout while a new one overtakes it. */
 const PATIENCE_MS = 5000;
@@ -30,10 +31,16 @@ const runLane = (orderId, lane) =>
 
 /**
  * Sends what waits, each order in a lane of its own. Safe to call at any time, since the server knows a
- * repeat by its id. `afresh` overtakes running requests, for when the network has just changed.
+ * repeat by its id. `afresh` overtakes running requests, for when the network has just changed. `atOnce` ends
+ * every wait for an Undo.
  */
-export const replayOutbox = ({ afresh = false } = {}) =>
-  accountThunk(async ({ account, dispatch, getState, services }) => {
+export const replayOutbox = ({ afresh = false, atOnce = false } = {}) =>
+  accountThunk(async (scope) => {
+    const { account, clock, dispatch, getState, inTurn, services } = scope;
+    const mayGo = (step) => atOnce || isDue(step, clock.now());
+    if (selectWithheldSteps(getState()).some(mayGo)) {
+      await inTurn(() => releaseSteps(scope, mayGo).catch(services.crashReports.record));
+    }
     const lanes = Object.keys(getState().outbox.byOrder).map((orderId) => {
       const running = account.lanes.get(orderId);
       if (running && !afresh && services.clock.monotonic() - running.sentAt < PATIENCE_MS)

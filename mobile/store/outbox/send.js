@@ -1,7 +1,9 @@
+import { judgeStep } from '@courier-delivery/rules';
+import { endEntries } from '../disk/load.js';
 import { tidyRecords } from '../disk/tidy.js';
 import { accountThunk } from '../runtime/accountThunk.js';
 import { noticeShown, reportRefused } from '../state/notices.js';
-import { entrySettled, selectEntries, sendingStalled } from '../state/outbox.js';
+import { entriesQueued, selectEntries, sendingStalled } from '../state/outbox.js';
 import { receiveOrder, rewindOrder } from '../sync/receive.js';
 import { lookUpOrder } from '../sync/refresh.js';
 import { requestFor } from './entries.js';
@@ -9,16 +11,27 @@ import { requestFor } from './entries.js';
 const showRefusal = (entry, reply) => (dispatch, getState) => {
   const code = getState().orders.byId[entry.orderId]?.code;
   if (entry.kind !== 'step') {
-    dispatch(reportRefused({ id: entry.id, code, reason: entry.reason, comment: entry.comment }));
+    dispatch(
+      reportRefused({ id: entry.id, code, reason: entry.reason, comment: entry.comment, why: reply.code }),
+    );
   } else if (reply.code !== 'cancelled') {
     dispatch(noticeShown({ kind: 'stepRefused', code }));
     if (!reply.order) dispatch(lookUpOrder(entry.orderId));
   }
 };
 
+/** The server has lost an earlier step. This one's id is spent, so it waits for the redo under a new one. */
+const holdAgain = ({ account, dispatch, inTurn, services }, refused) =>
+  inTurn(async () => {
+    const entry = { ...refused, id: services.newId() };
+    await account.records.put('entry', entry.id, entry).catch(services.crashReports.record);
+    dispatch(entriesQueued([entry]));
+  });
+
 /** Sends one entry. Resolves to whether it is settled, which only our API's own yes or no can do. */
 export const sendEntry = (entry) =>
-  accountThunk(async ({ account, call, dispatch, getState }) => {
+  accountThunk(async (scope) => {
+    const { account, call, dispatch, getState } = scope;
     const isWaiting = () => selectEntries(getState(), entry.orderId).some(({ id }) => id === entry.id);
     account.attempts.set(entry.id, (account.attempts.get(entry.id) ?? 0) + 1);
     const versionAtSending = getState().orders.byId[entry.orderId]?.version;
@@ -36,12 +49,14 @@ export const sendEntry = (entry) =>
       order?.version < versionAtSending ||
       (order?.version === versionAtSending && reply.code === 'wrong_step');
     if (order) await dispatch(wentBack ? rewindOrder(order) : receiveOrder(order));
+    if (isWaiting() && order && entry.status && judgeStep(order.status, entry.status) === 'wrong_step') {
+      await holdAgain(scope, entry);
+    }
     if (!isWaiting()) return true;
 
     if (reply.kind === 'refused') dispatch(showRefusal(entry, reply));
-    account.settled.set(entry.id, entry);
     account.attempts.delete(entry.id);
-    dispatch(entrySettled(entry));
+    endEntries(scope, [entry]);
     dispatch(tidyRecords());
     return true;
   });

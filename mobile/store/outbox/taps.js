@@ -1,11 +1,36 @@
-import { canChangeReports, nextStatus } from '@courier-delivery/rules';
-import { recentCoordinates } from '../device/position.js';
+import {
+  canChangeReports,
+  hasReached,
+  isCoarse,
+  metersBetween,
+  nextStatus,
+  remainingStops,
+} from '@courier-delivery/rules';
+import { recentCoordinates, recentFix } from '../device/position.js';
 import { isSaved } from '../disk/tidy.js';
 import { accountThunk } from '../runtime/accountThunk.js';
-import { selectCheck, selectGate, selectOrder } from '../state/orderSelectors.js';
-import { entryQueued, selectEntries } from '../state/outbox.js';
+import { selectActiveOrders, selectCheck, selectGate, selectOrder } from '../state/orderSelectors.js';
+import { entriesQueued, selectEntries, UNDO_MS } from '../state/outbox.js';
 import { storeOrder } from '../storage/orderCopies.js';
 import { replayOutbox } from './replay.js';
+import { releaseSteps } from './undo.js';
+
+const FAR_METERS = 250;
+const FRESH_FIX_MS = 15_000;
+
+/** The tap's time, kept in its place among the order's other changes even if the clock has jumped. */
+function timeOf(change, now, state) {
+  const order = state.orders.byId[change.orderId];
+  const entries = selectEntries(state, change.orderId);
+  // A step that is redone stands in for one tapped before those that are held behind it.
+  const heldBehind = entries.filter(({ status }) => change.status && hasReached(status, change.status));
+  if (heldBehind.length > 0) return Math.min(now, ...heldBehind.map(({ at }) => Date.parse(at)));
+  const earlier = [
+    ...entries.map(({ at }) => at),
+    ...(order?.reports ?? []).map(({ updatedAt }) => updatedAt),
+  ];
+  return Math.max(now, ...earlier.map((at) => Date.parse(at)));
+}
 
 async function writeEntry({ records, courierId }, state, entry) {
   const order = state.orders.byId[entry.orderId];
@@ -15,58 +40,93 @@ async function writeEntry({ records, courierId }, state, entry) {
 }
 
 /**
- * Queues the entry that `describe(state)` returns, if any. It is on disk before the screen advances.
- * Resolves to whether it was queued.
+ * Queues the changes that `describe(state)` lists. They are on disk before the screen advances.
+ * Resolves to whether any was queued.
  */
-const queue = (orderId, describe) =>
+const queue = (describe) =>
   accountThunk(async (scope) => {
     const { account, clock, dispatch, getState, inTurn, services } = scope;
-    const at = new Date(clock.now()).toISOString();
-    const queued = await inTurn(async () => {
-      const change = describe(getState());
-      if (!change) return false;
-      const entry = {
-        ...change,
-        id: services.newId(),
-        seq: account.nextSeq(),
-        orderId,
-        at,
-        pendingSync: true,
-      };
-      if (!(await isSaved(writeEntry(account, getState(), entry), scope))) return false;
-      dispatch(entryQueued(entry));
-      return true;
+    const now = clock.now();
+    const written = [];
+
+    async function write() {
+      // An order's next step makes the one before it due.
+      const stepped = describe(getState()).flatMap(({ kind, orderId }) => (kind === 'step' ? orderId : []));
+      await releaseSteps(scope, ({ orderId }) => stepped.includes(orderId));
+      for (const change of describe(getState())) {
+        const at = new Date(timeOf(change, now, getState())).toISOString();
+        const entry = { ...change, id: services.newId(), seq: account.nextSeq(), at, pendingSync: true };
+        await writeEntry(account, getState(), entry);
+        written.push(entry);
+      }
+    }
+
+    await inTurn(async () => {
+      await isSaved(write(), scope);
+      dispatch(entriesQueued(written));
     });
-    if (queued) dispatch(replayOutbox());
-    return queued;
+    if (written.length > 0) dispatch(replayOutbox());
+    return written.length > 0;
   });
 
+/** How far a fix puts the courier from the order's stop, if that is far and the fix can be trusted. */
+function strayMeters(order, fix, now) {
+  if (!fix || fix.placed || now - fix.at >= FRESH_FIX_MS || isCoarse(fix.accuracy ?? Infinity))
+    return undefined;
+  const meters = metersBetween(fix, remainingStops(order)[0].point);
+  return meters > FAR_METERS ? Math.round(meters) : undefined;
+}
+
+/** One arrival serves every order that is held for the venue. */
+function stepsFor(state, order, status) {
+  if (status === 'at_venue') {
+    const sharing = selectActiveOrders(state).filter(
+      (other) => other.status === 'accepted' && other.venue.id === order.venue.id && other.id !== order.id,
+    );
+    return [order, ...sharing].map(({ id }) => ({ orderId: id }));
+  }
+  if (status !== 'picked_up') return [{ orderId: order.id }];
+  const { open, complete } = selectGate(state, order.id);
+  return open
+    ? [{ orderId: order.id, pickupCheck: selectCheck(state, order.id), reliesOnReport: !complete }]
+    : [];
+}
+
 /** `status` is the step that the button showed, so a second tap on that button does nothing. */
-export const confirmStep = (orderId, status) => async (dispatch, _getState, runtime) => {
-  const step = { kind: 'step', status, ...dispatch(recentCoordinates()) };
-  const queued = await dispatch(
-    queue(orderId, (state) => {
-      if (nextStatus(selectOrder(state, orderId)?.status) !== status) return null;
-      if (status !== 'picked_up') return step;
-      const gate = selectGate(state, orderId);
-      return gate.open
-        ? { ...step, pickupCheck: selectCheck(state, orderId), reliesOnReport: !gate.complete }
-        : null;
-    }),
-  );
-  if (queued) runtime.services.feedback.confirm();
-  return queued;
-};
+export const confirmStep =
+  (orderId, status) =>
+  async (dispatch, _getState, { clock, services }) => {
+    const [now, fix, coordinates] = [clock.now(), dispatch(recentFix()), dispatch(recentCoordinates())];
+    const queued = await dispatch(
+      queue((state) => {
+        const order = selectOrder(state, orderId);
+        if (nextStatus(order?.status) !== status) return [];
+        // A step that is redone was made at the stop, wherever the courier is now.
+        const farMeters = order.missesStep ? undefined : strayMeters(order, fix, now);
+        const mayBeSlip = farMeters || status === 'delivered';
+        const wait = mayBeSlip && { undoId: services.newId(), dueAt: now + UNDO_MS, farMeters };
+        return stepsFor(state, order, status).map((step) => ({
+          kind: 'step',
+          status,
+          ...coordinates,
+          ...wait,
+          ...step,
+        }));
+      }),
+    );
+    if (queued) services.feedback.confirm();
+    return queued;
+  };
 
 export const createReport =
   (orderId, { reason, comment }) =>
   (dispatch, _getState, { services }) =>
-    dispatch(queue(orderId, () => ({ kind: 'createReport', reportId: services.newId(), reason, comment })));
+    dispatch(queue(() => [{ kind: 'createReport', orderId, reportId: services.newId(), reason, comment }]));
 
-const changeReport = (orderId, change) =>
-  queue(orderId, (state) => (canChangeReports(selectOrder(state, orderId)?.status) ? change : null));
+const changeReport = (change) =>
+  queue((state) => (canChangeReports(selectOrder(state, change.orderId)?.status) ? [change] : []));
 
 export const editReport = (orderId, reportId, { reason, comment }) =>
-  changeReport(orderId, { kind: 'editReport', reportId, reason, comment });
+  changeReport({ kind: 'editReport', orderId, reportId, reason, comment });
 
-export const deleteReport = (orderId, reportId) => changeReport(orderId, { kind: 'deleteReport', reportId });
+export const deleteReport = (orderId, reportId) => changeReport({ kind: 'deleteReport', orderId, reportId });

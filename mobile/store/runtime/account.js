@@ -1,3 +1,4 @@
+import { createQueue } from '../../utils/createQueue.js';
 import { openRecords } from '../storage/records.js';
 
 /** Lets a reply tell that it has been overtaken: `enter()` gives a function that says whether it still counts. */
@@ -12,18 +13,13 @@ function createRace() {
 
 /** The one owner of what a session's work shares and no screen draws. It is dropped whole with the session. */
 export function createAccount({ courierId, token }, storage) {
-  let turn = Promise.resolve();
   let lastSeq = 0;
   return {
     courierId,
     token,
     records: openRecords(storage, `courier/${courierId}`),
-    /** Runs storage work one piece at a time, so that each sees the disk and the store agree. */
-    inTurn(piece) {
-      const result = turn.then(piece);
-      turn = result.catch(() => {});
-      return result;
-    },
+    // Runs storage work one piece at a time, so that each sees the disk and the store agree.
+    inTurn: createQueue(),
     nextSeq: () => ++lastSeq,
     noteSeq: (seq) => void (lastSeq = Math.max(lastSeq, seq)),
     // Entries that the server has answered and that are still on disk.

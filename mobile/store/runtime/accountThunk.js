@@ -22,7 +22,7 @@ export const accountThunk = (work) => async (storeDispatch, storeGetState, runti
 
   async function call(request) {
     const reply = await dispatch(callServer({ ...request, token: account.token }));
-    if (reply.kind === 'unauthorized') await dispatch(closeAccount({ expired: true }));
+    if (reply.kind === 'unauthorized') await dispatch(closeAccount(reply.reason ?? 'expired'));
     return guarded(() => reply)();
   }
 
@@ -36,17 +36,15 @@ export const accountThunk = (work) => async (storeDispatch, storeGetState, runti
 };
 
 /** Ends the session on this phone. The courier's records stay, for when they sign in again. */
-export const closeAccount =
-  ({ expired }) =>
-  async (dispatch, _getState, runtime) => {
-    const { keychain, crashReports } = runtime.services;
-    const { token } = runtime.account;
-    runtime.account = null;
-    try {
-      // Another browser tab may have stored a newer session.
-      if ((await keychain.read())?.token === token) await keychain.clear();
-    } catch (error) {
-      crashReports.record(error);
-    }
-    dispatch(accountClosed({ expired }));
-  };
+export const closeAccount = (reason) => async (dispatch, _getState, runtime) => {
+  const { keychain, crashReports } = runtime.services;
+  const { token } = runtime.account;
+  runtime.account = null;
+  try {
+    // Another browser tab may have stored a newer session.
+    if ((await keychain.read())?.token === token) await keychain.clear();
+  } catch (error) {
+    crashReports.record(error);
+  }
+  dispatch(accountClosed(reason));
+};

@@ -24,7 +24,7 @@ export const startPresence = () =>
 export const stopPresence = () =>
   accountThunk(async ({ call, dispatch, getState }) => {
     if (selectActiveOrders(getState()).length > 0) return 'activeOrders';
-    await dispatch(replayOutbox());
+    await dispatch(replayOutbox({ atOnce: true }));
     const reply = await call({ method: 'post', url: '/presence/stop', data: dispatch(recentCoordinates()) });
     if (reply.kind === 'ok') {
       await dispatch(changeProfile({ presence: null }));

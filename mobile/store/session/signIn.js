@@ -1,21 +1,11 @@
 import { restoreDevice } from '../device/preferences.js';
-import { loadRecords } from '../disk/load.js';
 import { tidyRecords } from '../disk/tidy.js';
 import { replayOutbox } from '../outbox/replay.js';
-import { createAccount } from '../runtime/account.js';
 import { callServer } from '../runtime/callServer.js';
-import { selectWaitingCount } from '../state/outbox.js';
-import { accountClosed, accountOpened, accountReady } from '../state/session.js';
-import { changeProfile } from '../sync/profile.js';
-
-const openAccount = (credentials, profile) => async (dispatch, getState, runtime) => {
-  runtime.account = createAccount(credentials, runtime.services.storage);
-  dispatch(accountOpened({ courierId: credentials.courierId, from: getState().session.status }));
-  await dispatch(loadRecords());
-  if (profile) await dispatch(changeProfile(profile));
-  dispatch(accountReady());
-  await dispatch(tidyRecords());
-};
+import { selectWaitingCount, selectWithheldSteps, UNDO_MS } from '../state/outbox.js';
+import { accountClosed } from '../state/session.js';
+import { openAccount } from './openAccount.js';
+import { noteSignOut, sendSignOuts } from './signOut.js';
 
 /** Opens what the phone stored, once, whether the screens or the background task ask first. */
 export const restoreSession = () => (dispatch, _getState, runtime) => {
@@ -23,14 +13,18 @@ export const restoreSession = () => (dispatch, _getState, runtime) => {
   runtime.restored ??= (async () => {
     await dispatch(restoreDevice()).catch(crashReports.record);
     const credentials = await keychain.read().catch(crashReports.record);
-    await dispatch(credentials ? openAccount(credentials) : accountClosed({ expired: false }));
+    const signOuts = await keychain.readSignOuts().catch(crashReports.record);
+    signOuts?.forEach((signOut) => dispatch(noteSignOut(signOut)));
+    // The app may have died between noting a sign-out and forgetting its session.
+    const isOpen = credentials && !runtime.signOuts.has(credentials.token);
+    await dispatch(isOpen ? openAccount(credentials) : accountClosed());
   })();
   return runtime.restored;
 };
 
 function whyNot(reply) {
   if (reply.kind === 'ok') return reply.data.token ? null : 'inactive';
-  if (reply.kind === 'unreachable') return 'offline';
+  if (reply.kind === 'unreachable') return 'unanswered';
   if (reply.code === 'rate_limited') return 'throttled';
   return reply.kind === 'failing' ? 'failing' : 'incorrect';
 }
@@ -52,10 +46,11 @@ export const signIn = (form) => async (dispatch, _getState, runtime) => {
   return null;
 };
 
-/** For the background task, which may be all that runs. Resolves to whether the outbox is empty. */
-export const replayInBackground = () => async (dispatch, getState) => {
+/** For the background task, which may be all that runs. Resolves to whether all is sent. */
+export const replayInBackground = () => async (dispatch, getState, runtime) => {
   await dispatch(restoreSession());
-  await dispatch(replayOutbox({ afresh: true }));
+  if (selectWithheldSteps(getState()).length > 0) await runtime.services.clock.sleep(UNDO_MS);
+  await Promise.all([dispatch(replayOutbox({ afresh: true })), dispatch(sendSignOuts())]);
   await dispatch(tidyRecords());
-  return selectWaitingCount(getState()) === 0;
+  return selectWaitingCount(getState()) + runtime.signOuts.size === 0;
 };

@@ -1,29 +1,89 @@
+import { tidyRecords } from '../disk/tidy.js';
+import { nextToSend } from '../outbox/entries.js';
 import { replayOutbox } from '../outbox/replay.js';
 import { accountThunk, closeAccount } from '../runtime/accountThunk.js';
-import { selectOffline } from '../state/device.js';
+import { deviceChanged, selectOffline } from '../state/device.js';
 import { selectActiveOrders } from '../state/orderSelectors.js';
-import { selectWaitingCount } from '../state/outbox.js';
+import { selectUnsent, selectWithheldSteps } from '../state/outbox.js';
 import { selectPresenceOn } from '../state/session.js';
-import { stopPresence } from './presence.js';
+import { refreshProfile } from '../sync/profile.js';
+import { openAccount } from './openAccount.js';
 
 // Signing out must work in a basement too, so the server gets only a moment.
-const LOGOUT_TIMEOUT_MS = 3000;
+const PATIENCE_MS = 2000;
 
-/** `confirm({unsent, active, presenceOn})` is asked when signing out would leave something behind. */
-export const signOut = (confirm) =>
+/** Sends the outbox and then the sign-out, with the time of its tap. */
+const finishSignOut = (at) =>
   accountThunk(async ({ call, dispatch, getState }) => {
-    if (!selectOffline(getState())) {
-      await dispatch(replayOutbox());
-      if (selectPresenceOn(getState())) await dispatch(stopPresence());
-    }
-    const leftBehind = {
-      unsent: selectWaitingCount(getState()),
-      active: selectActiveOrders(getState()).length,
-      presenceOn: selectPresenceOn(getState()),
-    };
-    if (Object.values(leftBehind).some(Boolean) && !(await confirm(leftBehind))) return;
-
-    // This also clears the push token.
-    await call({ method: 'post', url: '/auth/logout', data: {}, timeout: LOGOUT_TIMEOUT_MS });
-    await dispatch(closeAccount({ expired: false }));
+    await dispatch(replayOutbox({ atOnce: true }));
+    await dispatch(tidyRecords());
+    const { outbox, orders } = getState();
+    const canSendMore = Object.entries(outbox.byOrder).some(([id, entries]) =>
+      nextToSend(entries, orders.byId[id], {}),
+    );
+    if (canSendMore || selectWithheldSteps(getState()).length > 0) return;
+    const { kind } = await call({ method: 'post', url: '/auth/logout', data: { at } });
+    if (kind === 'ok' || kind === 'refused') await dispatch(closeAccount());
   });
+
+/**
+ * A session that is signed out lives on in a store of its own, which no screen reads, until the server has been
+ * told. So its token sends nothing else, and the next courier sees nothing of it.
+ */
+export const noteSignOut = (signOut) => (dispatch, _getState, runtime) => {
+  const {
+    signOuts,
+    services: { keychain },
+  } = runtime;
+  async function forget() {
+    signOuts.delete(signOut.token);
+    dispatch(deviceChanged({ unsentSignOuts: signOuts.size > 0 }));
+    if ((await keychain.read())?.token === signOut.token) await keychain.clear();
+    await keychain.writeSignOuts(
+      (await keychain.readSignOuts()).filter(({ token }) => token !== signOut.token),
+    );
+  }
+  const store = runtime.createHiddenStore({ keychain: { read: async () => signOut, clear: forget } });
+  let opening;
+  let sending;
+  signOuts.set(
+    signOut.token,
+    () =>
+      (sending ??= (opening ??= store.dispatch(openAccount(signOut)))
+        .then(() => store.dispatch(finishSignOut(signOut.at)))
+        .finally(() => (sending = null))),
+  );
+  dispatch(deviceChanged({ unsentSignOuts: true }));
+};
+
+export const sendSignOuts =
+  () =>
+  (_dispatch, _getState, { signOuts }) =>
+    Promise.all([...signOuts.values()].map((send) => send()));
+
+/** `confirm({steps, reportChanges, active, presenceOn})` is asked when signing out would leave something behind. */
+export const signOut = (confirm) => async (storeDispatch) => {
+  await storeDispatch(
+    accountThunk(async ({ account, clock, dispatch, getState, services }) => {
+      const { keychain, crashReports } = services;
+      const catchingUp = Promise.all([dispatch(refreshProfile()), dispatch(replayOutbox({ atOnce: true }))]);
+      const [reached] = selectOffline(getState())
+        ? []
+        : ((await Promise.race([catchingUp, services.clock.sleep(PATIENCE_MS)])) ?? []);
+      const active = selectActiveOrders(getState()).length;
+      const presenceOn = selectPresenceOn(getState()) && (active > 0 || !reached);
+      const leftBehind = { ...selectUnsent(getState()), active, presenceOn };
+      if (Object.values(leftBehind).some(Boolean) && !(await confirm(leftBehind))) return;
+
+      const { courierId, token } = account;
+      const noted = { courierId, token, at: new Date(clock.now()).toISOString() };
+      await keychain
+        .readSignOuts()
+        .then((others) => keychain.writeSignOuts([...others, noted]))
+        .catch(crashReports.record);
+      dispatch(noteSignOut(noted));
+      await dispatch(closeAccount());
+    }),
+  );
+  storeDispatch(sendSignOuts());
+};

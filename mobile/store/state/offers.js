@@ -1,5 +1,6 @@
 import { MAX_OFFERS_LISTED, VENUE_TYPES } from '@courier-delivery/rules';
 import { createSlice } from '@reduxjs/toolkit';
+import { deviceChanged } from './device.js';
 import { offersListed } from './orders.js';
 import { profileChanged } from './session.js';
 
@@ -7,20 +8,28 @@ import { profileChanged } from './session.js';
 export const offersSlice = createSlice({
   name: 'offers',
   initialState: {
+    // Loading, ready, or else why the offers on show may be wrong: offline or failed.
     status: 'loading',
     // The server had more than it listed.
     cutShort: false,
+    // The venue types that the last list was asked for.
+    listedTypes: VENUE_TYPES,
     choices: { sort: 'nearest', venueTypes: VENUE_TYPES, setAside: [] },
   },
   reducers: {
-    offersFailed: (state) => void (state.status = 'failed'),
+    offersFailed: (state, { payload: why }) => void (state.status = why),
     choicesChanged: (state, { payload }) => void Object.assign(state.choices, payload),
   },
   extraReducers: (builder) =>
     builder
-      .addCase(offersListed, (state, { payload: { offers } }) => {
+      .addCase(offersListed, (state, { payload: { offers, venueTypes } }) => {
         state.status = 'ready';
-        state.cutShort = offers.length >= MAX_OFFERS_LISTED;
+        state.listedTypes = venueTypes;
+        state.cutShort =
+          offers.filter(({ venue }) => venueTypes.includes(venue.type)).length >= MAX_OFFERS_LISTED;
+      })
+      .addCase(deviceChanged, (state, { payload }) => {
+        if (payload.offline) state.status = 'offline';
       })
       .addCase(profileChanged, (state, { payload }) => {
         if (payload.presence === null) state.status = 'loading';
@@ -29,3 +38,4 @@ export const offersSlice = createSlice({
 
 export const { offersFailed, choicesChanged } = offersSlice.actions;
 export const selectChoices = (state) => state.offers.choices;
+export const selectOffersOutdated = ({ offers }) => ['offline', 'failed'].includes(offers.status);

@@ -1,7 +1,8 @@
-import { isActive, isAtOrderLimit, pickupGate } from '@courier-delivery/rules';
+import { hasReached, isActive, isAtOrderLimit, pickupGate } from '@courier-delivery/rules';
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import { listSelector } from './listSelector.js';
-import { selectEntries } from './outbox.js';
+import { returnKey } from './orders.js';
+import { selectEntries, selectWithheldSteps } from './outbox.js';
 import { overlay } from './overlay.js';
 
 const shown = weakMapMemoize(overlay);
@@ -32,6 +33,37 @@ export const selectAssignedOrders = listSelector([selectOwnOrders], (orders) =>
 export const selectUnseenCancellations = listSelector(
   [selectOwnOrders, (state) => state.orders.dismissed],
   (orders, dismissed) => orders.filter((order) => order.status === 'cancelled' && !dismissed[order.id]),
+);
+
+/** Where a cancelled order's goods are, as far as the courier has said. */
+export function goodsOf({ tapped }) {
+  if (tapped.includes('delivered')) return 'handedOver';
+  if (tapped.includes('picked_up')) return 'inHand';
+  return tapped.includes('at_venue') ? 'atCounter' : null;
+}
+
+/** The cancelled orders whose goods have to go back to the venue. */
+export const selectReturns = listSelector(
+  [selectOwnOrders, (state) => state.orders.dismissed],
+  (orders, dismissed) =>
+    orders.filter(
+      (order) =>
+        order.status === 'cancelled' && goodsOf(order) === 'inHand' && !dismissed[returnKey(order.id)],
+    ),
+);
+
+export const selectCorrections = listSelector([(state) => state.notices.corrections], Object.values);
+
+/** The steps of the latest tap that can still be undone. */
+export const selectUndoable = listSelector(
+  [(state) => state.outbox, (state) => state.orders.byId],
+  (outbox, byId) => {
+    const steps = selectWithheldSteps({ outbox }).sort((a, b) => b.seq - a.seq);
+    const latest = steps.filter(({ undoId }) => undoId === steps[0].undoId);
+    return latest.some(({ orderId, status }) => !byId[orderId] || hasReached(byId[orderId].status, status))
+      ? []
+      : latest;
+  },
 );
 
 /** By the server's count, so an order whose Delivered is still queued keeps its place. */

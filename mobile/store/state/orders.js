@@ -1,10 +1,19 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { FIGURE_FIELDS, isOver } from '@courier-delivery/rules';
+import { createSlice, original } from '@reduxjs/toolkit';
+import { copyWithStructuralSharing } from '@reduxjs/toolkit/query';
 import { profileChanged } from './session.js';
 
 /** Longer than any request can be in flight. */
 const REMEMBER_GONE_MS = 60_000;
 
-const GONE_REASONS = { cancelled: 'cancelled', reassigned: 'reassigned', not_found: 'unavailable' };
+const GONE_REASONS = {
+  cancelled: 'cancelled',
+  reassigned: 'reassigned',
+  not_found: 'unavailable',
+  moved: 'unavailable',
+};
+/** What a copy of the same version can add. Only an offer that is opened comes with its guest's name and note. */
+const UNVERSIONED = [...FIGURE_FIELDS, 'guestLabel', 'guestNote'];
 
 /** Why an order went, from the server's word for it: a withdrawal, a refusal, or the status it now has. */
 export const goneReasonOf = (cause) => GONE_REASONS[cause] ?? 'taken';
@@ -13,10 +22,24 @@ export const goneReasonOf = (cause) => GONE_REASONS[cause] ?? 'taken';
 export const isNews = ({ byId, gone }, order) =>
   order.version > Math.max(byId[order.id]?.version ?? -1, gone[order.id]?.version ?? -1);
 
+export const returnKey = (orderId) => `${orderId}-returned`;
+
+const pick = (order, fields) =>
+  Object.fromEntries(fields.filter((field) => field in order).map((field) => [field, order[field]]));
+
+/** A newer copy, with the distances that a step's reply doesn't repeat. They would give a finished order's guest away. */
+export const withKnownFigures = (order, known = {}) =>
+  isOver(order.status) ? order : { ...pick(known, FIGURE_FIELDS), ...order };
+
+/** What has not changed keeps its identity, so that nothing redraws for it. */
 function receive(state, order) {
-  if (!isNews(state, order)) return;
-  state.byId[order.id] = order;
-  delete state.gone[order.id];
+  const known = original(state).byId[order.id];
+  if (known?.version === order.version) {
+    state.byId[order.id] = copyWithStructuralSharing(known, { ...known, ...pick(order, UNVERSIONED) });
+  } else if (isNews(state, order)) {
+    state.byId[order.id] = copyWithStructuralSharing(known, withKnownFigures(order, known));
+    delete state.gone[order.id];
+  }
 }
 
 function dropOffers(state, ids) {
@@ -61,7 +84,8 @@ export const ordersSlice = createSlice({
       else delete state.taking[orderId];
     },
     checkChanged: (state, { payload: { orderId, check } }) => void (state.checks[orderId] = check),
-    cancellationDismissed: (state, { payload: orderId }) => void (state.dismissed[orderId] = true),
+    /** `key` is a cancelled order's id for its notice, and its `returnKey` for the goods. */
+    cancellationDismissed: (state, { payload: key }) => void (state.dismissed[key] = true),
     syncStatusChanged: (state, { payload }) => void (state.syncStatus = payload),
   },
   extraReducers: (builder) =>

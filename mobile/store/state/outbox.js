@@ -1,27 +1,50 @@
 import { createSlice } from '@reduxjs/toolkit';
 
-/** The changes that the server has not yet acknowledged, in tap order for each order. */
+/** How long a step that may be a slip stays on the phone. */
+export const UNDO_MS = 5000;
+
+/**
+ * The changes that the server has not yet acknowledged, in tap order for each order. A step with a `dueAt` can
+ * still be undone, together with the others of its `undoId`, and is not sent until it has been released.
+ */
 export const outboxSlice = createSlice({
   name: 'outbox',
   initialState: { byOrder: {}, stalled: false },
   reducers: {
-    entryQueued(state, { payload: entry }) {
-      const entries = (state.byOrder[entry.orderId] ??= []);
-      if (entries.some(({ id }) => id === entry.id)) return;
-      entries.push(entry);
-      entries.sort((a, b) => a.seq - b.seq);
+    entriesQueued(state, { payload: queued }) {
+      for (const entry of queued) {
+        const entries = (state.byOrder[entry.orderId] ??= []);
+        if (!entries.some(({ id }) => id === entry.id)) entries.push(entry);
+        entries.sort((a, b) => a.seq - b.seq);
+      }
     },
-    entrySettled(state, { payload: { id, orderId } }) {
-      state.byOrder[orderId] = state.byOrder[orderId].filter((entry) => entry.id !== id);
-      if (state.byOrder[orderId].length === 0) delete state.byOrder[orderId];
+    entriesReleased(state, { payload: undoId }) {
+      for (const entry of selectAllEntries({ outbox: state }))
+        if (entry.undoId === undoId) delete entry.dueAt;
+    },
+    entriesEnded(state, { payload: ended }) {
+      for (const { id, orderId } of ended) {
+        state.byOrder[orderId] = state.byOrder[orderId]?.filter((entry) => entry.id !== id);
+        if (!state.byOrder[orderId]?.length) delete state.byOrder[orderId];
+      }
       if (Object.keys(state.byOrder).length === 0) state.stalled = false;
     },
     sendingStalled: (state) => void (state.stalled = true),
   },
 });
 
-export const { entryQueued, entrySettled, sendingStalled } = outboxSlice.actions;
+export const { entriesQueued, entriesReleased, entriesEnded, sendingStalled } = outboxSlice.actions;
 
 const NO_ENTRIES = [];
 export const selectEntries = (state, orderId) => state.outbox.byOrder[orderId] ?? NO_ENTRIES;
-export const selectWaitingCount = (state) => Object.values(state.outbox.byOrder).flat().length;
+export const selectAllEntries = (state) => Object.values(state.outbox.byOrder).flat();
+export const selectWaitingCount = (state) => selectAllEntries(state).length;
+export const selectWithheldSteps = (state) => selectAllEntries(state).filter((entry) => entry.dueAt);
+
+export function selectUnsent(state) {
+  const steps = selectAllEntries(state).filter((entry) => entry.kind === 'step').length;
+  return { steps, reportChanges: selectWaitingCount(state) - steps };
+}
+
+/** A wait that seems to have grown means that the clock was wrong at the tap, and then it is over too. */
+export const isDue = ({ dueAt }, now) => dueAt <= now || dueAt > now + 2 * UNDO_MS;

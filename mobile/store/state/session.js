@@ -2,7 +2,7 @@ import { createSlice } from '@reduxjs/toolkit';
 
 export const sessionSlice = createSlice({
   name: 'session',
-  initialState: { status: 'starting', expired: false, courier: null, presence: null, service: null },
+  initialState: { status: 'starting', endedBecause: null, courier: null, presence: null, service: null },
   reducers: {
     /** `from` is the status to show while the courier's records load. */
     accountOpened(state, { payload: { courierId, from } }) {
@@ -10,9 +10,10 @@ export const sessionSlice = createSlice({
       state.courier = { id: courierId };
     },
     accountReady: (state) => void (state.status = 'signedIn'),
-    accountClosed(state, { payload: { expired } }) {
+    /** The reason is expired or inactive when it was the server that ended the session. */
+    accountClosed(state, { payload: reason = null }) {
       state.status = 'signedOut';
-      state.expired = expired;
+      state.endedBecause = reason;
     },
     profileRestored: (state, { payload }) => void (state.service || Object.assign(state, payload)),
     profileChanged: (state, { payload }) => void Object.assign(state, payload),

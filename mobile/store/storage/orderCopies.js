@@ -15,7 +15,8 @@ export async function storeOrder(records, order, entries) {
   if (records.idsOf('order').includes(id)) return;
   // Another browser tab may have settled and removed them.
   if (entries.length > 0) await records.relist('entry/');
-  for (const entry of entries) {
+  // It may have sent them too, so they go back with no wait for an Undo.
+  for (const { dueAt, ...entry } of entries) {
     if (!records.idsOf('entry').includes(entry.id)) await records.put('entry', entry.id, entry);
   }
   await records.put('order', id, order);

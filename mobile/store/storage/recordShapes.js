@@ -22,6 +22,8 @@ const SHAPES = {
   check: (check) => areLists(check.checkedItemIds),
   profile: (profile) => areText(profile.courier?.id),
   choices: (choices) => areLists(choices.venueTypes, choices.setAside),
+  correction: (notice) => areText(notice.orderId, notice.code) && areLists(notice.fields),
+  draft: (draft) => areText(draft.orderId, draft.reason, draft.comment),
   clock: Number.isFinite,
 };
 

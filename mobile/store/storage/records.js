@@ -1,12 +1,14 @@
 import { isSoundRecord } from './recordShapes.js';
 
-const FORMAT = 1;
+const FORMAT = 2;
+/** Format 2 only added fields and kinds of record. */
+const READABLE_FORMATS = [1, 2];
 const SET_ASIDE = 'unreadable';
 
 function parse(kind, text) {
   try {
     const { format, value } = JSON.parse(text);
-    return format === FORMAT && isSoundRecord(kind, value) ? value : undefined;
+    return READABLE_FORMATS.includes(format) && isSoundRecord(kind, value) ? value : undefined;
   } catch {
     return undefined;
   }
@@ -27,6 +29,9 @@ export function openRecords(storage, owner) {
     await storage.setItem(`${prefix}${kind}/${id}`, JSON.stringify({ format: FORMAT, value }));
     known.add(`${kind}/${id}`);
   }
+
+  /** What is on disk now, whoever wrote it. */
+  const get = async (kind, id) => parse(kind, await storage.getItem(`${prefix}${kind}/${id}`));
 
   async function remove(kind, id) {
     if (!known.has(`${kind}/${id}`)) return;
@@ -71,5 +76,5 @@ export function openRecords(storage, owner) {
     return { records, unreadable: found.filter(({ value }) => value === undefined).map(({ kind }) => kind) };
   }
 
-  return { load, relist, put, remove, idsOf };
+  return { load, relist, get, put, remove, idsOf };
 }

@@ -19,7 +19,15 @@ export const reads = createApi({
   endpoints: ({ query }) => ({
     earnings: query({ ...HISTORY, query: ({ from, to }) => `/earnings?from=${from}&to=${to}` }),
     shifts: query({ ...HISTORY, query: (month) => `/shifts?month=${month}` }),
-    route: query({ ...MAP, query: ({ from, to }) => `/route?from=${pair(from)}&to=${pair(to)}` }),
+    route: query({
+      ...MAP,
+      query: ({ from, to }) => `/route?from=${pair(from)}&to=${pair(to)}`,
+      // One entry for each destination, so that the last route there stays when the next can't be had.
+      serializeQueryArgs: ({ queryArgs }) => pair(queryArgs.to),
+      forceRefetch: ({ currentArg, previousArg }) =>
+        !previousArg || pair(currentArg.from) !== pair(previousArg.from),
+      keepUnusedDataFor: 1800,
+    }),
     streets: query({ ...MAP, query: (box) => `/map/streets?bbox=${box}` }),
   }),
 });

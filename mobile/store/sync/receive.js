@@ -1,34 +1,65 @@
 import { tidyRecords } from '../disk/tidy.js';
 import { accountThunk } from '../runtime/accountThunk.js';
-import { goneReasonOf, isNews, orderReceived, orderRewound, orderWent } from '../state/orders.js';
+import { orderCorrected, ownershipNoted, ownershipSeen } from '../state/notices.js';
+import {
+  goneReasonOf,
+  isNews,
+  orderReceived,
+  orderRewound,
+  orderWent,
+  withKnownFigures,
+} from '../state/orders.js';
 import { selectEntries } from '../state/outbox.js';
 import { selectPresenceOn } from '../state/session.js';
 import { removeOrder, storeOrder } from '../storage/orderCopies.js';
+import { correctionBetween } from './corrections.js';
 
 /** Notes that an order is no longer the courier's to see. */
 export const loseOrder = (orderId, version, cause) =>
   accountThunk(async ({ dispatch, getState, services }) => {
-    const wasStored = (getState().orders.byId[orderId]?.status ?? 'available') !== 'available';
-    dispatch(orderWent({ orderId, version, reason: goneReasonOf(cause), at: services.clock.monotonic() }));
-    if (wasStored) await dispatch(tidyRecords());
+    const { status = 'available', code } = getState().orders.byId[orderId] ?? {};
+    // An assignee can always read an order that is still theirs, cancelled or not.
+    const reason = goneReasonOf(status === 'assigned' ? 'reassigned' : cause);
+    dispatch(orderWent({ orderId, version, reason, at: services.clock.monotonic() }));
+    if (status === 'available' || getState().orders.byId[orderId]) return;
+    dispatch(ownershipNoted({ orderId, code, kind: reason }));
+    await dispatch(tidyRecords());
   });
+
+/** A correction goes to disk before the copy does, since afterwards nothing would show that there was one. */
+async function keepOwnCopy({ account: { records }, dispatch, getState, services }, copy) {
+  const { orders, notices } = getState();
+  const known = orders.byId[copy.id];
+  const order = withKnownFigures(copy, known);
+  const correction = known && correctionBetween(known, order, notices.corrections[order.id]);
+  try {
+    if (correction) await records.put('correction', order.id, correction);
+    await storeOrder(records, order, selectEntries(getState(), order.id));
+  } catch (error) {
+    services.crashReports.record(error);
+  }
+  dispatch(orderReceived(order));
+  if (correction) dispatch(orderCorrected(correction));
+  if (order.status !== 'assigned') dispatch(ownershipSeen(order.id));
+  else if (known?.status !== 'assigned')
+    dispatch(ownershipNoted({ orderId: order.id, code: order.code, kind: 'assigned' }));
+}
 
 /** Takes in a copy from any source. The courier's own orders go to disk first; offers never do. */
 export const receiveOrder = (order) =>
-  accountThunk(async ({ account, dispatch, getState, inTurn, services }) => {
+  accountThunk(async (scope) => {
+    const { account, dispatch, getState, inTurn } = scope;
+    const isNew = () => isNews(getState().orders, order);
     if (order.status === 'available') {
       if (selectPresenceOn(getState())) dispatch(orderReceived(order));
     } else if (order.courierId !== account.courierId) {
       await dispatch(loseOrder(order.id, order.version, order.status));
-    } else if (isNews(getState().orders, order)) {
-      await inTurn(async () => {
-        if (!isNews(getState().orders, order)) return;
-        await storeOrder(account.records, order, selectEntries(getState(), order.id)).catch(
-          services.crashReports.record,
-        );
-        dispatch(orderReceived(order));
-      });
+    } else if (isNew()) {
+      await inTurn(() => (isNew() ? keepOwnCopy(scope, order) : dispatch(orderReceived(order))));
       dispatch(tidyRecords());
+    } else {
+      // It may still bring newer distances.
+      dispatch(orderReceived(order));
     }
   });
 

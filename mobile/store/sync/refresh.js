@@ -1,8 +1,8 @@
-import { isOver } from '@courier-delivery/rules';
+import { isOver, VENUE_TYPES } from '@courier-delivery/rules';
 import { recentCoordinates } from '../device/position.js';
 import { accountThunk } from '../runtime/accountThunk.js';
 import { selectPosition } from '../state/device.js';
-import { offersFailed } from '../state/offers.js';
+import { offersFailed, selectChoices } from '../state/offers.js';
 import { selectKnownOffers } from '../state/offerSelectors.js';
 import { offersListed, syncStatusChanged } from '../state/orders.js';
 import { selectOwnCopies } from '../state/orderSelectors.js';
@@ -16,12 +16,24 @@ export const refreshOffers = () =>
 
     const stillCounts = account.raceForOffers();
     const knownBefore = selectKnownOffers(getState()).map((offer) => offer.id);
-    const reply = await call({
-      url: '/orders',
-      params: { scope: 'available', ...dispatch(recentCoordinates()) },
-    });
+    const { venueTypes, setAside } = selectChoices(getState());
+    const hiddenTypes = VENUE_TYPES.filter((type) => !venueTypes.includes(type));
+    const list = async (types) =>
+      types.length === 0
+        ? { kind: 'ok', data: [] }
+        : call({
+            url: '/orders',
+            params: { scope: 'available', venueTypes: types.join(), ...dispatch(recentCoordinates()) },
+          });
+
+    const wanted = await list(venueTypes);
+    // What the filter hides matters only to explain an empty list, and for offers that were set aside.
+    const needsHidden = wanted.kind === 'ok' && (wanted.data.length === 0 || setAside.length > 0);
+    const hidden = await list(needsHidden ? hiddenTypes : []);
     if (!selectPresenceOn(getState()) || !stillCounts()) return;
-    dispatch(reply.kind === 'ok' ? offersListed({ offers: reply.data, knownBefore }) : offersFailed());
+    const failure = [wanted, hidden].find(({ kind }) => kind !== 'ok');
+    if (failure) dispatch(offersFailed(failure.kind === 'unreachable' ? 'offline' : 'failed'));
+    else dispatch(offersListed({ offers: [...wanted.data, ...hidden.data], knownBefore, venueTypes }));
   });
 
 /** Asks what became of one order. Resolves to whether the server answered. */

@@ -9,7 +9,7 @@ const STORIES_PER_SERVER = 100;
 let taps = 0;
 
 for (let done = 0; done < stories; done += STORIES_PER_SERVER) {
-  const server = await startTestServer();
+  const server = await startTestServer({ settings: { listCallsPerMinute: 1e9 } });
   const otherCourier = await server.createCourier();
   const property = fc.asyncProperty(anyStory, async (story) => {
     taps += await playStory(server, otherCourier, story);

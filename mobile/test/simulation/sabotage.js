@@ -4,17 +4,9 @@ import { isMainThread } from 'node:worker_threads';
 
 const SABOTAGES = {
   idCheck: ['/server/orders/steps.js', /const first = step\.id &&/, 'const first = false &&'],
-  writeBeforeAdvance: [
-    '/store/outbox/taps.js',
-    /if \(!\(await isSaved\(/,
-    'dispatch(entryQueued(entry)); $&',
-  ],
+  writeBeforeAdvance: ['/store/outbox/taps.js', /await writeEntry\(/, 'dispatch(entriesQueued([entry])); $&'],
   oneSignIn: ['/store/session/signIn.js', /problem \|\| runtime\.account/, 'problem'],
-  entriesBeforeCopy: [
-    '/store/storage/orderCopies.js',
-    /for \(const entry of entries\)/,
-    'for (const entry of [])',
-  ],
+  entriesBeforeCopy: ['/store/storage/orderCopies.js', / of entries\)/, ' of [])'],
 };
 
 if (isMainThread) register(import.meta.url);

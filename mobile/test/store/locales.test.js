@@ -26,11 +26,11 @@ test('money follows the language and the currency', () => {
   );
 });
 
-test("days and times follow the service's zone", () => {
+test("days and shifts follow the service's zone", () => {
   const instant = '2027-03-27T22:30:00Z';
   assert.equal(dayAt(instant, 'Europe/Helsinki'), '2027-03-28');
   assert.equal(dayAt(instant, 'America/Bogota'), '2027-03-27');
-  assert.equal(createFormats({ tag: 'es', timeZone: 'Europe/Helsinki' }).time(instant), '0:30');
+  assert.equal(createFormats({ tag: 'es', timeZone: 'Europe/Helsinki' }).shiftTime(instant), '0:30');
   assert.equal(mondayOf('2027-03-28'), '2027-03-22');
 });
 
@@ -41,4 +41,11 @@ test('a night shift marks both its days, and one that ends at midnight marks one
     '2027-01-07',
   ]);
   assert.deepEqual(daysOfShift({ startAt, endAt: '2027-01-07T00:00:00Z' }, 'UTC'), ['2027-01-06']);
+});
+
+test("other times follow the phone's zone and its 12 or 24 hours", () => {
+  const afterMidnight = new Date(2027, 0, 6, 0, 5);
+  const time = (tag, hour12) =>
+    createFormats({ tag, timeZone: 'Pacific/Chatham', hour12 }).time(afterMidnight).replace(/\s/g, ' ');
+  assert.deepEqual([time('en-US', false), time('en-GB', true)], ['00:05', '12:05 am']);
 });

@@ -7,9 +7,9 @@ import { replayOutbox } from '../../store/outbox/replay.js';
 import { confirmStep, createReport, deleteReport, editReport } from '../../store/outbox/taps.js';
 import { replayInBackground } from '../../store/session/signIn.js';
 import { selectAtLimit, selectGate, selectUnseenCancellations } from '../../store/state/orderSelectors.js';
-import { selectWaitingCount } from '../../store/state/outbox.js';
-import { refreshAll } from '../../store/sync/refresh.js';
-import { courierHolding, server, statusesOf } from '../support/sharedServer.js';
+import { selectAllEntries, selectWaitingCount } from '../../store/state/outbox.js';
+import { lookUpOrder, refreshAll } from '../../store/sync/refresh.js';
+import { courierHolding, passTime, server, statusesOf } from '../support/sharedServer.js';
 import { storedKeys } from '../support/standInPhone.js';
 
 const REPORT = { reason: 'missing_item', comment: 'No eggs' };
@@ -180,15 +180,16 @@ test("a refused report's text is kept, across a restart too", async () => {
   const world = await courierHolding('at_guest');
   await world.run(createReport(world.order.id, REPORT));
   world.setNetwork('lostRequest');
+  await world.call('POST', `/orders/${world.order.id}/status`, { status: 'delivered' });
+  world.phone.elapsedMs += 60_000;
   await world.run(
     editReport(world.order.id, world.shown(world.order).reports[0].id, { ...REPORT, comment: 'No milk' }),
   );
-  await world.call('POST', `/orders/${world.order.id}/status`, { status: 'delivered', at: new Date() });
   await reconnect(world);
   await world.restart();
   assert.deepEqual(
-    Object.values(world.state().notices.refusedReports).map(({ comment }) => comment),
-    ['No milk'],
+    Object.values(world.state().notices.refusedReports).map(({ comment, why }) => [comment, why]),
+    [['No milk', 'report_closed']],
   );
 });
 
@@ -235,8 +236,11 @@ test('an unreadable entry is set aside and reported, and later ones wait until i
   assert.equal((await world.onServer(other)).status, 'at_venue');
   assert.deepEqual([world.shown(damaged).status, world.shown(damaged).missesStep], ['accepted', true]);
 
+  const tappedAt = selectAllEntries(world.state()).map(({ at }) => at);
+  passTime(world, 60_000);
   await world.confirm(damaged, 'at_venue');
-  assert.equal((await world.onServer(damaged)).status, 'at_guest');
+  const { status, events } = await world.onServer(damaged);
+  assert.deepEqual([status, events.slice(-2).map(({ at }) => at)], ['at_guest', tappedAt]);
 });
 
 test('when the server is restored to an earlier stage, the courier is asked to redo the steps it lost', async () => {
@@ -249,7 +253,57 @@ test('when the server is restored to an earlier stage, the courier is asked to r
 
   await world.confirm(world.order, 'delivered');
   assert.equal(world.state().notices.passing.kind, 'stepRefused');
+  const [{ at: tappedAt }] = selectAllEntries(world.state());
   await world.restart();
-  await world.confirm(world.order, 'at_guest', 'delivered');
-  assert.equal((await world.onServer(world.order)).status, 'delivered');
+  passTime(world, 60_000);
+  await world.confirm(world.order, 'at_guest');
+  const { status, endedAt } = await world.onServer(world.order);
+  assert.deepEqual([status, endedAt], ['delivered', tappedAt]);
+});
+
+for (const [name, change, left] of [
+  ['edit', (order, id) => editReport(order.id, id, { ...REPORT, comment: 'No milk' }), ['No milk']],
+  ['deletion', (order, id) => deleteReport(order.id, id), []],
+]) {
+  test(`a report's ${name} that Delivered overtakes still counts, and the report keeps its time`, async () => {
+    const world = await courierHolding('at_guest');
+    world.setNetwork('lostRequest');
+    await world.run(createReport(world.order.id, REPORT));
+    const [{ id, createdAt }] = world.shown(world.order).reports;
+    await world.run(change(world.order, id));
+    await world.confirm(world.order, 'delivered');
+    passTime(world, 60_000);
+    world.network.fateOf = (request) => (isReportCall(request) ? 'lostRequest' : 'fine');
+    await world.run(replayOutbox());
+    assert.equal((await world.onServer(world.order)).status, 'delivered');
+
+    await reconnect(world);
+    const { reports } = await world.onServer(world.order);
+    assert.deepEqual(
+      reports.map(({ comment }) => comment),
+      left,
+    );
+    assert.ok(reports.every((report) => report.createdAt === createdAt));
+    assert.deepEqual(world.state().notices.refusedReports, {});
+  });
+}
+
+test('a dismissed cancellation stays dismissed through a later report, a restart and its settling', async () => {
+  const world = await courierHolding('accepted');
+  await world.cancel(world.order);
+  await world.run(refreshAll());
+  await world.run(dismissCancellation(world.order.id));
+  world.setNetwork('lostRequest');
+  await world.run(createReport(world.order.id, REPORT));
+  await world.restart();
+  assert.deepEqual(selectUnseenCancellations(world.state()), []);
+
+  await reconnect(world);
+  await world.restart();
+  await server.dispatch('POST', `/dispatch/orders/${world.order.id}/settle`, { amount: '2.00' });
+  await world.run(lookUpOrder(world.order.id));
+  assert.deepEqual(
+    [world.shown(world.order).settledPay, selectUnseenCancellations(world.state())],
+    ['2.00', []],
+  );
 });

@@ -1,19 +1,23 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { keepDraft } from '../../store/orders/dismiss.js';
 import { replayOutbox } from '../../store/outbox/replay.js';
 import { stopPresence } from '../../store/session/presence.js';
-import { signIn } from '../../store/session/signIn.js';
-import { signOut } from '../../store/session/signOut.js';
+import { replayInBackground, signIn } from '../../store/session/signIn.js';
+import { sendSignOuts, signOut } from '../../store/session/signOut.js';
 import { selectWaitingCount } from '../../store/state/outbox.js';
 import { sendPushToken } from '../../store/sync/profile.js';
 import { refreshAll } from '../../store/sync/refresh.js';
-import { courierHolding, server } from '../support/sharedServer.js';
+import { courierHolding, passTime, server } from '../support/sharedServer.js';
 
 test('an expired login returns to sign-in instead of showing no jobs, and queued steps follow', async () => {
   const world = await courierHolding('accepted');
   await world.endSessions();
   await world.confirm(world.order, 'at_venue');
-  assert.deepEqual([world.state().session.status, world.state().session.expired], ['signedOut', true]);
+  assert.deepEqual(
+    [world.state().session.status, world.state().session.endedBecause],
+    ['signedOut', 'expired'],
+  );
   assert.equal(world.phone.credentials, null);
 
   await world.signIn();
@@ -55,7 +59,7 @@ test("the next courier neither sees nor sends the previous one's stops", async (
   await world.confirm(world.order, 'at_venue');
   let warning;
   await world.run(signOut((leftBehind) => (warning = leftBehind)));
-  assert.deepEqual(warning, { unsent: 1, active: 1, presenceOn: true });
+  assert.deepEqual(warning, { steps: 1, reportChanges: 0, active: 1, presenceOn: true });
 
   world.setNetwork('fine');
   world.network.requests.length = 0;
@@ -63,7 +67,10 @@ test("the next courier neither sees nor sends the previous one's stops", async (
   await world.network.release();
   await world.run(replayOutbox());
   assert.deepEqual([world.state().orders.byId, selectWaitingCount(world.state())], [{}, 0]);
-  assert.ok(world.network.requests.every(({ url }) => !url.includes(world.order.id)));
+  const theirs = world.network.requests.filter(({ headers }) =>
+    headers.Authorization?.endsWith(world.phone.credentials.token),
+  );
+  assert.ok(theirs.length > 0 && theirs.every(({ url }) => !url.includes(world.order.id)));
 
   await world.run(signOut(() => true));
   await world.signIn();
@@ -95,4 +102,68 @@ test('turning presence off first sends the outbox', async () => {
   world.setNetwork('fine');
   assert.equal(await world.run(stopPresence()), null);
   assert.equal((await world.onServer(world.order)).status, 'delivered');
+});
+
+test('a sign-out made offline follows the outbox when the network returns, with the time of its tap', async () => {
+  const world = await courierHolding('at_guest');
+  const { token } = world.phone.credentials;
+  const { startedAt } = world.state().session.presence;
+  passTime(world, 10 * 60_000);
+  world.setNetwork('lostRequest');
+  await world.confirm(world.order, 'delivered');
+  await world.run(signOut(() => true));
+  assert.deepEqual([world.state().session.status, world.phone.credentials], ['signedOut', null]);
+
+  passTime(world, 20 * 3_600_000);
+  world.app.kill();
+  world.setNetwork('fine');
+  assert.equal(await world.phone.start().dispatch(replayInBackground()), true);
+  assert.equal((await world.onServer(world.order)).status, 'delivered');
+  assert.equal((await server.callWith(token)('GET', '/me')).status, 401);
+  const ended = (await world.call('POST', '/presence/stop', {})).body;
+  assert.deepEqual([ended.startedAt, ended.minutes, world.phone.signOuts], [startedAt, 10, []]);
+});
+
+test('a hung server holds a sign-out up only for a moment', async () => {
+  const world = await courierHolding();
+  world.setNetwork('hang');
+  let warning;
+  await world.run(signOut((leftBehind) => (warning = leftBehind)));
+  await world.network.release();
+  assert.deepEqual([world.state().session.status, warning.presenceOn], ['signedOut', true]);
+});
+
+test('an app that dies half-way through signing out starts signed out, and finishes it', async () => {
+  const world = await courierHolding();
+  const { token } = world.phone.credentials;
+  await world.run(signOut(() => assert.fail('there is nothing to warn of')));
+  await world.signIn();
+  const second = world.phone.credentials;
+  world.phone.signOuts = [{ ...second, at: new Date(server.clock.now()).toISOString() }];
+  await world.restart();
+  assert.equal(world.state().session.status, 'signedOut');
+  await world.run(sendSignOuts());
+  assert.deepEqual([world.phone.credentials, world.phone.signOuts], [null, []]);
+  for (const each of [token, second.token])
+    assert.equal((await server.callWith(each)('GET', '/me')).status, 401);
+});
+
+test('a deactivated courier is told so, and not that their session expired', async () => {
+  const world = await courierHolding();
+  await server.dispatch('PATCH', `/dispatch/couriers/${world.courier.id}`, { active: false });
+  await world.run(refreshAll());
+  assert.equal(world.state().session.endedBecause, 'inactive');
+});
+
+test('a typed comment outlives the session, and only its author gets it back', async () => {
+  const world = await courierHolding('accepted');
+  const draft = { orderId: world.order.id, reportId: null, reason: '', comment: 'The lift is bro' };
+  await world.run(keepDraft(draft));
+  await world.endSessions();
+  await world.run(refreshAll());
+  await world.signIn(await server.createCourier());
+  assert.equal(world.state().notices.draft, null);
+  await world.run(signOut(() => true));
+  await world.signIn();
+  assert.deepEqual(world.state().notices.draft, draft);
 });

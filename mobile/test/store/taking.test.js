@@ -5,7 +5,7 @@ import { CENTRE } from '../../../server/test/support/testServer.js';
 import { takeFix } from '../../store/device/position.js';
 import { takeOrder } from '../../store/orders/take.js';
 import { loseOrder, receiveOrder } from '../../store/sync/receive.js';
-import { refreshAll, refreshOffers } from '../../store/sync/refresh.js';
+import { lookUpOrder, refreshAll, refreshOffers } from '../../store/sync/refresh.js';
 import { courierHolding, server } from '../support/sharedServer.js';
 
 const isTake = ({ url }) => url.endsWith('/take');
@@ -97,6 +97,8 @@ test('a slow list neither revives an offer that has gone nor drops one that came
 
 test('offers are never stored on the phone', async () => {
   const { world, offer } = await lookingAtOffer();
+  await world.run(lookUpOrder(offer.id));
+  await world.run(refreshOffers());
   assert.equal(world.shown(offer).guestLabel, 'Maria');
   assert.doesNotMatch([...world.phone.disk].join(), /Maria/);
 });

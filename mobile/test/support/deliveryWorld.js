@@ -1,8 +1,10 @@
 import { onDuty } from '../../../e2e/support/fleet.js';
 import { toggleItem, togglePackageIntact } from '../../store/orders/pickupCheck.js';
+import { replayOutbox } from '../../store/outbox/replay.js';
 import { confirmStep } from '../../store/outbox/taps.js';
 import { restoreSession, signIn } from '../../store/session/signIn.js';
 import { selectCheck, selectOrder } from '../../store/state/orderSelectors.js';
+import { selectWithheldSteps } from '../../store/state/outbox.js';
 import { refreshAll } from '../../store/sync/refresh.js';
 import { createFaultyNetwork } from './faultyNetwork.js';
 import { createStandInPhone } from './standInPhone.js';
@@ -53,11 +55,13 @@ export async function createDeliveryWorld(server, holding, { onStart, services }
       }
       if (!check.packageIntact) await world.run(togglePackageIntact(order.id));
     },
+    /** Confirms each step, and waits for no Undo. */
     async confirm(order, ...steps) {
       for (const step of steps) {
         if (step === 'picked_up') await world.completeCheck(order);
         await world.run(confirmStep(order.id, step));
       }
+      if (selectWithheldSteps(world.state()).length > 0) await world.run(replayOutbox({ atOnce: true }));
     },
   };
 

@@ -13,6 +13,7 @@ export function createStandInPhone({ adapter, sleep }) {
   const phone = {
     disk: new Map(),
     credentials: null,
+    signOuts: [],
     storageFull: false,
     /** The app dies instead of making the write that takes this below zero. */
     writesUntilKill: Infinity,
@@ -50,6 +51,8 @@ export function createStandInPhone({ adapter, sleep }) {
         read: whileAlive(() => phone.credentials),
         write: write((credentials) => (phone.credentials = credentials)),
         clear: write(() => (phone.credentials = null)),
+        readSignOuts: whileAlive(() => phone.signOuts),
+        writeSignOuts: write((signOuts) => (phone.signOuts = signOuts)),
       },
       clock: {
         wall: () => Date.now() + phone.elapsedMs + phone.wallSkewMs,

@@ -1,0 +1,71 @@
+import { endEntries } from '../disk/load.js';
+import { isSaved, tidyRecords } from '../disk/tidy.js';
+import { accountThunk } from '../runtime/accountThunk.js';
+import { noticeShown } from '../state/notices.js';
+import { selectUndoable } from '../state/orderSelectors.js';
+import { entriesReleased, isDue, selectWithheldSteps } from '../state/outbox.js';
+
+// Another copy of the app may hold the same step. So a release and an undo each write their own mark first, and
+// only then look for the other's. Whichever way they interleave, a step is never both sent and undone.
+
+async function releaseTap(scope, steps) {
+  const {
+    account: { records },
+    clock,
+    dispatch,
+  } = scope;
+  const [{ undoId }] = steps;
+  try {
+    for (const { dueAt, ...step } of steps) await records.put('entry', step.id, step);
+  } catch (error) {
+    // A full disk must not keep a step back for good. Once it is due, no copy can undo it anyway.
+    if (!isDue(steps[0], clock.now())) throw error;
+  }
+  if (await records.get('undone', undoId)) endEntries(scope, steps);
+  else dispatch(entriesReleased(undoId));
+}
+
+/** Ends the wait of every tap with a step that `isWanted`. Call it in the account's turn. */
+export async function releaseSteps(scope, isWanted) {
+  const steps = selectWithheldSteps(scope.getState());
+  for (const wanted of new Set(steps.filter(isWanted).map(({ undoId }) => undoId))) {
+    await releaseTap(
+      scope,
+      steps.filter(({ undoId }) => undoId === wanted),
+    );
+  }
+}
+
+async function isStillWithheld({ account, clock }, steps) {
+  const onDisk = await Promise.all(steps.map(({ id }) => account.records.get('entry', id)));
+  return onDisk.every((step) => step?.dueAt && !isDue(step, clock.now()));
+}
+
+async function takeBack(scope, steps) {
+  const {
+    account: { records },
+    clock,
+  } = scope;
+  const [{ undoId }] = steps;
+  if (!(await isStillWithheld(scope, steps))) return false;
+  await records.put('undone', undoId, clock.now());
+  if (await isStillWithheld(scope, steps)) return true;
+  await records.remove('undone', undoId);
+  return false;
+}
+
+/** Takes back the tap `undoId`. Resolves to whether it did, and tells the courier if not. */
+export const undoTap = (undoId) =>
+  accountThunk(async (scope) => {
+    const { dispatch, getState, inTurn } = scope;
+    const undone = await inTurn(async () => {
+      const steps = selectUndoable(getState()).filter((step) => step.undoId === undoId);
+      const takingBack = steps.length > 0 ? takeBack(scope, steps) : Promise.resolve(false);
+      if (!(await isSaved(takingBack, scope))) return false;
+      if (await takingBack) endEntries(scope, steps);
+      else dispatch(noticeShown({ kind: 'tooLateToUndo' }));
+      return takingBack;
+    });
+    dispatch(tidyRecords());
+    return undone;
+  });
