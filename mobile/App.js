@@ -8,14 +8,17 @@ import { ErrorBoundary } from './components/common/ErrorBoundary';
 import { StateMessage } from './components/common/StateMessage';
 import { colors } from './constants/theme';
 import { DialogProvider } from './context/DialogContext';
+import { useSignedIn } from './hooks/account/useSignIn';
 import { useStartUp } from './hooks/common/useStartUp';
 import { Navigation } from './navigation';
 
 function Screens() {
+  const signedIn = useSignedIn();
   if (!useStartUp()) return null;
   return (
     <ErrorBoundary fallback={(retry) => <StateMessage state="crashed" onRetry={retry} />}>
-      <DialogProvider Dialog={Dialog}>
+      {/* A question ends with the session that it was asked in. */}
+      <DialogProvider key={signedIn} Dialog={Dialog}>
         <Navigation />
       </DialogProvider>
     </ErrorBoundary>

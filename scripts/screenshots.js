@@ -8,6 +8,7 @@ import { ROOT } from './support/run.js';
 const FOLDER = join(ROOT, '.cache/screens');
 const PHONES = [
   ['en', 390, 844],
+  ['es', 390, 844],
   ['en', 320, 568],
   ['es', 320, 568],
 ];
@@ -15,7 +16,7 @@ const PHONES = [
 const browser = await launchChromium();
 await Promise.all(
   PHONES.map(async ([language, width, height]) => {
-    const server = await startTestServer({ streets: true });
+    const server = await startTestServer({ streets: true, settings: { dispatchPhone: '+1 202 555 0100' } });
     const phone = await openPhone(browser, server, {
       locale: language,
       viewport: { width, height },

@@ -8,6 +8,20 @@ const STEP_LABELS = {
   delivered: 'Delivered',
 };
 
+/** Runs in the page, so that a test can wait for the app to have a position. */
+function noteFixes() {
+  const { geolocation } = navigator;
+  const ask = geolocation.getCurrentPosition.bind(geolocation);
+  geolocation.getCurrentPosition = (onFix, ...rest) =>
+    ask(
+      (fix) => {
+        window.lastFix = fix.coords;
+        onFix(fix);
+      },
+      ...rest,
+    );
+}
+
 /** A courier's browser, with the moves that tests and benchmarks share. `options` are Playwright's. */
 export async function openPhone(browser, server, { prepare, ...options } = {}) {
   const context = await browser.newContext({
@@ -22,6 +36,7 @@ export async function openPhone(browser, server, { prepare, ...options } = {}) {
   const page = await context.newPage();
   const crashes = [];
   page.on('pageerror', (error) => crashes.push(error.stack));
+  await page.addInitScript(noteFixes);
   await prepare?.(page);
   await page.goto(server.url);
   return { ...movesOn(page), context, crashes };
@@ -43,6 +58,11 @@ export function movesOn(page) {
     tap,
     sees: (text) => byText(text).first().waitFor(),
     loses: (text) => byText(text).first().waitFor({ state: 'detached' }),
+    /** Resolves once the app has been given the new position. */
+    async moveTo({ lat, lon }) {
+      await page.context().setGeolocation({ latitude: lat, longitude: lon });
+      await page.waitForFunction((latitude) => window.lastFix?.latitude === latitude, lat);
+    },
     back: () => button('Back').click(),
 
     async submitSignIn({ login, password }) {

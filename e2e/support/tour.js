@@ -1,5 +1,6 @@
 import { en } from '../../mobile/locales/en.js';
 import { es } from '../../mobile/locales/es.js';
+import { guestPoint } from '../../rules/index.js';
 import { CENTRE } from '../../server/test/support/testServer.js';
 import { onDuty } from './fleet.js';
 
@@ -43,15 +44,17 @@ const ORDERS = [
 async function publish(server) {
   const orders = [];
   for (const [[type, name, address, at], [guestLabel, guestAddress, to], payout, items] of ORDERS) {
-    const venue = await server.createVenue({ type, name, address, ...at });
+    const venue = await server.createVenue({ type, name, address, phone: '+1 202 555 0110', ...at });
     const guest = {
       guestLabel,
       guestAddress,
       guestLat: to.lat,
       guestLon: to.lon,
+      guestPhone: '+1 202 555 0143',
       guestNote: 'Door code 4821, third floor',
     };
-    orders.push(await server.createOrder({ venueId: venue.id, ...guest, payout, items }));
+    const readyAt = type === 'restaurant' ? new Date(server.clock.now() + 9 * 60_000) : null;
+    orders.push(await server.createOrder({ venueId: venue.id, ...guest, payout, items, readyAt }));
   }
   return orders;
 }
@@ -61,6 +64,7 @@ export async function tour({ server, phone, language, visit }) {
   const texts = TEXTS[language];
   const { tap, sees, button, byId } = phone;
   const back = () => button(texts.common.back).click();
+  const dismiss = () => button(texts.common.dismiss).first().click();
   const courier = await server.createCourier({ displayName: 'Sam Rivera' });
   const [first, second, third] = await publish(server);
   const shift = { courierId: courier.id, zoneId: 'centre' };
@@ -101,13 +105,15 @@ export async function tour({ server, phone, language, visit }) {
   await tap(`order-${second.id}`);
   await tap('step-button');
   await byId('countdown').waitFor();
-  await server.createOrder({ courierId: courier.id });
+  await visit('out-of-sequence');
+  const assigned = await server.createOrder({ courierId: courier.id });
   await back();
   await tap('tab-assigned');
   await sees(texts.notice.assigned);
   await visit('assigned');
-  await button(texts.common.dismiss).click();
+  await dismiss();
 
+  await phone.moveTo(first.venue);
   await tap(`order-${first.id}`);
   await tap('step-button');
   await sees(texts.step.check);
@@ -124,22 +130,54 @@ export async function tour({ server, phone, language, visit }) {
   await visit('reports');
   await back();
   await tap('step-button');
-  await sees(texts.step.at_guest);
+  await byId('countdown').waitFor();
 
+  await phone.open(first);
+  await server.dispatch('PATCH', `/dispatch/orders/${first.id}`, {
+    guestAddress: '27 Orchard Street, flat 9',
+  });
+  await sees(/flat 9/);
+  await visit('corrected');
+  await dismiss();
   await phone.context.setOffline(true);
   await tap('step-button');
-  await sees(texts.notice.offlineWaiting.one);
+  await byId('undo').waitFor();
+  await visit('undo');
+  await byId('undo').waitFor({ state: 'detached' });
   await visit('at-guest-offline');
   await phone.context.setOffline(false);
+  await button(texts.report.title).click();
+  await phone.page.getByRole('radio', { name: texts.report.reason.guest_unreachable }).click();
+  await tap('save-report');
+  await back();
+  await sees(texts.unreachable.advice);
+  await visit('guest-unreachable');
+  await phone.moveTo(guestPoint(first));
   await tap('step-button');
   await sees(texts.detail.earned);
+  await visit('delivered-unsent');
   await phone.loses(texts.detail.saved);
   await visit('delivered');
-  await tap('lead-on');
-  await server.dispatch('POST', `/dispatch/orders/${second.id}/cancel`, {});
-  await sees(texts.notice.cancelled);
+
+  await tap('step-button');
+  for (const status of ['at_venue', 'picked_up'])
+    await server.dispatch('POST', `/dispatch/orders/${second.id}/status`, { status });
+  for (const { id } of [second, assigned]) await server.dispatch('POST', `/dispatch/orders/${id}/cancel`, {});
+  await sees(texts.goodsBack.done);
   await visit('cancelled');
-  await button(texts.common.dismiss).click();
+  await dismiss();
+  await dismiss();
+  await server.dispatch('POST', `/dispatch/orders/${second.id}/settle`, { amount: '3.00' });
+  await back();
+  await tap('tab-assigned');
+  await visit('return-to-venue');
+  await server.createOrder();
+  await tap('tab-available');
+  await byId(/^order-/).waitFor();
+  await phone.context.setOffline(true);
+  await sees(texts.offers.outdated);
+  await visit('available-offline');
+  await phone.context.setOffline(false);
 
   await tap('tab-schedule');
   await sees(texts.schedule.logged);

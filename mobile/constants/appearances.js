@@ -29,4 +29,7 @@ export const VERDICT_LOOKS = {
   alreadyLate: RISKY,
   late: BAD,
   delays: BAD,
+  bothLate: BAD,
+  atLimit: { icon: 'layers' },
+  noPosition: { icon: 'locate' },
 };

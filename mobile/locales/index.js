@@ -1,4 +1,4 @@
-import { getLocales } from 'expo-localization';
+import { getCalendars, getLocales } from 'expo-localization';
 import { I18n } from 'i18n-js';
 import { createFormats } from '../utils/formats';
 import { en } from './en';
@@ -20,10 +20,12 @@ function resolve(language) {
 /** `{t, format}` for the language setting, which is 'system' or a key of LANGUAGE_NAMES. */
 export function textsFor(language, timeZone) {
   const { locale, tag } = resolve(language);
-  const key = `${tag} ${timeZone}`;
+  const [{ timeZone: phoneZone, uses24hourClock }] = getCalendars();
+  const hour12 = uses24hourClock === null ? undefined : !uses24hourClock;
+  const key = `${tag} ${timeZone} ${phoneZone} ${hour12}`;
   if (!cache.has(key)) {
     const t = (scope, values) => i18n.t(scope, { ...values, locale });
-    cache.set(key, { locale, t, format: createFormats({ tag, timeZone, t }) });
+    cache.set(key, { locale, t, format: createFormats({ tag, timeZone, hour12, t }) });
   }
   return cache.get(key);
 }

@@ -10,12 +10,12 @@ import { useEarnings } from '../hooks/history/useEarnings';
 
 export function EarningsScreen() {
   const { t, format } = useTexts();
-  const { from, to, status, outdated, reload, days, week, earlier, later } = useEarnings();
+  const { from, to, isThisYear, status, outdated, reload, days, week, earlier, later } = useEarnings();
   const header = (
     <>
       <TitleBar title={t('tabs.earnings')} subtitle={t('earnings.subtitle')} />
       <Pager
-        title={`${format.dayAndMonth(from)} – ${format.dayAndMonth(to)}`}
+        title={`${format.dayAndMonth(from)} – ${isThisYear ? format.dayAndMonth(to) : format.fullDate(to)}`}
         previous={{ label: t('earnings.previous'), onPress: earlier }}
         next={{ label: t('earnings.next'), onPress: later }}
       />
@@ -24,7 +24,7 @@ export function EarningsScreen() {
   return (
     <Screen header={header}>
       <HistoryPage outdated={outdated} reload={reload}>
-        {week.deliveries + week.presenceMinutes === 0 ? (
+        {week.deliveries + week.presenceMinutes + week.amount === 0 ? (
           <StateMessage state={status === 'ready' ? 'noEarnings' : status} onRetry={reload} />
         ) : (
           <>

@@ -1,7 +1,9 @@
+import { isOver } from '@courier-delivery/rules';
 import { BackBar } from '../components/common/BackBar';
 import { Screen } from '../components/common/Screen';
 import { StateMessage } from '../components/common/StateMessage';
 import { NextAction } from '../components/delivery/NextAction';
+import { OrderEnding } from '../components/delivery/OrderEnding';
 import { OrderSheet } from '../components/delivery/OrderSheet';
 import { ReportProblemButton } from '../components/reports/ReportProblemButton';
 import { useTexts } from '../hooks/common/useTexts';
@@ -29,7 +31,7 @@ export function OrderDetailScreen({ route }) {
       }
       footer={<NextAction order={order} />}
     >
-      <OrderSheet order={order} />
+      {isOver(order.status) ? <OrderEnding order={order} /> : <OrderSheet order={order} />}
     </Screen>
   );
 }

@@ -1,4 +1,3 @@
-import { useDeferredValue } from 'react';
 import { BackBar } from '../components/common/BackBar';
 import { Screen } from '../components/common/Screen';
 import { PickedUpButton } from '../components/delivery/NextAction';
@@ -6,16 +5,17 @@ import { PickupList } from '../components/delivery/PickupList';
 import { ProgressStrip } from '../components/delivery/ProgressCard';
 import { ReportProblemButton } from '../components/reports/ReportProblemButton';
 import { useTexts } from '../hooks/common/useTexts';
-import { useLeaveWhen, useOrder } from '../hooks/delivery/useOrder';
+import { useLeaveCheck } from '../hooks/delivery/useLeadOn';
+import { useOrder } from '../hooks/delivery/useOrder';
 
 export function PickupCheckScreen({ route }) {
   const { t } = useTexts();
   const order = useOrder(route.params.orderId);
-  // The new stage shows here first, so that the tap is answered before the screens change.
-  useLeaveWhen(useDeferredValue(order?.status !== 'at_venue'));
+  useLeaveCheck(order);
   if (!order) return null;
   return (
     <Screen
+      key={order.id}
       header={
         <>
           <BackBar title={t('pickup.title')} action={<ReportProblemButton order={order} />} />
@@ -24,7 +24,7 @@ export function PickupCheckScreen({ route }) {
       }
       footer={<PickedUpButton order={order} />}
     >
-      <PickupList order={order} />
+      <PickupList orderId={order.id} code={order.code} items={order.items} />
     </Screen>
   );
 }

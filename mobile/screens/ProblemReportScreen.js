@@ -4,6 +4,7 @@ import { BackBar } from '../components/common/BackBar';
 import { Button } from '../components/common/Button';
 import { Page } from '../components/common/Page';
 import { Screen } from '../components/common/Screen';
+import { CallButton } from '../components/delivery/CallButton';
 import { ReportCard } from '../components/reports/ReportCard';
 import { ReportForm } from '../components/reports/ReportForm';
 import { useTexts } from '../hooks/common/useTexts';
@@ -27,6 +28,7 @@ export function ProblemReportScreen({ route }) {
           testID="save-report"
           label={t(form.editingId ? 'report.saveChanges' : 'report.save')}
           busy={form.saving}
+          resting={form.justSaved}
           onPress={() => form.submit()}
         />
       }
@@ -42,6 +44,7 @@ export function ProblemReportScreen({ route }) {
           />
         ))}
         <ReportForm control={form.control} onCancel={form.editingId ? () => form.edit(null) : undefined} />
+        <CallButton whom="dispatch" />
       </Page>
     </Screen>
   );

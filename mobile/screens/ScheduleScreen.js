@@ -9,13 +9,18 @@ import { useTexts } from '../hooks/common/useTexts';
 import { useSchedule } from '../hooks/history/useSchedule';
 
 export function ScheduleScreen() {
-  const { t } = useTexts();
-  const { day, today, selectDay, moveMonth, status, outdated, shiftsByDay, minutesLogged, reload } =
+  const { t, format } = useTexts();
+  const { day, today, timeZone, selectDay, moveMonth, status, outdated, shiftsByDay, minutesLogged, reload } =
     useSchedule();
   const shiftDays = Object.keys(shiftsByDay);
   const ready = status === 'ready';
+  const noon = `${day}T12:00:00Z`;
+  const isOtherZone = format.time(noon) !== format.shiftTime(noon);
+  const subtitle = isOtherZone
+    ? t('schedule.timesIn', { zone: timeZone.replaceAll('_', ' ') })
+    : t('schedule.subtitle');
   return (
-    <Screen header={<TitleBar title={t('tabs.schedule')} subtitle={t('schedule.subtitle')} />}>
+    <Screen header={<TitleBar title={t('tabs.schedule')} subtitle={subtitle} />}>
       <HistoryPage outdated={outdated} reload={reload}>
         <MonthCalendar
           day={day}
@@ -30,10 +35,12 @@ export function ScheduleScreen() {
             tone="neutral"
             icon="calendar-clear"
             title={t('state.noShifts.title')}
-            lines={[t('state.noShifts.hint')]}
+            lines={[t('state.noShifts.hint', { month: format.month(day) })]}
           />
         )}
-        {ready && <DayCard day={day} shifts={shiftsByDay[day]} minutesLogged={minutesLogged} />}
+        {ready && (
+          <DayCard day={day} shifts={shiftsByDay[day]} minutesLogged={minutesLogged} timeZone={timeZone} />
+        )}
       </HistoryPage>
     </Screen>
   );

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { layout, radii, tones } from '../../constants/theme';
+import { useAnnouncement } from '../../hooks/common/useAnnouncement';
 import { useTexts } from '../../hooks/common/useTexts';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
@@ -8,6 +9,7 @@ import { Text } from './Text';
 export function Banner({ title, lines = [], tone = 'warn', icon = 'alert-circle', onDismiss, children }) {
   const { t } = useTexts();
   const { color, tint } = tones[tone];
+  useAnnouncement([title, ...lines].filter(Boolean).join('. '));
   return (
     <View
       role="alert"

@@ -3,6 +3,7 @@ import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, layout, sizes } from '../../constants/theme';
 import { Notices } from '../notices/Notices';
+import { UndoBar } from '../notices/UndoBar';
 import { BAR_GROWTH, TextGrowth } from './Text';
 
 /** Notices sit between the content and the footer, so that neither a row nor the step button moves for one. */
@@ -14,7 +15,10 @@ export function Screen({ header, footer, children }) {
       <View style={[styles.header, { paddingTop: top }]}>
         <TextGrowth value={BAR_GROWTH}>{header}</TextGrowth>
       </View>
-      <View style={layout.fill}>{children}</View>
+      <View style={layout.fill}>
+        {children}
+        {focused && <UndoBar />}
+      </View>
       {focused && <Notices />}
       {footer ? <View style={styles.footer}>{footer}</View> : null}
     </KeyboardAvoidingView>

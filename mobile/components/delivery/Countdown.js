@@ -30,17 +30,10 @@ export function Countdown({ order, variant, testID }) {
       })}
       style={!leading && styles.aside}
     >
-      {leading && (
-        <Text variant="label" color={urgency === 'normal' ? colors.muted : color}>
-          {t(`countdown.${urgency}`)}
-        </Text>
-      )}
+      <Text variant={leading ? 'label' : 'caption'} color={urgency === 'normal' ? colors.muted : color}>
+        {t(`countdown.${leading ? '' : 'short.'}${urgency}`)}
+      </Text>
       <Digits testID={testID} secondsAt={secondsAt} variant={variant} color={color} style={styles.digits} />
-      {!leading && urgency !== 'normal' && (
-        <Text variant="caption" color={color}>
-          {t(urgency === 'soon' ? 'countdown.soonShort' : 'countdown.overdue')}
-        </Text>
-      )}
     </View>
   );
 }

@@ -1,8 +1,9 @@
 import { isOver, isTakeable, MAX_ACTIVE_ORDERS, nextStatus } from '@courier-delivery/rules';
 import { useNavigation } from '@react-navigation/native';
 import { useTexts } from '../../hooks/common/useTexts';
+import { useWhatComesFirst, useWhatIsNext } from '../../hooks/delivery/useLeadOn';
 import { useConfirmStep, usePickupCheck, useTake } from '../../hooks/delivery/useOrderActions';
-import { useOrdersInSequence } from '../../hooks/orders/useOrders';
+import { isUnreachable } from '../../hooks/delivery/usePlan';
 import { StepButton } from './StepButton';
 
 /** Enough to swallow a double tap on the card, without costing a race for the order. */
@@ -31,11 +32,17 @@ function Confirm({ order }) {
   const confirmStep = useConfirmStep(order.id);
   const step = nextStatus(order.status);
   const needsCheck = step === 'picked_up';
+  const first = useWhatComesFirst(order);
+  const detour =
+    first &&
+    !isUnreachable(order) &&
+    t(`first.${first.kind}`, { code: first.order.code, venue: first.order.venue.name });
   return (
     <StepButton
       step={step}
       label={t(needsCheck ? 'step.check' : `step.${step}`)}
-      hint={order.missesStep && t('detail.redo')}
+      warning
+      hint={order.missesStep ? t('detail.redo') : detour}
       onPress={() =>
         needsCheck ? navigation.navigate('PickupCheck', { orderId: order.id }) : confirmStep(step)
       }
@@ -43,18 +50,18 @@ function Confirm({ order }) {
   );
 }
 
-function LeadOn() {
+function LeadOn({ order }) {
   const { t } = useTexts();
   const navigation = useNavigation();
-  const [next] = useOrdersInSequence();
+  const next = useWhatIsNext(order);
   return (
     <StepButton
-      step="leadOn"
-      testID="lead-on"
-      label={next ? t('detail.nextOrder', { code: next.code }) : t('detail.findNext')}
+      step={`leadOn ${next?.order.id}`}
+      testID={next && order.status === 'delivered' ? 'step-button' : 'lead-on'}
+      label={next ? t('detail.nextOrder', { code: next.order.code }) : t('detail.findNext')}
       onPress={() =>
         next
-          ? navigation.setParams({ orderId: next.id })
+          ? navigation.setParams({ orderId: next.order.id })
           : navigation.popTo('OrderList', { tab: 'available' })
       }
     />
@@ -87,5 +94,5 @@ export function PickedUpButton({ order }) {
 /** Order detail's one primary button. */
 export function NextAction({ order }) {
   if (isTakeable(order.status)) return <Take order={order} />;
-  return isOver(order.status) ? <LeadOn /> : <Confirm order={order} />;
+  return isOver(order.status) ? <LeadOn order={order} /> : <Confirm order={order} />;
 }

@@ -1,18 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { colors, layout, radii } from '../../constants/theme';
-import { useOrdersInSequence } from '../../hooks/orders/useOrders';
+import { useTexts } from '../../hooks/common/useTexts';
+import { isUnreachable, useOrdersInSequence } from '../../hooks/delivery/usePlan';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
 import { Countdown } from './Countdown';
 
-/** The other orders in hand with their countdowns, each one tap away. */
+/** The other orders in hand with what they need next, each one tap away. */
 export function OtherOrders({ orderId }) {
+  const { t } = useTexts();
   const navigation = useNavigation();
   const others = useOrdersInSequence().filter((order) => order.id !== orderId);
   if (others.length === 0) return null;
   return (
-    <View style={styles.row}>
+    <View style={styles.column}>
       {others.map((order) => (
         <Touchable
           key={order.id}
@@ -20,9 +22,15 @@ export function OtherOrders({ orderId }) {
           onPress={() => navigation.setParams({ orderId: order.id })}
           style={styles.order}
         >
-          <Text variant="strong" color={colors.mutedOnGrey}>
-            {order.code}
-          </Text>
+          <View style={layout.fill}>
+            <Text variant="heading">{order.code}</Text>
+            <Text variant="small" color={colors.mutedOnGrey}>
+              {t(`needs.${isUnreachable(order) ? 'unreachable' : order.status}`, {
+                venue: order.venue.name,
+                address: order.guestAddress,
+              })}
+            </Text>
+          </View>
           <Countdown order={order} variant="heading" />
         </Touchable>
       ))}
@@ -31,13 +39,12 @@ export function OtherOrders({ orderId }) {
 }
 
 const styles = StyleSheet.create({
-  row: { ...layout.wrap, gap: 8 },
+  column: { gap: 8 },
   order: {
     ...layout.row,
     gap: 6,
-    flexGrow: 1,
-    justifyContent: 'space-between',
-    paddingHorizontal: 12,
+    paddingVertical: 8,
+    paddingHorizontal: 16,
     borderRadius: radii.section,
     backgroundColor: colors.card,
   },

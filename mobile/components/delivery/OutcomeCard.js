@@ -6,6 +6,8 @@ import { Card } from '../common/Card';
 import { Chip } from '../common/Chip';
 import { Icon } from '../common/Icon';
 import { Text } from '../common/Text';
+import { Receipt } from './Receipt';
+import { StageRow } from './StageRow';
 
 function timing(order, t) {
   const seconds = secondsLeft(order, Date.parse(order.events.at(-1).at));
@@ -14,25 +16,40 @@ function timing(order, t) {
   return { tone: 'good', label: minutes > 0 ? t('verdict.spare', { minutes }) : t('detail.justInTime') };
 }
 
-/** How an order ended. */
-export function OutcomeCard({ order }) {
+function Cancelled({ order }) {
   const { t, format } = useTexts();
-  if (order.status === 'cancelled') {
-    return (
-      <Card style={styles.card}>
-        <Icon name="close-circle" size={44} color={tones.bad.color} />
-        <Text variant="figure">{t('status.cancelled')}</Text>
-      </Card>
-    );
-  }
   return (
     <Card style={styles.card}>
-      <Icon name="checkmark-circle" size={44} color={tones.good.color} />
-      <Text variant="heading">{t('detail.earned')}</Text>
-      <Text variant="digits">{format.money(order.payout, order.currency)}</Text>
-      <Chip large icon="timer-outline" {...timing(order, t)} />
+      <Icon name="close-circle" size={44} color={tones.bad.color} />
+      <Text variant="figure">{t('status.cancelled')}</Text>
+      {order.settledPay && (
+        <Text variant="strong">
+          {t('detail.settled', { amount: format.money(order.settledPay, order.currency) })}
+        </Text>
+      )}
     </Card>
   );
 }
 
-const styles = StyleSheet.create({ card: { alignItems: 'center', gap: 4 } });
+/** How an order ended. The tick turns green only once the server has the delivery. */
+export function OutcomeCard({ order }) {
+  const { t, format } = useTexts();
+  if (order.status === 'cancelled') return <Cancelled order={order} />;
+  const { pendingSync } = order.events.at(-1);
+  return (
+    <Card testID="outcome" style={styles.card}>
+      <Icon
+        name={pendingSync ? 'time' : 'checkmark-circle'}
+        size={44}
+        color={tones[pendingSync ? 'warn' : 'good'].color}
+      />
+      <Text variant="heading">{t('detail.earned')}</Text>
+      <Text variant="digits">{format.money(order.payout, order.currency)}</Text>
+      <Receipt pendingSync={pendingSync} sentText={t('detail.sent')} />
+      <Chip large icon="timer-outline" {...timing(order, t)} />
+      <StageRow withWords status={order.status} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ card: { alignItems: 'center', gap: 6 } });

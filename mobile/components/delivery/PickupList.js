@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { colors, layout, sizes } from '../../constants/theme';
 import { useTexts } from '../../hooks/common/useTexts';
@@ -8,7 +9,6 @@ import { SwitchRow } from '../common/SwitchRow';
 import { Text } from '../common/Text';
 import { ItemLine } from './ItemLine';
 import { OrderCode } from './OrderCode';
-import { perOrder } from './perOrder';
 
 function CheckItem({ orderId, item }) {
   const { t } = useTexts();
@@ -28,13 +28,12 @@ function CheckItem({ orderId, item }) {
   );
 }
 
-function Heading({ order }) {
+function Heading({ orderId, code, total }) {
   const { t } = useTexts();
-  const { gate } = usePickupCheck(order.id);
-  const total = order.items.length;
+  const { gate } = usePickupCheck(orderId);
   return (
     <View style={styles.heading}>
-      <OrderCode code={order.code} />
+      <OrderCode code={code} />
       <View style={layout.row}>
         <Text role="heading" variant="label" color={colors.mutedOnGrey} style={layout.fill}>
           {t('detail.contents')}
@@ -60,13 +59,13 @@ function PackageSwitch({ orderId }) {
   );
 }
 
-export const PickupList = perOrder(function PickupList({ order }) {
+export const PickupList = memo(function PickupList({ orderId, code, items }) {
   return (
     <FlatList
-      data={order.items}
-      renderItem={({ item }) => <CheckItem orderId={order.id} item={item} />}
-      ListHeaderComponent={<Heading order={order} />}
-      ListFooterComponent={<PackageSwitch orderId={order.id} />}
+      data={items}
+      renderItem={({ item }) => <CheckItem orderId={orderId} item={item} />}
+      ListHeaderComponent={<Heading orderId={orderId} code={code} total={items.length} />}
+      ListFooterComponent={<PackageSwitch orderId={orderId} />}
       contentContainerStyle={styles.content}
     />
   );

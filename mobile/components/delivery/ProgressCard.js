@@ -24,7 +24,7 @@ export function ProgressCard({ order }) {
         <Countdown testID="countdown" order={order} variant="digits" />
         <StatusChip status={order.status} />
       </View>
-      <StageRow status={order.status} />
+      <StageRow withWords status={order.status} />
     </Card>
   );
 }

@@ -11,11 +11,11 @@ export function Receipt({ pendingSync, sentText }) {
   return (
     <View style={styles.receipt}>
       <Icon name={pendingSync ? 'phone-portrait' : 'checkmark-done'} size={15} color={color} />
-      <Text variant="small" color={color} style={layout.fill}>
+      <Text variant="small" color={color} style={styles.words}>
         {pendingSync ? t('detail.saved') : sentText}
       </Text>
     </View>
   );
 }
 
-const styles = StyleSheet.create({ receipt: { ...layout.row, gap: 5 } });
+const styles = StyleSheet.create({ receipt: { ...layout.row, gap: 5 }, words: { flexShrink: 1 } });

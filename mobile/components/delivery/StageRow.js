@@ -1,8 +1,8 @@
 import { hasReached, STAGES } from '@courier-delivery/rules';
-import { Fragment } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { colors, layout } from '../../constants/theme';
+import { colors } from '../../constants/theme';
 import { useTexts } from '../../hooks/common/useTexts';
+import { Text } from '../common/Text';
 import { StageMark } from './StageMark';
 
 function stateOf(stage, status) {
@@ -10,7 +10,8 @@ function stateOf(stage, status) {
   return hasReached(status, stage) ? 'done' : 'ahead';
 }
 
-export function StageRow({ status }) {
+/** `withWords` names each stage under its mark. */
+export function StageRow({ status, withWords }) {
   const { t } = useTexts();
   const progress = t('pickup.progress', { done: STAGES.indexOf(status) + 1, total: STAGES.length });
   return (
@@ -19,20 +20,41 @@ export function StageRow({ status }) {
       testID={`stage-${status}`}
       role="img"
       aria-label={`${t(`status.${status}`)}, ${progress}`}
-      style={styles.row}
+      style={[styles.row, withWords && styles.wide]}
     >
       {STAGES.map((stage, index) => (
-        <Fragment key={stage}>
-          {index > 0 && <View style={[styles.link, hasReached(status, stage) && styles.passed]} />}
+        <View key={stage} style={styles.stage}>
+          {index < STAGES.length - 1 && (
+            <View style={[styles.link, stateOf(stage, status) === 'done' && styles.passed]} />
+          )}
           <StageMark stage={stage} state={stateOf(stage, status)} />
-        </Fragment>
+          {withWords && (
+            <Text
+              variant="caption"
+              maxFontSizeMultiplier={1}
+              color={stage === status ? colors.ink : colors.muted}
+            >
+              {t(`stage.${stage}`)}
+            </Text>
+          )}
+        </View>
       ))}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { ...layout.row, gap: 3 },
-  link: { flex: 1, height: 3, borderRadius: 2, backgroundColor: colors.line },
+  row: { flexDirection: 'row', alignSelf: 'stretch' },
+  // The outer words may use the card's padding.
+  wide: { marginHorizontal: -12 },
+  stage: { flex: 1, alignItems: 'center', gap: 2 },
+  link: {
+    position: 'absolute',
+    top: 16,
+    left: '50%',
+    width: '100%',
+    height: 3,
+    backgroundColor: colors.line,
+  },
   passed: { backgroundColor: colors.brand },
 });

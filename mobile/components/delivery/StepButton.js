@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
-import { colors } from '../../constants/theme';
+import { colors, tones } from '../../constants/theme';
 import { useJustChanged } from '../../hooks/common/useJustChanged';
 import { Button } from '../common/Button';
 import { Text } from '../common/Text';
@@ -8,13 +8,18 @@ import { Text } from '../common/Text';
 const REST_MS = 800;
 
 /** The large button. Each new one ignores taps at first, so that repeated taps advance one step. */
-export function StepButton({ step, hint, restMs = REST_MS, testID = 'step-button', ...button }) {
+export function StepButton({ step, hint, warning, restMs = REST_MS, testID = 'step-button', ...button }) {
   const focused = useIsFocused();
   const resting = useJustChanged(`${step} ${focused}`, restMs);
   return (
     <>
       {hint ? (
-        <Text aria-live="polite" variant="small" color={colors.mutedOnGrey} style={styles.hint}>
+        <Text
+          aria-live="polite"
+          variant={warning ? 'strong' : 'small'}
+          color={warning ? tones.warn.color : colors.mutedOnGrey}
+          style={styles.hint}
+        >
           {hint}
         </Text>
       ) : null}

@@ -5,7 +5,7 @@ import { Card } from '../common/Card';
 import { Text } from '../common/Text';
 import { Receipt } from './Receipt';
 
-function TimelineRow({ status, at, pendingSync }) {
+function TimelineRow({ status, at, pendingSync, sentText }) {
   const { t, format } = useTexts();
   return (
     <View testID={`event-${status}`}>
@@ -17,17 +17,24 @@ function TimelineRow({ status, at, pendingSync }) {
           {format.time(at)}
         </Text>
       </View>
-      <Receipt pendingSync={pendingSync} sentText={t('detail.sent')} />
+      <Receipt pendingSync={pendingSync} sentText={sentText} />
     </View>
   );
 }
 
-export function TimelineCard({ events }) {
+/** A cancelled order's guest may be following another by now, so its steps reach only dispatch. */
+export function TimelineCard({ events, cancelled }) {
   const { t } = useTexts();
   return (
     <Card label={t('detail.timeline')}>
       {events.map(({ status, at, pendingSync }) => (
-        <TimelineRow key={status} status={status} at={at} pendingSync={pendingSync} />
+        <TimelineRow
+          key={status}
+          status={status}
+          at={at}
+          pendingSync={pendingSync}
+          sentText={t(cancelled ? 'report.sent' : 'detail.sent')}
+        />
       ))}
     </Card>
   );

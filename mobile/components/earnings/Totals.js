@@ -5,6 +5,17 @@ import { Card } from '../common/Card';
 import { Chip } from '../common/Chip';
 import { Text } from '../common/Text';
 
+/** Pay for cancelled orders is in the amount, though they are not deliveries. */
+function Settled({ settled, currency }) {
+  const { t, format } = useTexts();
+  if (!(settled > 0)) return null;
+  return (
+    <Text variant="small" color={colors.muted}>
+      {t('earnings.settled', { amount: format.money(settled, currency) })}
+    </Text>
+  );
+}
+
 export function DayTotals({ day }) {
   const { t, format } = useTexts();
   return (
@@ -14,6 +25,7 @@ export function DayTotals({ day }) {
         <Text variant="small" color={colors.muted}>
           {`${t('earnings.deliveries', { count: day.deliveries })} · ${format.hours(day.presenceMinutes)}`}
         </Text>
+        <Settled {...day} />
       </View>
       <Text variant="heading">{format.money(day.amount, day.currency)}</Text>
     </View>
@@ -25,6 +37,7 @@ export function WeekTotals({ week }) {
   return (
     <Card testID="week-totals" label={t('earnings.total')}>
       <Text variant="title">{format.money(week.amount, week.currency)}</Text>
+      <Settled {...week} />
       <View style={layout.wrap}>
         <Chip
           large

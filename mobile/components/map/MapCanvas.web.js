@@ -1,7 +1,7 @@
 import * as Leaflet from 'leaflet';
 import 'leaflet/dist/leaflet.css';
 import { useEffect, useRef, useState } from 'react';
-import { colors } from '../../constants/theme';
+import { colors, fonts } from '../../constants/theme';
 import { useStreets } from '../../hooks/delivery/useRoute';
 import { frameCorners } from './mapShapes';
 
@@ -27,6 +27,15 @@ const streetLayers = (streets, zoom) =>
     ),
   );
 
+function drawPin({ color, label = '' }) {
+  const size = label ? 22 : 14;
+  const pin = Object.assign(document.createElement('div'), { textContent: label });
+  pin.style.cssText = `width: max-content; min-width: ${size}px; height: ${size}px; transform: translate(-50%, -50%);
+    border: 3px solid ${colors.card}; border-radius: ${size}px; background: ${color}; text-align: center;
+    color: ${color === colors.ink ? colors.card : colors.ink}; font: 13px/${size}px ${fonts.extraBold}`;
+  return pin;
+}
+
 const tripLayers = (routes, pins) => [
   ...routes.map(({ route, color }) =>
     Leaflet.polyline(route.line.map(latLng), {
@@ -36,14 +45,11 @@ const tripLayers = (routes, pins) => [
       interactive: false,
     }),
   ),
-  ...pins.map(({ point, color }) =>
-    Leaflet.circleMarker(latLng(point), {
-      radius: 9,
-      color: colors.card,
-      weight: 3,
-      fillColor: color,
-      fillOpacity: 1,
+  ...pins.map((pin) =>
+    Leaflet.marker(latLng(pin.point), {
+      icon: Leaflet.divIcon({ html: drawPin(pin), className: '', iconSize: [0, 0] }),
       interactive: false,
+      keyboard: false,
     }),
   ),
 ];
@@ -55,6 +61,8 @@ export function MapCanvas({ pins, routes, frame, padding, interactive }) {
   const [view, setView] = useState(null);
   const [zoom, setZoom] = useState(null);
   const streets = useStreets(view);
+  const movedByHand = useRef(false);
+  const noteGesture = () => void (movedByHand.current = true);
 
   useEffect(() => {
     const created = Leaflet.map(container.current, {
@@ -93,6 +101,7 @@ export function MapCanvas({ pins, routes, frame, padding, interactive }) {
   }, [interactive]);
 
   useEffect(() => {
+    if (movedByHand.current) return;
     map?.leaflet.fitBounds(frameCorners(frame).map(latLng), {
       paddingTopLeft: [padding.left, padding.top],
       paddingBottomRight: [padding.right, padding.bottom],
@@ -106,6 +115,11 @@ export function MapCanvas({ pins, routes, frame, padding, interactive }) {
   useEffect(() => (map ? show(map.leaflet, tripLayers(routes, pins)) : undefined), [map, routes, pins]);
 
   return (
-    <div ref={container} style={{ position: 'absolute', inset: 0, zIndex: 0, background: colors.land }} />
+    <div
+      ref={container}
+      onPointerDown={noteGesture}
+      onWheelCapture={noteGesture}
+      style={{ position: 'absolute', inset: 0, zIndex: 0, background: colors.land }}
+    />
   );
 }

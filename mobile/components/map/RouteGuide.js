@@ -1,14 +1,14 @@
-import { remainingStops } from '@courier-delivery/rules';
 import { StyleSheet, View } from 'react-native';
 import { colors, layout, radii } from '../../constants/theme';
 import { useLinks } from '../../hooks/common/useLinks';
 import { useCoarseNow } from '../../hooks/common/useServerTime';
 import { useTexts } from '../../hooks/common/useTexts';
-import { useTrip } from '../../hooks/delivery/useTrip';
+import { useLocationDenied, useTrip } from '../../hooks/delivery/useTrip';
 import { Button } from '../common/Button';
 import { Chip } from '../common/Chip';
 import { Page } from '../common/Page';
 import { Text } from '../common/Text';
+import { SystemSettingsBanner } from '../settings/SystemSettingsBanner';
 import { TripMap } from './TripMap';
 
 const PADDING = { top: 32, left: 24, right: 24, bottom: radii.sheet + 16 };
@@ -19,18 +19,16 @@ export function RouteGuide({ order }) {
   const { openInMaps } = useLinks();
   const now = useCoarseNow();
   const trip = useTrip(order);
-  const [{ kind, point, address }] = remainingStops(order);
-  const toVenue = kind === 'pickup';
-  const route = toVenue ? trip.toVenue : trip.toGuest;
+  const {
+    stop: { kind, point, address },
+    toStop: route,
+  } = trip;
+  const locationDenied = useLocationDenied();
 
   return (
     <>
       <View style={styles.map}>
-        <TripMap
-          interactive
-          padding={PADDING}
-          trip={toVenue ? { ...trip, guest: null, toGuest: null } : trip}
-        />
+        <TripMap interactive padding={PADDING} trip={{ ...trip, onward: null }} />
       </View>
       <View style={styles.sheet}>
         <Page style={styles.content}>
@@ -38,7 +36,8 @@ export function RouteGuide({ order }) {
             {t(`map.to.${kind}`)}
           </Text>
           <Text variant="action">{address}</Text>
-          {route ? (
+          {locationDenied && <SystemSettingsBanner title={t('state.locationNeeded.title')} />}
+          {route && !locationDenied && (
             <View style={layout.wrap}>
               <Chip
                 tone="brand"
@@ -51,7 +50,8 @@ export function RouteGuide({ order }) {
               />
               {route.estimated && <Chip tone="warn" label={t('detail.estimated')} />}
             </View>
-          ) : (
+          )}
+          {!route && !locationDenied && (
             <Text variant="small" color={colors.muted}>
               {t('state.locating.title')}
             </Text>

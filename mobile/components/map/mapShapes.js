@@ -15,19 +15,37 @@ function frameAround(points) {
   return edges.map((degrees) => degrees.toFixed(4)).join();
 }
 
-/** What both maps draw for a trip, and the frame that holds its remaining rides. */
-export function mapShapes({ courier, venue, guest, toVenue, toGuest }) {
+const COLORS = { pickup: colors.ink, handover: colors.brand };
+const samePlace = (a, b) => a.point.lat === b.point.lat && a.point.lon === b.point.lon;
+
+/** One pin for each place. Stops in a row at one place are one visit, and a second visit adds its number. */
+function numberedPins(stops) {
+  const visits = stops.filter((stop, at) => at === 0 || !samePlace(stop, stops[at - 1]));
+  return visits
+    .filter((visit) => visit === visits.find((other) => samePlace(other, visit)))
+    .map((visit) => ({
+      key: `${visit.kind} ${visit.order.id}`,
+      point: visit.point,
+      color: COLORS[visit.kind],
+      label: visits.flatMap((other, at) => (samePlace(other, visit) ? at + 1 : [])).join('·'),
+    }));
+}
+
+/** What both maps draw for a trip, and the frame that holds it. */
+export function mapShapes({ courier, stop, stops, toStop, onward }) {
   const pins = [
-    { key: 'courier', point: courier, color: colors.you },
-    { key: 'venue', point: venue, color: colors.ink },
-    { key: 'guest', point: guest, color: colors.brand },
-  ].filter(({ point }) => point);
+    ...(courier ? [{ key: 'courier', point: courier, color: colors.you }] : []),
+    ...numberedPins(stops),
+  ];
   const routes = [
-    { key: 'toGuest', route: toGuest, color: colors.brand },
-    { key: 'toVenue', route: toVenue, color: colors.ink },
+    { key: 'onward', route: onward, color: COLORS.handover },
+    { key: 'toStop', route: toStop, color: COLORS[stop.kind] },
   ].filter(({ route }) => route);
-  const inView =
-    routes.length > 0 ? routes.flatMap(({ route }) => route.line) : pins.map(({ point }) => point);
+  const inView = [
+    stop.point,
+    ...pins.map(({ point }) => point),
+    ...routes.flatMap(({ route }) => route.line),
+  ];
   return { pins, routes, frame: frameAround(inView) };
 }
 

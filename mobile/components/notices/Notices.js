@@ -1,71 +1,82 @@
 import { ScrollView, StyleSheet } from 'react-native';
 import { useNotices } from '../../hooks/common/useNotices';
 import { useTexts } from '../../hooks/common/useTexts';
+import { useOrder } from '../../hooks/delivery/useOrder';
 import { Banner } from '../common/Banner';
+import { Steady } from '../common/Steady';
 
-const GOOD_NEWS = ['assigned', 'testPush'];
+const GOOD_NEWS = ['assigned', 'reportSaved', 'testPush'];
 
-function goodsAdvice({ tapped }) {
-  if (tapped.includes('delivered')) return 'notice.alreadyHandedOver';
-  return tapped.includes('picked_up') ? 'notice.returnGoods' : null;
+/** Names each part that dispatch changed, with its new value for as long as the phone may hold that. */
+function Correction({ orderId, code, fields, dismiss }) {
+  const { t, format } = useTexts();
+  const order = useOrder(orderId);
+  const values = order && {
+    address: order.guestAddress,
+    note: order.guestNote,
+    contact: [order.guestLabel, order.guestPhone].filter(Boolean).join(', '),
+    pay: format.money(order.payout, order.currency),
+    readyAt: order.readyAt && format.time(order.readyAt),
+    venue: `${order.venue.name}, ${order.venue.address}`,
+  };
+  const lines = fields.map((field) => [t(`corrected.${field}`), values?.[field]].filter(Boolean).join(': '));
+  return <Banner icon="create" title={t('corrected.title', { code })} lines={lines} onDismiss={dismiss} />;
 }
 
-function connectionText({ offline, waiting }) {
-  if (waiting > 0) return offline ? 'notice.offlineWaiting' : 'notice.waiting';
-  return offline ? 'notice.offline' : null;
+function connectionText({ offline, unsent }, { t, format }) {
+  const count = unsent.steps + unsent.reportChanges;
+  if (count === 0) return offline && t('notice.offline');
+  return t(offline ? 'notice.offlineWaiting' : 'notice.waiting', { count, what: format.unsent(unsent) });
 }
 
 export function Notices() {
-  const { t } = useTexts();
+  const { t, format } = useTexts();
   const notices = useNotices();
-  const { passing } = notices;
-  const connection = connectionText(notices);
+  const connection = connectionText(notices, { t, format });
   const naming = (code) => code && t('detail.title', { code });
 
   const banners = [
-    passing && (
+    ...notices.cancellations.map(({ order, goods, dismiss }) => (
       <Banner
-        key={passing.id}
-        {...(GOOD_NEWS.includes(passing.kind) && { tone: 'brand', icon: 'notifications' })}
-        title={t(`notice.${passing.kind}`)}
-        lines={[naming(passing.code)]}
-        onDismiss={notices.dismissPassing}
-      />
-    ),
-    ...notices.cancellations.map((order) => (
-      <Banner
-        key={order.id}
+        key={`cancelled ${order.id}`}
         tone="bad"
         title={t('notice.cancelled')}
-        lines={[`${order.code} · ${order.venue.name}`, goodsAdvice(order) && t(goodsAdvice(order))]}
-        onDismiss={() => notices.dismissCancellation(order.id)}
+        lines={[`${order.code} · ${order.venue.name}`, goods && t(`notice.goods.${goods}`)]}
+        onDismiss={dismiss}
       />
     )),
-    ...notices.refusedReports.map(({ id, code, reason, comment }) => (
+    ...notices.corrections.map((correction) => <Correction key={correction.id} {...correction} />),
+    ...notices.messages.map(({ id, kind, code, dismiss }) => (
+      <Banner
+        key={id}
+        {...(GOOD_NEWS.includes(kind) && { tone: 'brand', icon: 'notifications' })}
+        title={t(`notice.${kind}`)}
+        lines={[naming(code)]}
+        onDismiss={dismiss}
+      />
+    )),
+    ...notices.refusedReports.map(({ id, code, reason, comment, why, dismiss }) => (
       <Banner
         key={id}
         title={t('notice.reportRefused')}
-        lines={[naming(code), reason && t(`report.reason.${reason}`), comment]}
-        onDismiss={() => notices.dismissRefusedReport(id)}
+        lines={[
+          naming(code),
+          why && t(`notice.refusal.${why}`, { defaultValue: t('notice.refusal.invalid') }),
+          reason && t(`report.reason.${reason}`),
+          comment,
+        ]}
+        onDismiss={dismiss}
       />
     )),
-    notices.unreadableEntries && (
-      <Banner key="unreadable" title={t('notice.unreadable')} onDismiss={notices.dismissUnreadable} />
-    ),
-    connection && (
-      <Banner
-        key="connection"
-        tone="neutral"
-        icon="cloud-offline"
-        title={t(connection, { count: notices.waiting })}
-      />
-    ),
+    connection && <Banner key="connection" tone="neutral" icon="cloud-offline" title={connection} />,
   ].filter(Boolean);
 
   if (banners.length === 0) return null;
   return (
-    <ScrollView style={styles.notices} contentContainerStyle={styles.column}>
-      {banners}
+    <ScrollView style={styles.notices}>
+      <Steady place={banners.map(({ key }) => key).join()} style={styles.column}>
+        {banners}
+      </Steady>
     </ScrollView>
   );
 }

@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, sizes } from '../../constants/theme';
 import { useTexts } from '../../hooks/common/useTexts';
-import { useOfferAssessment } from '../../hooks/offers/useOfferAssessment';
+import { useOfferAssessment, useReadiness } from '../../hooks/offers/useOfferAssessment';
 import { useGoneReason } from '../../hooks/offers/useOffers';
 import { Card } from '../common/Card';
 import { CardFooter } from '../common/CardFooter';
@@ -16,30 +16,35 @@ import { VerdictChip } from './VerdictChip';
 
 function GoneChip({ orderId }) {
   const { t } = useTexts();
-  const reason = useGoneReason(orderId);
-  const known = reason === 'taken' || reason === 'cancelled';
-  return <Chip large lines={1} icon="close-circle" label={t(`offers.gone.${known ? reason : 'other'}`)} />;
+  return <Chip large lines={1} icon="close-circle" label={t(`offers.gone.${useGoneReason(orderId)}`)} />;
 }
 
 /** The lines that change while a card is up keep their height, so that the rows below stay put. */
-export const OfferCard = memo(function OfferCard({ offer, gone, isSetAside, onOpen, onSetAside }) {
+export const OfferCard = memo(function OfferCard({ offer, gone, outdated, isSetAside, onOpen, onSetAside }) {
   const { t, format } = useTexts();
-  const { toVenueMeters, toGuestMeters, payPerKm, verdict, sameVenue } = useOfferAssessment(offer);
+  const { toVenueMeters, toGuestMeters, estimated, payPerKm, verdict, sameVenue } = useOfferAssessment(offer);
+  const readiness = useReadiness(offer);
   const verdictLines = useLargeText() ? 2 : 1;
+  const live = !gone && !outdated;
   return (
-    <View style={gone && styles.gone}>
-      <Card testID={`order-${offer.id}`} disabled={gone} onPress={() => onOpen(offer.id)}>
+    <View style={!live && styles.dimmed}>
+      <Card testID={`order-${offer.id}`} disabled={!live} onPress={() => onOpen(offer.id)}>
         <VenueHeading venue={offer.venue}>
           <Text variant="figure">{format.money(offer.payout, offer.currency)}</Text>
           <Text variant="caption" color={colors.muted}>
-            {t('units.perKm', { amount: format.money(payPerKm, offer.currency) })}
+            {payPerKm === null ? ' ' : t('units.perKm', { amount: format.money(payPerKm, offer.currency) })}
           </Text>
         </VenueHeading>
         <View style={styles.verdict}>
           {gone ? <GoneChip orderId={offer.id} /> : <VerdictChip verdict={verdict} lines={verdictLines} />}
         </View>
         <StopLine
-          pickup={t('offers.toVenue', { distance: format.distance(toVenueMeters) })}
+          pickup={
+            toVenueMeters === null
+              ? offer.venue.address
+              : t('offers.toVenue', { distance: format.distance(toVenueMeters) })
+          }
+          aside={readiness && t(`offers.${readiness.kind}`, readiness)}
           handover={t('offers.toGuest', {
             distance: format.distance(toGuestMeters),
             street: offer.guestAddress,
@@ -49,9 +54,10 @@ export const OfferCard = memo(function OfferCard({ offer, gone, isSetAside, onOp
           <Chip icon="timer-outline" label={t('units.minutes', { minutes: offer.allowanceMinutes })} />
           <LoadMarks items={offer.items} />
           {sameVenue && <Chip tone="good" icon="git-merge" label={t('offers.sameVenue')} />}
+          {estimated && <Chip icon="resize" label={t('offers.estimated')} />}
         </CardFooter>
       </Card>
-      {!gone && (
+      {live && (
         <IconButton
           testID={`set-aside-${offer.id}`}
           icon={isSetAside ? 'arrow-undo' : 'eye-off-outline'}
@@ -66,7 +72,7 @@ export const OfferCard = memo(function OfferCard({ offer, gone, isSetAside, onOp
 });
 
 const styles = StyleSheet.create({
-  gone: { opacity: 0.5 },
+  dimmed: { opacity: 0.5 },
   verdict: { flexDirection: 'row' },
   marks: { paddingRight: sizes.touch - 12 },
   setAside: { position: 'absolute', right: 6, bottom: 4 },

@@ -1,6 +1,7 @@
 import { VENUE_TYPES } from '@courier-delivery/rules';
 import { colors } from '../../constants/theme';
 import { useTexts } from '../../hooks/common/useTexts';
+import { SORTS } from '../../hooks/offers/useOfferAssessment';
 import { useOfferChoices } from '../../hooks/offers/useOffers';
 import { Button } from '../common/Button';
 import { ChoiceRow } from '../common/ChoiceRow';
@@ -10,7 +11,7 @@ import { Text } from '../common/Text';
 
 export function OfferChoicesSheet({ onClose }) {
   const { t } = useTexts();
-  const { sorts, sort, venueTypes, chooseSort, toggleVenueType } = useOfferChoices();
+  const { sort, venueTypes, chooseSort, toggleVenueType } = useOfferChoices();
   return (
     <Sheet
       title={t('offers.sortAndFilter')}
@@ -22,7 +23,7 @@ export function OfferChoicesSheet({ onClose }) {
       </Text>
       <RadioGroup
         label={t('offers.sortBy')}
-        options={sorts}
+        options={SORTS}
         labelOf={(option) => t(`offers.sort.${option}`)}
         value={sort}
         onChange={chooseSort}

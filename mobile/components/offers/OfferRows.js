@@ -1,36 +1,38 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { layout, radii, shadows, sizes } from '../../constants/theme';
+import { useListMoves } from '../../hooks/common/useListMoves';
 import { useTexts } from '../../hooks/common/useTexts';
 import { useListHold } from '../../hooks/offers/useListHold';
-import { useOffers, useSetAside } from '../../hooks/offers/useOffers';
+import { useOffers, useSetAside, useWhyOutdated } from '../../hooks/offers/useOffers';
 import { useSteadyRows } from '../../hooks/offers/useSteadyRows';
+import { Banner } from '../common/Banner';
 import { Button } from '../common/Button';
 import { PullToRefresh } from '../common/PullToRefresh';
+import { Steady } from '../common/Steady';
 import { OfferCard } from './OfferCard';
 
 const keyOf = (row) => row.order.id;
 
-function NewOffersPill({ count, onPress }) {
-  const { t } = useTexts();
-  const label = count > 0 ? t('offers.waiting', { count }) : t('offers.update');
-  return (
-    <View style={styles.place}>
-      <Button testID="new-offers" icon="arrow-up" label={label} onPress={onPress} style={styles.pill} />
-    </View>
-  );
+/** It floats, so that no row moves for it. When it goes, a tap meant for it must not open the card beneath. */
+function Floating({ onGone, style, children }) {
+  useEffect(() => onGone, [onGone]);
+  return <Steady style={[styles.floating, style]}>{children}</Steady>;
 }
 
-/** The live list, which holds still under a thumb, while scrolled and while another screen covers it. */
+/** The live list, which holds still under a thumb, while scrolled, while out of date and while another screen covers it. */
 export function OfferRows({ showingSetAside, header, empty, onOpen }) {
+  const { t } = useTexts();
   const list = useRef(null);
   const focused = useIsFocused();
   const setAside = useSetAside();
+  const whyOutdated = useWhyOutdated();
   const { offers, movedOut } = useOffers(showingSetAside);
   const { frozen, scrolled, touchHandlers, onScroll } = useListHold();
+  const { moves, noteMove, onResize } = useListMoves();
   const { rows, waitingCount, goneCount, startAfresh } = useSteadyRows(offers, {
-    frozen: frozen || !focused,
+    frozen: frozen || !focused || whyOutdated !== null,
     movedOut,
   });
 
@@ -39,20 +41,25 @@ export function OfferRows({ showingSetAside, header, empty, onOpen }) {
     list.current.scrollToOffset({ offset: 0, animated: false });
   }
 
-  const renderRow = ({ item }) => (
-    <View style={styles.row}>
+  const renderRow = ({ item, index }) => (
+    <Steady
+      place={`${moves} ${rows.slice(0, index).map(keyOf)}`}
+      onLayout={onResize(keyOf(item))}
+      style={styles.row}
+    >
       <OfferCard
         offer={item.order}
         gone={item.gone}
+        outdated={whyOutdated !== null}
         isSetAside={showingSetAside}
         onOpen={onOpen}
         onSetAside={setAside}
       />
-    </View>
+    </Steady>
   );
 
   return (
-    <View style={layout.fill}>
+    <View style={layout.fill} onLayout={onResize('list')}>
       <View style={layout.fill} {...touchHandlers}>
         <FlatList
           ref={list}
@@ -70,17 +77,35 @@ export function OfferRows({ showingSetAside, header, empty, onOpen }) {
           contentContainerStyle={styles.content}
         />
       </View>
-      {(waitingCount > 0 || (scrolled && goneCount > 0)) && (
-        <NewOffersPill count={waitingCount} onPress={showLatest} />
+      {whyOutdated && rows.length > 0 && (
+        <Floating onGone={noteMove} style={styles.message}>
+          <Banner
+            icon="cloud-offline"
+            title={t(`state.${whyOutdated}.title`)}
+            lines={[t('offers.outdated')]}
+          />
+        </Floating>
+      )}
+      {!whyOutdated && (waitingCount > 0 || (scrolled && goneCount > 0)) && (
+        <Floating onGone={noteMove}>
+          <Button
+            testID="new-offers"
+            icon="arrow-up"
+            label={waitingCount > 0 ? t('offers.waiting', { count: waitingCount }) : t('offers.update')}
+            onPress={showLatest}
+            style={styles.pill}
+          />
+        </Floating>
       )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  place: { position: 'absolute', top: 8, alignSelf: 'center' },
-  pill: { borderRadius: radii.round, paddingHorizontal: 20, ...shadows.raised },
   content: { flexGrow: 1, padding: sizes.gutter, paddingTop: 12 },
   // Not a gap, which FlatList leaves out of its measurements.
   row: { paddingTop: sizes.gap },
+  floating: { position: 'absolute', top: 8, alignSelf: 'center' },
+  message: { left: 12, right: 12 },
+  pill: { borderRadius: radii.round, paddingHorizontal: 20, ...shadows.raised },
 });

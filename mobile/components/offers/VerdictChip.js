@@ -4,7 +4,6 @@ import { Chip } from '../common/Chip';
 
 export function VerdictChip({ verdict, lines }) {
   const { t } = useTexts();
-  if (!verdict) return <Chip large lines={lines} icon="layers" label={t('verdict.atLimit')} />;
   return (
     <Chip
       large

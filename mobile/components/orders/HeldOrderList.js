@@ -1,43 +1,60 @@
 import { Fragment } from 'react';
-import { colors } from '../../constants/theme';
+import { View } from 'react-native';
+import { colors, layout } from '../../constants/theme';
+import { useListMoves } from '../../hooks/common/useListMoves';
 import { useTexts } from '../../hooks/common/useTexts';
 import { useHeldOrders, useRefresh } from '../../hooks/orders/useOrders';
 import { Page } from '../common/Page';
 import { PullToRefresh } from '../common/PullToRefresh';
 import { StateMessage } from '../common/StateMessage';
+import { Steady } from '../common/Steady';
 import { Text } from '../common/Text';
+import { ReturnCard } from '../delivery/ReturnCard';
 import { HeldOrderCard } from './HeldOrderCard';
 
 export function HeldOrderList({ onOpen, onSeeAvailable }) {
   const { t } = useTexts();
-  const { active, assigned, whyEmpty } = useHeldOrders();
+  const { active, assigned, returns, whyEmpty } = useHeldOrders();
   const { refresh } = useRefresh();
+  const { moves, onResize } = useListMoves();
   const sections = [
-    { title: t('orders.inHand'), orders: active },
-    { title: t('orders.toConfirm'), orders: assigned },
+    { title: t('orders.inHand'), orders: active, Row: HeldOrderCard },
+    { title: t('orders.toReturn'), orders: returns, Row: ReturnCard },
+    { title: t('orders.toConfirm'), orders: assigned, Row: HeldOrderCard },
   ].filter(({ orders }) => orders.length > 0);
+  const rows = sections.flatMap(({ title, orders }) => [title, ...orders.map(({ id }) => id)]);
 
   return (
-    <Page refreshControl={<PullToRefresh />}>
-      {sections.map(({ title, orders }) => (
-        <Fragment key={title}>
-          <Text role="heading" variant="label" color={colors.mutedOnGrey}>
-            {title}
-          </Text>
-          {orders.map((order) => (
-            <HeldOrderCard key={order.id} order={order} onOpen={onOpen} />
-          ))}
-        </Fragment>
-      ))}
-      {sections.length === 0 && (
-        <StateMessage
-          state={whyEmpty}
-          onRetry={refresh}
-          action={
-            whyEmpty === 'noneHeld' ? { label: t('offers.seeAvailable'), onPress: onSeeAvailable } : undefined
-          }
-        />
-      )}
-    </Page>
+    <View style={layout.fill} onLayout={onResize('list')}>
+      <Page refreshControl={<PullToRefresh />}>
+        {sections.map(({ title, orders, Row }) => (
+          <Fragment key={title}>
+            <Text role="heading" variant="label" color={colors.mutedOnGrey}>
+              {title}
+            </Text>
+            {orders.map((order) => (
+              <Steady
+                key={order.id}
+                place={`${moves} ${rows.slice(0, rows.indexOf(order.id))}`}
+                onLayout={onResize(order.id)}
+              >
+                <Row order={order} onOpen={onOpen} />
+              </Steady>
+            ))}
+          </Fragment>
+        ))}
+        {sections.length === 0 && (
+          <StateMessage
+            state={whyEmpty}
+            onRetry={refresh}
+            action={
+              whyEmpty === 'noneHeld'
+                ? { label: t('offers.seeAvailable'), onPress: onSeeAvailable }
+                : undefined
+            }
+          />
+        )}
+      </Page>
+    </View>
   );
 }

@@ -4,11 +4,12 @@ import { Chip } from '../common/Chip';
 
 /** Chips for how much there is to carry, and how carefully. */
 export function LoadMarks({ items }) {
-  const { t } = useTexts();
-  const { units, fragile, heavy } = summariseItems(items);
+  const { t, format } = useTexts();
+  const { units, grams, fragile, heavy } = summariseItems(items);
   return (
     <>
       <Chip label={t('units.items', { count: units })} />
+      <Chip label={format.weight(grams)} />
       {fragile && <Chip tone="warn" icon="wine" label={t('offers.fragile')} />}
       {heavy && <Chip tone="warn" icon="barbell" label={t('offers.heavy')} />}
     </>

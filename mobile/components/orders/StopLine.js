@@ -1,13 +1,13 @@
 import { StyleSheet, View } from 'react-native';
-import { colors, layout } from '../../constants/theme';
+import { colors, layout, tones } from '../../constants/theme';
 import { Text } from '../common/Text';
 import { StopDot } from './StopDot';
 
 const GAP = 6;
 const DOT_TOP = 4;
 
-/** An order's two stops, joined by a line. */
-export function StopLine(stops) {
+/** An order's two stops, joined by a line. `aside` goes beside the pickup. */
+export function StopLine({ aside, ...stops }) {
   return (
     <View style={styles.stops}>
       {['pickup', 'handover'].map((kind) => (
@@ -19,6 +19,11 @@ export function StopLine(stops) {
           <Text variant="small" numberOfLines={2} style={layout.fill}>
             {stops[kind]}
           </Text>
+          {kind === 'pickup' && aside ? (
+            <Text variant="small" color={tones.warn.color}>
+              {aside}
+            </Text>
+          ) : null}
         </View>
       ))}
     </View>

@@ -1,19 +1,30 @@
 import { View } from 'react-native';
 import { colors, layout } from '../../constants/theme';
 import { useTexts } from '../../hooks/common/useTexts';
+import { daysOfShift } from '../../utils/days';
 import { Card } from '../common/Card';
+import { CardFooter } from '../common/CardFooter';
 import { Chip } from '../common/Chip';
 import { Text } from '../common/Text';
-import { CardFooter } from '../common/CardFooter';
 
-export function DayCard({ day, shifts = [], minutesLogged }) {
+export function DayCard({ day, shifts = [], minutesLogged, timeZone }) {
   const { t, format } = useTexts();
+  /** A night shift's other end names its day. */
+  function timeOf(instant, itsDay) {
+    return itsDay === day
+      ? format.shiftTime(instant)
+      : `${format.weekday(itsDay)} ${format.shiftTime(instant)}`;
+  }
+  function hoursOf(shift) {
+    const days = daysOfShift(shift, timeZone);
+    return `${timeOf(shift.startAt, days[0])} – ${timeOf(shift.endAt, days.at(-1))}`;
+  }
   return (
     <Card label={format.longDay(day)}>
-      {shifts.map(({ id, startAt, endAt, zoneId }) => (
-        <View key={id} style={layout.wrap}>
-          <Text variant="heading">{`${format.time(startAt)} – ${format.time(endAt)}`}</Text>
-          <Chip tone="brand" icon="location" label={t('schedule.zone', { zone: zoneId })} />
+      {shifts.map((shift) => (
+        <View key={shift.id} style={layout.wrap}>
+          <Text variant="heading">{hoursOf(shift)}</Text>
+          <Chip tone="brand" icon="location" label={t('schedule.zone', { zone: shift.zoneId })} />
         </View>
       ))}
       {shifts.length === 0 && <Text color={colors.mutedOnGrey}>{t('schedule.noShiftThatDay')}</Text>}

@@ -11,14 +11,14 @@ const VERBATIM = { autoCapitalize: 'none', autoCorrect: false };
 
 export function SignInForm() {
   const { t } = useTexts();
-  const { control, submit, setFocus, submitting, problem, offline, expired } = useSignIn();
+  const { control, submit, setFocus, submitting, problem, offline, endedBecause } = useSignIn();
   const [revealed, setRevealed] = useState(false);
   const atMost = (limit) => ({ value: limit, message: t('signIn.tooLong', { limit }) });
 
   return (
     <>
       {offline && <Banner icon="cloud-offline" title={t('signIn.offline')} />}
-      {expired && !problem && <Banner icon="time" title={t('signIn.expired')} />}
+      {endedBecause && !problem && <Banner title={t(`signIn.${endedBecause}`)} />}
       <TextField
         {...VERBATIM}
         control={control}

@@ -7,14 +7,15 @@ import { useTexts } from '../common/useTexts';
 export function useAccount() {
   const dispatch = useDispatch();
   const ask = useDialog();
-  const { t } = useTexts();
+  const { t, format } = useTexts();
   const [signingOut, run] = useBusy();
 
-  function confirm({ unsent, active, presenceOn }) {
+  function confirm({ steps, reportChanges, active, presenceOn }) {
     const warnings = [
-      unsent && t('settings.unsent', { count: unsent }),
+      steps + reportChanges &&
+        t('settings.unsent', { count: steps + reportChanges, what: format.unsent({ steps, reportChanges }) }),
       active && t('settings.active', { count: active }),
-      presenceOn && t('settings.presenceStaysOn'),
+      presenceOn && t(active ? 'settings.presenceStaysOn' : 'settings.presenceEndsLater'),
     ];
     return ask({
       title: t('settings.signOutTitle'),
@@ -30,3 +31,5 @@ export function useAccount() {
     signOut: () => run(() => dispatch(signOut(confirm))),
   };
 }
+
+export const useDispatchPhone = () => useSelector((state) => state.session.service?.dispatchPhone);

@@ -8,7 +8,7 @@ import { selectSignedIn } from '../../store/state/session';
 export function useSignIn() {
   const dispatch = useDispatch();
   const offline = useSelector(selectOffline);
-  const expired = useSelector((state) => state.session.expired);
+  const endedBecause = useSelector((state) => state.session.endedBecause);
   const [problem, setProblem] = useState(null);
   const { control, handleSubmit, setFocus, formState } = useForm({
     defaultValues: { login: '', password: '' },
@@ -16,12 +16,19 @@ export function useSignIn() {
 
   const submit = handleSubmit(async ({ login, password }) => {
     setProblem(null);
-    const outcome = await dispatch(signIn({ login: login.trim(), password }));
-    // Being offline has its own banner, which goes by itself.
-    if (outcome !== 'offline') setProblem(outcome);
+    setProblem(await dispatch(signIn({ login: login.trim(), password })));
   });
 
-  return { control, submit, setFocus, submitting: formState.isSubmitting, problem, offline, expired };
+  // Being offline has its own banner. When that goes, the sign-in that got no answer still needs its words.
+  return {
+    control,
+    submit,
+    setFocus,
+    submitting: formState.isSubmitting,
+    problem: problem === 'unanswered' && offline ? null : problem,
+    offline,
+    endedBecause,
+  };
 }
 
 export const useSignedIn = () => useSelector(selectSignedIn);

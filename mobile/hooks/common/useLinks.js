@@ -1,5 +1,5 @@
 import { useDispatch } from 'react-redux';
-import { openInMaps, openPage, openSystemSettings, reportError } from '../../store/device/links';
+import { openDialler, openInMaps, openPage, openSystemSettings, reportError } from '../../store/device/links';
 
 /** What leaves the app. */
 export function useLinks() {
@@ -7,6 +7,7 @@ export function useLinks() {
   return {
     openPage: (url) => dispatch(openPage(url)),
     openInMaps: (point) => dispatch(openInMaps(point)),
+    openDialler: (number) => dispatch(openDialler(number)),
     openSystemSettings: () => dispatch(openSystemSettings()),
     reportError: (error) => dispatch(reportError(error)),
   };

@@ -2,11 +2,17 @@ import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { selectOffline } from '../../store/state/device';
-import { noticeShown } from '../../store/state/notices';
+import { ownershipNoted, ownershipSeen } from '../../store/state/notices';
 import { selectOrder } from '../../store/state/orderSelectors';
 import { lookUpOrder } from '../../store/sync/refresh';
 
 export const useOrder = (orderId) => useSelector((state) => selectOrder(state, orderId));
+
+function selectWhyGone({ orders, session }, orderId) {
+  const reason = orders.gone[orderId]?.reason;
+  // With presence off the server shows no offer, though it may well be there.
+  return reason === 'unavailable' && session.presence === null ? 'presenceOff' : reason;
+}
 
 /** The order that a screen is about. If it goes, the courier is told why and is back at the list. */
 export function useOpenOrder(orderId, { leaveWhenGone = true } = {}) {
@@ -15,18 +21,25 @@ export function useOpenOrder(orderId, { leaveWhenGone = true } = {}) {
   const focused = useIsFocused();
   const offline = useSelector(selectOffline);
   const order = useOrder(orderId);
-  const goneReason = useSelector((state) => state.orders.gone[orderId]?.reason);
-  const unaccountedFor = !order && !goneReason;
+  const goneReason = useSelector((state) => selectWhyGone(state, orderId));
+  const isNewlyAssigned = useSelector((state) => state.notices.ownership[orderId]?.kind === 'assigned');
+  // A listed offer comes without its guest's name and note.
+  const needsReading = order ? order.status === 'available' && !order.guestLabel : !goneReason;
+  const version = order?.version;
 
   useEffect(() => {
-    if (focused && unaccountedFor) dispatch(lookUpOrder(orderId));
-  }, [dispatch, focused, unaccountedFor, orderId, offline]);
+    if (focused && needsReading) dispatch(lookUpOrder(orderId));
+  }, [dispatch, focused, needsReading, orderId, version, offline]);
+
+  useEffect(() => {
+    if (focused && isNewlyAssigned) dispatch(ownershipSeen(orderId));
+  }, [dispatch, focused, isNewlyAssigned, orderId]);
 
   useEffect(() => {
     if (!focused || !goneReason) return;
-    dispatch(noticeShown({ kind: goneReason }));
+    dispatch(ownershipNoted({ orderId, kind: goneReason }));
     if (leaveWhenGone) navigation.popToTop();
-  }, [dispatch, navigation, focused, goneReason, leaveWhenGone]);
+  }, [dispatch, navigation, focused, goneReason, leaveWhenGone, orderId]);
 
   return { order, offline };
 }

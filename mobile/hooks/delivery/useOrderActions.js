@@ -1,8 +1,17 @@
+import { useNavigation } from '@react-navigation/native';
 import { useDispatch, useSelector } from 'react-redux';
 import { toggleItem, togglePackageIntact } from '../../store/orders/pickupCheck';
 import { takeOrder } from '../../store/orders/take';
 import { confirmStep } from '../../store/outbox/taps';
-import { selectCheck, selectGate, selectTakeObstacle } from '../../store/state/orderSelectors';
+import { undoTap } from '../../store/outbox/undo';
+import {
+  selectCheck,
+  selectGate,
+  selectTakeObstacle,
+  selectUndoable,
+} from '../../store/state/orderSelectors';
+import { isDue } from '../../store/state/outbox';
+import { useServerTime } from '../common/useServerTime';
 
 export function useTake(orderId) {
   const dispatch = useDispatch();
@@ -33,4 +42,23 @@ export function useItemTick(orderId, itemId) {
     ticked: useSelector((state) => selectCheck(state, orderId).checkedItemIds.includes(itemId)),
     toggle: () => dispatch(toggleItem(orderId, itemId)),
   };
+}
+
+/** The latest tap that can still be undone, or null. Undoing it leads back to its order. */
+export function useUndo() {
+  const dispatch = useDispatch();
+  const navigation = useNavigation();
+  const step = useSelector((state) => selectUndoable(state).at(-1));
+  const code = useSelector((state) => state.orders.byId[step?.orderId]?.code);
+  const seconds = useServerTime((now) =>
+    step && !isDue(step, now) ? Math.ceil((step.dueAt - now) / 1000) : 0,
+  );
+  if (seconds === 0) return null;
+
+  async function undo() {
+    if (!(await dispatch(undoTap(step.undoId)))) return;
+    const params = { orderId: step.orderId };
+    navigation.navigate('Orders', { screen: 'OrderDetail', params, initial: false, pop: true });
+  }
+  return { step, code, seconds, undo };
 }

@@ -1,23 +1,25 @@
-import { estimateRideMeters, metersBetween, rideSeconds } from '@courier-delivery/rules';
+import { estimateRideMeters, rideSeconds } from '@courier-delivery/rules';
+import { skipToken } from '@reduxjs/toolkit/query';
 import { useSelector } from 'react-redux';
-import { REROUTE_AFTER_METERS } from '../../store/state/device';
 import { useRouteQuery, useStreetsQuery } from '../../store/sync/reads';
-
-const pointOf = ({ lat, lon }) => ({ lat, lon });
-
-/** The server's route, or a straight-line estimate until it comes. Null without both ends. */
-export function useRoute(from, to) {
-  const ends = from && to ? { from: pointOf(from), to: pointOf(to) } : null;
-  const { currentData: data, data: latest, error } = useRouteQuery(ends, { skip: !ends });
-  if (!ends) return null;
-  // While a moving courier's next route loads, the last one to the same place is still the best there is.
-  const stillGood = !error && latest && metersBetween(latest.line.at(-1), to) < REROUTE_AFTER_METERS;
-  if (data || stillGood) return data ?? latest;
-  const meters = estimateRideMeters(from, to);
-  return { meters, seconds: rideSeconds(meters), line: [from, to], estimated: true };
-}
+import { routeRemainder } from '../../utils/routeRemainder';
 
 const GRID = 200;
+const pointOf = ({ lat, lon }) => ({ lat, lon });
+
+/**
+ * What remains from `from` of the last street route to `to`, or else a straight-line estimate. Null without both
+ * ends. The route is asked for from `start`, which moves less often.
+ */
+export function useRoute(from, to, start = from) {
+  const pace = useSelector((state) => state.session.service?.pace);
+  const ends = from && to ? { from: pointOf(start), to: pointOf(to) } : null;
+  const { currentData: route } = useRouteQuery(ends ?? skipToken);
+  if (!ends) return null;
+  const remainder = route && !route.estimated && routeRemainder(route, from);
+  const meters = estimateRideMeters(from, to);
+  return remainder || { meters, seconds: rideSeconds(meters, pace), line: [from, to], estimated: true };
+}
 
 export const useMapCredit = () => useSelector((state) => state.session.service?.mapCredit);
 
@@ -26,5 +28,5 @@ export function useStreets(box) {
   const down = (degrees) => Math.floor(degrees * GRID) / GRID;
   const up = (degrees) => Math.ceil(degrees * GRID) / GRID;
   const snapped = box && [down(box.south), down(box.west), up(box.north), up(box.east)];
-  return useStreetsQuery(snapped, { skip: !box }).data;
+  return useStreetsQuery(snapped ?? skipToken).data;
 }

@@ -1,26 +1,28 @@
-import { estimateRideMeters, guestPoint, hasReached, isOver } from '@courier-delivery/rules';
+import { isActive, isTakeable, remainingStops, stopsOf } from '@courier-delivery/rules';
 import { useSelector } from 'react-redux';
 import { selectPosition } from '../../store/state/device';
+import { useStopsAhead } from './usePlan';
 import { useRoute } from './useRoute';
 
-const samePlace = (a, b) => a?.lat === b.lat && a?.lon === b.lon;
-
-/** The rides that an order still needs: `toVenue` until the pickup, and `toGuest`. Either may be null. */
+/**
+ * What a map shows for an order: the `courier`, the order's next `stop`, the ride `toStop`, the ride `onward` from
+ * the venue to the guest, and the `stops` to number. Those are the whole trip's, for an order in hand.
+ * A cancelled order's one stop is the venue that its goods go back to.
+ */
 export function useTrip(order) {
-  const position = useSelector(selectPosition);
+  const courier = useSelector(selectPosition);
   const start = useSelector(({ device }) => device.routeStart);
-  const { guestLat, guestLon, status, venue } = order;
-  const guest = isOver(status) ? null : guestPoint({ guestLat, guestLon });
-  const carrying = hasReached(status, 'picked_up');
-  const toVenue = useRoute(start, guest && !carrying ? venue : null);
-  const toGuest = useRoute(carrying ? start : venue, guest);
-
-  /** For the estimator: routed where a route is known. */
-  function rideMeters(from, to) {
-    if (toGuest && samePlace(venue, from) && samePlace(guest, to)) return toGuest.meters;
-    const fromHere = samePlace(venue, to) && samePlace(position, from);
-    return toVenue && fromHere ? toVenue.meters : estimateRideMeters(from, to);
-  }
-
-  return { courier: position, venue, guest, toVenue, toGuest, rideMeters };
+  const planned = useStopsAhead();
+  const own =
+    isActive(order.status) || isTakeable(order.status) ? remainingStops(order) : stopsOf(order).slice(0, 1);
+  const [stop, following] = own;
+  return {
+    courier,
+    stop,
+    stops: isActive(order.status) ? planned : own,
+    toStop: useRoute(courier, stop.point, start),
+    onward: useRoute(stop.point, following?.point),
+  };
 }
+
+export const useLocationDenied = () => useSelector(({ device }) => device.locationDenied);

@@ -15,12 +15,14 @@ export function useEarnings() {
   return {
     from,
     to,
+    isThisYear: [from, to].every((day) => day.slice(0, 4) === today.slice(0, 4)),
     ...standingOf(earnings),
     days: data.filter(({ date }) => date <= today),
     week: {
       deliveries: sum('deliveries'),
       presenceMinutes: sum('presenceMinutes'),
       amount: sum('amount'),
+      settled: sum('settled'),
       currency: data[0]?.currency,
     },
     earlier: () => setWeeksBack(weeksBack + 1),

@@ -18,6 +18,7 @@ export function useSchedule() {
 
   return {
     today,
+    timeZone,
     day,
     selectDay,
     moveMonth: (count) => selectDay(plusMonths(day, count)),

@@ -1,0 +1,30 @@
+import { createContext, useLayoutEffect, useRef } from 'react';
+import { View } from 'react-native';
+import { useJustChanged } from '../../hooks/common/useJustChanged';
+
+/** A thumb needs half a second to change its aim, and the screen a moment to show the move. */
+const REST_MS = 600;
+/** An older touch is not this press's own: a screen reader or a keyboard presses with none. */
+const LONGEST_PRESS_MS = 3000;
+
+export const Steadiness = createContext({ resting: false, wasAimed: () => true });
+
+/** What is inside takes no tap just after it has appeared or its `place` has changed, since the tap was aimed at something else. */
+export function Steady({ place, children, ...props }) {
+  const resting = useJustChanged(place, REST_MS);
+  const movedAt = useRef(0);
+  const touchedAt = useRef(-Infinity);
+  useLayoutEffect(() => void (movedAt.current = performance.now()), [place]);
+
+  const touch = () => void (touchedAt.current = performance.now());
+  // A finger may come down during the rest and lift after it.
+  const wasAimed = () =>
+    touchedAt.current >= movedAt.current + REST_MS ||
+    performance.now() - touchedAt.current > LONGEST_PRESS_MS;
+
+  return (
+    <View onTouchStart={touch} onPointerDown={touch} {...props}>
+      <Steadiness value={{ resting, wasAimed }}>{children}</Steadiness>
+    </View>
+  );
+}

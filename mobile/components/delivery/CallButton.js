@@ -1,0 +1,21 @@
+import { useDispatchPhone } from '../../hooks/account/useAccount';
+import { useLinks } from '../../hooks/common/useLinks';
+import { useTexts } from '../../hooks/common/useTexts';
+import { Button } from '../common/Button';
+
+/** Calls the order's `guest` or `venue`, or `dispatch`. It shows only where the number is known. */
+export function CallButton({ whom, order, ...props }) {
+  const { t } = useTexts();
+  const { openDialler } = useLinks();
+  const number = { guest: order?.guestPhone, venue: order?.venue.phone, dispatch: useDispatchPhone() }[whom];
+  if (!number) return null;
+  return (
+    <Button
+      kind="secondary"
+      icon="call"
+      label={t(`call.${whom}`)}
+      onPress={() => openDialler(number)}
+      {...props}
+    />
+  );
+}

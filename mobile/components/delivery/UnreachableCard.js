@@ -1,0 +1,39 @@
+import { stageSince } from '@courier-delivery/rules';
+import { useNavigation } from '@react-navigation/native';
+import { colors, tones } from '../../constants/theme';
+import { useServerTime } from '../../hooks/common/useServerTime';
+import { useTexts } from '../../hooks/common/useTexts';
+import { useWhatIsNext } from '../../hooks/delivery/useLeadOn';
+import { Button } from '../common/Button';
+import { Card } from '../common/Card';
+import { Text } from '../common/Text';
+import { CallButton } from './CallButton';
+
+/** What a courier can do at a door where nobody answers. */
+export function UnreachableCard({ order }) {
+  const { t } = useTexts();
+  const navigation = useNavigation();
+  const next = useWhatIsNext(order);
+  const minutes = useServerTime((now) => Math.max(0, Math.floor((now - stageSince(order)) / 60_000)));
+  return (
+    <Card label={t('report.reason.guest_unreachable')}>
+      <Text variant="figure" color={tones.warn.color}>
+        {t('unreachable.waited', { count: minutes })}
+      </Text>
+      <CallButton whom="guest" order={order} />
+      <CallButton whom="dispatch" />
+      {next && (
+        <Button
+          testID="lead-on"
+          kind="secondary"
+          icon="arrow-forward"
+          label={t('unreachable.goOn', { code: next.order.code })}
+          onPress={() => navigation.setParams({ orderId: next.order.id })}
+        />
+      )}
+      <Text variant="small" color={colors.mutedOnGrey}>
+        {t('unreachable.advice')}
+      </Text>
+    </Card>
+  );
+}
