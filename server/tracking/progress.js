@@ -33,7 +33,7 @@ function findSetOut(fix, events, delivery) {
   if (delivery && !delivery.guestErasedAt && delivery.endedAt > Math.min(taken.at, fix?.at ?? 0)) {
     return { lat: delivery.guestLat, lon: delivery.guestLon, at: delivery.endedAt };
   }
-  // With no fix as new as the step, the step's position was coarse.
+  // With no fix as new as the step, its position was coarse, and must not stand as the courier's place.
   return taken.lat !== null && fix?.at >= taken.at ? { lat: taken.lat, lon: taken.lon, at: taken.at } : null;
 }
 
