@@ -30,6 +30,11 @@ export const assignOrder = (service, orderId, { courierId }) =>
     const present = await viewOrderAsDispatch(tx.db, order);
     if (order.status === 'cancelled') throw conflict('cancelled', { order: present });
     if (order.courierId === courierId) return present;
-    if (!isTakeable(order.status)) throw conflict('already_taken', { order: present });
+    if (!isTakeable(order.status)) {
+      throw conflict('already_taken', {
+        message: 'Order already taken. Reissue it to give it to another courier',
+        order: present,
+      });
+    }
     return viewOrderAsDispatch(tx.db, await handOver(tx, order, courierId));
   });

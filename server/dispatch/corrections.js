@@ -8,7 +8,7 @@ import { readEvents } from '../orders/queries.js';
 import { storeStep } from '../orders/steps.js';
 import { viewOrderAsDispatch } from '../orders/views.js';
 import { publishedHashOf } from './publish.js';
-import { checkTrip, refusal, refusalAsOver } from './refusals.js';
+import { checkReadyAt, checkTrip, refusal, refusalAsOver } from './refusals.js';
 
 /** A use case that locks an order, and shows dispatch the one that `change(tx, order, input)` returns. */
 const onOrder = (change) => (service, orderId, input) =>
@@ -16,36 +16,38 @@ const onOrder = (change) => (service, orderId, input) =>
     viewOrderAsDispatch(tx.db, await change(tx, await lockOrder(tx, orderId), input)),
   );
 
-const OTHER_CALLS = { status: 'status or cancel', courierId: 'assign', venueId: 'reissue', items: 'reissue' };
+const OTHER_CALLS = {
+  status: 'status or cancel',
+  courierId: 'assign',
+  settledPay: 'settle',
+  venueId: 'reissue',
+  items: 'reissue',
+};
 
-/** A patch may carry a copy of these, even from an earlier version, but not a wish to change them. */
-function refuseOtherCalls(view, { version = view.version, ...carried }) {
-  for (const [field, call] of Object.entries(OTHER_CALLS)) {
-    if (
-      version === view.version &&
-      carried[field] !== undefined &&
-      !isDeepStrictEqual(carried[field], view[field])
-    ) {
-      throw invalid(field, `can't be patched. Use the order's ${call} call`);
-    }
-  }
+/** A patch may carry a copy of read-only fields, even from another version, but not a wish to change them. */
+function checkCarried(view, { version = view.version, ...carried }) {
+  const field = Object.keys(carried).find((key) => !isDeepStrictEqual(carried[key], view[key]));
+  if (!field || version !== view.version) return;
+  throw invalid(
+    field,
+    `can't be patched${field in OTHER_CALLS ? `. Use the order's ${OTHER_CALLS[field]} call` : ''}`,
+  );
 }
 
-export const correctOrder = onOrder(
-  async (tx, order, { version, status, courierId, venueId, items, ...fields }) => {
-    if (isOver(order.status)) throw await refusalAsOver(tx, order, 'corrected');
-    refuseOtherCalls(await viewOrderAsDispatch(tx.db, order), { version, status, courierId, venueId, items });
-    if (fields.payout) fields.payout = toMinorUnits(fields.payout, order.currency, 'payout');
-    if (fields.payout < order.payout && !isTakeable(order.status)) {
-      throw invalid('payout', 'can only rise once the order is taken');
-    }
-    const changes = differences(order, fields);
-    if (!changes) return order;
-    if ('guestLat' in changes || 'guestLon' in changes) checkTrip(tx.settings, { ...order, ...changes });
-    const event = { type: 'changed', fields: Object.keys(changes) };
-    return reviseOrder(tx, order, { ...changes, publishedHash: publishedHashOf(order) }, event);
-  },
-);
+export const correctOrder = onOrder(async (tx, order, { fields, carried }) => {
+  if (isOver(order.status)) throw await refusalAsOver(tx, order, 'corrected');
+  checkCarried(await viewOrderAsDispatch(tx.db, order), carried);
+  const payout = fields.payout ? toMinorUnits(fields.payout, order.currency, 'payout') : order.payout;
+  if (payout < order.payout && !isTakeable(order.status)) {
+    throw invalid('payout', 'can only rise once the order is taken');
+  }
+  const changes = differences(order, { ...fields, payout });
+  if (!changes) return order;
+  if ('guestLat' in changes || 'guestLon' in changes) checkTrip(tx.settings, { ...order, ...changes });
+  checkReadyAt(tx, changes);
+  const event = { type: 'changed', fields: Object.keys(changes) };
+  return reviseOrder(tx, order, { ...changes, publishedHash: publishedHashOf(order) }, event);
+});
 
 /** Confirms the holder's next step for them. A stage already reached changes nothing. */
 export const confirmForHolder = onOrder(async (tx, order, { status, at }) => {

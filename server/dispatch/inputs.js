@@ -15,6 +15,7 @@ import {
   only,
   optional,
   patchOf,
+  patchParts,
   phone,
   storable,
 } from '../http/fields.js';
@@ -55,13 +56,7 @@ const externalId = optional(z.union([name, z.int().transform(String)], 'must be 
 
 export const newOrder = z.object({ ...orderFields(optional), externalId });
 export const overrides = only(orderFields(clearable)).partial();
-export const orderPatch = patchOf(correctable(clearable), DispatchOrder, [
-  'version',
-  'status',
-  'courierId',
-  'venueId',
-  'items',
-]);
+export const orderPatch = patchParts(correctable(clearable), DispatchOrder);
 export const holdersStep = z.object({ status: oneOf(STATUSES), at: optional(instant) });
 
 const after = (schema) =>

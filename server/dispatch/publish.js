@@ -7,7 +7,7 @@ import { newOrderCode } from '../orders/codes.js';
 import { logEvent } from '../orders/log.js';
 import { guestDetails, viewOrderAsDispatch } from '../orders/views.js';
 import { lockAssignee } from './assign.js';
-import { checkTrip } from './refusals.js';
+import { checkReadyAt, checkTrip } from './refusals.js';
 import { lockVenue, venueColumns } from './venues.js';
 
 const findByExternalId = (db, externalId) =>
@@ -52,6 +52,7 @@ export async function insertOrder(tx, venue, { courierId, ...fields }, identity)
   const { db, now, settings } = tx;
   const content = { ...contentOf(settings, fields), ...venueColumns(venue) };
   checkTrip(settings, content);
+  checkReadyAt(tx, content);
   const order = await db
     .insertInto('orders')
     .values({

@@ -1,5 +1,6 @@
 import { metersBetween } from '../../rules/index.js';
 import { conflict, invalid } from '../common/errors.js';
+import { DAY } from '../common/time.js';
 import { venuePoint, viewOrderAsDispatch } from '../orders/views.js';
 
 /** A 409 that shows dispatch the order's present state. */
@@ -13,8 +14,8 @@ export function refusalAsOver(tx, order, done) {
 }
 
 function likelyCause(venue, guest, isNear) {
-  if ([venue, guest].some(({ lat, lon }) => lat === 0 && lon === 0))
-    return '0,0 usually means a failed address look-up';
+  const [lost] = Object.entries({ guest, venue }).find(([, { lat, lon }]) => lat === 0 && lon === 0) ?? [];
+  if (lost) return `the ${lost} is at 0,0, which usually means a failed address look-up`;
   if (isNear({ lat: guest.lon, lon: guest.lat })) return 'latitude and longitude look swapped';
   return "check the guest's and the venue's coordinates";
 }
@@ -28,4 +29,9 @@ export function checkTrip({ maxTripKm }, order, field = 'guestLat') {
   const whose = order.code ? `the guest of order ${order.code}` : 'the guest';
   const distance = `${whose} is ${Math.ceil(kilometresTo(guest))} km from the venue`;
   throw invalid(field, `${distance}, and MAX_TRIP_KM is ${maxTripKm}: ${likelyCause(venue, guest, isNear)}`);
+}
+
+export function checkReadyAt({ now }, { readyAt }) {
+  if (readyAt > now + DAY)
+    throw invalid('readyAt', 'is over a day away. Check its date, or publish the order later');
 }

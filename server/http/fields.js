@@ -10,10 +10,15 @@ export const storable = z
 export const text = (most) => storable.trim().min(1, 'must not be empty').max(most);
 export const name = text(LIMITS.nameLength);
 export const address = text(LIMITS.addressLength);
-export const phone = text(40).regex(
-  /^[+(\d][\d\s()./–-]*\d$/,
-  'must be a phone number such as +358 40 123 4567',
-);
+export const phone = text(40)
+  // A number copied from a phone's contacts comes with invisible marks and typographic dashes.
+  .overwrite((value) =>
+    value
+      .replace(/\p{Cf}/gu, '')
+      .replace(/\p{Pd}/gu, '-')
+      .trim(),
+  )
+  .regex(/^[+(\d][\d\s()./-]*\d$/, 'must be a phone number such as +358 40 123 4567');
 export const id = z.string().regex(/^[\w-]{1,64}$/, 'must be an id, such as a UUID');
 export const idParams = z.object({ id });
 
@@ -100,11 +105,18 @@ export const only = (shape, alsoAllowed = {}) =>
     },
   );
 
-/** Any of `shape`'s fields. It may also carry the read-only fields of `record`, dropped unless `kept`. */
-export function patchOf(shape, record, kept = []) {
-  const readOnly = Object.keys(record.shape).map((key) => [key, z.unknown().meta({ readOnly: true })]);
-  const { shape: fields } = z.object(shape).partial();
-  return only(fields, z.object(Object.fromEntries(readOnly)).partial().shape).transform((given) =>
-    Object.fromEntries(Object.entries(given).filter(([key]) => key in shape || kept.includes(key))),
-  );
+/** Any of `shape`'s `fields`, and whichever read-only fields of `record` are `carried` along with them. */
+export function patchParts(shape, record) {
+  const readOnly = Object.keys(record.shape).map((key) => [
+    key,
+    z.unknown().optional().meta({ readOnly: true }),
+  ]);
+  return only(z.object(shape).partial().shape, Object.fromEntries(readOnly)).transform((given) => {
+    const parts = { fields: {}, carried: {} };
+    for (const [key, value] of Object.entries(given)) parts[key in shape ? 'fields' : 'carried'][key] = value;
+    return parts;
+  });
 }
+
+/** The same, with what is carried dropped. */
+export const patchOf = (shape, record) => patchParts(shape, record).transform(({ fields }) => fields);

@@ -82,6 +82,11 @@ test('a patch refuses what it would not do, takes a copy of its record, and clea
   await assert.rejects(correct(server, order, { address: 'x' }), /400.*address: is not one of guestLabel/);
   await assert.rejects(correct(server, order, { status: 'cancelled' }), /400.*status: can't be patched/);
   await assert.rejects(correct(server, order, { ...order, items: [] }), /400.*items: .*reissue/);
+  await assert.rejects(
+    correct(server, order, { allowanceMinutes: 90 }),
+    /400.*allowanceMinutes: can't be patched/,
+  );
+  await assert.rejects(correct(server, order, { readyAt: '2172-01-06T10:00Z' }), /400.*readyAt: /);
   await assert.rejects(correct(server, order, { guestLabel: null }), /400.*guestLabel: /);
   await assert.rejects(correct(server, order, { guestLat: 0, guestLon: 0 }), /400.*guestLat: .*0,0/);
   await assert.rejects(changeVenue(server, order, { colour: 'red' }), /400.*colour: /);

@@ -22,6 +22,8 @@ test('what people really type is understood', async (t) => {
   for (const payout of ['6,50', -1, '6.505', '', '1e3', null]) {
     await assert.rejects(server.createOrder({ payout }), /400.*payout: /);
   }
+  const pasted = await server.createOrder({ guestPhone: '\u202a+1 (555) 010\u20119999\u202c' });
+  assert.equal(pasted.guestPhone, '+1 (555) 010-9999');
   const venue = await server.createVenue({ type: ' Restaurant', name: ' Luna ' });
   assert.deepEqual([venue.type, venue.name], ['restaurant', 'Luna']);
 });
@@ -64,9 +66,10 @@ test('an externalId repeated with another order is refused, and a true repeat ou
   assert.equal(race.filter(({ value }) => value).length, 1);
 });
 
-test('a trip that must be a mistake is refused with its likely cause', async (t) => {
+test('a trip or a time that must be a mistake is refused with its likely cause', async (t) => {
   const server = await serverFor(t);
   const publish = (guestLat, guestLon) => server.createOrder({ guestLat, guestLon });
+  await assert.rejects(server.createOrder({ readyAt: '2172-01-06T10:00Z' }), /400.*readyAt: is over a day/);
   await assert.rejects(publish(0, 0), /400.*guestLat: the guest is \d+ km.*0,0/);
   await assert.rejects(publish(CENTRE.lon, CENTRE.lat), /400.*swapped/);
   await assert.rejects(publish(CENTRE.lat + 0.46, CENTRE.lon), /400.*52 km.*MAX_TRIP_KM is 50/);
