@@ -50,9 +50,11 @@ export function usePresence() {
 /** What the duty lacks: denied, approximate, failed or unsupported. Else running, or null if there is none. */
 export const useTrackingState = () =>
   useSelector((state) => {
-    const { locationDenied, locationAccess, dutyTask } = state.device;
+    const { locationDenied, locationAccess, dutyTask, position } = state.device;
     if (!selectOnDuty(state)) return null;
     if (locationDenied) return 'denied';
-    if (locationAccess === 'approximate') return 'approximate';
+    // A browser doesn't say how precise its permission is, so there the fix has to.
+    if (locationAccess === 'approximate' || (dutyTask === 'unsupported' && position?.coarse))
+      return 'approximate';
     return dutyTask === 'stopped' ? null : dutyTask;
   });

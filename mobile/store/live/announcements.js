@@ -2,7 +2,12 @@ import { createSelector } from '@reduxjs/toolkit';
 import { atMostEvery } from '../../utils/stopwatch.js';
 import { deviceChanged } from '../state/device.js';
 import { selectChosenOffers } from '../state/offerSelectors.js';
-import { selectAssignedOrders, selectAtLimit, selectUnseenCancellations } from '../state/orderSelectors.js';
+import {
+  selectAssignedOrders,
+  selectAtLimit,
+  selectCorrections,
+  selectUnseenCancellations,
+} from '../state/orderSelectors.js';
 import { selectSignedIn } from '../state/session.js';
 import { runWhile, stopAll } from './jobs.js';
 
@@ -16,8 +21,12 @@ const noticesOf = (kind, things) =>
   things.map(({ id, orderId = id, code }) => ({ id: `${kind}-${id}`, kind, orderId, code }));
 
 const selectOwnNews = createSelector(
-  [selectAssignedOrders, selectUnseenCancellations],
-  (assigned, cancelled) => [...noticesOf('assigned', assigned), ...noticesOf('cancelled', cancelled)],
+  [selectAssignedOrders, selectCorrections, selectUnseenCancellations],
+  (assigned, corrected, cancelled) => [
+    ...noticesOf('assigned', assigned),
+    ...noticesOf('corrected', corrected),
+    ...noticesOf('cancelled', cancelled),
+  ],
 );
 
 /** Alerts once to each piece of news, whether by socket, poll or refetch, and withdraws it when it ends. */

@@ -1,9 +1,9 @@
-import { MAX_OFFERS_LISTED, metersBetween } from '@courier-delivery/rules';
+import { metersBetween } from '@courier-delivery/rules';
 import { recentFix, takeFix } from '../device/position.js';
 import { accountThunk } from '../runtime/accountThunk.js';
 import { deviceChanged, selectMayLocate, selectPosition } from '../state/device.js';
 import { selectDelivering, selectOnDuty } from '../state/duty.js';
-import { selectKnownOffers } from '../state/offerSelectors.js';
+import { selectNeedsRefill } from '../state/offerSelectors.js';
 import { selectPresenceOn } from '../state/session.js';
 import { refreshOffers } from '../sync/refresh.js';
 import { every, runWhile, stopAll } from './jobs.js';
@@ -54,12 +54,6 @@ function refetchOffersOnMoving(store) {
   });
 }
 
-/** Offers beyond the listed ones can move up, and a flood of new ones is cut back to the nearest. */
-function needsRefill(state) {
-  const known = selectKnownOffers(state).length;
-  return (state.offers.cutShort && known < MAX_OFFERS_LISTED) || known > 2 * MAX_OFFERS_LISTED;
-}
-
 /** The position in front. For the rest of the duty, see outOfSight.js. */
 export function followPosition(store, { location }) {
   const { dispatch } = store;
@@ -69,7 +63,7 @@ export function followPosition(store, { location }) {
     runWhile(store, isChoosing, () => refetchOffersOnMoving(store)),
     runWhile(
       store,
-      (state) => isChoosing(state) && !state.device.offline && needsRefill(state),
+      (state) => isChoosing(state) && !state.device.offline && selectNeedsRefill(state),
       () => every(REFILL_MS, () => dispatch(refreshOffers())),
     ),
   ]);

@@ -1,7 +1,7 @@
 // Out of sight, with the app's timers frozen: whatever happens here, a fix or the socket has driven.
 import { fireEvent, screen } from '@testing-library/react-native';
 import { LocationAccuracy } from 'expo-location';
-import { north, orderAt } from '../../../e2e/support/fleet';
+import { north, onDuty, orderAt } from '../../../e2e/support/fleet';
 import { isAndroid } from './standIns/system';
 import {
   gps,
@@ -10,6 +10,7 @@ import {
   openHeld,
   sees,
   server,
+  signIn,
   startProcess,
   startShift,
   system,
@@ -105,6 +106,32 @@ test('own news vibrates on its own channel, names no guest, and a tap opens the 
   tray.tap(title);
   await sees('Ring twice');
   await sees('Take order');
+});
+
+test('a correction is notified without the new details, and the next one takes its place', async () => {
+  const { order } = await pocketWith('accepted');
+  const title = `Dispatch changed order ${order.code}`;
+  for (const [count, guestNote] of ['Door code 1234', 'Door code 4321'].entries()) {
+    await server.dispatch('PATCH', `/dispatch/orders/${order.id}`, { guestNote });
+    await until(() => expect(tray.heard.filter((heard) => heard === title)).toHaveLength(count + 1));
+  }
+  expect(tray.titles().filter((shown) => shown === title)).toHaveLength(1);
+  expect(JSON.stringify([...tray.shown.values()])).not.toContain('Door code');
+});
+
+test('with no socket to be had, fixes poll', async () => {
+  const { courier, hold } = await onDuty(server);
+  const order = await hold('accepted');
+  launch({ connectSocket: () => ({ close() {}, hurry() {} }) });
+  await signIn(courier);
+  await openHeld(order);
+  await until(() => expect(gps.task).not.toBeNull());
+  system.leaveFront();
+  await gps.fix();
+  await cancel(order);
+  await gps.fix();
+  await gps.fix();
+  await trayShows(cancelled(order));
 });
 
 test('a tap that launches the app opens the order, and news that is over is withdrawn', async () => {

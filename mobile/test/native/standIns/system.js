@@ -32,7 +32,8 @@ for (const kind of ['Timeout', 'Interval']) {
   globalThis[`set${kind}`] = (work, ms, ...args) => {
     const run = () => work(...args);
     const timer = set(() => (system.timersFrozen ? overdue.set(timer, run) : run()), ms);
-    return timer;
+    // Caches expire minutes after a test has ended, and must not keep Jest waiting.
+    return timer.unref();
   };
   globalThis[`clear${kind}`] = (timer) => {
     overdue.delete(timer);
