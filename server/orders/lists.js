@@ -16,17 +16,22 @@ const IS_OFFER = sql`status = 'available'`;
 
 async function nearestOfferIds(db, position, radius, venueTypes) {
   const { reach, band } = around(position, 'venueLat', 'venueLon');
-  let nearest;
-  for (const meters of RINGS.map((share) => share * radius)) {
-    const inBand = await db
+  const offersInBand = (meters) =>
+    db
       .selectFrom('orders')
-      .select(['id', reach.as('reach')])
+      .select('id')
       .where(IS_OFFER)
       .where(band(meters))
       .$if(venueTypes !== undefined, (query) => query.where('venueType', 'in', venueTypes))
+      .limit(sql.lit(MAX_OFFERS_LISTED));
+
+  // Most of the time all the offers in reach fit in the list, and there is no need to rank them.
+  let nearest = await offersInBand(radius).where(reach, '<=', reachOf(radius)).execute();
+  for (const meters of nearest.length < MAX_OFFERS_LISTED ? [] : RINGS.map((share) => share * radius)) {
+    const inBand = await offersInBand(meters)
+      .select(reach.as('reach'))
       .orderBy('reach')
       .orderBy('createdAt')
-      .limit(sql.lit(MAX_OFFERS_LISTED))
       .execute();
     nearest = inBand.filter((offer) => offer.reach <= reachOf(meters));
     if (nearest.length === MAX_OFFERS_LISTED) break;
@@ -57,9 +62,10 @@ export async function listOrders(service, courierId, { scope, position, venueTyp
   const courier = position
     ? await reportPosition(service, courierId, position)
     : await findRow(db, 'couriers', courierId);
-  const own = await selectOrdersInHand(db, courierId).execute();
-  const orders = scope === 'assigned' ? own : await availableOrders(service, courier, venueTypes);
-  const inHand = own.filter((order) => isActive(order.status));
+  const readOwn = () => selectOrdersInHand(db, courierId).execute();
+  const orders = await (scope === 'assigned' ? readOwn() : availableOrders(service, courier, venueTypes));
+  if (orders.length === 0) return [];
+  const inHand = (scope === 'assigned' ? orders : await readOwn()).filter((order) => isActive(order.status));
   const views = await viewOrdersAsCourier(db, orders, courierId);
   return withFigures(service, { position: positionOf(courier), inHand, courierId }, views);
 }

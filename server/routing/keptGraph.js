@@ -38,27 +38,27 @@ async function build(mapFile) {
 }
 
 /** Several servers may share a folder, so the file appears whole or not at all. */
-async function keep(folder, file, parts) {
+async function keep(folder, file, parts, warn) {
   const draft = `${file}.${randomUUID()}`;
   try {
     await mkdir(folder, { recursive: true, mode: 0o700 });
-    await writeFile(draft, parts);
+    await writeFile(draft, parts, { mode: 0o600 });
     await rename(draft, file);
   } catch (error) {
     await rm(draft, { force: true }).catch(() => {});
-    process.emitWarning(`The street graph will be built again at the next start: ${error.message}`);
+    warn(`The street graph will be built again at the next start: ${error.message}`);
   }
 }
 
 /** The graph of `mapFile`, from the copy in `folder` if that is still right. With no folder, none is kept. */
-export async function loadGraph({ mapFile, folder }) {
+export async function loadGraph({ mapFile, folder }, warn) {
   const fingerprint = fingerprintOf(mapFile);
   const file = folder && join(folder, 'streets.graph');
   const kept = file && (await readFile(file).catch(() => null));
   let bytes = kept?.subarray(SEAL_BYTES);
   if (!kept || !sealOf(fingerprint, bytes).equals(kept.subarray(0, SEAL_BYTES))) {
     bytes = await build(mapFile);
-    if (file) await keep(folder, file, [sealOf(fingerprint, bytes), bytes]);
+    if (file) await keep(folder, file, [sealOf(fingerprint, bytes), bytes], warn);
   }
   // Unlike `deserialize`, this copies every array out of the bytes, so that they can be freed.
   const reader = new Deserializer(bytes);

@@ -1,6 +1,6 @@
-import pLimit from 'p-limit';
 import { Piscina } from 'piscina';
 import { SetupError } from '../common/errors.js';
+import { createTurns } from '../common/turns.js';
 import { IN_MEMORY } from '../db/sqlite.js';
 import { toRide } from './costs.js';
 
@@ -31,22 +31,6 @@ function pack(pairs) {
   return { coordinates: Float64Array.from(coordinates), pairs: packed };
 }
 
-/** Returns `inLane(caller, work)`, which does each caller's work one piece at a time. */
-function createLanes() {
-  const lanes = new Map();
-  return async (caller, work) => {
-    if (!caller) return work();
-    const lane = lanes.get(caller) ?? { limit: pLimit(1), waiting: 0 };
-    lanes.set(caller, lane);
-    lane.waiting += 1;
-    try {
-      return await lane.limit(work);
-    } finally {
-      if (--lane.waiting === 0) lanes.delete(caller);
-    }
-  };
-}
-
 /**
  * The street map, on its own thread: a search across a large city would hold up every other request. Resolves
  * once routes work. `elements` are a made-up map's `{nodes, ways}`, to use in place of MAP_FILE.
@@ -54,7 +38,7 @@ function createLanes() {
  * Each call takes `{caller, isAbandoned}`. The thread has one task of each caller at a time, and serves them in
  * turn, so that nobody's searches starve anyone else's.
  */
-export async function openStreets({ mapFile, dataDir }, elements) {
+export async function openStreets({ mapFile, dataDir }, elements, log) {
   if (!elements && !mapFile) return NO_MAP;
   const thread = new Piscina({
     filename: new URL('worker.js', import.meta.url).href,
@@ -67,19 +51,23 @@ export async function openStreets({ mapFile, dataDir }, elements) {
     // The graph is outside the heap. A low limit makes V8 collect garbage before it has piled up.
     resourceLimits: { maxYoungGenerationSizeMb: 4, maxOldGenerationSizeMb: 512 },
   });
-  const inLane = createLanes();
-  const run = (name, task, { caller, isAbandoned } = {}) =>
-    inLane(caller, () => (isAbandoned?.() ? null : thread.run(task, { name })));
+  const inTurn = createTurns();
+  let closed = false;
+  function run(name, task, { caller, isAbandoned } = {}) {
+    // A task after the close would start a new thread.
+    const send = async () => (closed || isAbandoned?.() ? null : thread.run(task, { name }));
+    return caller ? inTurn(caller, send) : send();
+  }
 
   try {
-    const problem = await run('problem');
+    const { problem, warning } = await run('status');
     if (problem) throw new SetupError(problem);
+    if (warning) log?.warn(warning);
   } catch (error) {
     await thread.destroy();
     throw error;
   }
 
-  let closed = false;
   return {
     credit: elements ? null : CREDIT,
 
@@ -97,8 +85,8 @@ export async function openStreets({ mapFile, dataDir }, elements) {
       if (pairs.length === 0) return [];
       try {
         return Array.from(await run('measure', { ...pack(pairs), urgent }, options), toRide);
-      } catch (error) {
-        if (!closed) process.emitWarning(error);
+      } catch (err) {
+        if (!closed) log?.error({ err }, 'rides could not be measured');
         return unmeasured(pairs);
       }
     },

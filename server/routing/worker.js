@@ -10,11 +10,12 @@ import { createPlanner } from './manyRides.js';
 import { createRouter } from './router.js';
 
 async function openMap({ elements, ...where }) {
+  let warning;
   const graph = elements
     ? buildGraph((type, visit) => elements[`${type}s`].forEach(visit))
-    : await loadGraph(where);
+    : await loadGraph(where, (text) => (warning = text));
   const router = createRouter(graph);
-  return { router, plan: createPlanner(router), drawing: createDrawing(graph) };
+  return { warning, router, plan: createPlanner(router), drawing: createDrawing(graph) };
 }
 
 const map = await openMap(workerData).catch((error) => {
@@ -33,7 +34,7 @@ const [inTurn, urgently] = [createQueue(), createQueue()];
 /** A task that has begun holds memory, and a whole fleet asks at once after a restart. */
 const whenThereIsRoom = pLimit(32);
 
-export const problem = () => map.problem;
+export const status = () => ({ problem: map.problem, warning: map.warning });
 export const findRoute = ({ from, to }) => inTurn(() => map.router.findRoute(from, to));
 export const streetsIn = (box) => inTurn(() => map.drawing(box, LIMITS.streetPoints));
 

@@ -81,6 +81,18 @@ test('from anywhere in a busy city, the list is the nearest 100', async (t) => {
   await fc.assert(property, { seed: 2, numRuns: 25 });
 });
 
+test('the nearest 100 are those that pass the venue filter', async (t) => {
+  const server = await serverFor(t);
+  const courier = await onDuty(server);
+  const shop = await server.createVenue();
+  await times(100, () => server.createOrder({ venueId: shop.id }));
+  const darkStore = await server.createVenue({ type: 'dark_store', ...offset(CENTRE, 1000, 0) });
+  const further = await server.createOrder({ venueId: darkStore.id });
+
+  assert.ok(!ids(await courier.get(AVAILABLE)).includes(further.id));
+  assert.deepEqual(ids(await courier.get(`${AVAILABLE}&venueTypes=restaurant,dark_store`)), [further.id]);
+});
+
 test('offers are found across the date line', async (t) => {
   const server = await serverFor(t);
   const courier = await onDuty(server, { lat: -16.8, lon: 179.995 });
