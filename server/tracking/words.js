@@ -1,47 +1,36 @@
-/** The guest's page in each language. A state has a `title` and a `detail`, and a stage also its `step`. */
+/** The guest's page in each language. A state is its title and its detail. */
 export const WORDS = {
   en: {
     states: {
-      available: { title: 'Finding a courier', detail: 'This page updates by itself as your order moves.' },
-      accepted: {
-        step: 'Courier assigned',
-        title: 'A courier has your order',
-        detail: 'They will collect it and bring it to you.',
-      },
-      at_venue: {
-        step: 'Collecting',
-        title: 'Your order is being collected',
-        detail: 'The courier has reached the venue.',
-      },
-      picked_up: {
-        step: 'On the way',
-        title: 'On the way to you',
-        detail: 'The courier has picked your order up.',
-      },
-      at_guest: {
-        step: 'At your address',
-        title: 'Your courier has arrived',
-        detail: 'Match the order code at the door.',
-      },
-      delivered: { step: 'Delivered', title: 'Delivered', detail: 'Thank you for your order.' },
-      cancelled: { step: 'Cancelled', title: 'Order cancelled', detail: 'This order will not be delivered.' },
-      waiting_for_venue: { title: 'Waiting for the venue', detail: 'Your order is not ready yet.' },
-      guest_unreachable: {
-        title: "Your courier can't reach you",
-        detail: 'They are at your door. Please go and meet them, and check your phone.',
-      },
-      finding_new_courier: {
-        title: 'Finding a new courier',
-        detail: 'Your order still stands. Sorry for the delay.',
-      },
-      courier_left: {
-        title: 'Your courier has been to your address',
-        detail: 'They have moved on, and your order is not marked as delivered.',
-      },
-      expired: {
-        title: 'This link does not work',
-        detail: 'Check that it is complete. A link lasts until a day after its order ends.',
-      },
+      available: ['Finding a courier', 'This page updates by itself as your order moves.'],
+      accepted: ['A courier has your order', 'They will collect it and bring it to you.'],
+      at_venue: ['Your order is being collected', 'The courier has reached the venue.'],
+      picked_up: ['On the way to you', 'The courier has picked your order up.'],
+      at_guest: ['Your courier has arrived', 'Match the order code at the door.'],
+      delivered: ['Delivered', 'Thank you for your order.'],
+      cancelled: ['Order cancelled', 'This order will not be delivered.'],
+      waiting_for_venue: ['Waiting for the venue', 'Your order is not ready yet.'],
+      guest_unreachable: [
+        "Your courier can't reach you",
+        'They are at your door. Please go and meet them, and check your phone.',
+      ],
+      finding_new_courier: ['Finding a new courier', 'Your order still stands. Sorry for the delay.'],
+      courier_left: [
+        'Your courier has been to your address',
+        'They have moved on, and your order is not marked as delivered.',
+      ],
+      expired: [
+        'This link does not work',
+        'Check that it is complete. A link lasts until a day after its order ends.',
+      ],
+    },
+    steps: {
+      accepted: 'Courier assigned',
+      at_venue: 'Collecting',
+      picked_up: 'On the way',
+      at_guest: 'At your address',
+      delivered: 'Delivered',
+      cancelled: 'Cancelled',
     },
     yourOrder: 'Your order',
     noScript: 'Turn on JavaScript to follow your order.',
@@ -60,49 +49,35 @@ export const WORDS = {
   },
   es: {
     states: {
-      available: {
-        title: 'Buscando repartidor',
-        detail: 'Esta página se actualiza sola con cada paso de tu pedido.',
-      },
-      accepted: {
-        step: 'Repartidor asignado',
-        title: 'Tu pedido ya tiene repartidor',
-        detail: 'Lo recogerá y te lo llevará.',
-      },
-      at_venue: {
-        step: 'Recogiendo',
-        title: 'Recogiendo tu pedido',
-        detail: 'El repartidor ha llegado al local.',
-      },
-      picked_up: {
-        step: 'En camino',
-        title: 'Tu pedido va en camino',
-        detail: 'El repartidor ya lo ha recogido.',
-      },
-      at_guest: {
-        step: 'En tu dirección',
-        title: 'Tu repartidor ha llegado',
-        detail: 'Comprueba el código del pedido en la puerta.',
-      },
-      delivered: { step: 'Entregado', title: 'Entregado', detail: 'Gracias por tu pedido.' },
-      cancelled: { step: 'Cancelado', title: 'Pedido cancelado', detail: 'Este pedido no se entregará.' },
-      waiting_for_venue: { title: 'Esperando al local', detail: 'Tu pedido aún no está listo.' },
-      guest_unreachable: {
-        title: 'Tu repartidor no te localiza',
-        detail: 'Está en tu puerta. Sal a recibirlo y revisa tu teléfono.',
-      },
-      finding_new_courier: {
-        title: 'Buscando otro repartidor',
-        detail: 'Tu pedido sigue en pie. Disculpa el retraso.',
-      },
-      courier_left: {
-        title: 'Tu repartidor pasó por tu dirección',
-        detail: 'Ya se ha ido, y el pedido no figura como entregado.',
-      },
-      expired: {
-        title: 'Este enlace no funciona',
-        detail: 'Comprueba que esté completo. Caduca un día después de terminar el pedido.',
-      },
+      available: ['Buscando repartidor', 'Esta página se actualiza sola con cada paso de tu pedido.'],
+      accepted: ['Tu pedido ya tiene repartidor', 'Lo recogerá y te lo llevará.'],
+      at_venue: ['Recogiendo tu pedido', 'El repartidor ha llegado al local.'],
+      picked_up: ['Tu pedido va en camino', 'El repartidor ya lo ha recogido.'],
+      at_guest: ['Tu repartidor ha llegado', 'Comprueba el código del pedido en la puerta.'],
+      delivered: ['Entregado', 'Gracias por tu pedido.'],
+      cancelled: ['Pedido cancelado', 'Este pedido no se entregará.'],
+      waiting_for_venue: ['Esperando al local', 'Tu pedido aún no está listo.'],
+      guest_unreachable: [
+        'Tu repartidor no te localiza',
+        'Está en tu puerta. Sal a recibirlo y revisa tu teléfono.',
+      ],
+      finding_new_courier: ['Buscando otro repartidor', 'Tu pedido sigue en pie. Disculpa el retraso.'],
+      courier_left: [
+        'Tu repartidor pasó por tu dirección',
+        'Ya se ha ido, y el pedido no figura como entregado.',
+      ],
+      expired: [
+        'Este enlace no funciona',
+        'Comprueba que esté completo. Caduca un día después de terminar el pedido.',
+      ],
+    },
+    steps: {
+      accepted: 'Repartidor asignado',
+      at_venue: 'Recogiendo',
+      picked_up: 'En camino',
+      at_guest: 'En tu dirección',
+      delivered: 'Entregado',
+      cancelled: 'Cancelado',
     },
     yourOrder: 'Tu pedido',
     noScript: 'Activa JavaScript para seguir tu pedido.',

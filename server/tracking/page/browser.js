@@ -31,7 +31,7 @@ function stageRow(status) {
   const row = document.createElement('li');
   row.className = at ? `reached ${status}` : '';
   if (status === tracking.status) row.setAttribute('aria-current', 'step');
-  row.append(words.states[status].step);
+  row.append(words.steps[status]);
   if (at)
     row.append(Object.assign(document.createElement('time'), { dateTime: at, textContent: clockTime(at) }));
   return row;
@@ -78,14 +78,15 @@ function showArrival() {
 function render() {
   const { status = 'expired', situation, courierLeft, updatedAt } = tracking ?? {};
   const { states } = words;
-  const state = states[situation] ?? states[courierLeft ? 'courier_left' : status] ?? states.available;
+  const [title, detail] =
+    states[situation] ?? states[courierLeft ? 'courier_left' : status] ?? states.available;
   Object.assign(document.body.dataset, {
     status,
     situation: situation ?? (courierLeft ? 'courier_left' : ''),
   });
-  document.title = state.title;
-  show('stage', state.title);
-  show('detail', (courierLeft ? states.courier_left : state).detail);
+  document.title = title;
+  show('stage', title);
+  show('detail', courierLeft ? states.courier_left[1] : detail);
   const silence = situation === 'no_news' ? say('noNews', clockTime(updatedAt)) : '';
   show('warning', connected || !tracking ? silence : words.reconnecting);
   showArrival();
