@@ -39,11 +39,7 @@ export async function startServer({
   logStream,
 }) {
   const database = await openDatabase(settings);
-  const streets = await openStreets(settings, map).catch(async (error) => {
-    await database.close();
-    throw error;
-  });
-  const service = createService({ database, clock, settings, passwords, streets, demo });
+  const service = createService({ database, clock, settings, passwords, demo });
   const app = buildApp(service, logStream);
 
   async function close() {
@@ -51,10 +47,11 @@ export async function startServer({
     await app.close();
     clearTimeout(cutOff);
     await service.learned?.close();
-    await Promise.all([streets.close(), database.close()]);
+    await Promise.all([service.streets?.close(), database.close()]);
   }
 
   try {
+    service.streets = await openStreets(settings, map, app.log);
     service.learned = await openLearned(service, app.log);
     await prepare?.({ app, service });
     return { url: await listen(app, settings), app, service, close };
