@@ -11,15 +11,16 @@ const lengthOf = (ride, [from, to]) => ride?.meters ?? Math.round(estimateRideMe
  * many orders for one courier, or one order for many couriers, take a few searches. `options` go to `measure`.
  */
 export async function measureFigures({ streets, learned }, asks, options) {
+  // Plain loops, since this runs for every courier near every offer, and flatMap is slow.
+  const allPairs = [];
   const plans = asks.map(({ order, position = null, inHand }) => {
-    const others = inHand.filter(({ id }) => id !== order.id).flatMap(stopsAhead);
-    const points = [position, ...stopsOf(order), ...others];
-    return { order, position, points, pairs: pairsAmong(points) };
+    const points = [position, ...stopsOf(order)];
+    for (const held of inHand) if (held.id !== order.id) points.push(...stopsAhead(held));
+    const pairs = pairsAmong(points);
+    allPairs.push(...pairs);
+    return { order, position, points, pairs };
   });
-  const all = await streets.measure(
-    plans.flatMap(({ pairs }) => pairs),
-    options,
-  );
+  const all = await streets.measure(allPairs, options);
 
   let next = 0;
   return plans.map(({ order, position, points, pairs }) => {

@@ -84,7 +84,8 @@ export async function openStreets({ mapFile, dataDir }, elements, log) {
     async measure(pairs, { urgent, ...options } = {}) {
       if (pairs.length === 0) return [];
       try {
-        return Array.from(await run('measure', { ...pack(pairs), urgent }, options), toRide);
+        const costs = await run('measure', { ...pack(pairs), urgent }, options);
+        return pairs.map((pair, index) => toRide(costs[index]));
       } catch (err) {
         if (!closed) log?.error({ err }, 'rides could not be measured');
         return unmeasured(pairs);
