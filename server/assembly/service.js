@@ -21,7 +21,7 @@ const directWriter = (events) => ({
  * `transactFor(courierId, work)` is for one that locks a courier. It waits for that courier's earlier ones
  * before it takes a connection, so one courier can't fill the pool. Never call it inside a transaction.
  */
-export function createService({ database, clock, settings, passwords, streets, demo }) {
+export function createService({ database, clock, settings, passwords, demo }) {
   const shared = { clock, settings, locate: demo?.locate ?? ((point) => point) };
   const inTurn = createTurns();
   const transact = (work) =>
@@ -33,7 +33,6 @@ export function createService({ database, clock, settings, passwords, streets, d
     db: database.db,
     committed: database.committed,
     passwords,
-    streets,
     demoArea: demo?.area ?? null,
     transact,
     transactFor: (courierId, work) => (courierId ? inTurn(courierId, () => transact(work)) : transact(work)),

@@ -8,9 +8,10 @@ const EVENTS_PER_NOTIFICATION = 20;
 const APPEND_LOCK = 0x636f7572;
 
 const nothing = async () => {};
+const afterMicrotasks = () => new Promise((resolve) => process.nextTick(resolve));
 
 /** Unlike Kysely's own transaction, this doesn't hold a query back until the one before is answered. */
-class PipeliningDialect extends PostgresDialect {
+class BatchingDialect extends PostgresDialect {
   constructor(executeQuery) {
     super({});
     const acquireConnection = async () => ({ executeQuery });
@@ -26,52 +27,52 @@ function* notifications(events) {
   }
 }
 
-/** Runs a transaction on a pipelined client. Statements that wait for no answer share a round trip. */
+/**
+ * Runs a transaction in few round trips. A statement whose answer nobody needs waits for the next one that
+ * somebody does, and queries that are started together travel together.
+ */
 export async function runTransaction(client, work) {
-  const { stream } = client.connection;
-  const sent = [];
-  let failure;
-  let ended = false;
+  const [waiting, events, appends] = [[BEGIN], [], []];
+  let lastTrip = Promise.resolve();
+  let nextTrip;
+  let over = false;
 
-  function send({ sql, parameters }) {
-    if (ended) return Promise.reject(new Error('The transaction is over'));
-    stream.cork();
-    process.nextTick(() => stream.uncork());
-    const answer = client.query(sql, parameters);
-    sent.push(answer.catch((error) => (failure ??= error)));
-    return answer;
-  }
-
-  async function end(...statements) {
-    statements.forEach(send);
-    ended = true;
-    await Promise.all(sent);
-    client.release();
-    // Statements behind a failed one fail too, and the commit becomes a rollback. The first is the cause.
-    if (failure) throw failure;
+  /** Once a trip has failed, so does every later one, with the same cause. */
+  function sendWaiting() {
+    nextTrip ??= lastTrip = lastTrip.then(afterMicrotasks).then(() => {
+      nextTrip = null;
+      return client.batch(waiting.splice(0));
+    });
+    return nextTrip;
   }
 
   async function executeQuery(query) {
-    const { rows, rowCount } = await send(query);
-    return { rows, numAffectedRows: BigInt(rowCount ?? 0) };
+    // By now the connection may be running someone else's transaction.
+    if (over) throw new Error('The transaction is over');
+    const place = waiting.push(query) - 1;
+    const { rows, rowCount } = (await sendWaiting())[place];
+    return { rows, numAffectedRows: BigInt(rowCount) };
   }
 
-  const [events, appends] = [[], []];
-  let result;
   try {
-    send(BEGIN);
-    result = await work(new Kysely({ dialect: new PipeliningDialect(executeQuery) }), events, {
-      write: (query) => void send(query.compile()),
+    const result = await work(new Kysely({ dialect: new BatchingDialect(executeQuery) }), events, {
+      write: (query) => void waiting.push(query.compile()),
       append(query, event) {
         appends.push(query.compile());
         events.push(event);
       },
     });
+    over = true;
+    // Commits that notify already take turns, so the lock adds no wait. It gives appends that same order.
+    waiting.push(...notifications(events), ...appends, COMMIT);
+    await sendWaiting();
+    client.release();
+    return result;
   } catch (error) {
-    await end(ROLLBACK);
+    over = true;
+    await lastTrip.catch(nothing);
+    // A connection that can't roll back is thrown away.
+    client.release(await client.batch([ROLLBACK]).then(nothing, () => error));
     throw error;
   }
-  // Commits that notify already take turns, so the lock adds no wait. It gives appends that same order.
-  await end(...notifications(events), ...appends, COMMIT);
-  return result;
 }
