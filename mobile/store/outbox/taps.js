@@ -9,7 +9,13 @@ import {
 import { recentCoordinates, recentFix } from '../device/position.js';
 import { isSaved } from '../disk/tidy.js';
 import { accountThunk } from '../runtime/accountThunk.js';
-import { selectActiveOrders, selectCheck, selectGate, selectOrder } from '../state/orderSelectors.js';
+import {
+  selectActiveOrders,
+  selectCheck,
+  selectCompanions,
+  selectGate,
+  selectOrder,
+} from '../state/orderSelectors.js';
 import { entriesQueued, selectEntries, UNDO_MS } from '../state/outbox.js';
 import { storeOrder } from '../storage/orderCopies.js';
 import { replayOutbox } from './replay.js';
@@ -35,7 +41,7 @@ function timeOf(change, now, state) {
 async function writeEntry({ records, courierId }, state, entry) {
   const order = state.orders.byId[entry.orderId];
   // After a restart the entry can be shown only on top of its order.
-  if (order?.courierId === courierId) await storeOrder(records, order, selectEntries(state, order.id));
+  if (order?.courierId === courierId) await storeOrder(records, order, selectCompanions(state, order.id));
   await records.put('entry', entry.id, entry);
 }
 

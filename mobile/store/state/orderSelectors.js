@@ -54,6 +54,12 @@ export const selectReturns = listSelector(
 
 export const selectCorrections = listSelector([(state) => state.notices.corrections], Object.values);
 
+/** What has to be on disk before a copy of the order is. */
+export const selectCompanions = (state, orderId) => ({
+  entries: selectEntries(state, orderId),
+  correction: state.notices.corrections[orderId],
+});
+
 /** The steps of the latest tap that can still be undone. */
 export const selectUndoable = listSelector(
   [(state) => state.outbox, (state) => state.orders.byId],

@@ -9,8 +9,11 @@ const storedCopies = (records) =>
 
 export const storedOrderIds = (records) => storedCopies(records).map(({ orderId }) => orderId);
 
-/** `entries` are the order's unsettled ones. Without them, this copy could show an earlier stage after a restart. */
-export async function storeOrder(records, order, entries) {
+/**
+ * What goes with a copy is written first. Without the order's unsettled `entries` it could show an earlier stage
+ * after a restart, and without the notice of its `correction` nothing would show that there was one.
+ */
+export async function storeOrder(records, order, { entries, correction }) {
   const id = copyId(order.id, order.version);
   if (records.idsOf('order').includes(id)) return;
   // Another browser tab may have settled and removed them.
@@ -19,6 +22,7 @@ export async function storeOrder(records, order, entries) {
   for (const { dueAt, ...entry } of entries) {
     if (!records.idsOf('entry').includes(entry.id)) await records.put('entry', entry.id, entry);
   }
+  if (correction) await records.put('correction', order.id, correction);
   await records.put('order', id, order);
 }
 
@@ -31,8 +35,8 @@ async function removeCopies(records, orderId, belowVersion) {
   for (const version of versions) await records.remove('order', copyId(orderId, version));
 }
 
-export async function keepOnly(records, order, entries) {
-  await storeOrder(records, order, entries);
+export async function keepOnly(records, order, companions) {
+  await storeOrder(records, order, companions);
   await removeCopies(records, order.id, order.version);
 }
 

@@ -9,7 +9,7 @@ import {
   orderWent,
   withKnownFigures,
 } from '../state/orders.js';
-import { selectEntries } from '../state/outbox.js';
+import { selectCompanions } from '../state/orderSelectors.js';
 import { selectPresenceOn } from '../state/session.js';
 import { removeOrder, storeOrder } from '../storage/orderCopies.js';
 import { correctionBetween } from './corrections.js';
@@ -26,18 +26,14 @@ export const loseOrder = (orderId, version, cause) =>
     await dispatch(tidyRecords());
   });
 
-/** A correction goes to disk before the copy does, since afterwards nothing would show that there was one. */
-async function keepOwnCopy({ account: { records }, dispatch, getState, services }, copy) {
-  const { orders, notices } = getState();
-  const known = orders.byId[copy.id];
+async function keepOwnCopy({ account, dispatch, getState, services }, copy) {
+  const known = getState().orders.byId[copy.id];
   const order = withKnownFigures(copy, known);
-  const correction = known && correctionBetween(known, order, notices.corrections[order.id]);
-  try {
-    if (correction) await records.put('correction', order.id, correction);
-    await storeOrder(records, order, selectEntries(getState(), order.id));
-  } catch (error) {
-    services.crashReports.record(error);
-  }
+  const { entries, correction: standing } = selectCompanions(getState(), order.id);
+  const correction = known && correctionBetween(known, order, standing);
+  await storeOrder(account.records, order, { entries, correction: correction ?? standing }).catch(
+    services.crashReports.record,
+  );
   dispatch(orderReceived(order));
   if (correction) dispatch(orderCorrected(correction));
   if (order.status !== 'assigned') dispatch(ownershipSeen(order.id));
@@ -67,9 +63,9 @@ export const receiveOrder = (order) =>
 export const rewindOrder = (order) =>
   accountThunk(({ account, dispatch, getState, inTurn, services }) =>
     inTurn(async () => {
-      const entries = selectEntries(getState(), order.id);
+      const companions = selectCompanions(getState(), order.id);
       await removeOrder(account.records, order.id)
-        .then(() => storeOrder(account.records, order, entries))
+        .then(() => storeOrder(account.records, order, companions))
         .catch(services.crashReports.record);
       dispatch(orderRewound(order));
     }),

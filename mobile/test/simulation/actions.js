@@ -1,16 +1,20 @@
 import { isActive, nextStatus, REPORT_REASONS } from '@courier-delivery/rules';
 import * as fc from 'fast-check';
+import { CENTRE } from '../../../server/test/support/client.js';
+import { takeFix } from '../../store/device/position.js';
 import { loadRecords } from '../../store/disk/load.js';
 import { dismissCancellation } from '../../store/orders/dismiss.js';
 import { replayOutbox } from '../../store/outbox/replay.js';
 import { confirmStep, createReport, deleteReport, editReport } from '../../store/outbox/taps.js';
-import { replayInBackground } from '../../store/session/signIn.js';
-import { signOut } from '../../store/session/signOut.js';
-import { selectUnseenCancellations } from '../../store/state/orderSelectors.js';
+import { undoTap } from '../../store/outbox/undo.js';
+import { replayInBackground, restoreSession } from '../../store/session/signIn.js';
+import { sendSignOuts, signOut } from '../../store/session/signOut.js';
+import { selectUndoable, selectUnseenCancellations } from '../../store/state/orderSelectors.js';
 import { selectSignedIn } from '../../store/state/session.js';
 import { refreshAll } from '../../store/sync/refresh.js';
 import { FAULTS } from '../support/faultyNetwork.js';
 
+const FAR_AWAY = { lat: CENTRE.lat + 0.02, lon: CENTRE.lon };
 const HOUR = 3_600_000;
 const pick = (list, number) => list[number % list.length];
 const reportText = (number) => ({ reason: pick(REPORT_REASONS, number), comment: `text ${number}` });
@@ -26,6 +30,12 @@ const onReport = (action) =>
     return report && world.run(action(order.id, report.id, reportText(number)));
   });
 
+/** An action of dispatch's on an order that the server has as active. */
+const byDispatch = (act) => async (world, number) => {
+  const order = await world.onServer(pick(world.orders, number));
+  if (isActive(order.status)) await act(world, order, number);
+};
+
 /** Each is `[weight, act(world, number)]`. The number chooses the order, the text and the like. */
 export const ACTIONS = {
   tapStep: [
@@ -37,16 +47,43 @@ export const ACTIONS = {
       await world.run(tap);
     }),
   ],
+  // A fix far from every stop makes the next steps wait, until it has aged.
+  strayOrReturn: [
+    3,
+    (world, number) =>
+      world.run(takeFix({ ...(number % 3 ? FAR_AWAY : CENTRE), accuracy: number % 3 ? 10 : 500 })),
+  ],
+  undo: [
+    7,
+    async (world) => {
+      const steps = selectUndoable(world.state());
+      if (steps.length === 0) return;
+      const [{ undoId }] = steps;
+      world.witness.undoAsked.set(undoId, 'unanswered');
+      const undone = await world.run(undoTap(undoId));
+      if (undone !== undefined) world.witness.undoAsked.set(undoId, 'answered');
+      if (undone) world.witness.undone.add(undoId);
+    },
+  ],
+  wait: [4, (world, number) => world.passTime((number % 8) * 1000)],
+  leaveFront: [2, (world) => world.run(replayOutbox({ atOnce: true }))],
   createReport: [4, onOrder((world, order, number) => world.run(createReport(order.id, reportText(number))))],
   editReport: [5, onReport(editReport)],
   deleteReport: [2, onReport(deleteReport)],
   replay: [6, (world, number) => world.run(replayOutbox({ afresh: number % 2 === 0 }))],
+  retrySignOuts: [1, (world) => world.run(sendSignOuts())],
   refetch: [3, (world) => world.run(refreshAll())],
   comeToFront: [1, (world) => world.run(loadRecords())],
   releaseLateTraffic: [3, (world) => world.network.release()],
   kill: [2, (world) => world.app.kill()],
   killBetweenWrites: [3, (world, number) => (world.phone.writesUntilKill = number % 6)],
-  toggleFullStorage: [2, (world, number) => (world.phone.storageFull = number % 3 === 0)],
+  toggleFullStorage: [
+    2,
+    (world, number) => {
+      world.phone.storageFull = number % 3 === 0;
+      world.witness.diskWasFull ||= world.phone.storageFull;
+    },
+  ],
   jumpClock: [1, (world, number) => (world.phone.wallSkewMs += ((number % 9) - 4) * HOUR)],
   expireSession: [1, (world) => world.endSessions()],
   signIn: [6, (world) => selectSignedIn(world.state()) || world.signIn()],
@@ -59,12 +96,23 @@ export const ACTIONS = {
       await world.run(replayOutbox());
     },
   ],
-  cancel: [
+  cancel: [1, byDispatch((world, order) => world.cancel(order))],
+  reissue: [1, byDispatch((world, order) => world.dispatch('POST', order, '/reissue', {}))],
+  correct: [
+    2,
+    byDispatch((world, order, number) =>
+      world.dispatch('PATCH', order, '', {
+        guestAddress: `Garden Street ${order.version}00`,
+        ...(number % 2 && { guestNote: `Note ${order.version}` }),
+      }),
+    ),
+  ],
+  confirmForCourier: [
     1,
-    async (world, number) => {
-      const order = pick(world.orders, number);
-      if (isActive((await world.onServer(order)).status)) await world.cancel(order);
-    },
+    byDispatch(async (world, order) => {
+      const { status } = await world.dispatch('POST', order, '/status', { status: nextStatus(order.status) });
+      if (status === 'delivered') world.witness.deliveredByDispatch.add(order.id);
+    }),
   ],
   dismissCancellation: [
     1,
@@ -81,6 +129,23 @@ export const ACTIONS = {
       other.dispatch(replayInBackground());
       await world.network.settle();
       other.kill();
+    },
+  ],
+  // Unlike that one, this copy stays, with whatever it read when it opened.
+  useSecondTab: [
+    4,
+    async (world, number) => {
+      if (!world.secondTab?.alive || number % 5 === 0) {
+        world.secondTab?.kill();
+        world.secondTab = world.phone.start();
+        world.witness.watch(world.secondTab, { onScreen: false });
+        world.secondTab.dispatch(restoreSession());
+      } else {
+        world.secondTab.dispatch(
+          number % 5 === 1 ? refreshAll() : replayOutbox({ atOnce: number % 5 === 2 }),
+        );
+      }
+      await world.network.settle();
     },
   ],
 };

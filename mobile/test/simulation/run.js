@@ -6,13 +6,15 @@ import { playStory } from './story.js';
 
 const [stories = 10_000, firstSeed = 1] = process.argv.slice(2).map(Number);
 const STORIES_PER_SERVER = 100;
-let taps = 0;
+const totals = { taps: 0, undos: 0 };
 
 for (let done = 0; done < stories; done += STORIES_PER_SERVER) {
   const server = await startTestServer({ settings: { listCallsPerMinute: 1e9 } });
   const otherCourier = await server.createCourier();
   const property = fc.asyncProperty(anyStory, async (story) => {
-    taps += await playStory(server, otherCourier, story);
+    const { taps, undos } = await playStory(server, otherCourier, story);
+    totals.taps += taps;
+    totals.undos += undos;
   });
   for (
     let seed = firstSeed + done;
@@ -23,4 +25,4 @@ for (let done = 0; done < stories; done += STORIES_PER_SERVER) {
   }
   await server.close();
 }
-console.log(`${stories} stories held, with ${taps} taps.`);
+console.log(`${stories} stories held, with ${totals.taps} taps and ${totals.undos} undos.`);

@@ -1,9 +1,10 @@
 import assert from 'node:assert/strict';
 import { hasReached, isActive, STAGES } from '@courier-delivery/rules';
 import { loadRecords } from '../../store/disk/load.js';
+import { sql } from 'kysely';
 import { replayOutbox } from '../../store/outbox/replay.js';
-import { signOut } from '../../store/session/signOut.js';
-import { selectWaitingCount } from '../../store/state/outbox.js';
+import { sendSignOuts, signOut } from '../../store/session/signOut.js';
+import { selectWaitingCount, UNDO_MS } from '../../store/state/outbox.js';
 import { selectSignedIn } from '../../store/state/session.js';
 import { refreshAll } from '../../store/sync/refresh.js';
 import { createDeliveryWorld } from '../support/deliveryWorld.js';
@@ -14,40 +15,55 @@ import { createWitness } from './witness.js';
 async function heal(world) {
   Object.assign(world.phone, { storageFull: false, writesUntilKill: Infinity });
   world.setNetwork('fine');
+  world.passTime(UNDO_MS);
   await world.network.release();
   await world.run(refreshAll());
   if (world.state().session.courier?.id !== world.courier.id) await world.run(signOut(() => true));
+  await world.run(sendSignOuts());
+  // A second tab may have signed this one's session out.
+  await world.run(refreshAll());
   if (!selectSignedIn(world.state())) await world.signIn();
   await world.run(loadRecords());
-  await world.run(replayOutbox({ afresh: true }));
+  await world.run(replayOutbox({ afresh: true, atOnce: true }));
+  // Whatever a second tab still holds must do no harm either.
+  world.secondTab?.dispatch(replayOutbox({ afresh: true, atOnce: true }));
   await world.network.release();
+  world.secondTab?.kill();
   await world.run(refreshAll());
 }
 
-function checkSteps(stored, taps, { clockJumped }) {
-  const steps = taps.filter(({ kind }) => kind === 'step');
-  const events = stored.events.filter(({ status }) => status !== 'accepted' && status !== 'cancelled');
-  const records = [...events, ...stored.refusedEvents];
+function checkSteps(stored, records, taps, { clockJumped, undone, undoAsked }) {
+  const isStored = (tap) => records.some(({ id }) => id === tap.id);
+  const tapped = taps.filter(({ kind }) => kind === 'step');
+  assert.deepEqual(
+    tapped.filter((tap) => undone.has(tap.undoId) && isStored(tap)),
+    [],
+    'an undone step never reaches the server',
+  );
+  // An Undo that a kill cut short may have gone either way, and the screen then showed which.
+  const steps = tapped.filter((tap) =>
+    undone.has(tap.undoId) ? false : undoAsked.get(tap.undoId) !== 'unanswered' || isStored(tap),
+  );
   assert.deepEqual(
     records.map(({ id }) => id),
     steps.map(({ id }) => id),
-    'every step is stored once, in tap order',
+    'every other step is stored once, in tap order',
   );
   if (stored.refusedEvents.length > 0)
     assert.equal(stored.status, 'cancelled', 'only a cancellation refuses a step');
-  if (clockJumped) return;
-  events.forEach((event, index) => {
-    assert.ok(
-      Math.abs(Date.parse(event.at) - Date.parse(steps[index].at)) < 1000,
-      'a step keeps the time of its tap',
-    );
-  });
+  if (clockJumped || stored.events.some(({ byDispatch }) => byDispatch)) return;
+  for (const step of steps) {
+    const { at } = records.find(({ id }) => id === step.id);
+    assert.ok(Math.abs(at - Date.parse(step.at)) < 1000, 'a step keeps the time of its tap');
+  }
 }
 
+/** The server must end as the screen showed. Only dispatch's own Delivered can close reports unseen. */
 function checkReports(stored, taps, refusedReports) {
+  const closedUnseen = stored.status === 'delivered' && stored.events.at(-1).byDispatch;
   const expected = new Map();
   for (const { id, kind, reportId, reason, comment } of taps.filter((tap) => tap.kind !== 'step')) {
-    if (refusedReports[id])
+    if (closedUnseen && refusedReports[id])
       assert.equal(refusedReports[id].comment, comment, 'a refused report keeps its text');
     else if (kind === 'deleteReport') expected.delete(reportId);
     else expected.set(reportId, { reason, comment });
@@ -56,16 +72,35 @@ function checkReports(stored, taps, refusedReports) {
   assert.deepEqual(found, expected, 'the reports are as the courier left them');
 }
 
+/** Replies leave out a step to a stage that was already reached, so this reads the table. */
+const stepsOnRecord = ({ service }, { id }) =>
+  service.db
+    .selectFrom('statusEvents')
+    .selectAll()
+    .where('orderId', '=', id)
+    .where('status', '!=', 'accepted')
+    .where('byDispatch', '=', 0)
+    .orderBy(sql`rowid`)
+    .execute();
+
 async function checkOrder(server, world, order, facts) {
   const stored = await world.onServer(order);
   const taps = [...world.witness.taps.values()].filter(({ orderId }) => orderId === order.id);
-  checkSteps(stored, taps, facts);
-  checkReports(stored, taps, world.state().notices.refusedReports);
+  const { refusedReports, corrections } = world.state().notices;
+  checkSteps(stored, await stepsOnRecord(server, order), taps, facts);
+  checkReports(stored, taps, refusedReports);
 
   assert.equal(world.witness.lastStatus.get(order.id), stored.status, 'phone and server agree');
-  if (isActive(stored.status)) assert.equal(world.shown(order).status, stored.status);
+  if (isActive(stored.status)) {
+    const { status, guestAddress, guestNote } = world.shown(order);
+    assert.deepEqual(
+      [status, guestAddress, guestNote],
+      [stored.status, stored.guestAddress, stored.guestNote],
+    );
+    assert.equal(order.id in corrections, guestAddress !== order.guestAddress, 'a correction is told');
+  }
   const guest = (await server.app.inject(`/track/${order.trackingToken}`)).json();
-  assert.equal(guest.status, stored.status, 'guest and server agree');
+  assert.equal(guest.status, stored.replacedBy ? 'available' : stored.status, 'guest and server agree');
   if (stored.status === 'cancelled') return;
   const passed = STAGES.filter((stage) => hasReached(stored.status, stage));
   assert.deepEqual(
@@ -78,6 +113,7 @@ async function checkOrder(server, world, order, facts) {
 export async function playStory(server, otherCourier, { actions, fates }) {
   let witness;
   const world = await createDeliveryWorld(server, ['accepted', 'accepted', 'accepted'], {
+    sharedVenue: true,
     onStart: (app) => witness?.watch(app),
   });
   witness = createWitness(world);
@@ -97,7 +133,7 @@ export async function playStory(server, otherCourier, { actions, fates }) {
 
   assert.deepEqual(witness.faults, []);
   assert.equal(selectWaitingCount(world.state()), 0, 'the outbox drains');
-  const facts = { clockJumped: actions.some(([name]) => name === 'jumpClock') };
+  const facts = { ...witness, clockJumped: actions.some(([name]) => name === 'jumpClock') };
   for (const order of world.orders) await checkOrder(server, world, order, facts);
 
   const { refusedReports } = world.state().notices;
@@ -110,5 +146,5 @@ export async function playStory(server, otherCourier, { actions, fates }) {
   );
   assert.deepEqual(storedKeys(phone, 'entry'), [], 'settled entries are pruned');
   world.app.kill();
-  return witness.taps.size;
+  return { taps: witness.taps.size, undos: witness.undone.size };
 }

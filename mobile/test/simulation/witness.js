@@ -4,16 +4,35 @@ import { selectSignedIn } from '../../store/state/session.js';
 
 /** Watches every state that the app passes through, across restarts, and notes what it showed. */
 export function createWitness({ courier, orders }) {
-  const witness = { taps: new Map(), lastStatus: new Map(), faults: [], watch };
+  const witness = {
+    taps: new Map(),
+    lastStatus: new Map(),
+    undoAsked: new Map(),
+    undone: new Set(),
+    deliveredByDispatch: new Set(),
+    faults: [],
+    watch,
+  };
+
+  const ownSteps = (orderId) =>
+    [...witness.taps.values()].filter((tap) => tap.orderId === orderId && tap.status);
 
   function checkOrder(state, { id }) {
-    const [before, now] = [witness.lastStatus.get(id), selectOrder(state, id)?.status];
+    // Another copy of the app may have heard of dispatch's Delivered, and taken the order off the disk.
+    const unseen = witness.deliveredByDispatch.has(id) ? 'delivered' : undefined;
+    const [before, now] = [witness.lastStatus.get(id), selectOrder(state, id)?.status ?? unseen];
+    const standing = ownSteps(id).filter(({ undoId }) => !witness.undoAsked.has(undoId));
+    // An Undo takes a stage back. So may a restart, if dispatch's own step met a full disk.
+    const mayYield =
+      witness.diskWasFull ||
+      ownSteps(id).some(({ status, undoId }) => status === before && witness.undoAsked.has(undoId));
+    const floor = mayYield ? standing.map(({ status }) => status) : [before];
     // A finished order may leave the phone. A cancellation is news that full storage may have to fetch again.
     const allowed =
       !before ||
       before === 'cancelled' ||
       now === 'cancelled' ||
-      (now ? hasReached(now, before) : isOver(before));
+      (now ? floor.every((status) => hasReached(now, status)) : isOver(before));
     if (!allowed) witness.faults.push(`the screen went back from ${before} to ${now}`);
     if (now && before !== 'cancelled') witness.lastStatus.set(id, now);
   }
@@ -29,7 +48,7 @@ export function createWitness({ courier, orders }) {
         if (leaks > 0) witness.faults.push("another courier saw the owner's data");
         return;
       }
-      for (const entry of entries) witness.taps.set(entry.id, entry);
+      for (const entry of entries) if (!witness.taps.has(entry.id)) witness.taps.set(entry.id, entry);
       if (onScreen) orders.forEach((order) => checkOrder(state, order));
     }
     app.subscribe(look);

@@ -9,7 +9,7 @@ import { replayInBackground } from '../../store/session/signIn.js';
 import { selectAtLimit, selectGate, selectUnseenCancellations } from '../../store/state/orderSelectors.js';
 import { selectAllEntries, selectWaitingCount } from '../../store/state/outbox.js';
 import { lookUpOrder, refreshAll } from '../../store/sync/refresh.js';
-import { courierHolding, passTime, server, statusesOf } from '../support/sharedServer.js';
+import { courierHolding, server, statusesOf } from '../support/sharedServer.js';
 import { storedKeys } from '../support/standInPhone.js';
 
 const REPORT = { reason: 'missing_item', comment: 'No eggs' };
@@ -237,7 +237,7 @@ test('an unreadable entry is set aside and reported, and later ones wait until i
   assert.deepEqual([world.shown(damaged).status, world.shown(damaged).missesStep], ['accepted', true]);
 
   const tappedAt = selectAllEntries(world.state()).map(({ at }) => at);
-  passTime(world, 60_000);
+  world.passTime(60_000);
   await world.confirm(damaged, 'at_venue');
   const { status, events } = await world.onServer(damaged);
   assert.deepEqual([status, events.slice(-2).map(({ at }) => at)], ['at_guest', tappedAt]);
@@ -255,7 +255,7 @@ test('when the server is restored to an earlier stage, the courier is asked to r
   assert.equal(world.state().notices.passing.kind, 'stepRefused');
   const [{ at: tappedAt }] = selectAllEntries(world.state());
   await world.restart();
-  passTime(world, 60_000);
+  world.passTime(60_000);
   await world.confirm(world.order, 'at_guest');
   const { status, endedAt } = await world.onServer(world.order);
   assert.deepEqual([status, endedAt], ['delivered', tappedAt]);
@@ -272,7 +272,7 @@ for (const [name, change, left] of [
     const [{ id, createdAt }] = world.shown(world.order).reports;
     await world.run(change(world.order, id));
     await world.confirm(world.order, 'delivered');
-    passTime(world, 60_000);
+    world.passTime(60_000);
     world.network.fateOf = (request) => (isReportCall(request) ? 'lostRequest' : 'fine');
     await world.run(replayOutbox());
     assert.equal((await world.onServer(world.order)).status, 'delivered');

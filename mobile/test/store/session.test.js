@@ -8,7 +8,7 @@ import { sendSignOuts, signOut } from '../../store/session/signOut.js';
 import { selectWaitingCount } from '../../store/state/outbox.js';
 import { sendPushToken } from '../../store/sync/profile.js';
 import { refreshAll } from '../../store/sync/refresh.js';
-import { courierHolding, passTime, server } from '../support/sharedServer.js';
+import { courierHolding, server } from '../support/sharedServer.js';
 
 test('an expired login returns to sign-in instead of showing no jobs, and queued steps follow', async () => {
   const world = await courierHolding('accepted');
@@ -108,13 +108,13 @@ test('a sign-out made offline follows the outbox when the network returns, with 
   const world = await courierHolding('at_guest');
   const { token } = world.phone.credentials;
   const { startedAt } = world.state().session.presence;
-  passTime(world, 10 * 60_000);
+  world.passTime(10 * 60_000);
   world.setNetwork('lostRequest');
   await world.confirm(world.order, 'delivered');
   await world.run(signOut(() => true));
   assert.deepEqual([world.state().session.status, world.phone.credentials], ['signedOut', null]);
 
-  passTime(world, 20 * 3_600_000);
+  world.passTime(20 * 3_600_000);
   world.app.kill();
   world.setNetwork('fine');
   assert.equal(await world.phone.start().dispatch(replayInBackground()), true);

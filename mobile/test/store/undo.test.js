@@ -11,7 +11,7 @@ import { signOut } from '../../store/session/signOut.js';
 import { selectUndoable } from '../../store/state/orderSelectors.js';
 import { profileChanged } from '../../store/state/session.js';
 import { refreshAll } from '../../store/sync/refresh.js';
-import { courierHolding, passTime } from '../support/sharedServer.js';
+import { courierHolding } from '../support/sharedServer.js';
 import { storedKeys } from '../support/standInPhone.js';
 
 const undoable = (world) => selectUndoable(world.state());
@@ -23,7 +23,7 @@ async function justTapped(holding, step, { meters = 0, accuracy = 10, ageMs = 0,
   const world = await courierHolding(holding);
   await before?.(world);
   await world.run(takeFix({ ...offset(world.order.venue, meters, 0), accuracy }));
-  passTime(world, ageMs);
+  world.passTime(ageMs);
   await world.run(confirmStep(world.order.id, step));
   return world;
 }
@@ -36,7 +36,7 @@ test('Delivered shows at once, waits five seconds across a restart, and keeps th
   await world.run(replayOutbox({ afresh: true }));
   assert.deepEqual([await onServer(world), undoable(world).length], ['at_guest', 1]);
 
-  passTime(world, 5000);
+  world.passTime(5000);
   await world.run(replayOutbox());
   assert.equal((await world.onServer(world.order)).endedAt, at);
 });
@@ -45,7 +45,7 @@ test("an undone Delivered brings the guest's address back, and never goes out", 
   const world = await justTapped('at_guest', 'delivered');
   assert.equal(await undo(world), true);
   await world.restart();
-  passTime(world, 5000);
+  world.passTime(5000);
   await world.run(replayOutbox());
   const { status, guestAddress } = world.shown(world.order);
   assert.deepEqual(
@@ -57,7 +57,7 @@ test("an undone Delivered brings the guest's address back, and never goes out", 
 
 test('Undo fails once the step is due, even if it has not gone out', async () => {
   const world = await justTapped('at_guest', 'delivered');
-  passTime(world, 5000);
+  world.passTime(5000);
   assert.equal(await undo(world), false);
   assert.deepEqual(
     [world.shown(world.order).status, world.state().notices.passing.kind],
@@ -140,7 +140,7 @@ test('a full disk fails an Undo in words, and does not keep the step back', asyn
   const world = await justTapped('at_guest', 'delivered');
   world.phone.storageFull = true;
   assert.deepEqual([await undo(world), world.state().notices.passing.kind], [false, 'notSaved']);
-  passTime(world, 5000);
+  world.passTime(5000);
   await world.run(replayOutbox());
   assert.equal(await onServer(world), 'delivered');
 });

@@ -9,13 +9,16 @@ import { refreshAll } from '../../store/sync/refresh.js';
 import { createFaultyNetwork } from './faultyNetwork.js';
 import { createStandInPhone } from './standInPhone.js';
 
-/** A courier who holds one order for each status in `holding`, signed in on a stand-in phone. */
-export async function createDeliveryWorld(server, holding, { onStart, services } = {}) {
+/** A courier who holds one order for each status in `holding`, signed in on a stand-in phone. With `sharedVenue`, the first two share one. */
+export async function createDeliveryWorld(server, holding, { onStart, services, sharedVenue } = {}) {
   const worker = await onDuty(server);
   const orders = [];
-  for (const status of holding) orders.push(await worker.hold(status));
+  for (const status of holding) {
+    const venueId = sharedVenue && orders.length === 1 ? orders[0].venueId : undefined;
+    orders.push(await worker.hold(status, { venueId }));
+  }
   const network = Object.assign(createFaultyNetwork(server.app), { serverNow: server.clock.now });
-  const phone = createStandInPhone(network);
+  const phone = Object.assign(createStandInPhone(network), { wallSkewMs: server.clock.now() - Date.now() });
 
   const world = {
     ...worker,
@@ -28,6 +31,13 @@ export async function createDeliveryWorld(server, holding, { onStart, services }
     shown: (order) => selectOrder(world.state(), order.id),
     onServer: (order) => server.dispatch('GET', `/dispatch/orders/${order.id}`),
     cancel: (order) => server.dispatch('POST', `/dispatch/orders/${order.id}/cancel`, {}),
+    dispatch: (method, order, call, body) =>
+      server.dispatch(method, `/dispatch/orders/${order.id}${call}`, body),
+    /** Moves the server's clock and the phone's together. */
+    passTime(ms) {
+      server.clock.advance(ms);
+      phone.elapsedMs += ms;
+    },
     endSessions: () => server.dispatch('DELETE', `/dispatch/couriers/${worker.courier.id}/sessions`),
     setNetwork: (fate) => (network.fateOf = () => fate),
 

@@ -8,9 +8,3 @@ after(() => server.close());
 
 export const courierHolding = (...statuses) => createDeliveryWorld(server, statuses);
 export const statusesOf = (events) => events.map(({ status }) => status);
-
-/** Moves the server's clock and the phone's together. */
-export function passTime({ phone }, ms) {
-  server.clock.advance(ms);
-  phone.elapsedMs += ms;
-}
