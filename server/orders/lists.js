@@ -67,5 +67,5 @@ export async function listOrders(service, courierId, { scope, position, venueTyp
   if (orders.length === 0) return [];
   const inHand = (scope === 'assigned' ? orders : await readOwn()).filter((order) => isActive(order.status));
   const views = await viewOrdersAsCourier(db, orders, courierId);
-  return withFigures(service, { position: positionOf(courier), inHand, courierId }, views);
+  return withFigures(service, { position: positionOf(courier), inHand, caller: `list ${courierId}` }, views);
 }

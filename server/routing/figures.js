@@ -43,11 +43,12 @@ export async function measureFigures({ streets, learned }, asks, options) {
 
 /**
  * The `views` with their figures, for a courier at `position` whose active orders (views or rows) are `inHand`.
- * It waits for the map's thread, so it is never called inside a transaction.
+ * It waits for the map's thread, so it is never called inside a transaction. Calls that name the same `caller`
+ * wait for each other, which is for large ones: a socket message must not wait behind a courier's lists.
  */
-export async function withFigures(service, { position, inHand, courierId = inHand[0]?.courierId }, views) {
+export async function withFigures(service, { position, inHand, caller }, views) {
   const asks = views.filter((view) => !isOver(view.status)).map((order) => ({ order, position, inHand }));
-  const figures = await measureFigures(service, asks, { caller: courierId && `figures ${courierId}` });
+  const figures = await measureFigures(service, asks, { caller });
   let next = 0;
   return views.map((view) => (isOver(view.status) ? view : { ...view, ...figures[next++] }));
 }

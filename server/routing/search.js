@@ -9,8 +9,8 @@ const UNIT_COST = ((0.999 * METERS_PER_DEGREE * 100) / UNITS_PER_DEGREE) * RIDDE
 
 /** A* over the junctions, towards a box of targets. What a search finds holds until the next one. */
 export function createSearch({ lat, lon, point, firstArc, arcTo, arcCm, arcModes }) {
-  const scale = longitudeScale({ lat: max(lat, Math.abs) / UNITS_PER_DEGREE });
   const [xs, ys] = [lon, lat].map((all) => point.map((at) => all[at]));
+  const scale = longitudeScale({ lat: max(ys, Math.abs) / UNITS_PER_DEGREE });
   const costs = new Float64Array(point.length);
   /** The arc by which each junction was reached, or -1 where the search began. */
   const arrivals = new Int32Array(point.length);
