@@ -62,7 +62,7 @@ function indexRuns({ lat, lon }, first, last) {
     index.add(Math.min(...xs), Math.min(...ys), Math.max(...xs), Math.max(...ys));
   });
   index.finish();
-  return index.data;
+  return new Uint8Array(index.data);
 }
 
 function indexDrawn(graph, ways) {

@@ -1,12 +1,11 @@
-import Flatbush from 'flatbush';
-import { pointsOf, UNITS_PER_DEGREE } from './graph.js';
+import { openIndex, pointsOf, UNITS_PER_DEGREE } from './graph.js';
 
 /** Five decimals are about a metre. */
 const rounded = (degrees) => Math.round(degrees * 1e5) / 1e5;
 
 /** Returns `streetsIn(box, mostPoints)`. When not all fit, the bigger and more central streets are kept. */
 export function createDrawing(graph) {
-  const layers = graph.drawn.map((layer) => ({ ...layer, index: Flatbush.from(layer.index) }));
+  const layers = graph.drawn.map((layer) => ({ ...layer, index: openIndex(layer.index) }));
 
   return (box, mostPoints) => {
     const [west, south, east, north] = [box.west, box.south, box.east, box.north].map(

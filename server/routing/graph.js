@@ -1,3 +1,4 @@
+import Flatbush from 'flatbush';
 import { metersBetween } from '../../rules/index.js';
 
 // The street graph is plain typed arrays. Only junctions are searched; an edge is the stretch between two.
@@ -26,6 +27,8 @@ export const pointAt = ({ lat, lon }, index) => ({
 /** The points from index `start` to `end`, both included. */
 export const pointsOf = (graph, start, end) =>
   Array.from({ length: end - start + 1 }, (_, step) => pointAt(graph, start + step));
+
+export const openIndex = (bytes) => Flatbush.from(bytes.buffer, bytes.byteOffset);
 
 export const cmBetween = (from, to) => Math.ceil(metersBetween(from, to) * 100);
 export const edgeCm = ({ along, first, last }, edge) => along[last[edge]] - along[first[edge]];

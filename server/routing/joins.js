@@ -1,6 +1,5 @@
-import Flatbush from 'flatbush';
 import { longitudeScale, METERS_PER_DEGREE } from '../common/geo.js';
-import { UNITS_PER_DEGREE } from './graph.js';
+import { openIndex, UNITS_PER_DEGREE } from './graph.js';
 
 /** A point further than the last of these from any street is outside the map. */
 const SEARCH_METERS = [50, 300];
@@ -14,7 +13,7 @@ const METERS_PER_UNIT = METERS_PER_DEGREE / UNITS_PER_DEGREE;
  * its `edge`, the centimetres `along` that edge, and the `gap` in centimetres from the point.
  */
 export function createJoiner({ lat, lon, along, first, last, from, part, doors }) {
-  const index = Flatbush.from(doors.index);
+  const index = openIndex(doors.index);
 
   function nearestOn(edge, x, y, scale) {
     let [least, at] = [Infinity, 0];
