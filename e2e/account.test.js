@@ -1,5 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { eventually } from '../server/test/support/waiting.js';
+import { onDuty } from './support/fleet.js';
 import { openScene } from './support/scene.js';
 
 const HOUR = 3_600_000;
@@ -84,7 +86,7 @@ test("the schedule and earnings follow the service's days and currency, not the 
   await phone.sees('1 h 30 min');
   assert.equal(await phone.byId('shift-mark').count(), 2);
   await phone.tap('day-2027-02-03');
-  await phone.sees(/^22:00 – 0?2:00$/);
+  await phone.sees(/^Tue 22:00 – 0?2:00$/);
   await phone.sees('Zone Ginza');
 
   await phone.tap('tab-earnings');
@@ -140,4 +142,74 @@ test("the next courier is never shown the last one's pay", async (t) => {
   await phone.tap('tab-earnings');
   await phone.sees('No connection');
   assert.equal(await phone.byText('€6.50').count(), 0);
+});
+
+test('a sign-in that gets no answer says so, and a dialog ends with its session', async (t) => {
+  const { server, newPhone } = await openScene(t);
+  const { courier, hold } = await onDuty(server);
+  await hold('accepted');
+  const phone = await newPhone();
+  await phone.page.route('**/auth/login', (route) => route.fulfill({ status: 502, body: 'Bad Gateway' }), {
+    times: 1,
+  });
+  await phone.submitSignIn(courier);
+  await phone.sees('The server did not answer. Try again.');
+  await phone.signIn(courier);
+
+  await phone.tap('tab-settings');
+  await phone.tap('sign-out');
+  await phone.sees('Sign out now?');
+  await server.dispatch('PATCH', `/dispatch/couriers/${courier.id}`, { active: false });
+  await phone.sees('Account not active');
+  assert.equal(await phone.byText(/Sign out now|expired/).count(), 0);
+});
+
+test('a sign-out made offline goes out by itself, and the other phone hears that presence is off', async (t) => {
+  const { newPhone, workingCourier } = await openScene(t);
+  const { phone, courier } = await workingCourier();
+  const other = await newPhone();
+  await other.signIn(courier);
+  await other.sees('Presence on');
+  await phone.context.setOffline(true);
+  await phone.tap('tab-settings');
+  await phone.tap('sign-out');
+  await phone.button('Sign out anyway').click();
+  await phone.byId('sign-in').waitFor();
+  await phone.context.setOffline(false);
+  await other.sees('Presence off');
+  await eventually(async () =>
+    assert.equal(await phone.page.evaluate(() => localStorage['sign-outs']), '[]'),
+  );
+});
+
+test("night shifts name their other day, steps follow the phone's zone, and another year is named", async (t) => {
+  const { server, workingCourier } = await openScene(t);
+  server.clock.set(Date.parse('2027-01-05T08:43:00Z'));
+  const { phone, courier, order } = await workingCourier({
+    holding: ['accepted'],
+    timezoneId: 'Europe/Helsinki',
+  });
+  for (const day of [4, 5]) {
+    const [startAt, endAt] = [`2027-01-0${day}T22:00:00Z`, `2027-01-0${day + 1}T06:00:00Z`];
+    await server.dispatch('POST', '/dispatch/shifts', {
+      courierId: courier.id,
+      startAt,
+      endAt,
+      zoneId: 'Docks',
+    });
+  }
+  await phone.open(order);
+  await phone.byId('event-accepted').getByText('10:43').waitFor();
+
+  await phone.tap('tab-schedule');
+  await phone.sees('Times are in UTC');
+  await phone.sees(/^Mon 22:00 – 0?6:00$/);
+  await phone.sees(/^22:00 – Wed 0?6:00$/);
+  await phone.button('Next month').click();
+  await phone.sees('No shifts scheduled');
+  await phone.sees('Dispatch has published none for February 2027.');
+
+  await phone.tap('tab-earnings');
+  await phone.button('Previous week').click();
+  await phone.sees('28 Dec – 3 Jan 2027');
 });

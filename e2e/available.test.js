@@ -1,35 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { CENTRE } from '../server/test/support/client.js';
 import { eventually } from '../server/test/support/waiting.js';
 import { fingerOn, interceptSocket } from './support/faults.js';
 import { north, onDuty, orderAt } from './support/fleet.js';
-import { openScene } from './support/scene.js';
-
-const cardOf = (phone, order) => phone.byId(`order-${order.id}`);
-
-const listShows = (phone, orders) =>
-  eventually(async () => {
-    const shown = await phone
-      .byId(/^order-/)
-      .evaluateAll((cards) => cards.map((card) => card.dataset.testid));
-    assert.deepEqual(
-      shown,
-      orders.map(({ id }) => `order-${id}`),
-    );
-  });
-
-async function choosing(t, options) {
-  const scene = await openScene(t);
-  const worker = await scene.workingCourier(options);
-  await worker.phone.tap('tab-available');
-  return { ...scene, ...worker };
-}
-
-async function publishAtDistances(server, count) {
-  const orders = [];
-  for (let index = 0; index < count; index += 1) orders.push(await orderAt(server, 500 + index * 50, 1500));
-  return orders;
-}
+import { cardOf, choosing, listShows, publishAtDistances } from './support/offerList.js';
 
 test('a new order appears by itself, with what a courier needs to choose', async (t) => {
   const { server, phone } = await choosing(t);
@@ -52,6 +27,8 @@ test('a new order appears by itself, with what a courier needs to choose', async
     '1.4 km on to Garden Street',
     '31 min',
     '12 items',
+    '14.4 kg',
+    'Estimated',
     'Fragile',
     'Heavy',
   ]) {
@@ -105,6 +82,7 @@ test('a tap during a burst of offers opens the order that was under the finger',
   const [above, wanted] = await publishAtDistances(server, 2);
   await listShows(phone, [above, wanted]);
 
+  await cardOf(phone, wanted).click({ trial: true });
   const finger = await fingerOn(phone, cardOf(phone, wanted));
   await Promise.all([10, 20, 30].map((meters) => orderAt(server, meters, 1000)));
   await (await onDuty(server)).take(above);
@@ -120,7 +98,7 @@ test('a scrolled list holds still, and whoever is looking at an order when it go
   const orders = await publishAtDistances(server, 8);
   const wanted = cardOf(phone, orders[5]);
   await wanted.scrollIntoViewIfNeeded();
-  await phone.page.waitForTimeout(300);
+  await wanted.click({ trial: true });
   const place = await wanted.boundingBox();
 
   const nearest = await orderAt(server, 10, 1000);
@@ -168,9 +146,11 @@ test('a silently dead socket is noticed, and what it missed arrives', async (t) 
 });
 
 test('a dropped reply to Take order is checked, and the order is kept', async (t) => {
-  const { server, phone, onServer } = await choosing(t);
+  const link = {};
+  const { server, phone, onServer } = await choosing(t, { prepare: (page) => interceptSocket(page, link) });
   const order = await server.createOrder();
   await phone.open(order, 'available');
+  link.dead = true;
   await phone.page.route('**/take', (route) => route.fetch().then(() => route.abort()));
   await phone.tap('step-button');
   await phone.sees('Checking if it is yours…');
@@ -224,6 +204,66 @@ test('an assigned order arrives live, and is confirmed with Take order', async (
   const order = await server.createOrder({ courierId: courier.id });
   await phone.sees('New order assigned to you');
   await phone.open(order);
+  await phone.loses('New order assigned to you');
   await phone.confirm(order, 'accepted');
   assert.equal((await onServer(order)).status, 'accepted');
+});
+
+test("on streets, a card's figures are the route's from its first frame, and Order detail's too", async (t) => {
+  const { server, phone, call } = await choosing(t, {}, { streets: true });
+  await phone.sees('No orders right now');
+  const firstFrame = phone.page.waitForFunction(
+    () => document.querySelector('[data-testid^=order-]')?.innerText,
+  );
+  const order = await orderAt(server, 400, 1100, { readyAt: new Date(server.clock.now() + 9 * 60_000) });
+  const card = await (await firstFrame).jsonValue();
+  const { lat, lon } = order.venue;
+  const { meters } = (await call('GET', `/route?from=${CENTRE.lat},${CENTRE.lon}&to=${lat},${lon}`)).body;
+  assert.match(card, new RegExp(`${Math.round(meters / 10) * 10} m to the venue\\s+Ready in 9 min`));
+  assert.doesNotMatch(card, /Estimated/);
+
+  await cardOf(phone, order).click();
+  await phone.sees('Maria');
+  for (const figure of [/€[\d.]+\/km/, /\d+ min (to spare|late)|Tight/])
+    await phone.sees(new RegExp(card.match(figure)[0]));
+});
+
+test('the sort by pay for the time counts waiting, and brings up what fits the trip', async (t) => {
+  const { server, phone, order: inHand } = await choosing(t, { holding: ['accepted'] });
+  const notReady = await server.createOrder({
+    venueId: inHand.venueId,
+    payout: '9.00',
+    readyAt: new Date(server.clock.now() + 50 * 60_000),
+  });
+  const elsewhere = await orderAt(server, 100, 1500, { payout: '8.00' });
+  const alongside = await server.createOrder({ venueId: inHand.venueId, payout: '5.00' });
+  await phone.tap('sort-and-filter');
+  await phone.page.getByRole('radio', { name: 'Best pay for the time' }).click();
+  await phone.button('Done').click();
+  await listShows(phone, [alongside, elsewhere, notReady]);
+});
+
+test('a filter reaches past a hundred nearer offers, and neither it nor presence makes an offer "gone"', async (t) => {
+  const { server, phone } = await choosing(t);
+  const shop = await orderAt(server, 100, 900);
+  for (let count = 0; count < 100; count += 1) await server.createOrder({ venueId: shop.venueId });
+  const darkStore = await orderAt(server, 1000, 1500, { venue: { type: 'dark_store' } });
+  await phone.page.reload();
+  await phone.tap(`set-aside-${shop.id}`);
+  await phone.tap('sort-and-filter');
+  await phone.page.getByRole('checkbox', { name: 'Shop' }).click();
+  await phone.button('Done').click();
+  await listShows(phone, [darkStore]);
+
+  await phone.tap('show-set-aside');
+  await phone.tap(`set-aside-${shop.id}`);
+  await phone.sees('Nothing is set aside');
+  await phone.button('Back to available orders').click();
+  await cardOf(phone, darkStore).click();
+  await phone.tap('tab-settings');
+  await phone.tap('presence-switch');
+  await phone.sees('Turn on to see and take orders');
+  await phone.tap('tab-orders');
+  await phone.sees('Your presence is off. Turn it on to take orders.');
+  assert.equal(await phone.byText(/no longer available/i).count(), 0);
 });

@@ -35,7 +35,7 @@ export async function openPhone(browser, server, { prepare, ...options } = {}) {
   context.setDefaultTimeout(15_000);
   const page = await context.newPage();
   const crashes = [];
-  page.on('pageerror', (error) => crashes.push(error.stack));
+  page.on('pageerror', (error) => crashes.push(error.stack || error.message));
   await page.addInitScript(noteFixes);
   await prepare?.(page);
   await page.goto(server.url);
@@ -90,6 +90,12 @@ export function movesOn(page) {
       for (const item of order.items) await tap(`check-item-${item.id}`);
       await tap('package-intact');
     },
+    async stayWith(order) {
+      await byId('package-intact').waitFor({ state: 'detached' });
+      await byId('countdown').waitFor();
+      const chip = byId(`switch-to-${order.id}`);
+      if (await chip.isVisible()) await chip.click();
+    },
     /** Confirms each of `steps` on the open order, through the pickup check where one is due. */
     async confirm(order, ...steps) {
       for (const step of steps) {
@@ -98,6 +104,8 @@ export function movesOn(page) {
           await moves.tickAll(order);
           await tap('step-button');
         }
+        // With other orders in hand, a pickup leads on to the trip's next stop.
+        if (step === 'picked_up') await moves.stayWith(order);
         await byId(`event-${step}`).waitFor();
       }
     },
