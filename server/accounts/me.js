@@ -25,10 +25,7 @@ export const readMe = async (service, courierId) =>
   describeMe(service, await findRow(service.db, 'couriers', courierId));
 
 export async function updateMe(service, { courierId, tokenHash }, { pushToken }) {
-  if (pushToken === undefined) return readMe(service, courierId);
-  const changes = { pushToken, pushTokenOwner: tokenHash };
-  return describeMe(
-    service,
-    await service.transactFor(courierId, ({ db }) => updateRow(db, 'couriers', courierId, changes)),
-  );
+  const store = ({ db }) => updateRow(db, 'couriers', courierId, { pushToken, pushTokenOwner: tokenHash });
+  if (pushToken !== undefined) await service.transactFor(courierId, store);
+  return readMe(service, courierId);
 }

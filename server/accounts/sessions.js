@@ -2,37 +2,34 @@ import { unauthorized } from '../common/errors.js';
 import { DAY } from '../common/time.js';
 import { hashToken, newToken } from '../common/tokens.js';
 import { notActive } from '../couriers/couriers.js';
-import { updateRow } from '../db/rows.js';
+import { findRow, updateRow } from '../db/rows.js';
 import { leaveDuty } from '../presence/leaveDuty.js';
 
 export async function openSession({ db, now, settings }, courierId) {
   const token = newToken();
   const expiresAt = now + Math.round(settings.sessionDays * DAY);
-  await db
-    .insertInto('sessions')
-    .values({ tokenHash: hashToken(token), courierId, createdAt: now, expiresAt })
-    .execute();
+  const session = { tokenHash: hashToken(token), courierId, createdAt: now, expiresAt };
+  await db.insertInto('sessions').values(session).execute();
   return token;
 }
 
-export const findSession = ({ db, clock }, tokenHash) =>
+/** An ended session is kept until its expiry, so that a deactivated courier can be told why. */
+const readSession = ({ db, clock }, tokenHash) =>
   db
     .selectFrom('sessions')
     .selectAll()
     .where('tokenHash', '=', tokenHash)
     .where('expiresAt', '>', clock.now())
-    .where('endedAt', 'is', null)
     .executeTakeFirst();
 
-/** Why a token opens no session. An ended session is kept until its expiry so that this can be told. */
-export async function refusalOfToken({ db }, tokenHash) {
-  const owner = await db
-    .selectFrom('sessions')
-    .innerJoin('couriers', 'couriers.id', 'sessions.courierId')
-    .select('active')
-    .where('tokenHash', '=', tokenHash)
-    .executeTakeFirst();
-  return owner && !owner.active ? notActive() : unauthorized();
+export const findSession = (service, tokenHash) =>
+  readSession(service, tokenHash).then((session) => (session?.endedAt === null ? session : undefined));
+
+export async function requireSession(service, tokenHash) {
+  const session = await readSession(service, tokenHash);
+  if (session?.endedAt === null) return session;
+  const owner = session && (await findRow(service.db, 'couriers', session.courierId));
+  throw owner?.active === 0 ? notActive() : unauthorized();
 }
 
 /**

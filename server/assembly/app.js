@@ -5,6 +5,7 @@ import Fastify from 'fastify';
 import { forCouriers, forDispatch } from '../accounts/guards.js';
 import { accountRoutes, signInRoutes } from '../accounts/routes.js';
 import { deleteExpiredSessions } from '../accounts/sessions.js';
+import { rateLimited } from '../common/errors.js';
 import { LIMITS } from '../common/limits.js';
 import { repeat } from '../common/repeat.js';
 import { dispatchRoutes } from '../dispatch/routes.js';
@@ -64,17 +65,19 @@ export function buildApp(service, logStream) {
   shapeReplies(app, clock);
   logRequests(app);
   app.register(cors, CORS);
-  app.register(rateLimit, { global: false });
+  app.register(rateLimit, {
+    global: false,
+    errorResponseBuilder: (request, { ttl }) => rateLimited(Math.ceil(ttl / 1000)),
+  });
   app.register(compress, { threshold: 8192, encodings: ['gzip'], globalDecompression: false });
   acceptSockets(app);
   describeApi(app);
   reportHealth(app, service);
 
-  [
-    signInRoutes,
-    socketRoutes,
-    trackingRoutes,
-    forCouriers(
+  for (const routes of [signInRoutes, socketRoutes, trackingRoutes]) app.register(routes, { service });
+  app.register(forCouriers, {
+    service,
+    plugins: [
       accountRoutes,
       presenceRoutes,
       orderRoutes,
@@ -82,9 +85,9 @@ export function buildApp(service, logStream) {
       shiftRoutes,
       earningsRoutes,
       mapRoutes,
-    ),
-    forDispatch(dispatchRoutes, staffRoutes),
-  ].forEach((routes) => app.register(routes, { service }));
+    ],
+  });
+  app.register(forDispatch, { service, plugins: [dispatchRoutes, staffRoutes] });
   app.register(webApp, { root: settings.webDir });
 
   let stopHousekeeping;

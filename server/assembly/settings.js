@@ -1,4 +1,3 @@
-import { isIP } from 'node:net';
 import { z } from 'zod';
 import { SetupError } from '../common/errors.js';
 import { TIMINGS } from '../common/limits.js';
@@ -13,11 +12,8 @@ function canonicalTimeZone(timeZone, context) {
   }
 }
 
-function isAddressOrRange(text) {
-  const [address, bits = '1', ...rest] = text.split('/');
-  const most = { 4: 32, 6: 128 }[isIP(address)];
-  return rest.length === 0 && /^\d+$/.test(bits) && Number(bits) >= 1 && Number(bits) <= most;
-}
+const addressOrRange = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]);
+const isProxy = (text) => addressOrRange.safeParse(text).success && !text.endsWith('/0');
 
 const numberBetween = (least, most) => {
   const error = `must be a number from ${least} to ${most}`;
@@ -54,7 +50,7 @@ const environment = z.object({
   TRUST_PROXY: z
     .string()
     .transform((list) => list.split(/[\s,]+/))
-    .refine((list) => list.every(isAddressOrRange), "must list the proxies' IP addresses or CIDR ranges")
+    .refine((list) => list.every(isProxy), "must list the proxies' IP addresses or CIDR ranges")
     .default(false),
   LOG_LEVEL: z
     .string()

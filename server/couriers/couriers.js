@@ -1,3 +1,4 @@
+import { group } from 'd3-array';
 import { sql } from 'kysely';
 import { COARSE_METERS, isCoarse } from '../../rules/index.js';
 import { ApiError } from '../common/errors.js';
@@ -62,21 +63,27 @@ export async function moveCourier({ db, now, locate, emit }, courierId, position
   return moved;
 }
 
-export const forgetPositionOffDuty = ({ db, now }, courierId) =>
-  db
-    .updateTable('couriers')
-    .set({
-      lat: null,
-      lon: null,
-      positionAt: 0,
-      positionAccuracy: null,
-      fixLat: null,
-      fixLon: null,
-      fixAt: null,
-    })
-    .where('id', '=', courierId)
-    .where(({ not }) => not(isOnDuty(now)))
+const NOWHERE = { lat: null, lon: null, positionAt: 0, fixLat: null, fixLon: null, fixAt: null };
+
+export function forgetPositionOffDuty({ db, now }, courierId) {
+  const isOffDuty = sql`not ${isOnDuty(now)}`;
+  return db.updateTable('couriers').set(NOWHERE).where('id', '=', courierId).where(isOffDuty).execute();
+}
+
+/** The assigned and active orders of many couriers, oldest first, as a Map from courier id. */
+export async function readOrdersInHandOf(db, couriers) {
+  const ids = couriers.map(({ id }) => id);
+  if (ids.length === 0) return new Map();
+  const orders = await db
+    .selectFrom('orders')
+    .select(['id', 'courierId', 'status', 'venueLat', 'venueLon', 'guestLat', 'guestLon'])
+    .where('courierId', 'in', ids)
+    .where('endedAt', 'is', null)
+    .orderBy('createdAt')
+    .orderBy('id')
     .execute();
+  return group(orders, ({ courierId }) => courierId);
+}
 
 /**
  * Reads a courier and makes their other transactions wait, which is what keeps the order limit and repeated

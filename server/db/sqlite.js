@@ -11,16 +11,8 @@ export const databaseFile = (dataDir) => join(dataDir, 'courier.sqlite');
 const lockFile = (dataDir) => join(dataDir, 'server.lock');
 
 /** SQLite can roll a schema change back, though Kysely assumes that it can't. */
-class AtomicMigrationsAdapter extends SqliteAdapter {
-  get supportsTransactionalDdl() {
-    return true;
-  }
-}
-
 class Dialect extends SqliteDialect {
-  createAdapter() {
-    return new AtomicMigrationsAdapter();
-  }
+  createAdapter = () => Object.create(new SqliteAdapter(), { supportsTransactionalDdl: { value: true } });
 }
 
 /** The lock is the operating system's, so a killed server leaves none behind. */

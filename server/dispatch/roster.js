@@ -1,10 +1,15 @@
 import { randomUUID } from 'node:crypto';
-import { group } from 'd3-array';
 import { isActive } from '../../rules/index.js';
 import { endSessions } from '../accounts/sessions.js';
 import { conflict } from '../common/errors.js';
 import { toIso } from '../common/time.js';
-import { findCourierByLogin, lockCourier, loginKey, positionOf, toCourier } from '../couriers/couriers.js';
+import {
+  findCourierByLogin,
+  lockCourier,
+  loginKey,
+  readOrdersInHandOf,
+  toCourier,
+} from '../couriers/couriers.js';
 import { openPresenceOf, toPresenceSession } from '../couriers/presencePeriods.js';
 import { orNotFound, readPage, updateRow } from '../db/rows.js';
 import { closePresence } from '../presence/presence.js';
@@ -19,30 +24,17 @@ const toColumns = async ({ passwords }, { password, active, ...fields }) => ({
 
 /** Couriers as dispatch sees them: who is on duty, where, and with which assigned and active orders. */
 async function describeCouriers({ db, clock }, couriers) {
-  if (couriers.length === 0) return [];
+  const ordersByCourier = await readOrdersInHandOf(db, couriers);
   const now = clock.now();
-  const orders = await db
-    .selectFrom('orders')
-    .select(['id', 'courierId', 'status'])
-    .where(
-      'courierId',
-      'in',
-      couriers.map(({ id }) => id),
-    )
-    .where('endedAt', 'is', null)
-    .orderBy('createdAt')
-    .orderBy('id')
-    .execute();
-  const ordersByCourier = group(orders, ({ courierId }) => courierId);
-
   return couriers.map((courier) => {
     const held = ordersByCourier.get(courier.id) ?? [];
     const presence = openPresenceOf(courier, now);
-    const position = (presence || held.some(({ status }) => isActive(status))) && positionOf(courier);
+    const { lat, lon, positionAt } = courier;
+    const onDuty = presence || held.some(({ status }) => isActive(status));
     return {
       ...toCourier(courier),
       presence: presence && toPresenceSession(presence, now),
-      position: position ? { lat: position.lat, lon: position.lon, at: toIso(position.at) } : null,
+      position: onDuty && lat !== null ? { lat, lon, at: toIso(positionAt) } : null,
       heldOrderIds: held.map(({ id }) => id),
     };
   });

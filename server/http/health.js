@@ -1,8 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { LIMITS } from '../common/limits.js';
 import { isOutage } from '../db/failures.js';
-import { DONE, operation } from './operation.js';
-import { Done } from './records.js';
+import { route } from './route.js';
 
 /** Called on the root, so that it hears of every route's failures. */
 export function reportHealth(app, service) {
@@ -22,10 +21,8 @@ export function reportHealth(app, service) {
     if (padding) troubled = false;
   }
 
+  const handler = () => (probing ??= probe().finally(() => (probing = null)));
   app.register(async (scope) =>
-    scope.get('/health', operation('Whether the database takes writes', { reply: Done }), async () => {
-      await (probing ??= probe().finally(() => (probing = null)));
-      return DONE;
-    }),
+    route(scope, 'GET /health', 'Whether the database takes writes', { handler }),
   );
 }

@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { operation } from '../http/operation.js';
 import { record, time } from '../http/records.js';
+import { route } from '../http/route.js';
 import { listShifts } from './shifts.js';
 
 export const Shift = record('Shift', {
@@ -17,12 +17,9 @@ export const month = z
   .regex(/^(19|2\d)\d\d-(0?[1-9]|1[0-2])$/, 'must be a month such as 2027-01');
 
 export async function shiftRoutes(app, { service }) {
-  app.get(
-    '/shifts',
-    operation("The shifts that overlap a month in the service's time zone", {
-      querystring: z.object({ month }),
-      reply: z.array(Shift),
-    }),
-    ({ session, query }) => listShifts(service, session.courierId, query.month),
-  );
+  route(app, 'GET /shifts', "The shifts that overlap a month in the service's time zone", {
+    querystring: z.object({ month }),
+    reply: z.array(Shift),
+    handler: ({ session, query }) => listShifts(service, session.courierId, query.month),
+  });
 }

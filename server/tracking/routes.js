@@ -1,9 +1,9 @@
 import { z } from 'zod';
 import { STATUSES } from '../../rules/index.js';
 import { id } from '../http/fields.js';
-import { operation } from '../http/operation.js';
 import { record, time } from '../http/records.js';
 import { addCommonHeaders } from '../http/replies.js';
+import { route } from '../http/route.js';
 import { sendGuestPage } from './guestPage.js';
 import { findTrackedOrder, readTracking, SITUATIONS } from './tracking.js';
 import { createWatches } from './watches.js';
@@ -46,27 +46,20 @@ export async function trackingRoutes(app, { service }) {
     reply.header('referrer-policy', 'no-referrer').header('x-robots-tag', 'noindex');
   });
 
-  app.get(
-    '/track/:token',
-    operation("An order's stage and arrival time", { params, reply: Tracking }),
-    (request) => readTracking(service, request.params.token),
-  );
-
-  app.get(
-    '/track/:token/events',
-    {
-      ...operation('The same as Server-Sent Events: at once, at each change, and every 20 seconds', {
-        params,
-        reply: { description: 'A stream of events', content: { 'text/event-stream': { schema: Tracking } } },
-      }),
-      exposeHeadRoute: false,
-    },
-    async (request, reply) => {
+  route(app, 'GET /track/:token', "An order's stage and arrival time", {
+    params,
+    reply: Tracking,
+    handler: (request) => readTracking(service, request.params.token),
+  });
+  route(app, 'GET /track/:token/events', 'The same at once, at each change, and every 20 seconds', {
+    params,
+    reply: { description: 'Server-Sent Events', content: { 'text/event-stream': { schema: Tracking } } },
+    options: { exposeHeadRoute: false },
+    async handler(request, reply) {
       const order = await findTrackedOrder(service, request.params.token);
       watches.add(order, () => openEventStream(reply, service.clock));
     },
-  );
-
+  });
   app.get('/t/:token', { schema: { summary: "The guest's page, as HTML" } }, (request, reply) =>
     sendGuestPage(service, request, reply),
   );
