@@ -31,6 +31,5 @@ export const TIMINGS = {
   socketGreetingMs: 5 * SECOND,
   socketSilenceMs: MINUTE,
   listCallsPerMinute: 120,
-  webhookBeatMs: SECOND,
   drainMs: 5 * SECOND,
 };

@@ -7,3 +7,6 @@ export const systemClock = { now: Date.now };
 
 export const toIso = (ms) => (ms === null ? null : new Date(ms).toISOString());
 export const wholeMinutes = (ms) => Math.max(0, Math.floor(ms / MINUTE));
+
+/** Keeps the time of a tap between what came before it and now. */
+export const clampTime = (at, earliest, now) => Math.max(earliest, Math.min(at ?? now, now));

@@ -1,13 +1,9 @@
-import { readdirSync } from 'node:fs';
 import { Migrator } from 'kysely';
 import { SetupError } from '../common/errors.js';
+import * as first from './migrations/0001-first-release.js';
+import * as second from './migrations/0002-back-office.js';
 
-const folder = new URL('migrations/', import.meta.url);
-const migrations = Object.fromEntries(
-  await Promise.all(
-    readdirSync(folder).map(async (file) => [file.slice(0, -3), await import(new URL(file, folder))]),
-  ),
-);
+const migrations = { '0001-first-release': first, '0002-back-office': second };
 
 /** Brings the schema up to date, all or nothing. Processes that start together take turns. */
 export async function migrate(db) {

@@ -4,7 +4,7 @@ import { CHANNEL } from './postgresListener.js';
 const { raw } = CompiledQuery;
 const [BEGIN, COMMIT, ROLLBACK] = ['begin', 'commit', 'rollback'].map((verb) => raw(verb));
 /** A notification holds under 8,000 bytes. */
-const EVENTS_PER_NOTIFICATION = 20;
+const EVENTS_PER_NOTIFICATION = 15;
 const APPEND_LOCK = 0x636f7572;
 
 const nothing = async () => {};

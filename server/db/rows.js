@@ -3,6 +3,14 @@ import { invalid, notFound } from '../common/errors.js';
 /** Columns that no index covers, so that locking writes as little as it can. */
 const LOCK_COLUMNS = { couriers: 'active', orders: 'version', venues: 'name' };
 
+/** The rows whose columns equal those of `match`. An undefined one isn't compared. */
+export const selectWhere = (db, table, match) =>
+  db
+    .selectFrom(table)
+    .selectAll()
+    .where((eb) => eb.and(match));
+
+export const findWhere = (...query) => selectWhere(...query).executeTakeFirst();
 export const findRow = (db, table, id) =>
   db.selectFrom(table).selectAll().where('id', '=', id).executeTakeFirst();
 
@@ -27,9 +35,9 @@ export function orNotFound(row, what) {
   return row;
 }
 
-/** One page of a table, oldest first, starting after the row whose id is `after`. */
-export async function readPage(db, table, { limit, after }, narrow = (query) => query) {
-  let query = narrow(db.selectFrom(table).selectAll()).orderBy('createdAt').orderBy('id').limit(limit);
+/** One page of the rows that `match`, oldest first, starting after the row whose id is `after`. */
+export async function readPage(db, table, { limit, after }, match = {}) {
+  let query = selectWhere(db, table, match).orderBy('createdAt').orderBy('id').limit(limit);
   if (after) {
     const last = await findRow(db, table, after);
     if (!last) throw invalid('after', 'must be the id of an entry in this list');

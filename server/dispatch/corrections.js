@@ -6,7 +6,7 @@ import { differences } from '../db/rows.js';
 import { lockOrder, reviseOrder } from '../orders/changes.js';
 import { readEvents } from '../orders/queries.js';
 import { storeStep } from '../orders/steps.js';
-import { viewOrderAsDispatch } from '../orders/views.js';
+import { GUEST_FIELDS, NO_GUEST, viewOrderAsDispatch } from '../orders/views.js';
 import { publishedHashOf } from './publish.js';
 import { checkReadyAt, checkTrip, refusal, refusalAsOver } from './refusals.js';
 
@@ -16,22 +16,11 @@ const onOrder = (change) => (service, orderId, input) =>
     viewOrderAsDispatch(tx.db, await change(tx, await lockOrder(tx, orderId), input)),
   );
 
-const OTHER_CALLS = {
-  status: 'status or cancel',
-  courierId: 'assign',
-  settledPay: 'settle',
-  venueId: 'reissue',
-  items: 'reissue',
-};
-
 /** A patch may carry a copy of read-only fields, even from another version, but not a wish to change them. */
 function checkCarried(view, { version = view.version, ...carried }) {
   const field = Object.keys(carried).find((key) => !isDeepStrictEqual(carried[key], view[key]));
-  if (!field || version !== view.version) return;
-  throw invalid(
-    field,
-    `can't be patched${field in OTHER_CALLS ? `. Use the order's ${OTHER_CALLS[field]} call` : ''}`,
-  );
+  if (field && version === view.version)
+    throw invalid(field, "can't be patched. See assign, cancel, reissue and settle");
 }
 
 export const correctOrder = onOrder(async (tx, order, { fields, carried }) => {
@@ -59,41 +48,24 @@ export const confirmForHolder = onOrder(async (tx, order, { status, at }) => {
 
 export const settleOrder = onOrder(async (tx, order, { amount }) => {
   if (order.status !== 'cancelled' || order.acceptedAt === null) {
-    throw await refusal(
-      tx,
-      order,
-      'wrong_step',
-      'Only an order that was taken and then cancelled can be settled',
-    );
+    throw await refusal(tx, order, 'wrong_step', 'Only a cancelled order that was taken can be settled');
   }
   const changes = differences(order, { settledPay: toMinorUnits(amount, order.currency, 'amount') });
   return changes ? reviseOrder(tx, order, changes, { type: 'changed', fields: ['settledPay'] }) : order;
 });
 
 /** Four of these columns can't be null. */
-const NO_GUEST = {
-  guestLabel: '',
-  guestAddress: '',
-  guestLat: 0,
-  guestLon: 0,
-  guestNote: null,
-  guestPhone: null,
-};
+const ERASED = { ...NO_GUEST, guestLabel: '', guestAddress: '', guestLat: 0, guestLon: 0 };
 
 async function erase(tx, order) {
   if (!isOver(order.status)) throw await refusal(tx, order, 'wrong_step', "The order isn't over yet");
   if (order.replaces) await erase(tx, await lockOrder(tx, order.replaces));
   if (order.guestErasedAt !== null) return order;
   // Steps at the door were made where the guest lives.
-  await tx.write(
-    tx.db
-      .updateTable('statusEvents')
-      .set({ lat: null, lon: null })
-      .where('orderId', '=', order.id)
-      .where('status', 'in', ['at_guest', 'delivered']),
-  );
-  const changes = { ...NO_GUEST, guestErasedAt: tx.now, publishedHash: publishedHashOf(order) };
-  return reviseOrder(tx, order, changes, { type: 'changed', fields: Object.keys(NO_GUEST) });
+  const steps = tx.db.updateTable('statusEvents').where('orderId', '=', order.id);
+  await tx.write(steps.where('status', 'in', ['at_guest', 'delivered']).set({ lat: null, lon: null }));
+  const changes = { ...ERASED, guestErasedAt: tx.now, publishedHash: publishedHashOf(order) };
+  return reviseOrder(tx, order, changes, { type: 'changed', fields: GUEST_FIELDS });
 }
 
 /** Erases the guest from an order that is over, and from those that it replaced. */

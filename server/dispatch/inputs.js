@@ -1,31 +1,16 @@
 import { z } from 'zod';
 import { STATUSES, VENUE_TYPES } from '../../rules/index.js';
 import { LIMITS } from '../common/limits.js';
-import {
-  address,
-  amount,
-  clearable,
-  id,
-  instant,
-  lat,
-  lon,
-  name,
-  numeric,
-  oneOf,
-  only,
-  optional,
-  patchOf,
-  patchParts,
-  phone,
-  storable,
-} from '../http/fields.js';
+import * as field from '../http/fields.js';
 import { DispatchOrder, Venue } from '../http/records.js';
+
+const { address, amount, clearable, id, instant, lat, lon, name, oneOf, only, optional, phone } = field;
 
 // `spare` says what a blank means in a field that a record can do without: `optional` or `clearable`.
 const venueFields = (spare) => ({ type: oneOf(VENUE_TYPES), name, address, lat, lon, phone: spare(phone) });
 
 export const newVenue = z.object(venueFields(optional));
-export const venuePatch = patchOf(venueFields(clearable), Venue);
+export const venuePatch = field.patchOf(venueFields(clearable), Venue);
 
 const item = z.object({
   name,
@@ -39,7 +24,7 @@ const correctable = (spare) => ({
   guestAddress: address,
   guestLat: lat,
   guestLon: lon,
-  guestNote: spare(storable.trim().max(LIMITS.noteLength)),
+  guestNote: spare(field.storable.trim().max(LIMITS.noteLength)),
   guestPhone: spare(phone),
   readyAt: spare(instant),
   payout: amount,
@@ -56,29 +41,16 @@ const externalId = optional(z.union([name, z.int().transform(String)], 'must be 
 
 export const newOrder = z.object({ ...orderFields(optional), externalId });
 export const overrides = only(orderFields(clearable)).partial();
-export const orderPatch = patchParts(correctable(clearable), DispatchOrder);
-export const holdersStep = z.object({ status: oneOf(STATUSES), at: optional(instant) });
+export const patch = field.patchParts(correctable(clearable), DispatchOrder);
+export const assignee = z.object({ courierId: id });
+export const settlement = z.object({ amount });
+export const step = z.object({ status: oneOf(STATUSES), at: optional(instant) });
 
-const after = (schema) =>
-  optional(schema).meta({ description: 'The id of the last entry of the page before' });
+const after = (schema) => optional(schema).meta({ description: 'The last id of the page before' });
+const limit = field.numeric(z.int().min(1).max(LIMITS.pageSize)).transform((given) => given ?? 100);
+const eventId = z.string().regex(/^\d{1,16}$/, "must be an event's id");
 
-export const page = only({
-  limit: numeric(z.int().min(1).max(LIMITS.pageSize)).transform((limit) => limit ?? 100),
-  after: after(id),
-});
-
-export const orderPage = only({
-  ...page.shape,
-  status: optional(oneOf(STATUSES)),
-  courierId: optional(id),
-  externalId,
-});
-
-export const eventPage = page.extend({
-  after: after(
-    z
-      .string()
-      .regex(/^\d{1,16}$/, "must be an event's id")
-      .transform(Number),
-  ),
-});
+export const page = only({ limit, after: after(id) });
+export const eventPage = only({ limit, after: after(eventId.transform(Number)) });
+const orderFilters = { status: optional(oneOf(STATUSES)), courierId: optional(id), externalId };
+export const orderPage = only({ ...page.shape, ...orderFilters });

@@ -6,16 +6,15 @@ export const lookUpOrder = async ({ db }, id) =>
   viewOrderAsDispatch(db, orNotFound(await findRow(db, 'orders', id), 'order'));
 
 export async function listAllOrders({ db }, { limit, after, ...filters }) {
-  const narrow = (query) =>
-    Object.entries(filters)
-      .filter(([, value]) => value !== undefined)
-      .reduce((narrowed, [column, value]) => narrowed.where(column, '=', value), query)
-      // Naming endedAt lets the database read the small index of unfinished orders.
-      .$if(Boolean(filters.status) && !isOver(filters.status), (live) => live.where('endedAt', 'is', null));
-  return viewOrdersAsDispatch(db, await readPage(db, 'orders', { limit, after }, narrow));
+  // Naming endedAt lets the database read the small index of unfinished orders.
+  const match = filters.status && !isOver(filters.status) ? { ...filters, endedAt: null } : filters;
+  return viewOrdersAsDispatch(db, await readPage(db, 'orders', { limit, after }, match));
 }
 
-export async function listAllReports({ db }, page) {
-  const reports = await readPage(db, 'reports', page, (query) => query.where('deletedAt', 'is', null));
-  return reports.map(toReport);
+export const listAllReports = async ({ db }, page) =>
+  (await readPage(db, 'reports', page, { deletedAt: null })).map(toReport);
+
+export async function listEvents({ db }, { after = 0, limit }) {
+  const page = db.selectFrom('orderLog').selectAll().where('id', '>', after).orderBy('id').limit(limit);
+  return (await page.execute()).map(({ id, eventJson }) => ({ id: String(id), ...JSON.parse(eventJson) }));
 }

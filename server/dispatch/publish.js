@@ -3,15 +3,13 @@ import { allowanceMinutes, toGrams } from '../../rules/index.js';
 import { conflict } from '../common/errors.js';
 import { toMinorUnits } from '../common/money.js';
 import { hashToken, newToken } from '../common/tokens.js';
+import { findWhere } from '../db/rows.js';
+import { logEvent } from '../orders/changes.js';
 import { newOrderCode } from '../orders/codes.js';
-import { logEvent } from '../orders/log.js';
 import { guestDetails, viewOrderAsDispatch } from '../orders/views.js';
 import { lockAssignee } from './assign.js';
 import { checkReadyAt, checkTrip } from './refusals.js';
 import { lockVenue, venueColumns } from './venues.js';
-
-const findByExternalId = (db, externalId) =>
-  db.selectFrom('orders').selectAll().where('externalId', '=', externalId).executeTakeFirst();
 
 const toStoredItem = ({ name, quantity, weightKg, fragile = false }) => ({
   id: randomUUID(),
@@ -72,12 +70,10 @@ export async function insertOrder(tx, venue, { courierId, ...fields }, identity)
   return order;
 }
 
-async function findRepeated(tx, fields) {
-  const order = fields.externalId && (await findByExternalId(tx.db, fields.externalId));
+async function findRepeated(tx, { externalId, ...fields }) {
+  const order = externalId && (await findWhere(tx.db, 'orders', { externalId }));
   if (order && publishedHashOf(order) !== publishedHashOf(contentOf(tx.settings, fields))) {
-    throw conflict('duplicate', {
-      message: 'externalId: was first published with another venue, guest, items or pay',
-    });
+    throw conflict('duplicate', { message: 'externalId: was used with another venue, guest, items or pay' });
   }
   return order;
 }

@@ -5,7 +5,6 @@ import { newToken } from '../common/tokens.js';
 import { findRow, orNotFound } from '../db/rows.js';
 import { lockOrder, reviseOrder } from '../orders/changes.js';
 import { guestDetails, itemsOf, viewOrderAsDispatch } from '../orders/views.js';
-import { cancel } from './cancel.js';
 import { insertOrder, lockParties, publishedHashOf } from './publish.js';
 import { refusalAsOver } from './refusals.js';
 
@@ -34,7 +33,7 @@ function retire(tx, order, replacedBy) {
   };
   return order.status === 'cancelled'
     ? reviseOrder(tx, order, changes, { type: 'changed', fields: ['replacedBy'] })
-    : cancel(tx, order, changes);
+    : reviseOrder(tx, order, { ...changes, status: 'cancelled', endedAt: tx.now });
 }
 
 async function successorOf(tx, found, overrides) {

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { differences, lockRow, orNotFound, readPage, updateRow } from '../db/rows.js';
-import { lockOrder, reviseOrder, withdrawOffer } from '../orders/changes.js';
+import { differences, lockRow, orNotFound, readPage, selectWhere, updateRow } from '../db/rows.js';
+import { lockOrder, reviseOrder } from '../orders/changes.js';
 import { checkTrip } from './refusals.js';
 
 const toVenue = ({ createdAt, ...venue }) => venue;
@@ -27,10 +27,7 @@ export async function createVenue({ db, clock }, fields) {
 async function passOn(tx, venue, order) {
   const changes = differences(order, venueColumns(venue));
   if (!changes || order.endedAt !== null) return;
-  if ('venueLat' in changes || 'venueLon' in changes) {
-    checkTrip(tx.settings, { ...order, ...changes }, 'lat');
-    if (order.status === 'available') withdrawOffer(tx, order, 'moved', { lat: venue.lat, lon: venue.lon });
-  }
+  if ('venueLat' in changes || 'venueLon' in changes) checkTrip(tx.settings, { ...order, ...changes }, 'lat');
   await reviseOrder(tx, order, changes, { type: 'changed', fields: ['venue'] });
 }
 
@@ -40,8 +37,7 @@ export const updateVenue = (service, id, fields) =>
     const before = await lockVenue(tx, id);
     if (!differences(before, fields)) return toVenue(before);
     const venue = await updateRow(tx.db, 'venues', id, fields);
-    const unfinished = tx.db.selectFrom('orders').select('id').where('endedAt', 'is', null);
-    for (const order of await unfinished.where('venueId', '=', id).execute()) {
+    for (const order of await selectWhere(tx.db, 'orders', { venueId: id, endedAt: null }).execute()) {
       await passOn(tx, venue, await lockOrder(tx, order.id));
     }
     return toVenue(venue);

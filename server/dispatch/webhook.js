@@ -1,100 +1,101 @@
-import { EventEmitter, once } from 'node:events';
+import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
 import http from 'node:http';
 import https from 'node:https';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { Webhook } from 'standardwebhooks';
-import { repeat } from '../common/repeat.js';
 import { SECOND } from '../common/time.js';
-import { listEvents } from '../orders/log.js';
-import { openLease } from './webhookLease.js';
+import { listEvents } from './lookUp.js';
 
-/** Neither an attempt nor the wait from its start to the next one's is longer. */
-const ATTEMPT_MS = 9 * SECOND;
-const FIRST_RETRY_MS = 250;
+/** One process sends at a time. Its turn outlasts any attempt, and the others ask for it every POLL_MS. */
+const TURN_MS = 9 * SECOND;
+const ATTEMPT_MS = 8 * SECOND;
+const POLL_MS = SECOND / 2;
 
-/** Resolves to what went wrong, if anything. It never quotes the address, which may hold a password. */
-function post({ webhookUrl, webhookSecret }, event, signal) {
-  const [body, now] = [JSON.stringify(event), new Date()];
+/** Rejects unless the receiver accepts the event by `deadline`. */
+async function post({ webhookUrl, webhookSecret }, event, deadline, signal) {
+  const [body, now, url] = [JSON.stringify(event), new Date(), new URL(webhookUrl)];
+  if (now >= deadline) throw new Error('the turn has run out');
   const headers = {
     'content-type': 'application/json',
     'webhook-id': event.id,
     'webhook-timestamp': Math.floor(now / SECOND),
     'webhook-signature': new Webhook(webhookSecret).sign(event.id, now, body),
   };
-  const url = new URL(webhookUrl);
-  return new Promise((resolve) => {
-    const request = (url.protocol === 'https:' ? https : http).request(url, {
-      method: 'POST',
-      headers,
-      signal,
-    });
-    const timer = setTimeout(() => request.destroy(new Error('no answer in time')), ATTEMPT_MS);
-    request
-      .on('response', (reply) =>
-        resolve(reply.resume().statusCode < 300 ? null : `status ${reply.statusCode}`),
-      )
-      .on('error', (error) => resolve(error.code ?? error.message))
-      .on('close', () => {
-        clearTimeout(timer);
-        resolve('connection closed');
-      })
-      .end(body);
+  // Unlike fetch, this takes a password in the address, and never quotes it in an error.
+  const request = (url.protocol === 'https:' ? https : http).request(url, {
+    method: 'POST',
+    headers,
+    signal,
   });
+  const timer = setTimeout(() => request.destroy(new Error('no answer in time')), deadline - now);
+  // An error after the answer no longer matters.
+  request.on('close', () => clearTimeout(timer)).on('error', () => {});
+  const [reply] = await once(request.end(body), 'response', { signal });
+  if (reply.resume().statusCode >= 300) throw new Error(`status ${reply.statusCode}`);
 }
 
-async function deliver(settings, event, signal, log) {
-  for (let wait = FIRST_RETRY_MS; ; wait = Math.min(2 * wait, ATTEMPT_MS)) {
-    const retryAt = performance.now() + wait;
-    const problem = await post(settings, event, signal);
-    if (!problem) return;
-    signal.throwIfAborted();
-    log.warn({ eventId: event.id, problem }, 'the webhook failed, and will be tried again');
-    await sleep(Math.max(0, retryAt - performance.now()), null, { signal });
-  }
-}
-
-/** Posts the log's events to WEBHOOK_URL one by one, while this process holds the lease. Gives `stop()`. */
+/** Posts the log's events to WEBHOOK_URL one by one, whenever it is this process's turn. Gives `stop()`. */
 export async function startWebhook(service, log) {
-  const { settings } = service;
-  const lease = await openLease(service);
-  const onError = (err) => log.warn({ err }, 'the webhook is waiting for the database');
-  const bell = new EventEmitter();
-  let rings = 0;
-  const ring = () => bell.emit('ring', ++rings);
-  service.committed.on('orderChanged', ring);
+  const { db, settings, committed } = service;
+  const [me, stopping] = [randomUUID(), new AbortController()];
+  const { signal } = stopping;
+  const newest = db
+    .selectFrom('orderLog')
+    .select(({ fn, lit }) => fn.coalesce(fn.max('id'), lit(0)).as('id'));
+  const first = db.insertInto('webhook').values({ id: 'only', sentUpTo: newest, heldUntil: 0 });
+  await first.onConflict((row) => row.doNothing()).execute();
 
-  async function follow({ sentUpTo, signal }) {
-    try {
-      for (let after = sentUpTo; !signal.aborted;) {
-        const ringsBefore = rings;
-        const events = await listEvents(service, { after, limit: 100 });
-        for (const event of events) {
-          await deliver(settings, event, signal, log);
-          // Saved each time, so that a crash repeats only the last event and the order never goes back.
-          await lease.markSent((after = Number(event.id)));
-        }
-        if (events.length === 0 && rings === ringsBefore) await once(bell, 'ring', { signal });
+  const isMine = (eb) => eb('sender', '=', me);
+  // On SQLite there is no other process, so a turn left there is a dead one's.
+  const isFree = (eb) => isMine(eb).or('heldUntil', '<', settings.databaseUrl ? Date.now() : Infinity);
+  const holdTurn = (condition, changes) =>
+    service.transact((tx) => {
+      const row = tx.db
+        .updateTable('webhook')
+        .set({ sender: me, heldUntil: Date.now() + TURN_MS, ...changes });
+      return row.where(condition).returningAll().executeTakeFirst();
+    });
+
+  let hearNews;
+  committed.on('orderChanged', () => hearNews?.());
+
+  /** Sends the next event, if there is one or it comes soon, and gives the turn that follows. */
+  async function sendNext({ sentUpTo, heldUntil }) {
+    const news = new Promise((resolve) => (hearNews = resolve));
+    const readNext = async () => (await listEvents(service, { after: sentUpTo, limit: 1 }))[0];
+    const event = (await readNext()) ?? (await Promise.race([news, sleep(POLL_MS)]).then(readNext));
+    if (!event) return null;
+    await post(settings, event, heldUntil - (TURN_MS - ATTEMPT_MS), signal);
+    // Saved each time, so that a crash repeats only the last event and the order never goes back.
+    return holdTurn(isMine, { sentUpTo: Number(event.id) });
+  }
+
+  async function keepSending() {
+    for (let turn, retryMs = POLL_MS; !signal.aborted;) {
+      const startedAt = performance.now();
+      try {
+        turn ??= await holdTurn(isFree);
+        turn = await (turn ? sendNext(turn) : sleep(POLL_MS));
+        retryMs = POLL_MS;
+      } catch (error) {
+        if (signal.aborted) return;
+        log.warn(
+          { after: turn?.sentUpTo, problem: error.code ?? error.message },
+          'the webhook will try again',
+        );
+        await sleep(Math.max(0, startedAt + retryMs - performance.now()), null, { signal }).catch(() => {});
+        [turn, retryMs] = [null, Math.min(2 * retryMs, ATTEMPT_MS)];
       }
-    } catch (error) {
-      if (signal.aborted) return;
-      onError(error);
-      lease.stepDown();
     }
   }
 
-  let following;
-  async function beat() {
-    const term = await lease.renew();
-    if (term) following = follow(term);
-    // In case a notification was lost.
-    ring();
-  }
-  const stopBeating = repeat(beat, settings.webhookBeatMs, onError);
-
+  const sending = keepSending();
   return async () => {
-    await stopBeating();
-    lease.stepDown();
-    await following;
-    await lease.release().catch(onError);
+    stopping.abort();
+    await sending;
+    await holdTurn(isMine, { heldUntil: 0 }).catch((err) =>
+      log.warn({ err }, "the webhook's turn will lapse"),
+    );
   };
 }

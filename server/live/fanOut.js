@@ -1,8 +1,8 @@
+import { isDeepStrictEqual } from 'node:util';
 import { findSession } from '../accounts/sessions.js';
 import { presentCourierIdsNear } from '../couriers/presencePeriods.js';
 import { findRow } from '../db/rows.js';
 import { withOwnFigures } from '../orders/open.js';
-import { viewOrderAsCourier } from '../orders/views.js';
 import { offerRadiusMeters, viewIfVisible } from '../orders/visibility.js';
 import { CLOSE_CODES, RESYNC } from './connections.js';
 import { composeOffer } from './offers.js';
@@ -12,7 +12,7 @@ const WITHDRAWAL_MARGIN_METERS = 500;
 const MESSAGE_FOR_STATUS = { available: 'offered', assigned: 'assigned', cancelled: 'cancelled' };
 
 /**
- * For each type of committed event, a function that prepares its messages, and gives the function that sends
+ * For types of committed event, functions that each prepare messages, and give the function that sends
  * them, if any. The audience is read from the database, so any position or presence that has been
  * acknowledged already counts, whichever process took it.
  */
@@ -20,57 +20,48 @@ function createComposers(service, connections) {
   const { db } = service;
   const radius = offerRadiusMeters(service.settings);
   const letter = (to, message) => () => connections.tell(to, message);
-  const orderLetter = (courierId, type, order) =>
-    order && letter([courierId], { type, orderId: order.id, version: order.version, order });
 
-  async function toNearby(type, { orderId }) {
-    const order = await findRow(db, 'orders', orderId);
-    if (order.status === 'available') return composeOffer(service, connections, type, order);
+  /** For a former assignee, and for those around an offer that has gone or whose venue has moved. */
+  async function withdrawal({ orderId, version, status, courierId, venue, before }) {
+    const message = { type: 'withdrawn', orderId, version, reason: status === 'accepted' ? 'taken' : status };
+    if (before.status === 'assigned' && before.courierId !== courierId) {
+      return letter([before.courierId], { ...message, reason: 'reassigned' });
+    }
+    const stillOffered = status === 'available';
+    if (before.status !== 'available' || (stillOffered && isDeepStrictEqual(venue, before.venue))) return;
+    const nearby = await presentCourierIdsNear(service, before.venue, radius + WITHDRAWAL_MARGIN_METERS);
+    const spared = new Set(stillOffered ? await presentCourierIdsNear(service, venue, radius) : [courierId]);
+    const to = nearby.filter((id) => !spared.has(id));
+    // The new version of an offer that has moved is still good for a courier who rides there.
+    return letter(to, stillOffered ? { ...message, reason: 'moved', version: version - 1 } : message);
   }
 
-  /** A report on an offer shows to its author alone. */
-  async function toReporter({ orderId, reporterId }) {
-    const [courier, order] = [
-      await findRow(db, 'couriers', reporterId),
-      await findRow(db, 'orders', orderId),
-    ];
-    return orderLetter(reporterId, 'changed', await viewIfVisible(service, courier, order));
-  }
-
-  async function toOwner(type, { orderId, courierId, cause }) {
-    if (connections.of(courierId).length === 0) return;
+  /** The new version, for its courier, for those near an offer, or for the author alone of a report on one. */
+  async function update({ orderId, status, cause, reporterId, courierId }) {
+    const type = (cause === 'status' && MESSAGE_FOR_STATUS[status]) || 'changed';
+    const to = status === 'available' ? reporterId : courierId;
+    if (to !== undefined && connections.of(to).length === 0) return;
     const order = await findRow(db, 'orders', orderId);
-    if (order.courierId !== courierId) return;
-    const view = await viewOrderAsCourier(db, order, courierId);
+    if (!to) return order.status === 'available' && composeOffer(service, connections, type, order);
+    const courier = order.courierId ? { id: to } : await findRow(db, 'couriers', to);
+    let view = await viewIfVisible(service, courier, order);
     // A step or a report moves no stop, and the messages behind it mustn't wait for the map.
-    const mayBeNewTrip = cause === 'changed' || type === 'assigned';
-    return orderLetter(courierId, type, mayBeNewTrip ? await withOwnFigures(service, courierId, view) : view);
+    if (view && (cause === 'changed' || type === 'assigned')) view = await withOwnFigures(service, to, view);
+    return view && letter([to], { type, orderId, version: view.version, order: view });
   }
 
-  return {
-    async orderChanged(event) {
-      const type = (event.cause === 'status' && MESSAGE_FOR_STATUS[event.status]) || 'changed';
-      if (event.status !== 'available') return toOwner(type, event);
-      return event.reporterId ? toReporter(event) : toNearby(type, event);
-    },
+  async function resync() {
+    for (const { socket, session } of connections.all()) {
+      if (!(await findSession(service, session.tokenHash))) socket.close(CLOSE_CODES.sessionEnded);
+    }
+    return letter(connections.courierIds(), RESYNC);
+  }
 
-    async offerWithdrawn({ orderId, version, reason, venue, movedTo, ownerId }) {
-      const nearby = await presentCourierIdsNear(service, venue, radius + WITHDRAWAL_MARGIN_METERS);
-      const spared = new Set(movedTo ? await presentCourierIdsNear(service, movedTo, radius) : [ownerId]);
-      const to = nearby.filter((courierId) => !spared.has(courierId));
-      return letter(to, { type: 'withdrawn', orderId, version, reason });
-    },
-
-    orderReassigned: async ({ orderId, version, courierId }) =>
-      letter([courierId], { type: 'withdrawn', orderId, version, reason: 'reassigned' }),
-
-    async eventsMissed() {
-      for (const { socket, session } of connections.all()) {
-        if (!(await findSession(service, session.tokenHash))) socket.close(CLOSE_CODES.sessionEnded);
-      }
-      return letter(connections.courierIds(), RESYNC);
-    },
-  };
+  return [
+    ['orderChanged', withdrawal],
+    ['orderChanged', update],
+    ['eventsMissed', resync],
+  ];
 }
 
 /** Passes committed events on to sockets. Messages are composed side by side, and sent in the events' order. */
@@ -83,10 +74,10 @@ export function fanOut(service, connections, log) {
     connections.all().forEach(({ socket }) => socket.close(CLOSE_CODES.tryLater));
   }
 
-  for (const [type, compose] of Object.entries(createComposers(service, connections))) {
+  for (const [type, compose] of createComposers(service, connections)) {
     service.committed.on(type, (event) => {
       if (connections.isEmpty()) return;
-      sent = Promise.all([compose(event).catch(giveUp), sent]).then(([send]) => send?.());
+      sent = Promise.all([compose(event).catch(giveUp), sent]).then(([send]) => send && send());
     });
   }
 

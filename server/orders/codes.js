@@ -1,4 +1,5 @@
 import { randomInt } from 'node:crypto';
+import { findWhere } from '../db/rows.js';
 
 /** No 0/O, 1/I/L, 5/S or 8/B to misread, and no vowels to spell a word with. */
 const ALPHABET = 'CDFGHJKMNPQRTVWXZ234679';
@@ -7,13 +8,7 @@ const TRIES = 10;
 
 const randomCode = () => Array.from({ length: LENGTH }, () => ALPHABET[randomInt(ALPHABET.length)]).join('');
 
-const isInUse = (db, code) =>
-  db
-    .selectFrom('orders')
-    .select('code')
-    .where('code', '=', code)
-    .where('endedAt', 'is', null)
-    .executeTakeFirst();
+const isInUse = (db, code) => findWhere(db, 'orders', { code, endedAt: null });
 
 /** A code that no unfinished order has. It only matches bags, so a rare twin beats refusing the order. */
 export async function newOrderCode(db) {

@@ -10,7 +10,7 @@ import { findVisibleOrder } from './visibility.js';
 export async function withOwnFigures(service, courierId, view) {
   const position = positionOf(await findRow(service.db, 'couriers', courierId));
   const inHand = await readActiveOrders(service.db, courierId);
-  return (await withFigures(service, { position, inHand, courierId }, [view]))[0];
+  return (await withFigures(service, { position, inHand }, [view]))[0];
 }
 
 /** Counts the offer against the courier's allowance. It is kept in the database, for every process. */

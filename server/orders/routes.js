@@ -2,10 +2,10 @@ import { z } from 'zod';
 import { STATUSES, VENUE_TYPES } from '../../rules/index.js';
 import { rateLimited } from '../common/errors.js';
 import { LIMITS } from '../common/limits.js';
-import { MINUTE } from '../common/time.js';
-import { id, idParams, instant, numeric, oneOf, optional, withPosition } from '../http/fields.js';
-import { operation } from '../http/operation.js';
+import { MINUTE, SECOND } from '../common/time.js';
+import { id, instant, numeric, oneOf, optional, withPosition } from '../http/fields.js';
 import { Order } from '../http/records.js';
+import { route } from '../http/route.js';
 import { listOrders } from './lists.js';
 import { openOrder } from './open.js';
 import { confirmStep } from './steps.js';
@@ -20,56 +20,40 @@ const step = withPosition({
     .nullish(),
 });
 
-const venueTypes = z
-  .string()
-  .transform((list) => list.split(',').filter((type) => type.trim()))
-  .pipe(z.array(oneOf(VENUE_TYPES)).min(1))
-  .meta({ description: `Any of ${VENUE_TYPES.join(', ')}, joined by commas` });
+const typeList = z.string().transform((list) => list.split(',').filter((type) => type.trim()));
+const venueTypes = optional(typeList.pipe(z.array(oneOf(VENUE_TYPES)).min(1))).meta({
+  description: `Any of ${VENUE_TYPES.join(', ')}, joined by commas`,
+});
 
 export async function orderRoutes(app, { service }) {
-  const limitLists = app.createRateLimit({
+  const preHandler = app.rateLimit({
     max: service.settings.listCallsPerMinute,
     timeWindow: MINUTE,
     keyGenerator: ({ session, query }) => `${session.courierId} ${query.scope}`,
+    errorResponseBuilder: (request, { ttl }) => rateLimited(Math.ceil(ttl / SECOND)),
   });
 
-  app.get(
-    '/orders',
-    operation("The nearest available orders, or the courier's assigned and active ones", {
-      querystring: withPosition(
-        { scope: oneOf(['available', 'assigned']), venueTypes: optional(venueTypes) },
-        numeric,
-      ),
-      reply: z.array(Order),
-    }),
-    async (request) => {
-      const { isExceeded, ttlInSeconds } = await limitLists(request);
-      if (isExceeded) throw rateLimited(ttlInSeconds);
-      return listOrders(service, request.session.courierId, request.query);
-    },
-  );
+  route(app, 'GET /orders', "The nearest available orders, or the courier's assigned and active ones", {
+    querystring: withPosition({ scope: oneOf(['available', 'assigned']), venueTypes }, numeric),
+    reply: z.array(Order),
+    options: { preHandler },
+    handler: ({ session, query }) => listOrders(service, session.courierId, query),
+  });
 
-  app.get('/orders/:id', operation('One order', { params: idParams, reply: Order }), ({ session, params }) =>
-    openOrder(service, session.courierId, params.id),
-  );
+  route(app, 'GET /orders/:id', 'One order', {
+    reply: Order,
+    handler: ({ session, params }) => openOrder(service, session.courierId, params.id),
+  });
 
-  app.post(
-    '/orders/:id/take',
-    operation('Take an available order, or confirm an assigned one', {
-      params: idParams,
-      body: withPosition(),
-      reply: Order,
-    }),
-    ({ session, params, body }) => takeOrder(service, session.courierId, params.id, body.position),
-  );
+  route(app, 'POST /orders/:id/take', 'Take an available order, or confirm an assigned one', {
+    body: withPosition(),
+    reply: Order,
+    handler: ({ session, params, body }) => takeOrder(service, session.courierId, params.id, body.position),
+  });
 
-  app.post(
-    '/orders/:id/status',
-    operation('Confirm a step. A repeated id gets its first outcome', {
-      params: idParams,
-      body: step,
-      reply: Order,
-    }),
-    ({ session, params, body }) => confirmStep(service, session.courierId, params.id, body),
-  );
+  route(app, 'POST /orders/:id/status', 'Confirm a step. A repeated id gets its first outcome', {
+    body: step,
+    reply: Order,
+    handler: ({ session, params, body }) => confirmStep(service, session.courierId, params.id, body),
+  });
 }

@@ -2,10 +2,10 @@ import { randomUUID } from 'node:crypto';
 import { judgeStep, pickupGate } from '../../rules/index.js';
 import { conflict, invalid, notFound } from '../common/errors.js';
 import { LIMITS } from '../common/limits.js';
-import { toIso } from '../common/time.js';
+import { clampTime, toIso } from '../common/time.js';
 import { moveCourier } from '../couriers/couriers.js';
 import { findRow, lockRow, orNotFound } from '../db/rows.js';
-import { recordEvent, reviseOrder } from './changes.js';
+import { reviseOrder } from './changes.js';
 import { readEvents, readReports } from './queries.js';
 import { advancesOf, isHeldBy, isRefusal, itemsOf, toCourierOrder } from './views.js';
 import { viewIfVisible } from './visibility.js';
@@ -18,30 +18,44 @@ function judge(order, step, reports) {
   return gate.open ? outcome : 'pickup_incomplete';
 }
 
-/** Keeps a tap's time between the step before it and now. */
-function plausibleTime(at, order, events, now) {
-  const previous = advancesOf(order, events).at(-1)?.at ?? order.createdAt;
-  return Math.max(previous, Math.min(at, now));
-}
-
-function applyOutcome(tx, order, { id, outcome, status, at, byDispatch }) {
+function applyOutcome(tx, order, { id, courierId, outcome, status, at, byDispatch }) {
   if (outcome === 'reached') return order;
   if (isRefusal(outcome)) {
     const step = { id, status, at: toIso(at), refusal: outcome };
     return reviseOrder(tx, order, {}, { type: 'refused_step', at, step });
   }
-  const changes = status === 'delivered' ? { status, endedAt: at } : { status };
-  return reviseOrder(tx, order, changes, { type: 'status', at, ...(byDispatch && { byDispatch: true }) });
+  const changes = { accepted: { courierId, acceptedAt: tx.now }, delivered: { endedAt: at } }[status];
+  return reviseOrder(
+    tx,
+    order,
+    { status, ...changes },
+    { type: 'status', at, ...(byDispatch && { byDispatch: true }) },
+  );
 }
 
-/** Stores the holder's judged step, adds it to the order's `events`, and returns the order that it leaves. */
-export async function storeStep(tx, order, events, step) {
+/** Applies a judged step, stores it, adds it to the order's `events`, and returns the order that it leaves. */
+export async function storeStep(tx, order, events, { position, pickupCheck, ...step }) {
   const tappedAt = step.at ?? tx.now;
-  const at = plausibleTime(tappedAt, order, events, tx.now);
-  const id = step.id ?? randomUUID();
-  const timed = { ...step, id, courierId: order.courierId, at, tappedAt, clamped: Number(at !== tappedAt) };
-  const revised = await applyOutcome(tx, order, timed);
-  events.push(await recordEvent(tx, revised, timed));
+  const at = clampTime(tappedAt, advancesOf(order, events).at(-1)?.at ?? order.createdAt, tx.now);
+  const place = position && order.guestErasedAt === null ? tx.locate(position) : null;
+  const event = {
+    courierId: order.courierId,
+    byDispatch: 0,
+    ...step,
+    id: step.id ?? randomUUID(),
+    orderId: order.id,
+    at,
+    tappedAt,
+    receivedAt: tx.now,
+    clamped: Number(at !== tappedAt),
+    lat: place?.lat,
+    lon: place?.lon,
+    pickupCheckJson: step.status === 'picked_up' && pickupCheck ? JSON.stringify(pickupCheck) : null,
+  };
+  const revised = await applyOutcome(tx, order, event);
+  event.orderVersion = revised.version;
+  await tx.write(tx.db.insertInto('statusEvents').values(event));
+  events.push(event);
   return revised;
 }
 

@@ -1,11 +1,11 @@
-import { randomUUID } from 'node:crypto';
 import { isAtOrderLimit, isTakeable } from '../../rules/index.js';
 import { conflict, notFound } from '../common/errors.js';
 import { lockCourier, positionOf } from '../couriers/couriers.js';
 import { openPresenceOf } from '../couriers/presencePeriods.js';
-import { lockOrder, recordEvent, reviseOrder, withdrawOffer } from './changes.js';
+import { lockOrder } from './changes.js';
 import { withOwnFigures } from './open.js';
 import { countActiveOrders } from './queries.js';
+import { storeStep } from './steps.js';
 import { viewOrderAsCourier } from './views.js';
 import { isNear, viewIfVisible } from './visibility.js';
 
@@ -21,24 +21,6 @@ async function refusalOfTake(tx, courier, order) {
   return isAtOrderLimit(await countActiveOrders(tx.db, courier.id)) ? 'order_limit' : null;
 }
 
-async function accept(tx, courier, order, position) {
-  const accepted = await reviseOrder(tx, order, {
-    status: 'accepted',
-    courierId: courier.id,
-    acceptedAt: tx.now,
-  });
-  await recordEvent(tx, accepted, {
-    id: randomUUID(),
-    courierId: courier.id,
-    status: 'accepted',
-    outcome: 'advance',
-    at: tx.now,
-    position,
-  });
-  if (order.status === 'available') withdrawOffer(tx, accepted, 'taken');
-  return accepted;
-}
-
 /** Takes an available order, or confirms an assigned one. */
 export async function takeOrder(service, courierId, orderId, position) {
   const view = await service.transactFor(courierId, async (tx) => {
@@ -46,7 +28,8 @@ export async function takeOrder(service, courierId, orderId, position) {
     const order = await lockOrder(tx, orderId);
     const refusal = await refusalOfTake(tx, courier, order);
     if (refusal) throw conflict(refusal, { order: await viewIfVisible(tx, courier, order) });
-    const held = isTakeable(order.status) ? await accept(tx, courier, order, position) : order;
+    const acceptance = { status: 'accepted', outcome: 'advance', courierId, position };
+    const held = isTakeable(order.status) ? await storeStep(tx, order, [], acceptance) : order;
     return viewOrderAsCourier(tx.db, held, courierId);
   });
   return withOwnFigures(service, courierId, view);

@@ -29,14 +29,12 @@ export const lineageOf = ({ externalId, formerExternalId, replaces, replacedBy }
 
 export const isRefusal = (outcome) => outcome !== 'advance' && outcome !== 'reached';
 
-export const toReport = ({ id, orderId, courierId, reason, comment, madeAt, createdAt, updatedAt }) => ({
-  id,
-  orderId,
-  courierId,
-  reason,
-  comment,
-  createdAt: toIso(madeAt ?? createdAt),
-  updatedAt: toIso(updatedAt),
+const pick = (row, columns) => Object.fromEntries(columns.map((column) => [column, row[column]]));
+
+export const toReport = (report) => ({
+  ...pick(report, ['id', 'orderId', 'courierId', 'reason', 'comment']),
+  createdAt: toIso(report.madeAt ?? report.createdAt),
+  updatedAt: toIso(report.updatedAt),
 });
 
 /** Leaves out rows made after the order was read, so that a view always matches its version. */
@@ -47,22 +45,14 @@ const belongingTo = (order, rows) =>
 export const advancesOf = (order, events) =>
   belongingTo(order, events).filter((event) => event.outcome === 'advance');
 
-const guestPlace = ({ guestAddress, guestLat, guestLon }) => ({ guestAddress, guestLat, guestLon });
-
-export const guestDetails = (order) => ({
-  ...guestPlace(order),
-  guestLabel: order.guestLabel,
-  guestNote: order.guestNote,
-  guestPhone: order.guestPhone,
-});
-
-const ERASED_GUEST = Object.fromEntries(Object.keys(guestDetails({})).map((field) => [field, null]));
+const GUEST_PLACE = ['guestAddress', 'guestLat', 'guestLon'];
+export const GUEST_FIELDS = [...GUEST_PLACE, 'guestLabel', 'guestNote', 'guestPhone'];
+export const guestDetails = (order) => pick(order, GUEST_FIELDS);
+export const NO_GUEST = Object.fromEntries(GUEST_FIELDS.map((field) => [field, null]));
 
 /** An offer says only where the guest is, and an order that is over says nothing of them. */
-function guestForCourier(order) {
-  if (isOver(order.status)) return null;
-  return order.status === 'available' ? guestPlace(order) : guestDetails(order);
-}
+const guestForCourier = (order) =>
+  !isOver(order.status) && pick(order, order.status === 'available' ? GUEST_PLACE : GUEST_FIELDS);
 
 const toOrder = (order, { events, reports }, toEvent) => ({
   id: order.id,
@@ -115,11 +105,8 @@ export const viewOrderAsCourier = async (db, order, courierId) =>
 
 const toStatusEvent = (event) => ({
   ...toStep(event),
-  orderId: event.orderId,
-  courierId: event.courierId,
+  ...pick(event, ['orderId', 'courierId', 'lat', 'lon']),
   receivedAt: toIso(event.receivedAt),
-  lat: event.lat,
-  lon: event.lon,
   pendingSync: false,
   byDispatch: Boolean(event.byDispatch),
   ...(isRefusal(event.outcome) && { refusal: event.outcome }),
@@ -141,7 +128,7 @@ export async function viewOrdersAsDispatch(db, orders) {
   const rows = { events: await readEvents(db, orders), reports: await readReports(db, orders) };
   return orders.map((order) => ({
     ...toOrder(order, rows, toStatusEvent),
-    ...(order.guestErasedAt === null ? guestDetails(order) : ERASED_GUEST),
+    ...(order.guestErasedAt === null ? guestDetails(order) : NO_GUEST),
     replaces: null,
     replacedBy: null,
     ...lineageOf(order),

@@ -1,11 +1,5 @@
 import { presenceBetween } from '../couriers/presencePeriods.js';
-
-const wasAssignedTo = (db, order, courier) =>
-  db
-    .selectFrom('formerAssignees')
-    .selectAll()
-    .where((eb) => eb.and({ orderId: order.id, courierId: courier.id }))
-    .executeTakeFirst();
+import { findWhere } from '../db/rows.js';
 
 async function wasPresentWhileOffered({ db, now }, order, courier) {
   if (!order.wasOffered) return false;
@@ -16,5 +10,5 @@ async function wasPresentWhileOffered({ db, now }, order, courier) {
 /** A queued report may arrive after its order has gone, so it is enough that the courier could once open it. */
 export const mayReportOn = async (tx, courier, order) =>
   order.courierId === courier.id ||
-  Boolean(await wasAssignedTo(tx.db, order, courier)) ||
+  Boolean(await findWhere(tx.db, 'formerAssignees', { orderId: order.id, courierId: courier.id })) ||
   wasPresentWhileOffered(tx, order, courier);

@@ -2,31 +2,25 @@ import { randomUUID } from 'node:crypto';
 import { canChangeReports } from '../../rules/index.js';
 import { conflict, invalid, notFound } from '../common/errors.js';
 import { LIMITS } from '../common/limits.js';
-import { toIso } from '../common/time.js';
+import { clampTime, toIso } from '../common/time.js';
 import { lockCourier } from '../couriers/couriers.js';
-import { findRow, updateRow } from '../db/rows.js';
+import { findRow, findWhere, updateRow } from '../db/rows.js';
 import { lockOrder, reviseOrder } from '../orders/changes.js';
 import { readEvents, readReports } from '../orders/queries.js';
 import { advancesOf, toReport } from '../orders/views.js';
 import { viewIfVisible } from '../orders/visibility.js';
 import { mayReportOn } from './permission.js';
 
-const withOrder = async (tx, { courier, order }, reply) => ({
-  ...reply,
+/** The reply to a report call. The order is left out if the courier may no longer see it. */
+const reportWithOrder = async (tx, courier, report, order) => ({
+  ...toReport(report),
   order: await viewIfVisible(tx, courier, order),
 });
 
-const logReport = (tx, order, report) =>
-  reviseOrder(
-    tx,
-    order,
-    {},
-    {
-      type: 'report',
-      at: report.updatedAt,
-      report: { ...toReport(report), deletedAt: toIso(report.deletedAt) },
-    },
-  );
+function logReport(tx, order, row) {
+  const report = { ...toReport(row), deletedAt: toIso(row.deletedAt) };
+  return reviseOrder(tx, order, {}, { type: 'report', at: row.updatedAt, report });
+}
 
 export const createReport = (service, courierId, orderId, { id, reason, comment, at }) =>
   service.transactFor(courierId, async (tx) => {
@@ -34,13 +28,13 @@ export const createReport = (service, courierId, orderId, { id, reason, comment,
     const first = id && (await findRow(tx.db, 'reports', id));
     if (first && (first.orderId !== orderId || first.courierId !== courierId)) throw conflict('duplicate');
     const order = await lockOrder(tx, orderId);
-    if (first) return withOrder(tx, { courier, order }, toReport(first));
+    if (first) return reportWithOrder(tx, courier, first, order);
 
     if (!(await mayReportOn(tx, courier, order))) throw notFound('order');
     if ((await readReports(tx.db, [order], courierId)).length >= LIMITS.reportsPerOrder) {
       throw invalid('id', `a courier can make at most ${LIMITS.reportsPerOrder} reports on one order`);
     }
-    const madeAt = Math.max(order.createdAt, Math.min(at ?? tx.now, tx.now));
+    const madeAt = clampTime(at, order.createdAt, tx.now);
     const report = {
       id: id ?? randomUUID(),
       orderId,
@@ -54,15 +48,8 @@ export const createReport = (service, courierId, orderId, { id, reason, comment,
       deletedAt: null,
     };
     await tx.db.insertInto('reports').values(report).execute();
-    return withOrder(tx, { courier, order: await logReport(tx, order, report) }, toReport(report));
+    return reportWithOrder(tx, courier, report, await logReport(tx, order, report));
   });
-
-async function lockOwnReport(tx, courierId, reportId) {
-  const courier = await lockCourier(tx, courierId);
-  const report = await findRow(tx.db, 'reports', reportId);
-  if (report?.courierId !== courierId) throw notFound('report');
-  return { courier, report, order: await lockOrder(tx, report.orderId) };
-}
 
 /** The tap on Delivered may have been clamped, so a change is also compared with what the phone claimed. */
 async function wasTappedInTime(db, order, at) {
@@ -72,66 +59,37 @@ async function wasTappedInTime(db, order, at) {
   return at <= Math.max(order.endedAt, tappedAt ?? 0);
 }
 
-/** `changesAt(time)` gives the columns that a change tapped at that time may still set. */
-async function changeReport(tx, before, at, changesAt) {
-  const { courier, report, order } = before;
-  if (!(await wasTappedInTime(tx.db, order, at))) {
-    throw conflict('report_closed', { order: await viewIfVisible(tx, courier, order) });
-  }
-  const time = Math.max(report.madeAt ?? order.createdAt, Math.min(at ?? tx.now, tx.now));
-  if (report.deletedAt !== null && (at === undefined || time > report.deletedAt)) throw notFound('report');
-  const changes = report.deletedAt === null ? changesAt(time) : {};
-  if (Object.keys(changes).length === 0) return before;
-
-  const updatedAt = Math.max(time, report.updatedAt);
-  const changed = await updateRow(tx.db, 'reports', report.id, { ...changes, updatedAt });
-  return { courier, report: changed, order: await logReport(tx, order, changed) };
+/** Notes the change's id, and says whether it had been seen. A refusal rolls the note back. */
+async function isRepeat(db, change) {
+  const seen = await findWhere(db, 'reportChanges', change);
+  if (!seen) await db.insertInto('reportChanges').values(change).execute();
+  return Boolean(seen);
 }
 
-const isNewest = (report, field, time) => time >= (report[`${field}At`] ?? 0);
-
-/** Each field keeps its newest edit, in whatever order the edits arrive. */
-const editsAt = (report, fields) => (time) =>
-  Object.fromEntries(
-    Object.entries(fields)
-      .filter(([field]) => isNewest(report, field, time))
-      .flatMap(([field, value]) => [
-        [field, value],
-        [`${field}At`, time],
-      ]),
-  );
-
-const deletionAt = (report) => (time) =>
-  isNewest(report, 'reason', time) && isNewest(report, 'comment', time) ? { deletedAt: time } : {};
-
-/** Notes the change's id, and says whether this is the first time. A refusal rolls the note back. */
-async function isNewChange(db, reportId, changeId) {
-  if (!changeId) return true;
-  const seen = await db
-    .selectFrom('reportChanges')
-    .selectAll()
-    .where((eb) => eb.and({ reportId, changeId }))
-    .executeTakeFirst();
-  if (!seen) await db.insertInto('reportChanges').values({ reportId, changeId }).execute();
-  return !seen;
-}
-
-export const editReport = (service, courierId, reportId, { changeId, at, ...fields }) =>
+/**
+ * Edits a report, or deletes it. A deleted one keeps its row, so that a late repeat can't revive it and the
+ * pickup gate still counts it.
+ */
+export const changeReport = (service, courierId, reportId, { changeId, at, deleting, ...fields }) =>
   service.transactFor(courierId, async (tx) => {
-    const before = await lockOwnReport(tx, courierId, reportId);
-    const after = (await isNewChange(tx.db, reportId, changeId))
-      ? await changeReport(tx, before, at, editsAt(before.report, fields))
-      : before;
-    return withOrder(tx, after, toReport(after.report));
-  });
+    const courier = await lockCourier(tx, courierId);
+    const report = await findRow(tx.db, 'reports', reportId);
+    if (report?.courierId !== courierId) throw notFound('report');
+    const order = await lockOrder(tx, report.orderId);
+    const unchanged = () => reportWithOrder(tx, courier, report, order);
+    const isDeleted = report.deletedAt !== null;
+    if (deleting ? isDeleted : changeId && (await isRepeat(tx.db, { reportId, changeId })))
+      return unchanged();
 
-/** The row stays, so that a late repeat can't revive the report and the pickup gate still counts it. */
-export const deleteReport = (service, courierId, reportId, at) =>
-  service.transactFor(courierId, async (tx) => {
-    const before = await lockOwnReport(tx, courierId, reportId);
-    const after =
-      before.report.deletedAt === null
-        ? await changeReport(tx, before, at, deletionAt(before.report))
-        : before;
-    return withOrder(tx, after, { id: reportId });
+    if (!(await wasTappedInTime(tx.db, order, at))) {
+      throw conflict('report_closed', { order: await viewIfVisible(tx, courier, order) });
+    }
+    const time = clampTime(at, report.madeAt ?? order.createdAt, tx.now);
+    if (isDeleted && (at === undefined || time > report.deletedAt)) throw notFound('report');
+    // A newer change got here first.
+    if (isDeleted || (at !== undefined && time < report.editedAt)) return unchanged();
+
+    const changes = deleting ? { deletedAt: time } : { ...fields, editedAt: time };
+    const changed = await updateRow(tx.db, 'reports', reportId, { ...changes, updatedAt: time });
+    return reportWithOrder(tx, courier, changed, await logReport(tx, order, changed));
   });

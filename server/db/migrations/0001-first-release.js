@@ -1,44 +1,36 @@
 import { sql } from 'kysely';
+import { DOUBLE, extendSchema, INTEGER, key, required, TEXT } from '../schema.js';
 
-// Columns keep to text, integers and doubles, so that one set of queries serves both databases.
-// Times are epoch milliseconds, money is minor units, and a flag is 0 or 1.
-const TEXT = 'text';
-const INTEGER = 'bigint';
-const DOUBLE = 'double precision';
-
-const key = [TEXT, (column) => column.primaryKey().notNull()];
-const required = (type) => [type, (column) => column.notNull()];
-const optional = (type) => [type];
 const unique = [TEXT, (column) => column.notNull().unique()];
 const idIn = (table) => [TEXT, (column) => column.notNull().references(`${table}.id`)];
 
 const TABLES = {
   couriers: {
-    id: key,
+    id: key(),
     login: required(TEXT),
     loginKey: unique,
     passwordHash: required(TEXT),
     displayName: required(TEXT),
     zoneId: required(TEXT),
     active: required(INTEGER),
-    pushToken: optional(TEXT),
-    lat: optional(DOUBLE),
-    lon: optional(DOUBLE),
+    pushToken: TEXT,
+    lat: DOUBLE,
+    lon: DOUBLE,
     positionAt: required(INTEGER),
     // The open presence session lives here, so there can be only one. Closing moves it to its own table.
-    presenceId: optional(TEXT),
-    presenceStartedAt: optional(INTEGER),
+    presenceId: TEXT,
+    presenceStartedAt: INTEGER,
     createdAt: required(INTEGER),
   },
-  sessions: { tokenHash: key, courierId: idIn('couriers'), expiresAt: required(INTEGER) },
+  sessions: { tokenHash: key(), courierId: idIn('couriers'), expiresAt: required(INTEGER) },
   presenceSessions: {
-    id: key,
+    id: key(),
     courierId: idIn('couriers'),
     startedAt: required(INTEGER),
     endedAt: required(INTEGER),
   },
   venues: {
-    id: key,
+    id: key(),
     type: required(TEXT),
     name: required(TEXT),
     address: required(TEXT),
@@ -47,7 +39,7 @@ const TABLES = {
     createdAt: required(INTEGER),
   },
   orders: {
-    id: key,
+    id: key(),
     code: required(TEXT),
     externalId: [TEXT, (column) => column.unique()],
     trackingToken: unique,
@@ -55,7 +47,7 @@ const TABLES = {
     status: required(TEXT),
     courierId: [TEXT, (column) => column.references('couriers.id')],
     wasOffered: required(INTEGER),
-    // The venue and the items never change, so the order carries them and is read with no joins.
+    // The order carries its venue and items, and so is read with no joins.
     venueId: idIn('venues'),
     venueType: required(TEXT),
     venueName: required(TEXT),
@@ -67,18 +59,18 @@ const TABLES = {
     guestAddress: required(TEXT),
     guestLat: required(DOUBLE),
     guestLon: required(DOUBLE),
-    guestNote: optional(TEXT),
+    guestNote: TEXT,
     payout: required(INTEGER),
     currency: required(TEXT),
     allowanceMinutes: required(INTEGER),
     createdAt: required(INTEGER),
     statusChangedAt: required(INTEGER),
-    acceptedAt: optional(INTEGER),
-    endedAt: optional(INTEGER),
+    acceptedAt: INTEGER,
+    endedAt: INTEGER,
   },
   formerAssignees: { orderId: idIn('orders'), courierId: idIn('couriers') },
   statusEvents: {
-    id: key,
+    id: key(),
     orderId: idIn('orders'),
     courierId: idIn('couriers'),
     status: required(TEXT),
@@ -86,12 +78,12 @@ const TABLES = {
     orderVersion: required(INTEGER),
     at: required(INTEGER),
     receivedAt: required(INTEGER),
-    lat: optional(DOUBLE),
-    lon: optional(DOUBLE),
-    pickupCheckJson: optional(TEXT),
+    lat: DOUBLE,
+    lon: DOUBLE,
+    pickupCheckJson: TEXT,
   },
   reports: {
-    id: key,
+    id: key(),
     orderId: idIn('orders'),
     courierId: idIn('couriers'),
     reason: required(TEXT),
@@ -99,11 +91,11 @@ const TABLES = {
     orderVersion: required(INTEGER),
     createdAt: required(INTEGER),
     updatedAt: required(INTEGER),
-    deletedAt: optional(INTEGER),
+    deletedAt: INTEGER,
   },
   reportChanges: { reportId: idIn('reports'), changeId: required(TEXT) },
   shifts: {
-    id: key,
+    id: key(),
     courierId: idIn('couriers'),
     startAt: required(INTEGER),
     endAt: required(INTEGER),
@@ -111,7 +103,7 @@ const TABLES = {
   },
 };
 
-/** `[name, table, columns, condition?]`. The partial ones keep hot queries clear of history. */
+/** The partial ones keep hot queries clear of history. */
 const INDEXES = [
   ['couriersByAge', 'couriers', ['createdAt', 'id']],
   [
@@ -138,17 +130,4 @@ const INDEXES = [
   ['shiftsByCourier', 'shifts', ['courierId', 'startAt']],
 ];
 
-export async function up(db) {
-  for (const [name, columns] of Object.entries(TABLES)) {
-    await Object.entries(columns)
-      .reduce(
-        (table, [column, definition]) => table.addColumn(column, ...definition),
-        db.schema.createTable(name),
-      )
-      .execute();
-  }
-  for (const [name, table, columns, condition] of INDEXES) {
-    const index = db.schema.createIndex(name).on(table).columns(columns);
-    await (condition ? index.where(condition) : index).execute();
-  }
-}
+export const up = (db) => extendSchema(db, { newTables: TABLES, newIndexes: INDEXES });

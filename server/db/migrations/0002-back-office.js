@@ -1,52 +1,68 @@
-const COLUMNS = {
-  couriers: { positionAccuracy: 'double precision' },
-  venues: { phone: 'text' },
-  orders: {
-    guestPhone: 'text',
-    venuePhone: 'text',
-    readyAt: 'bigint',
-    replaces: 'text',
-    replacedBy: 'text',
-    // A reissue hands these two on to the successor, and both must stay unique.
-    formerExternalId: 'text',
-    formerTrackingToken: 'text',
-    // Set once the order may differ from how it was first published.
-    publishedHash: 'text',
-    guestErasedAt: 'bigint',
-    settledPay: 'bigint',
+import { sql } from 'kysely';
+import { DOUBLE, extendSchema, INTEGER, key, required, TEXT } from '../schema.js';
+
+/** Null on rows from format 1. */
+const newColumns = {
+  couriers: {
+    positionAccuracy: DOUBLE,
+    // The last position that wasn't coarse.
+    fixLat: DOUBLE,
+    fixLon: DOUBLE,
+    fixAt: INTEGER,
+    // When presence was last switched on while it was already on, and the session that set the push token.
+    presenceRenewedAt: INTEGER,
+    pushTokenOwner: TEXT,
   },
-  // These two sets are null on rows from format 1.
-  statusEvents: { clamped: 'bigint', byDispatch: 'bigint', tappedAt: 'bigint' },
+  presenceSessions: { renewedAt: INTEGER },
+  sessions: { createdAt: INTEGER, endedAt: INTEGER },
+  venues: { phone: TEXT },
+  orders: {
+    guestPhone: TEXT,
+    venuePhone: TEXT,
+    readyAt: INTEGER,
+    replaces: TEXT,
+    replacedBy: TEXT,
+    // A reissue hands these two on to the successor, and both must stay unique.
+    formerExternalId: TEXT,
+    formerTrackingToken: TEXT,
+    publishedHash: TEXT,
+    guestErasedAt: INTEGER,
+    settledPay: INTEGER,
+  },
+  statusEvents: { clamped: INTEGER, byDispatch: INTEGER, tappedAt: INTEGER },
   // Times of taps. A report's createdAt is its time of receipt, by which dispatch pages.
-  reports: { madeAt: 'bigint', reasonAt: 'bigint', commentAt: 'bigint' },
+  reports: { madeAt: INTEGER, editedAt: INTEGER },
 };
 
-const required = (column) => column.notNull();
-const key = (column) => column.primaryKey().notNull();
+const newTables = {
+  orderLog: { id: key(INTEGER), eventJson: required(TEXT) },
+  webhook: { id: key(), sentUpTo: required(INTEGER), sender: TEXT, heldUntil: required(INTEGER) },
+  openedOffers: { courierId: required(TEXT), orderId: required(TEXT), at: required(INTEGER) },
+  healthProbes: { padding: TEXT },
+  // One row for each recent delivery. A time is null where the taps don't tell it.
+  deliveryTimes: {
+    orderId: key(),
+    courierId: required(TEXT),
+    venueId: required(TEXT),
+    endedAt: required(INTEGER),
+    rideMeters: INTEGER,
+    rideMs: INTEGER,
+    waitMs: INTEGER,
+    handoverMs: INTEGER,
+  },
+  // One row, which every process reads.
+  learned: { learnedAt: required(INTEGER), figuresJson: required(TEXT) },
+};
 
-const tables = ({ schema }) => [
-  schema.createTable('orderLog').addColumn('id', 'bigint', key).addColumn('eventJson', 'text', required),
-  schema
-    .createTable('webhook')
-    .addColumn('id', 'text', key)
-    .addColumn('sentUpTo', 'bigint', required)
-    .addColumn('sender', 'text')
-    .addColumn('beat', 'bigint', required),
-  schema
-    .createTable('openedOffers')
-    .addColumn('courierId', 'text', required)
-    .addColumn('orderId', 'text', required)
-    .addColumn('at', 'bigint', required)
-    .addPrimaryKeyConstraint('openedOffersKey', ['courierId', 'orderId']),
+const newIndexes = [
+  ['offersByOpener', 'openedOffers', ['courierId']],
+  ['shiftsByStart', 'shifts', ['startAt']],
+  ['deliveryTimesByAge', 'deliveryTimes', ['endedAt', 'orderId']],
+  ['deliveredOrders', 'orders', ['endedAt', 'id'], sql`status = 'delivered'`],
 ];
 
 export async function up(db) {
-  for (const [table, columns] of Object.entries(COLUMNS)) {
-    for (const column of Object.entries(columns))
-      await db.schema
-        .alterTable(table)
-        .addColumn(...column)
-        .execute();
-  }
-  for (const table of tables(db)) await table.execute();
+  await extendSchema(db, { newTables, newColumns, newIndexes });
+  await sql`update couriers set "fixLat" = lat, "fixLon" = lon, "fixAt" = "positionAt"`.execute(db);
+  await db.insertInto('learned').values({ learnedAt: 0, figuresJson: '{}' }).execute();
 }

@@ -133,7 +133,7 @@ test('a late change never undoes a newer one', async (t) => {
   await edit(4, { comment: 'Newer' });
 
   const { body } = await edit(2, { comment: 'Older', reason: 'venue_delay' });
-  assert.deepEqual([body.comment, body.reason, body.updatedAt], ['Newer', 'venue_delay', at(4)]);
+  assert.deepEqual([body.comment, body.reason, body.updatedAt], ['Newer', 'other', at(4)]);
   assert.deepEqual((await remove(3)).body.order, body.order);
   await remove(6);
   assert.deepEqual((await edit(5, { comment: 'Revived' })).body.order.reports, []);
