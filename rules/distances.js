@@ -23,14 +23,6 @@ export function pairsAmong([courier, venue, guest, ...stops]) {
   return pairs;
 }
 
-/** Returns a function that gives one and the same object for equal coordinates. */
-function createPlaces() {
-  const places = [];
-  return (lat, lon) =>
-    places.find((place) => place.lat === lat && place.lon === lon) ??
-    places[places.push({ lat, lon, onward: new Map(), approaches: [], isStop: false }) - 1];
-}
-
 /**
  * A ride from near where an `approach` was measured. The streets' difference from the estimate is taken to lie
  * evenly along the way, so it can't grow however far the courier has strayed.
@@ -44,18 +36,22 @@ function fromNearby(from, to, approach) {
 
 /** Returns `rideMeters(from, to)`: by streets where the orders' `legs` know the ride, and else the estimate. */
 export function rideMetersAmong(orders) {
-  const placeAt = createPlaces();
+  // Equal coordinates get one and the same place.
+  const places = [];
+  const placeAt = (lat, lon) =>
+    places.find((place) => place.lat === lat && place.lon === lon) ??
+    places[places.push({ lat, lon, onward: new Map(), approaches: [], isStop: false }) - 1];
   const placeOf = ({ lat, lon }) => placeAt(lat, lon);
 
   for (const order of orders) {
     for (const stop of [order.venue, guestPoint(order)]) placeOf(stop).isStop = true;
     if (!order.legs?.points) continue;
-    const places = order.legs.points.map((point) => point && placeAt(...point));
-    pairsAmong(places).forEach(([from, to], index) => {
+    const ends = order.legs.points.map((point) => point && placeAt(...point));
+    pairsAmong(ends).forEach(([from, to], index) => {
       const meters = order.legs.meters[index];
       if (meters === null) return;
       from.onward.set(to, meters);
-      if (from === places[0]) to.approaches.push({ from, meters });
+      if (from === ends[0]) to.approaches.push({ from, meters });
     });
   }
 

@@ -1,26 +1,11 @@
 import { group } from 'd3-array';
-import { isActive } from '../../rules/index.js';
-import { positionOf } from '../couriers/couriers.js';
+import { positionOf, readOrdersInHandOf } from '../couriers/couriers.js';
 import { presentCouriersNear } from '../couriers/presencePeriods.js';
 import { readReports } from '../orders/queries.js';
 import { toCourierOrder, venuePoint } from '../orders/views.js';
 import { offerRadiusMeters } from '../orders/visibility.js';
 import { measureFigures } from '../routing/figures.js';
 import { send } from './connections.js';
-
-async function readOrdersInHand(db, couriers) {
-  const ids = couriers.map(({ id }) => id);
-  const orders = await db
-    .selectFrom('orders')
-    .select(['id', 'courierId', 'status', 'venueLat', 'venueLon', 'guestLat', 'guestLon'])
-    .where('courierId', 'in', ids)
-    .where('endedAt', 'is', null)
-    .execute();
-  return group(
-    orders.filter((order) => isActive(order.status)),
-    (order) => order.courierId,
-  );
-}
 
 /**
  * Prepares a message of `type` about the offer in the row `order` for every courier near it, each with their own
@@ -30,7 +15,7 @@ export async function composeOffer(service, connections, type, order) {
   const near = await presentCouriersNear(service, venuePoint(order), offerRadiusMeters(service.settings));
   const couriers = near.filter(({ id }) => connections.of(id).length > 0);
   if (couriers.length === 0) return () => {};
-  const inHand = await readOrdersInHand(service.db, couriers);
+  const inHand = await readOrdersInHandOf(service.db, couriers);
   const reports = group(await readReports(service.db, [order]), (report) => report.courierId);
   const offer = toCourierOrder(order);
   const asks = couriers.map((courier) => ({

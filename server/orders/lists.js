@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { isActive, MAX_OFFERS_LISTED, metersBetween } from '../../rules/index.js';
+import { MAX_OFFERS_LISTED, metersBetween } from '../../rules/index.js';
 import { positionOf, reportPosition } from '../couriers/couriers.js';
 import { openPresenceOf } from '../couriers/presencePeriods.js';
 import { around, reachOf } from '../db/nearby.js';
@@ -39,7 +39,9 @@ async function nearestOfferIds(db, position, radius, venueTypes) {
   return nearest.map(({ id }) => id);
 }
 
-async function nearestOffers(db, position, radius, venueTypes) {
+async function availableOrders({ db, clock, settings }, courier, venueTypes) {
+  const [position, radius] = [positionOf(courier), offerRadiusMeters(settings)];
+  if (!position || !openPresenceOf(courier, clock.now())) return [];
   const ids = await nearestOfferIds(db, position, radius, venueTypes);
   if (ids.length === 0) return [];
 
@@ -51,12 +53,6 @@ async function nearestOffers(db, position, radius, venueTypes) {
     .map(({ order }) => order);
 }
 
-async function availableOrders({ db, clock, settings }, courier, venueTypes) {
-  const position = positionOf(courier);
-  if (!position || !openPresenceOf(courier, clock.now())) return [];
-  return nearestOffers(db, position, offerRadiusMeters(settings), venueTypes);
-}
-
 export async function listOrders(service, courierId, { scope, position, venueTypes }) {
   const { db } = service;
   const courier = position
@@ -65,7 +61,7 @@ export async function listOrders(service, courierId, { scope, position, venueTyp
   const readOwn = () => selectOrdersInHand(db, courierId).execute();
   const orders = await (scope === 'assigned' ? readOwn() : availableOrders(service, courier, venueTypes));
   if (orders.length === 0) return [];
-  const inHand = (scope === 'assigned' ? orders : await readOwn()).filter((order) => isActive(order.status));
+  const inHand = scope === 'assigned' ? orders : await readOwn();
   const views = await viewOrdersAsCourier(db, orders, courierId);
   return withFigures(service, { position: positionOf(courier), inHand, caller: `list ${courierId}` }, views);
 }

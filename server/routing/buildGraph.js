@@ -1,93 +1,115 @@
+import { range } from 'd3-array';
 import Flatbush from 'flatbush';
 import { findParts } from './connected.js';
-import { STREET_KINDS } from './cycling.js';
-import { bothModes, edgeCm, INWARD, modeOf, MODES, OUTWARD } from './graph.js';
-import { layWays } from './layWays.js';
+import { classifyWay, isClosedBarrier, STREET_KINDS } from './cycling.js';
+import { cmBetween, MODES, toPoint, UNITS_PER_DEGREE } from './graph.js';
 
-const toTyped = (lists) =>
-  Object.fromEntries(Object.entries(lists).map(([name, list]) => [name, Int32Array.from(list)]));
+/** The map's streets, each with its `nodes`. An extract's other nodes, which are most of them, are never held. */
+function readStreets(each) {
+  const [ways, nodes] = [[], new Map()];
+  each('way', ({ tags, nodes: ids }) => {
+    const street = classifyWay(tags);
+    if (!street) return;
+    ways.push({ street, ids });
+    for (const id of ids) nodes.set(id, null);
+  });
+  each('node', ({ id, lat, lon, tags = {} }) => {
+    if (!nodes.has(id)) return;
+    const [y, x] = [lat, lon].map((degrees) => Math.round(degrees * UNITS_PER_DEGREE));
+    nodes.set(id, { y, x, closed: isClosedBarrier(tags), uses: 0, junction: null });
+  });
 
-function cutAtJunctions(ways, nodeOf, nodeCount) {
-  const uses = new Uint32Array(nodeCount);
-  for (const { first, last } of ways) for (let at = first; at <= last; at++) uses[nodeOf[at]]++;
-
-  const edges = { first: [], last: [], from: [], to: [], modes: [], hasDoors: [], point: [] };
-  const junctions = new Int32Array(nodeCount).fill(-1);
-  function junctionAt(at) {
-    if (junctions[nodeOf[at]] < 0) junctions[nodeOf[at]] = edges.point.push(at) - 1;
-    return junctions[nodeOf[at]];
-  }
-
-  for (const { street, first, last } of ways) {
-    for (let start = first, at = first + 1; at <= last; at++) {
-      if (at < last && uses[nodeOf[at]] < 2) continue;
-      edges.first.push(start);
-      edges.last.push(at);
-      edges.from.push(junctionAt(start));
-      edges.to.push(junctionAt(at));
-      edges.modes.push(bothModes(MODES[street.forward], MODES[street.backward]));
-      edges.hasDoors.push(street.hasDoors);
-      start = at;
+  return ways.flatMap(({ street, ids }) => {
+    const pieces = [[]];
+    for (const node of ids.map((id) => nodes.get(id))) {
+      // A cut-out extract's ways name nodes that it lacks.
+      if (!node) pieces.push([]);
+      else if (node.closed) {
+        // Each side of a closed gate gets a node of its own, so that the two don't meet.
+        pieces.at(-1).push({ ...node });
+        pieces.push([{ ...node }]);
+      } else {
+        pieces.at(-1).push(node);
+        node.uses += 1;
+      }
     }
-  }
-  return toTyped(edges);
-}
-
-/** Lists each junction's edges side by side, which is all that a search reads. */
-function listArcs(graph) {
-  const { from, to, modes, point } = graph;
-  const firstArc = new Int32Array(point.length + 1);
-  for (const ends of [from, to]) for (const junction of ends) firstArc[junction + 1]++;
-  for (let junction = 0; junction < point.length; junction++) firstArc[junction + 1] += firstArc[junction];
-
-  const [arcTo, arcEdge, arcCm] = Array.from({ length: 3 }, () => new Int32Array(2 * from.length));
-  const arcModes = new Uint8Array(2 * from.length);
-  const free = firstArc.slice();
-  function add(edge, here, there, bothWays) {
-    const arc = free[here]++;
-    [arcTo[arc], arcEdge[arc], arcCm[arc], arcModes[arc]] = [there, edge, edgeCm(graph, edge), bothWays];
-  }
-  modes.forEach((both, edge) => {
-    add(edge, from[edge], to[edge], both);
-    add(edge, to[edge], from[edge], bothModes(modeOf(both, INWARD), modeOf(both, OUTWARD)));
+    return pieces.filter((piece) => piece.length > 1).map((piece) => ({ ...street, nodes: piece }));
   });
-  return { firstArc, arcTo, arcEdge, arcCm, arcModes };
 }
 
-/** The bytes of a spatial index over runs of points, each from one of `first` to the matching `last`. */
-function indexRuns({ lat, lon }, first, last) {
-  const index = new Flatbush(first.length, 16, Int32Array);
-  first.forEach((start, run) => {
-    const [xs, ys] = [lon, lat].map((all) => all.subarray(start, last[run] + 1));
+/** Lays the streets' points end to end, noting where each street's `first` is, and cuts them into edges. */
+function layOut(streets) {
+  const points = { lat: [], lon: [], along: [] };
+  const arcs = { cm: [], hasDoors: [], arcTo: [], arcEnd: [], arcMode: [], nextArc: [] };
+  const junctions = { xs: [], ys: [], firstArc: [] };
+
+  function junctionAt(node) {
+    if (node.junction !== null) return node.junction;
+    junctions.xs.push(node.x);
+    junctions.ys.push(node.y);
+    return (node.junction = junctions.firstArc.push(-1) - 1);
+  }
+
+  function addArc({ nodes, first }, start, end, mode) {
+    const from = junctionAt(nodes[start]);
+    arcs.arcTo.push(junctionAt(nodes[end]));
+    arcs.arcEnd.push(first + end);
+    arcs.arcMode.push(MODES[mode]);
+    junctions.firstArc[from] = arcs.nextArc.push(junctions.firstArc[from]) - 1;
+  }
+
+  for (const street of streets) {
+    let [start, along, previous] = [0, 0, null];
+    street.first = points.lat.length;
+    street.nodes.forEach(({ y, x, uses }, at, { length }) => {
+      along += previous ? cmBetween(previous, toPoint(y, x)) : 0;
+      previous = toPoint(y, x);
+      points.lat.push(y);
+      points.lon.push(x);
+      points.along.push(along);
+      if (at === 0 || (uses < 2 && at < length - 1)) return;
+      addArc(street, start, at, street.forward);
+      addArc(street, at, start, street.backward);
+      arcs.cm.push(along - points.along[street.first + start]);
+      arcs.hasDoors.push(street.hasDoors);
+      start = at;
+    });
+  }
+  const lists = Object.entries({ ...points, ...arcs, ...junctions });
+  return Object.fromEntries(lists.map(([name, list]) => [name, Int32Array.from(list)]));
+}
+
+/** The bytes of a spatial index over `items`. `endsOf(item)` gives its first and last point. */
+function indexOf({ lat, lon }, items, endsOf) {
+  const index = new Flatbush(items.length, 16, Int32Array);
+  for (const item of items) {
+    const [first, last] = endsOf(item);
+    const [xs, ys] = [lon, lat].map((all) => all.subarray(first, last + 1));
     index.add(Math.min(...xs), Math.min(...ys), Math.max(...xs), Math.max(...ys));
-  });
+  }
   index.finish();
   return new Uint8Array(index.data);
 }
 
-function indexDrawn(graph, ways) {
-  return STREET_KINDS.flatMap((kind) => {
-    const alike = ways.filter(({ street }) => street.kind === kind);
-    const [first, last] = ['first', 'last'].map((end) => Int32Array.from(alike, (way) => way[end]));
-    return alike.length > 0 ? { kind, first, last, index: indexRuns(graph, first, last) } : [];
-  });
-}
-
-/** The graph that graph.js describes, or null if the map has no street to go along. */
+/** The graph that graph.js describes, or null if the map has no street to go along. `each` is readMap's. */
 export function buildGraph(each) {
-  const { points, nodeCount, ways } = layWays(each);
-  const { node, ...shapes } = toTyped(points);
-  const open = ways.filter(({ street }) => street.forward !== 'closed' || street.backward !== 'closed');
-  const { hasDoors, ...edges } = cutAtJunctions(open, node, nodeCount);
-  const graph = { ...shapes, ...edges };
-  Object.assign(graph, listArcs(graph));
+  const streets = readStreets(each);
+  const { hasDoors, ...graph } = layOut(streets);
+  const { arcTo, arcEnd } = graph;
   const part = findParts(graph);
 
   // A trip that began on an islet, or where it could not leave, would have no route.
-  const isJoined = (edge) => part[edges.from[edge]] > 0 && part[edges.from[edge]] === part[edges.to[edge]];
-  const joinable = Int32Array.from(hasDoors.keys()).filter((edge) => hasDoors[edge] && isJoined(edge));
-  if (joinable.length === 0) return null;
-  const [first, last] = [edges.first, edges.last].map((ends) => joinable.map((edge) => ends[edge]));
-  const doors = { edges: joinable, index: indexRuns(graph, first, last) };
-  return { ...graph, part, doors, drawn: indexDrawn(graph, ways) };
+  const isJoined = (arc) => part[arcTo[arc]] > 0 && part[arcTo[arc]] === part[arcTo[arc + 1]];
+  const arcs = Int32Array.from(range(0, arcTo.length, 2).filter((arc) => hasDoors[arc / 2] && isJoined(arc)));
+  if (arcs.length === 0) return null;
+  const doors = { arcs, index: indexOf(graph, arcs, (arc) => [arcEnd[arc + 1], arcEnd[arc]]) };
+
+  const drawn = STREET_KINDS.flatMap((kind) => {
+    const alike = streets.filter((street) => street.kind === kind);
+    const first = Int32Array.from(alike, (street) => street.first);
+    const last = first.map((start, way) => start + alike[way].nodes.length - 1);
+    const endsOf = (way) => [first[way], last[way]];
+    return alike.length > 0 ? { kind, first, last, index: indexOf(graph, range(alike.length), endsOf) } : [];
+  });
+  return { ...graph, part, doors, drawn };
 }

@@ -1,4 +1,4 @@
-import { INWARD, modeOf, MODES, OUTWARD } from './graph.js';
+import { INWARD, MODES, OUTWARD } from './graph.js';
 
 /** A part this large is a town or an island of its own. A smaller one is a yard or a slip of the mapper's. */
 const LEAST_JUNCTIONS = 1000;
@@ -7,8 +7,8 @@ const LEAST_JUNCTIONS = 1000;
  * Numbers the parts of the graph within which every junction can reach every other. Gives each junction's
  * number, or 0 where its part is too small to route in. The largest part always counts.
  */
-export function findParts({ point, firstArc, arcTo, arcModes }) {
-  const part = new Int32Array(point.length);
+export function findParts({ firstArc, nextArc, arcTo, arcMode }) {
+  const part = new Int32Array(firstArc.length);
   const sizes = [0];
 
   /** Renames to `name` all that are called `old` and can be reached from `root`. */
@@ -16,8 +16,8 @@ export function findParts({ point, firstArc, arcTo, arcModes }) {
     const reached = [root];
     part[root] = name;
     for (const junction of reached) {
-      for (let arc = firstArc[junction]; arc < firstArc[junction + 1]; arc++) {
-        if (part[arcTo[arc]] !== old || modeOf(arcModes[arc], direction) === MODES.closed) continue;
+      for (let arc = firstArc[junction]; arc >= 0; arc = nextArc[arc]) {
+        if (part[arcTo[arc]] !== old || arcMode[arc ^ direction] === MODES.closed) continue;
         part[arcTo[arc]] = name;
         reached.push(arcTo[arc]);
       }

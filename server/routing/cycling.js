@@ -60,7 +60,8 @@ export function classifyWay(tags) {
   const [forward, backward] = [modeOn(tags, 'forward'), modeOn(tags, 'backward')];
   const isRoad = kind !== 'path' && tags.highway !== 'service';
   const drawn = tags.area !== 'yes' && (isRoad || forward === 'ride' || backward === 'ride');
-  return { forward, backward, kind: drawn ? kind : null, hasDoors: tags.tunnel !== 'yes' };
+  const hasDoors = tags.tunnel !== 'yes' && (forward !== 'closed' || backward !== 'closed');
+  return { forward, backward, kind: drawn ? kind : null, hasDoors };
 }
 
 /** Whether a node is a barrier that a courier with a bicycle can't pass. */

@@ -1,11 +1,12 @@
-import { openIndex, pointsOf, UNITS_PER_DEGREE } from './graph.js';
+import { range } from 'd3-array';
+import { openIndex, UNITS_PER_DEGREE } from './graph.js';
 
 /** Five decimals are about a metre. */
-const rounded = (degrees) => Math.round(degrees * 1e5) / 1e5;
+const rounded = (units) => Math.round((units / UNITS_PER_DEGREE) * 1e5) / 1e5;
 
 /** Returns `streetsIn(box, mostPoints)`. When not all fit, the bigger and more central streets are kept. */
-export function createDrawing(graph) {
-  const layers = graph.drawn.map((layer) => ({ ...layer, index: openIndex(layer.index) }));
+export function createDrawing({ lat, lon, drawn }) {
+  const layers = drawn.map((layer) => ({ ...layer, index: openIndex(layer.index) }));
 
   return (box, mostPoints) => {
     const [west, south, east, north] = [box.west, box.south, box.east, box.north].map(
@@ -21,7 +22,7 @@ export function createDrawing(graph) {
         .filter((way) => (room -= last[way] - first[way] + 1) >= 0)
         .map((way) => ({
           kind,
-          line: pointsOf(graph, first[way], last[way]).map(({ lat, lon }) => [rounded(lat), rounded(lon)]),
+          line: range(first[way], last[way] + 1).map((at) => [rounded(lat[at]), rounded(lon[at])]),
         }));
     });
   };

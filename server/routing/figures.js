@@ -1,9 +1,19 @@
-import { estimateRideMeters, guestPoint, hasReached, isOver, pairsAmong } from '../../rules/index.js';
+import { merge } from 'd3-array';
+import {
+  estimateRideMeters,
+  guestPoint,
+  hasReached,
+  isActive,
+  isOver,
+  pairsAmong,
+} from '../../rules/index.js';
 
 /** Takes an order's view or its row. */
 const stopsOf = (order) => [order.venue ?? { lat: order.venueLat, lon: order.venueLon }, guestPoint(order)];
 const stopsAhead = (order) => stopsOf(order).slice(hasReached(order.status, 'picked_up') ? 1 : 0);
 
+const toPair = (point) => point && [point.lat, point.lon];
+const rideMetersOf = (ride) => ride && ride.rideMeters;
 const lengthOf = (ride, [from, to]) => ride?.meters ?? Math.round(estimateRideMeters(from, to));
 
 /**
@@ -11,16 +21,12 @@ const lengthOf = (ride, [from, to]) => ride?.meters ?? Math.round(estimateRideMe
  * many orders for one courier, or one order for many couriers, take a few searches. `options` go to `measure`.
  */
 export async function measureFigures({ streets, learned }, asks, options) {
-  // Plain loops, since this runs for every courier near every offer, and flatMap is slow.
-  const allPairs = [];
   const plans = asks.map(({ order, position = null, inHand }) => {
-    const points = [position, ...stopsOf(order)];
-    for (const held of inHand) if (held.id !== order.id) points.push(...stopsAhead(held));
-    const pairs = pairsAmong(points);
-    allPairs.push(...pairs);
-    return { order, position, points, pairs };
+    const others = inHand.filter(({ id, status }) => id !== order.id && isActive(status)).map(stopsAhead);
+    const points = [position].concat(stopsOf(order), ...others);
+    return { order, position, points, pairs: pairsAmong(points) };
   });
-  const all = await streets.measure(allPairs, options);
+  const all = await streets.measure(merge(plans.map(({ pairs }) => pairs)), options);
 
   let next = 0;
   return plans.map(({ order, position, points, pairs }) => {
@@ -31,18 +37,13 @@ export async function measureFigures({ streets, learned }, asks, options) {
       toGuestMeters: lengthOf(toGuest, pairs[0]),
       estimated: !toGuest || Boolean(position && (!toVenue || position.coarse)),
       venueWaitSeconds: learned.waitAt(order.venueId),
-      legs: rides.some(Boolean)
-        ? {
-            points: points.map((point) => point && [point.lat, point.lon]),
-            meters: rides.map((ride) => ride && ride.rideMeters),
-          }
-        : {},
+      legs: rides.some(Boolean) ? { points: points.map(toPair), meters: rides.map(rideMetersOf) } : {},
     };
   });
 }
 
 /**
- * The `views` with their figures, for a courier at `position` whose active orders (views or rows) are `inHand`.
+ * The `views` with their figures, for a courier at `position` with the active ones of `inHand` (views or rows).
  * It waits for the map's thread, so it is never called inside a transaction. Calls that name the same `caller`
  * wait for each other, which is for large ones: a socket message must not wait behind a courier's lists.
  */

@@ -1,34 +1,39 @@
 import Flatbush from 'flatbush';
 import { metersBetween } from '../../rules/index.js';
 
-// The street graph is plain typed arrays. Only junctions are searched; an edge is the stretch between two.
+// The street graph is plain typed arrays. Only junctions are searched, and an edge is the stretch between two.
+// Edge e is two arcs: 2e runs the way that the street was drawn, and 2e + 1 runs back.
 //
 //   lat, lon, along                    for each point: its place, and the centimetres from its way's start
-//   first, last, from, to, modes       for each edge: its end points, its end junctions, and how it is passed
-//   point, part, firstArc              for each junction: its point, its connected part, and its first arc
-//   arcTo, arcEdge, arcCm, arcModes    for each arc: an edge as seen from one of its junctions
-//   doors                              an index of the edges that a trip may start or end on
-//   drawn                              for each kind of street, an index of its ways, with their end points
+//   cm                                 for each edge: its length
+//   arcTo, arcEnd, arcMode, nextArc    for each arc: its last junction and point, its mode, and its next sibling
+//   xs, ys, firstArc, part             for each junction: its place, its first arc out, and its connected part
+//   doors, drawn                       indexes of the edges that a trip may end on, and of the ways of each kind
 
 /** Coordinates are whole ten-millionths of a degree, as in OpenStreetMap. */
 export const UNITS_PER_DEGREE = 1e7;
-
 export const MODES = { closed: 0, ride: 1, push: 2 };
-/** Two modes in one number. Shifting by OUTWARD or INWARD picks one. */
-export const bothModes = (outward, inward) => outward | (inward << 2);
-export const [OUTWARD, INWARD] = [0, 2];
-export const modeOf = (modes, direction) => (modes >> direction) & 3;
+/** `arc ^ direction` is the arc that a courier takes, for a search from their start or from their end. */
+export const [OUTWARD, INWARD] = [0, 1];
 
-export const pointAt = ({ lat, lon }, index) => ({
-  lat: lat[index] / UNITS_PER_DEGREE,
-  lon: lon[index] / UNITS_PER_DEGREE,
-});
-
-/** The points from index `start` to `end`, both included. */
-export const pointsOf = (graph, start, end) =>
-  Array.from({ length: end - start + 1 }, (_, step) => pointAt(graph, start + step));
-
+export const toPoint = (lat, lon) => ({ lat: lat / UNITS_PER_DEGREE, lon: lon / UNITS_PER_DEGREE });
+export const cmBetween = (from, to) => Math.ceil(metersBetween(from, to) * 100);
 export const openIndex = (bytes) => Flatbush.from(bytes.buffer, bytes.byteOffset);
 
-export const cmBetween = (from, to) => Math.ceil(metersBetween(from, to) * 100);
-export const edgeCm = ({ along, first, last }, edge) => along[last[edge]] - along[first[edge]];
+// A cost is one whole number: centimetres of riding in its high bits, and those on foot in its low bits. Sums are
+// exact, so a ride has the same length whichever end its search began from, and whatever else it looked for.
+
+/** Walking with a bicycle is about 5 km/h, to riding's 15. */
+const RIDDEN_PER_PUSHED = 3;
+export const RIDDEN_CM = 2 ** 24;
+const CM_COST_BY_MODE = Float64Array.of(Infinity, RIDDEN_CM, RIDDEN_PER_PUSHED * RIDDEN_CM + 1);
+
+export const costOf = (mode, cm) => (cm === 0 ? 0 : CM_COST_BY_MODE[mode] * cm);
+
+/** A cost as `{meters, rideMeters}`: see rules/distances.js. Null for a ride that the map doesn't cover. */
+export function toRide(cost = Infinity) {
+  if (cost === Infinity) return null;
+  const riding = Math.floor(cost / RIDDEN_CM);
+  const length = riding - (RIDDEN_PER_PUSHED - 1) * (cost - riding * RIDDEN_CM);
+  return { meters: Math.round(length / 100), rideMeters: Math.round(riding / 100) };
+}

@@ -10,24 +10,23 @@ const METERS_PER_UNIT = METERS_PER_DEGREE / UNITS_PER_DEGREE;
 
 /**
  * Returns `joinsOf(point)`: where a trip from or to the point may join the streets, nearest first. Each join has
- * its `edge`, the centimetres `along` that edge, and the `gap` in centimetres from the point.
+ * its edge's first `arc` and `part`, its `x` and `y`, its centimetres `along` the way, and its `gap` from the point.
  */
-export function createJoiner({ lat, lon, along, first, last, from, part, doors }) {
+export function createJoiner({ lat, lon, along, arcEnd, arcTo, part, doors }) {
   const index = openIndex(doors.index);
 
-  function nearestOn(edge, x, y, scale) {
-    let [least, at] = [Infinity, 0];
-    for (let point = first[edge]; point < last[edge]; point++) {
+  function nearestOn(arc, x, y, scale) {
+    let [least, at, share] = [Infinity, 0, 0];
+    for (let point = arcEnd[arc + 1]; point < arcEnd[arc]; point++) {
       const [east, north] = [(x - lon[point]) * scale, y - lat[point]];
       const [dx, dy] = [(lon[point + 1] - lon[point]) * scale, lat[point + 1] - lat[point]];
-      const share = Math.max(0, Math.min(1, (east * dx + north * dy) / (dx * dx + dy * dy) || 0));
-      const squared = (east - share * dx) ** 2 + (north - share * dy) ** 2;
-      if (squared >= least) continue;
-      least = squared;
-      at = along[point] + share * (along[point + 1] - along[point]);
+      const foot = Math.max(0, Math.min(1, (east * dx + north * dy) / (dx * dx + dy * dy) || 0));
+      const squared = (east - foot * dx) ** 2 + (north - foot * dy) ** 2;
+      if (squared < least) [least, at, share] = [squared, point, foot];
     }
+    const there = (values) => Math.round(values[at] + share * (values[at + 1] - values[at]));
     const gap = Math.round(Math.sqrt(least) * METERS_PER_UNIT * 100);
-    return { edge, along: Math.round(at - along[first[edge]]), gap };
+    return { arc, part: part[arcTo[arc]], x: there(lon), y: there(lat), along: there(along), gap };
   }
 
   return (point) => {
@@ -36,14 +35,12 @@ export function createJoiner({ lat, lon, along, first, last, from, part, doors }
       const reach = (meters + SLACK_METERS) / METERS_PER_UNIT;
       const joins = index
         .search(x - reach / scale, y - reach, x + reach / scale, y + reach)
-        .map((item) => nearestOn(doors.edges[item], x, y, scale))
+        .map((item) => nearestOn(doors.arcs[item], x, y, scale))
         .sort((a, b) => a.gap - b.gap);
       const [nearest] = joins;
       if (!(nearest?.gap <= meters * 100)) continue;
-      return joins
-        .filter(({ gap }) => gap <= nearest.gap + SLACK_METERS * 100)
-        .filter(({ edge }) => part[from[edge]] === part[from[nearest.edge]])
-        .slice(0, MOST_JOINS);
+      const isClose = (join) => join.gap <= nearest.gap + SLACK_METERS * 100 && join.part === nearest.part;
+      return joins.filter(isClose).slice(0, MOST_JOINS);
     }
     return [];
   };

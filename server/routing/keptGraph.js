@@ -12,7 +12,7 @@ import { OUT_OF_MEMORY, readMapBytes, tooLarge } from './readMap.js';
 
 const source = (name) => fileURLToPath(new URL(`${name}.js`, import.meta.url));
 /** The code that decides what a stored graph holds. A change to any of it builds the graph again. */
-const FORMAT = ['cycling', 'layWays', 'buildGraph', 'connected', 'graph', 'graphFile'].map(source);
+const FORMAT = ['cycling', 'buildGraph', 'connected', 'graph', 'graphFile'].map(source);
 const REFUSED = 2;
 
 function fingerprintOf(mapFile) {
@@ -23,10 +23,8 @@ function fingerprintOf(mapFile) {
 
 /** Gives the graph, or null if the builder has saved it as `file`. */
 async function build(mapFile, fingerprint, file = '') {
-  const [args, options] = [
-    [source('builder'), mapFile, fingerprint, file],
-    { encoding: 'buffer', maxBuffer: Infinity },
-  ];
+  const args = [source('builder'), mapFile, fingerprint, file];
+  const options = { encoding: 'buffer', maxBuffer: Infinity };
   try {
     return decodeGraph((await promisify(execFile)(process.execPath, args, options)).stdout, fingerprint);
   } catch (error) {
@@ -48,6 +46,6 @@ export async function loadGraph({ mapFile, folder }, warn) {
   if (kept) return kept;
   const unsaved = await build(mapFile, fingerprint, file);
   if (unsaved) warn(`Can't write ${file}, so the street graph will be built again at the next start`);
-  // A server with another map may have replaced the file already.
+  // Another server may be writing the file just now.
   return unsaved ?? (await readKept()) ?? build(mapFile, fingerprint);
 }

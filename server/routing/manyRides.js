@@ -3,22 +3,20 @@ import { INWARD, OUTWARD } from './graph.js';
 import { createRideCache } from './rideCache.js';
 
 /**
- * Returns `plan({coordinates, pairs})`, for rides between pairs of points: `coordinates` has each point's
- * latitude and longitude, and `pairs` each ride's two indexes. It gives the `costs` that are already known, and
- * the `searches` to call for the rest. A ride is searched from the end that it shares with more others.
+ * Returns `plan(ends)`, where `ends` has each ride's start and then its end. It gives the `costs` that are already
+ * known, and the `searches` to call for the rest. A ride is searched from the end that it shares with more others.
  */
 export function createPlanner({ placeAt, areJoined, findWays }) {
-  const known = createRideCache();
+  const remembered = createRideCache();
 
-  return ({ coordinates, pairs }) => {
-    const places = Array.from({ length: coordinates.length / 2 }, (_, index) =>
-      placeAt(coordinates[2 * index], coordinates[2 * index + 1]),
-    );
-    const costs = new Float64Array(pairs.length / 2);
+  return (ends) => {
+    // The points are this thread's own copies, and most of them come many times.
+    const places = ends.map((point) => (point.place ??= placeAt(point)));
+    const costs = new Float64Array(ends.length / 2);
     const missing = [];
     for (let index = 0; index < costs.length; index++) {
-      const [from, to] = [places[pairs[2 * index]], places[pairs[2 * index + 1]]];
-      const cost = areJoined(from, to) ? known.get(from.id, to.id) : Infinity;
+      const [from, to] = [places[2 * index], places[2 * index + 1]];
+      const cost = areJoined(from, to) ? remembered(from.id, to.id) : Infinity;
       if (cost === undefined) missing.push({ from, to, index });
       else costs[index] = cost;
     }
@@ -27,8 +25,7 @@ export function createPlanner({ placeAt, areJoined, findWays }) {
       const others = rides.map(({ from, to }) => (direction === OUTWARD ? to : from));
       findWays(hub, others, direction).forEach(({ cost }, at) => {
         const { from, to, index } = rides[at];
-        known.set(from.id, to.id, cost);
-        costs[index] = cost;
+        costs[index] = remembered(from.id, to.id, cost);
       });
     }
 

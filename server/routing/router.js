@@ -1,47 +1,41 @@
+import { range } from 'd3-array';
 import { LruMap } from 'toad-cache';
-import { costOf, walking } from './costs.js';
-import { cmBetween, edgeCm, INWARD, modeOf, OUTWARD } from './graph.js';
+import { cmBetween, costOf, MODES, OUTWARD, toPoint } from './graph.js';
 import { createJoiner } from './joins.js';
-import { traceLine } from './line.js';
 import { createSearch } from './search.js';
 
 const PLACES_KEPT = 10_000;
 
-const opposite = (direction) => (direction === OUTWARD ? INWARD : OUTWARD);
+const walking = (cm) => costOf(MODES.push, cm);
 
 /** Finds the quickest ways between places, which `placeAt` makes from points. */
 export function createRouter(graph) {
-  const { from, to, modes, part } = graph;
+  const { arcTo, arcEnd, arcMode, along } = graph;
   const joinsOf = createJoiner(graph);
   const search = createSearch(graph);
   const places = new LruMap(PLACES_KEPT);
   let placeCount = 0;
 
-  function placeAt(lat, lon) {
+  function placeAt({ lat, lon }) {
     const key = `${lat},${lon}`;
-    let place = places.get(key);
-    if (!place) {
-      const joins = joinsOf({ lat, lon });
-      place = { id: ++placeCount, lat, lon, joins, part: joins.length > 0 && part[from[joins[0].edge]] };
-      places.set(key, place);
-    }
-    return place;
+    if (!places.get(key)) places.set(key, { id: ++placeCount, lat, lon, joins: joinsOf({ lat, lon }) });
+    return places.get(key);
   }
 
-  /** The cost of going between two spots on one edge, from `start` to `end` or, if INWARD, the other way. */
-  const costAlong = (edge, start, end, direction) =>
-    costOf(modeOf(modes[edge], end > start ? direction : opposite(direction)), Math.abs(end - start));
+  const areJoined = (start, end) => start.joins.length > 0 && start.joins[0].part === end.joins[0]?.part;
+
+  /** The cost of going from a join to another spot on its edge or, if INWARD, the other way. */
+  const costAlong = (join, end, direction) =>
+    costOf(arcMode[(end > join.along ? join.arc : join.arc + 1) ^ direction], Math.abs(end - join.along));
 
   /** The junctions by which a place is left or, if INWARD, entered. */
   function gatesOf({ joins }, direction) {
     const gates = [];
-    function add(join, junction, along) {
-      const cost = walking(join.gap) + costAlong(join.edge, join.along, along, direction);
-      if (cost < Infinity) gates.push({ join, junction, along, cost });
-    }
     for (const join of joins) {
-      add(join, from[join.edge], 0);
-      add(join, to[join.edge], edgeCm(graph, join.edge));
+      for (let arc = join.arc; arc <= join.arc + 1; arc++) {
+        const cost = walking(join.gap) + costAlong(join, along[arcEnd[arc]], direction);
+        if (cost < Infinity) gates.push({ join, arc, junction: arcTo[arc], cost });
+      }
     }
     return gates;
   }
@@ -53,8 +47,8 @@ export function createRouter(graph) {
     let best = { cost: Infinity };
     for (const start of hub.joins) {
       for (const end of other.joins) {
-        if (start.edge !== end.edge) continue;
-        const cost = walking(start.gap + end.gap) + costAlong(start.edge, start.along, end.along, direction);
+        if (start.arc !== end.arc) continue;
+        const cost = walking(start.gap + end.gap) + costAlong(start, end.along, direction);
         if (cost < best.cost) best = { cost, start, end };
       }
     }
@@ -63,30 +57,44 @@ export function createRouter(graph) {
 
   /** In one search, the best way from `hub` to each of the `others` or, if INWARD, from each of them. */
   function findWays(hub, others, direction) {
-    const gates = others.map((other) => gatesOf(other, opposite(direction)));
-    const targets = [];
-    for (const each of gates) for (const { junction } of each) targets.push(junction);
-    search.run(gatesOf(hub, direction), targets, direction);
-    return others.map((other, index) =>
-      gates[index].reduce(
-        (best, gate) => {
-          const cost = search.costs[gate.junction] + gate.cost;
-          return cost < best.cost ? { cost, gate } : best;
-        },
-        nearWay(hub, other, direction),
-      ),
-    );
+    const gates = others.map((other) => gatesOf(other, direction ^ 1));
+    search.run(gatesOf(hub, direction), gates, direction);
+    function better(best, gate) {
+      const cost = search.costs[gate.junction] + gate.cost;
+      return cost < best.cost ? { cost, gate } : best;
+    }
+    return others.map((other, index) => gates[index].reduce(better, nearWay(hub, other, direction)));
   }
 
-  const areJoined = (start, end) => Boolean(start.part) && start.part === end.part;
+  /** The points that lie on an arc's edge, past `start` and up to `end`, as the edge is walked that way. */
+  function pointsOn(arc, start, end) {
+    const points = range(arcEnd[arc | 1], arcEnd[arc & ~1] + 1)
+      .filter((at) => along[at] !== start && (along[at] - start) * (along[at] - end) <= 0)
+      .map((at) => toPoint(graph.lat[at], graph.lon[at]));
+    return start < end ? points : points.reverse();
+  }
+
+  /** The line of a way that the last search found outwards from `place`. It is traced from its end. */
+  function lineOf({ start, end, gate }, place) {
+    const spot = ({ y, x }) => toPoint(y, x);
+    if (!gate) return start ? [spot(start), ...pointsOn(start.arc, start.along, end.along), spot(end)] : [];
+    const endOf = (arc) => along[arcEnd[arc]];
+    const stretches = [[spot(gate.join)], pointsOn(gate.arc, endOf(gate.arc), gate.join.along)];
+    let { junction } = gate;
+    for (let arc; (arc = search.arrivals[junction]) >= 0; junction = arcTo[arc ^ 1]) {
+      stretches.push(pointsOn(arc, endOf(arc ^ 1), endOf(arc)));
+    }
+    const isTaken = (each) => each.junction === junction && each.cost === search.costs[junction];
+    const { join, arc } = gatesOf(place, OUTWARD).find(isTaken);
+    return [spot(join), ...pointsOn(arc, join.along, endOf(arc)), ...stretches.reverse().flat()];
+  }
 
   /** `{cost, line}` between two points, or null where the map doesn't cover the ride. */
-  function findRoute(...ends) {
-    const [start, end] = ends.map(({ lat, lon }) => placeAt(lat, lon));
+  function findRoute(from, to) {
+    const [start, end] = [placeAt(from), placeAt(to)];
     if (!areJoined(start, end)) return null;
     const [way] = findWays(start, [end], OUTWARD);
-    const line = traceLine(graph, search, way, gatesOf(start, OUTWARD));
-    return { cost: way.cost, line: [ends[0], ...line, ends[1]] };
+    return { cost: way.cost, line: [from, ...lineOf(way, start), to] };
   }
 
   return { placeAt, areJoined, findWays, findRoute };

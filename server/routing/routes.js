@@ -1,11 +1,11 @@
 import { z } from 'zod';
 import { estimateRideMeters, rideSeconds } from '../../rules/index.js';
-import { rateLimited } from '../common/errors.js';
 import { LIMITS } from '../common/limits.js';
 import { MINUTE } from '../common/time.js';
 import { commaSeparated, lat, lon } from '../http/fields.js';
-import { operation } from '../http/operation.js';
 import { record } from '../http/records.js';
+import { route } from '../http/route.js';
+import { STREET_KINDS } from './cycling.js';
 
 const point = commaSeparated({ lat, lon });
 const bbox = commaSeparated({ south: lat, west: lon, north: lat, east: lon }).refine(
@@ -21,7 +21,7 @@ const Route = record('Route', {
 });
 
 const Street = record('Street', {
-  kind: z.enum(['major', 'minor', 'path']),
+  kind: z.enum(STREET_KINDS),
   line: z.array(z.array(z.number()).length(2)),
 });
 
@@ -31,41 +31,31 @@ const askedBy = ({ session, socket }) => ({
   isAbandoned: () => socket.destroyed,
 });
 
-async function findRoute({ streets, learned, locate }, request) {
-  const [from, to] = [locate(request.query.from), request.query.to];
-  const route = await streets.findRoute(from, to, askedBy(request));
-  const meters = route?.meters ?? Math.round(estimateRideMeters(from, to));
-  const seconds = rideSeconds(route?.rideMeters ?? meters, learned.paceOf(request.session.courierId));
-  return { meters, seconds, line: route?.line ?? [from, to], estimated: !route };
-}
-
 export async function mapRoutes(app, { service }) {
-  // All couriers share one routing thread.
-  const limiter = app.createRateLimit({
-    max: LIMITS.mapCallsPerMinute,
-    timeWindow: MINUTE,
-    keyGenerator: (request) => request.session.courierId,
-  });
-  app.addHook('preHandler', async (request) => {
-    const { isExceeded, ttlInSeconds } = await limiter(request);
-    if (isExceeded) throw rateLimited(ttlInSeconds);
-  });
-
-  app.get(
-    '/route',
-    operation('A cycling route, or a straight-line estimate outside the map', {
-      querystring: z.object({ from: point, to: point }),
-      reply: Route,
-    }),
-    (request) => findRoute(service, request),
+  const keyGenerator = (request) => request.session.courierId;
+  app.addHook(
+    'preHandler',
+    app.rateLimit({ max: LIMITS.mapCallsPerMinute, timeWindow: MINUTE, keyGenerator }),
   );
 
-  app.get(
-    '/map/streets',
-    operation('The streets in an area, for drawing', {
-      querystring: z.object({ bbox }),
-      reply: z.array(Street),
-    }),
-    (request) => service.streets.streetsIn(request.query.bbox, askedBy(request)),
-  );
+  route(app, 'GET /route', 'A cycling route, or a straight-line estimate outside the map', {
+    querystring: z.object({ from: point, to: point }),
+    reply: Route,
+    async handler(request) {
+      const [from, to] = [service.locate(request.query.from), request.query.to];
+      const found = await service.streets.findRoute(from, to, askedBy(request));
+      const meters = found?.meters ?? Math.round(estimateRideMeters(from, to));
+      const seconds = rideSeconds(
+        found?.rideMeters ?? meters,
+        service.learned.paceOf(request.session.courierId),
+      );
+      return { meters, seconds, line: found?.line ?? [from, to], estimated: !found };
+    },
+  });
+
+  route(app, 'GET /map/streets', 'The streets in an area, for drawing', {
+    querystring: z.object({ bbox }),
+    reply: z.array(Street),
+    handler: (request) => service.streets.streetsIn(request.query.bbox, askedBy(request)),
+  });
 }

@@ -1,21 +1,19 @@
-import { extent, max } from 'd3-array';
+import { extent, max, merge } from 'd3-array';
 import FlatQueue from 'flatqueue';
 import { longitudeScale, METERS_PER_DEGREE } from '../common/geo.js';
-import { CM_COSTS, RIDDEN_CM } from './costs.js';
-import { modeOf, MODES, UNITS_PER_DEGREE } from './graph.js';
+import { costOf, MODES, RIDDEN_CM, UNITS_PER_DEGREE } from './graph.js';
 
 /** Just under the least that a unit of latitude can cost, so that the search never overrates what is left. */
 const UNIT_COST = ((0.999 * METERS_PER_DEGREE * 100) / UNITS_PER_DEGREE) * RIDDEN_CM;
 
 /** A* over the junctions, towards a box of targets. What a search finds holds until the next one. */
-export function createSearch({ lat, lon, point, firstArc, arcTo, arcCm, arcModes }) {
-  const [xs, ys] = [lon, lat].map((all) => point.map((at) => all[at]));
+export function createSearch({ xs, ys, firstArc, nextArc, arcTo, arcMode, cm }) {
   const scale = longitudeScale({ lat: max(ys, Math.abs) / UNITS_PER_DEGREE });
-  const costs = new Float64Array(point.length);
+  const costs = new Float64Array(xs.length);
   /** The arc by which each junction was reached, or -1 where the search began. */
-  const arrivals = new Int32Array(point.length);
+  const arrivals = new Int32Array(xs.length);
   // Marks hold the number of the search that set them, so nothing is cleared between searches.
-  const [seen, settled, wanted] = Array.from({ length: 3 }, () => new Uint32Array(point.length));
+  const [seen, settled, wanted] = Array.from({ length: 3 }, () => new Uint32Array(xs.length));
   // Each arc is followed at most once. The rest is room for where a search starts.
   const queue = new FlatQueue(arcTo.length + 1000);
   let mark = 0;
@@ -31,11 +29,15 @@ export function createSearch({ lat, lon, point, firstArc, arcTo, arcCm, arcModes
     queue.push(junction, cost + Math.sqrt(dx * dx + dy * dy) * UNIT_COST);
   }
 
-  /** Finds the cost from `starts` of `{junction, cost}` to all the `targets`, or from them if INWARD. */
+  /** Finds the cost from the gates in `starts` to all those in the lists of `targets`, or from them if INWARD. */
   function run(starts, targets, direction) {
     mark += 1;
     queue.clear();
-    const distinct = targets.filter((junction) => wanted[junction] !== mark && (wanted[junction] = mark));
+    const distinct = [];
+    for (const { junction } of merge(targets)) {
+      if (wanted[junction] !== mark) distinct.push(junction);
+      wanted[junction] = mark;
+    }
     [west, east] = extent(distinct, (junction) => xs[junction]);
     [south, north] = extent(distinct, (junction) => ys[junction]);
     for (const { junction, cost } of starts) reach(junction, cost, -1);
@@ -46,9 +48,9 @@ export function createSearch({ lat, lon, point, firstArc, arcTo, arcCm, arcModes
       settled[junction] = mark;
       if (wanted[junction] === mark) left -= 1;
       const cost = costs[junction];
-      for (let arc = firstArc[junction], end = firstArc[junction + 1]; arc < end; arc++) {
-        const mode = modeOf(arcModes[arc], direction);
-        if (mode !== MODES.closed) reach(arcTo[arc], cost + CM_COSTS[mode] * arcCm[arc], arc);
+      for (let arc = firstArc[junction]; arc >= 0; arc = nextArc[arc]) {
+        const mode = arcMode[arc ^ direction];
+        if (mode !== MODES.closed) reach(arcTo[arc], cost + costOf(mode, cm[arc >> 1]), arc);
       }
     }
   }

@@ -1,35 +1,20 @@
+import { merge } from 'd3-array';
 import { Piscina } from 'piscina';
 import { SetupError } from '../common/errors.js';
 import { createTurns } from '../common/turns.js';
 import { IN_MEMORY } from '../db/sqlite.js';
-import { toRide } from './costs.js';
+import { toRide } from './graph.js';
 
-const CREDIT = '© OpenStreetMap contributors';
-
-const unmeasured = (pairs) => pairs.map(() => null);
-
-const NO_MAP = {
-  credit: null,
-  findRoute: async () => null,
-  measure: async (pairs) => unmeasured(pairs),
-  streetsIn: async () => [],
-  close: async () => {},
+const THREAD = {
+  filename: new URL('worker.js', import.meta.url).href,
+  minThreads: 1,
+  maxThreads: 1,
+  concurrentTasksPerWorker: Number.MAX_SAFE_INTEGER,
+  atomics: 'disabled',
+  recordTiming: false,
+  // The graph is outside the heap. A low limit makes V8 collect garbage before it has piled up.
+  resourceLimits: { maxYoungGenerationSizeMb: 4, maxOldGenerationSizeMb: 512 },
 };
-
-/** Pairs of points as two typed arrays, which cross to a thread far faster than objects. */
-function pack(pairs) {
-  const indexes = new Map();
-  const coordinates = [];
-  const packed = new Uint32Array(2 * pairs.length);
-  let next = 0;
-  for (const pair of pairs) {
-    for (const point of pair) {
-      if (!indexes.has(point)) indexes.set(point, coordinates.push(point.lat, point.lon) / 2 - 1);
-      packed[next++] = indexes.get(point);
-    }
-  }
-  return { coordinates: Float64Array.from(coordinates), pairs: packed };
-}
 
 /**
  * The street map, on its own thread: a search across a large city would hold up every other request. Resolves
@@ -39,37 +24,33 @@ function pack(pairs) {
  * turn, so that nobody's searches starve anyone else's.
  */
 export async function openStreets({ mapFile, dataDir }, elements, log) {
-  if (!elements && !mapFile) return NO_MAP;
-  const thread = new Piscina({
-    filename: new URL('worker.js', import.meta.url).href,
-    workerData: { elements, mapFile, folder: dataDir === IN_MEMORY ? undefined : dataDir },
-    minThreads: 1,
-    maxThreads: 1,
-    concurrentTasksPerWorker: Number.MAX_SAFE_INTEGER,
-    atomics: 'disabled',
-    recordTiming: false,
-    // The graph is outside the heap. A low limit makes V8 collect garbage before it has piled up.
-    resourceLimits: { maxYoungGenerationSizeMb: 4, maxOldGenerationSizeMb: 512 },
-  });
+  const workerData = { elements, mapFile, folder: dataDir === IN_MEMORY ? undefined : dataDir };
+  let thread = (elements || mapFile) && new Piscina({ ...THREAD, workerData });
   const inTurn = createTurns();
-  let closed = false;
+
+  /** With no map, or once it is closed, every task gives null. */
   function run(name, task, { caller, isAbandoned } = {}) {
-    // A task after the close would start a new thread.
-    const send = async () => (closed || isAbandoned?.() ? null : thread.run(task, { name }));
+    const send = async () => (thread && !isAbandoned?.() ? thread.run(task, { name }) : null);
     return caller ? inTurn(caller, send) : send();
   }
 
-  try {
-    const { problem, warning } = await run('status');
-    if (problem) throw new SetupError(problem);
-    if (warning) log?.warn(warning);
-  } catch (error) {
-    await thread.destroy();
-    throw error;
+  async function close() {
+    const closing = thread?.destroy();
+    thread = undefined;
+    await closing;
+  }
+
+  const { problem, warning } = (await run('status')) ?? {};
+  if (warning) log?.warn(warning);
+  if (problem) {
+    await close();
+    throw new SetupError(problem);
   }
 
   return {
-    credit: elements ? null : CREDIT,
+    credit: mapFile && !elements ? '© OpenStreetMap contributors' : null,
+    close,
+    streetsIn: async (box, options) => (await run('streetsIn', box, options)) ?? [],
 
     /** `{meters, rideMeters, line}`, or null where the map doesn't cover the ride. */
     async findRoute(from, to, options) {
@@ -81,22 +62,11 @@ export async function openStreets({ mapFile, dataDir }, elements, log) {
      * `{meters, rideMeters}` or null for each `[from, to]`. An `urgent` call needn't wait for other callers. It
      * never fails: an order that has been taken must be answered, if only with figures marked as estimates.
      */
-    async measure(pairs, { urgent, ...options } = {}) {
-      if (pairs.length === 0) return [];
-      try {
-        const costs = await run('measure', { ...pack(pairs), urgent }, options);
-        return pairs.map((pair, index) => toRide(costs[index]));
-      } catch (err) {
-        if (!closed) log?.error({ err }, 'rides could not be measured');
-        return unmeasured(pairs);
-      }
-    },
-
-    streetsIn: async (box, options) => (await run('streetsIn', box, options)) ?? [],
-
-    close() {
-      closed = true;
-      return thread.destroy();
+    async measure(pairs, options = {}) {
+      const costs = await run(options.urgent ? 'measureUrgently' : 'measure', merge(pairs), options).catch(
+        (err) => thread && log?.error({ err }, 'rides could not be measured'),
+      );
+      return pairs.map((pair, index) => toRide(costs?.[index]));
     },
   };
 }

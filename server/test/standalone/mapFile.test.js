@@ -23,9 +23,9 @@ test('the built graph is kept, and built again when the map changes or the copy 
   const settings = { mapFile: writeMapFile(), dataDir: temporaryFolder() };
   const kept = join(settings.dataDir, 'streets.graph');
   assert.equal(await metersAcross(settings), 800);
-  const { ino } = statSync(kept);
+  const { mtimeMs } = statSync(kept);
   assert.equal(await metersAcross(settings), 800);
-  assert.equal(statSync(kept).ino, ino);
+  assert.equal(statSync(kept).mtimeMs, mtimeMs);
 
   writeFileSync(settings.mapFile, encodeOsmPbf({ ...SMALL_MAP, ways: [street([1, 3])] }));
   assert.equal(await metersAcross(settings), 566);

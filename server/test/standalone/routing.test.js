@@ -1,6 +1,12 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { boundsOf, estimateRideMeters, metersBetween, rideSeconds } from '../../../rules/index.js';
+import {
+  boundsOf,
+  estimateRideMeters,
+  metersBetween,
+  pairsAmong,
+  rideSeconds,
+} from '../../../rules/index.js';
 import { offset } from '../../common/geo.js';
 import { LIMITS } from '../../common/limits.js';
 import { buildGraph } from '../../routing/buildGraph.js';
@@ -139,13 +145,11 @@ test('no route between junctions is slower than the quickest that an exhaustive 
 test('one offer takes four searches, however many couriers with orders in hand are near', () => {
   const plan = createPlanner(createRouter(graphOf(CITY)));
   const points = scatter(402, 1300, 4);
-  const [venue, guest] = [0, 1];
-  const pairs = [venue, guest];
-  for (let courier = 2; courier < points.length; courier += 2) {
-    const stop = courier + 1;
-    pairs.push(courier, venue, courier, guest, stop, venue, venue, stop, stop, guest, guest, stop);
-  }
-  const { searches } = plan({ coordinates: points.flatMap(({ lat, lon }) => [lat, lon]), pairs });
+  const [venue, guest] = points.splice(0, 2);
+  const pairs = points
+    .slice(0, 200)
+    .flatMap((courier, index) => pairsAmong([courier, venue, guest, points[200 + index]]));
+  const { searches } = plan(pairs.flat());
   assert.equal(searches.length, 4);
 });
 
