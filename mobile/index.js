@@ -3,7 +3,7 @@ import { App } from './App';
 import { services } from './services';
 import { runInBackground } from './services/backgroundTask';
 import { createStore } from './store/createStore';
-import { standBy } from './store/live/standBy';
+import { standBy } from './store/live/goLive';
 import { replayInBackground } from './store/session/signIn';
 
 const store = createStore(services);

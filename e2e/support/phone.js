@@ -37,6 +37,8 @@ export async function openPhone(browser, server, { prepare, ...options } = {}) {
   const crashes = [];
   page.on('pageerror', (error) => crashes.push(error.stack || error.message));
   await page.addInitScript(noteFixes);
+  // A chime that is still loading when a test cuts the network would count as a crash.
+  await page.addInitScript(() => (HTMLMediaElement.prototype.play = async () => {}));
   await prepare?.(page);
   await page.goto(server.url);
   return { ...movesOn(page), context, crashes };

@@ -1,7 +1,4 @@
-import { device } from './device.js';
-
 export const en = {
-  ...device.en,
   appName: 'Courier',
   common: {
     back: 'Back',
@@ -291,6 +288,33 @@ export const en = {
       report_closed: 'The order had already been delivered.',
       not_found: 'The report or its order is no longer there.',
       invalid: 'The server could not store it. Tell dispatch yourself.',
+    },
+  },
+  notification: {
+    offered: 'A new order is available at %{venue}',
+    assigned: 'Order %{code} is assigned to you',
+    corrected: 'Dispatch changed order %{code}',
+    cancelled: 'Order %{code} was cancelled by dispatch',
+    deadline: 'Order %{code} is due at %{time}',
+    blocked: 'New orders ring only while the app is open.',
+    silence: 'Turn that sound off too',
+  },
+  channel: { offers: 'Offers', ownOrders: 'My orders' },
+  duty: { title: 'On duty', body: 'Your position finds orders and tells guests when you will arrive.' },
+  tracking: {
+    running: 'On duty, your position is used with the screen off too.',
+    unsupported: 'In a browser, your position is used only while this tab is in view.',
+    denied: {
+      title: 'Location needed',
+      lost: 'Without it you see no offers, and guests can’t follow your progress between steps.',
+    },
+    approximate: {
+      title: 'Precise location needed',
+      lost: 'Distances are only estimates, guests’ times ignore your position, and with the screen off news may come late.',
+    },
+    failed: {
+      title: 'Keep the app open',
+      lost: 'Location can’t run in the background. Check that it is on. With the screen off you hear of no orders, unsent steps wait, and guests get no position.',
     },
   },
   schedule: {

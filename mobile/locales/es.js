@@ -1,7 +1,4 @@
-import { device } from './device.js';
-
 export const es = {
-  ...device.es,
   appName: 'Courier',
   common: {
     back: 'Atrás',
@@ -311,6 +308,36 @@ export const es = {
       report_closed: 'El pedido ya estaba entregado.',
       not_found: 'El aviso o su pedido ya no existe.',
       invalid: 'El servidor no pudo guardarlo. Díselo a la central.',
+    },
+  },
+  notification: {
+    offered: 'Hay un pedido nuevo disponible en %{venue}',
+    assigned: 'Te han asignado el pedido %{code}',
+    corrected: 'La central cambió el pedido %{code}',
+    cancelled: 'La central canceló el pedido %{code}',
+    deadline: 'Hora límite del pedido %{code}: %{time}',
+    blocked: 'Los pedidos nuevos solo suenan con la app abierta.',
+    silence: 'Quitar también ese sonido',
+  },
+  channel: { offers: 'Ofertas', ownOrders: 'Mis pedidos' },
+  duty: {
+    title: 'En servicio',
+    body: 'Tu posición sirve para encontrar pedidos y avisar a los clientes de cuándo llegas.',
+  },
+  tracking: {
+    running: 'En servicio, tu posición se usa también con la pantalla apagada.',
+    unsupported: 'En un navegador, tu posición solo se usa mientras esta pestaña está a la vista.',
+    denied: {
+      title: 'Se necesita la ubicación',
+      lost: 'Sin ella no ves ofertas y los clientes no pueden seguir tu avance entre pasos.',
+    },
+    approximate: {
+      title: 'Se necesita la ubicación precisa',
+      lost: 'Las distancias son solo estimaciones, las horas de los clientes no cuentan con tu posición y, con la pantalla apagada, los avisos pueden llegar tarde.',
+    },
+    failed: {
+      title: 'Mantén la app abierta',
+      lost: 'La ubicación no puede funcionar en segundo plano. Comprueba que está activada. Con la pantalla apagada no te enteras de los pedidos, los pasos sin enviar esperan y los clientes no reciben tu posición.',
     },
   },
   schedule: {

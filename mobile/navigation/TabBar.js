@@ -1,7 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { Icon } from '../components/common/Icon';
-import { BAR_GROWTH, Text } from '../components/common/Text';
-import { Touchable } from '../components/common/Touchable';
+import { BAR_GROWTH, Icon, Text, Touchable } from '../components/common';
 import { colors, layout } from '../constants/theme';
 import { useTexts } from '../hooks/common/useTexts';
 

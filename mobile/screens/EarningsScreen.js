@@ -1,10 +1,6 @@
-import { Card } from '../components/common/Card';
-import { HistoryPage } from '../components/common/HistoryPage';
-import { Pager } from '../components/common/Pager';
-import { Screen } from '../components/common/Screen';
-import { StateMessage } from '../components/common/StateMessage';
-import { TitleBar } from '../components/common/TitleBar';
+import { Card, HistoryPage, Pager, StateMessage, TitleBar } from '../components/common';
 import { DayTotals, WeekTotals } from '../components/earnings/Totals';
+import { Screen } from '../components/Screen';
 import { useTexts } from '../hooks/common/useTexts';
 import { useEarnings } from '../hooks/history/useEarnings';
 

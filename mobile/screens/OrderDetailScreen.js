@@ -1,11 +1,10 @@
 import { isOver } from '@courier-delivery/rules';
-import { BackBar } from '../components/common/BackBar';
-import { Screen } from '../components/common/Screen';
-import { StateMessage } from '../components/common/StateMessage';
+import { BackBar, StateMessage } from '../components/common';
 import { NextAction } from '../components/delivery/NextAction';
 import { OrderEnding } from '../components/delivery/OrderEnding';
 import { OrderSheet } from '../components/delivery/OrderSheet';
 import { ReportProblemButton } from '../components/reports/ReportProblemButton';
+import { Screen } from '../components/Screen';
 import { useTexts } from '../hooks/common/useTexts';
 import { useOpenOrder } from '../hooks/delivery/useOrder';
 

@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { Screen } from '../components/common/Screen';
 import { AvailableList } from '../components/offers/AvailableList';
 import { HeldOrderList } from '../components/orders/HeldOrderList';
 import { OrdersHeader } from '../components/orders/OrdersHeader';
+import { Screen } from '../components/Screen';
 import { useOrderCounts } from '../hooks/orders/useOrders';
 
 export function OrdersScreen({ navigation, route }) {

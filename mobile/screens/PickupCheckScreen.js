@@ -1,9 +1,9 @@
-import { BackBar } from '../components/common/BackBar';
-import { Screen } from '../components/common/Screen';
+import { BackBar } from '../components/common';
 import { PickedUpButton } from '../components/delivery/NextAction';
 import { PickupList } from '../components/delivery/PickupList';
 import { ProgressStrip } from '../components/delivery/ProgressCard';
 import { ReportProblemButton } from '../components/reports/ReportProblemButton';
+import { Screen } from '../components/Screen';
 import { useTexts } from '../hooks/common/useTexts';
 import { useLeaveCheck } from '../hooks/delivery/useLeadOn';
 import { useOrder } from '../hooks/delivery/useOrder';

@@ -1,12 +1,10 @@
 import { canChangeReports } from '@courier-delivery/rules';
 import { useRef } from 'react';
-import { BackBar } from '../components/common/BackBar';
-import { Button } from '../components/common/Button';
-import { Page } from '../components/common/Page';
-import { Screen } from '../components/common/Screen';
+import { BackBar, Button, Page } from '../components/common';
 import { CallButton } from '../components/delivery/CallButton';
 import { ReportCard } from '../components/reports/ReportCard';
 import { ReportForm } from '../components/reports/ReportForm';
+import { Screen } from '../components/Screen';
 import { useTexts } from '../hooks/common/useTexts';
 import { useOpenOrder } from '../hooks/delivery/useOrder';
 import { useReportForm } from '../hooks/reports/useReportForm';

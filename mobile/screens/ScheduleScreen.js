@@ -1,10 +1,7 @@
-import { Banner } from '../components/common/Banner';
-import { HistoryPage } from '../components/common/HistoryPage';
-import { Screen } from '../components/common/Screen';
-import { StateMessage } from '../components/common/StateMessage';
-import { TitleBar } from '../components/common/TitleBar';
+import { Banner, HistoryPage, StateMessage, TitleBar } from '../components/common';
 import { DayCard } from '../components/schedule/DayCard';
 import { MonthCalendar } from '../components/schedule/MonthCalendar';
+import { Screen } from '../components/Screen';
 import { useTexts } from '../hooks/common/useTexts';
 import { useSchedule } from '../hooks/history/useSchedule';
 

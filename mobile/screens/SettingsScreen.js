@@ -1,7 +1,5 @@
-import { Button } from '../components/common/Button';
-import { Page } from '../components/common/Page';
-import { Screen } from '../components/common/Screen';
-import { TitleBar } from '../components/common/TitleBar';
+import { Button, Page, TitleBar } from '../components/common';
+import { Screen } from '../components/Screen';
 import { LanguageCard } from '../components/settings/LanguageCard';
 import { NotificationsCard } from '../components/settings/NotificationsCard';
 import { PresenceCard } from '../components/settings/PresenceCard';

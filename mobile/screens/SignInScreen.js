@@ -1,11 +1,10 @@
 import { Image, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import logo from '../assets/logo.png';
-import { Page } from '../components/common/Page';
-import { Text } from '../components/common/Text';
+import { Heading, Hint, Page } from '../components/common';
 import { SignInForm } from '../components/signIn/SignInForm';
 import { SignInLinks } from '../components/signIn/SignInLinks';
-import { colors, layout, radii } from '../constants/theme';
+import { layout, radii } from '../constants/theme';
 import { useTexts } from '../hooks/common/useTexts';
 
 export function SignInScreen() {
@@ -16,12 +15,8 @@ export function SignInScreen() {
         <Page style={styles.page}>
           <Image aria-hidden source={logo} style={styles.logo} />
           <View>
-            <Text role="heading" variant="title">
-              {t('signIn.title')}
-            </Text>
-            <Text variant="small" color={colors.mutedOnGrey}>
-              {t('signIn.subtitle')}
-            </Text>
+            <Heading variant="title">{t('signIn.title')}</Heading>
+            <Hint onGrey>{t('signIn.subtitle')}</Hint>
           </View>
           <SignInForm />
           <SignInLinks />

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { layout } from '../../constants/theme';
 import { useTexts } from '../../hooks/common/useTexts';
 import { IconButton } from './IconButton';
-import { Text } from './Text';
+import { Heading } from './Text';
 
 /** The header of a screen inside the stack. */
 export function BackBar({ title, spokenTitle, action }) {
@@ -12,9 +12,9 @@ export function BackBar({ title, spokenTitle, action }) {
   return (
     <View style={styles.bar}>
       <IconButton icon="chevron-back" label={t('common.back')} onPress={() => navigation.goBack()} />
-      <Text role="heading" aria-label={spokenTitle} variant="action" style={styles.title}>
+      <Heading aria-label={spokenTitle} variant="action" style={styles.title}>
         {title}
-      </Text>
+      </Heading>
       {action}
     </View>
   );

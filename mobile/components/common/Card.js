@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { colors, radii, shadows } from '../../constants/theme';
-import { Text } from './Text';
+import { Label } from './Text';
 import { Touchable } from './Touchable';
 
 /** With `onPress`, the whole card is one button. */
@@ -8,11 +8,7 @@ export function Card({ label, style, children, ...props }) {
   const Surface = props.onPress ? Touchable : View;
   return (
     <Surface style={[styles.card, style]} {...props}>
-      {label ? (
-        <Text role="heading" variant="label" color={colors.muted}>
-          {label}
-        </Text>
-      ) : null}
+      {label ? <Label>{label}</Label> : null}
       {children}
     </Surface>
   );

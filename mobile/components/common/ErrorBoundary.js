@@ -1,5 +1,5 @@
 import { Component } from 'react';
-import { useLinks } from '../../hooks/common/useLinks';
+import { useLinks } from '../../hooks/common/useActions';
 
 class Boundary extends Component {
   state = { failed: false };

@@ -1,16 +1,14 @@
 import { StyleSheet, View } from 'react-native';
 import { layout } from '../../constants/theme';
 import { IconButton } from './IconButton';
-import { Text } from './Text';
+import { Heading } from './Text';
 
 /** A period's name between two arrows. `previous` and `next` are `{label, onPress}`. */
 export function Pager({ title, previous, next }) {
   return (
     <View style={styles.pager}>
       <IconButton icon="chevron-back" {...previous} />
-      <Text role="heading" variant="heading" style={styles.title}>
-        {title}
-      </Text>
+      <Heading style={styles.title}>{title}</Heading>
       <IconButton icon="chevron-forward" {...next} />
     </View>
   );

@@ -2,7 +2,7 @@ import { Modal, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, layout, radii } from '../../constants/theme';
 import { Page } from './Page';
-import { Text } from './Text';
+import { Heading } from './Text';
 
 /** A modal sheet at the foot of the screen, within a thumb's reach. */
 export function Sheet({ title, onClose, footer, children }) {
@@ -12,9 +12,7 @@ export function Sheet({ title, onClose, footer, children }) {
       <View style={styles.scrim}>
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={layout.fill} />
         <View style={[styles.sheet, { paddingBottom: 16 + bottom }]}>
-          <Text role="heading" variant="figure">
-            {title}
-          </Text>
+          <Heading variant="figure">{title}</Heading>
           <Page style={styles.body}>{children}</Page>
           {footer}
         </View>

@@ -3,7 +3,7 @@ import { colors, layout, shadows } from '../../constants/theme';
 import { useTexts } from '../../hooks/common/useTexts';
 import { Button } from './Button';
 import { Icon } from './Icon';
-import { Text } from './Text';
+import { Heading, Hint } from './Text';
 
 const ICONS = {
   empty: 'bicycle',
@@ -34,12 +34,10 @@ export function StateMessage({ state, action, onRetry }) {
           <Icon name={ICONS[state]} size={28} color={colors.muted} />
         )}
       </View>
-      <Text role="heading" variant="heading" style={styles.words}>
-        {t(`state.${state}.title`)}
-      </Text>
-      <Text variant="small" color={colors.mutedOnGrey} style={styles.words}>
+      <Heading style={styles.words}>{t(`state.${state}.title`)}</Heading>
+      <Hint style={styles.words} onGrey>
         {t(`state.${state}.hint`)}
-      </Text>
+      </Hint>
       {button && <Button {...button} style={styles.button} />}
     </View>
   );

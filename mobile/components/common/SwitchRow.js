@@ -1,7 +1,7 @@
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { colors, layout, radii } from '../../constants/theme';
 import { Icon } from './Icon';
-import { Text } from './Text';
+import { Hint, Text } from './Text';
 import { Touchable } from './Touchable';
 
 /** A switch whose whole row is the target, since the platform's own is too small for gloves. */
@@ -17,11 +17,7 @@ export function SwitchRow({ label, hint, on, busy, ...props }) {
     >
       <View style={layout.fill}>
         <Text variant="heading">{label}</Text>
-        {hint ? (
-          <Text variant="small" color={colors.muted}>
-            {hint}
-          </Text>
-        ) : null}
+        <Hint>{hint}</Hint>
       </View>
       <View style={[styles.track, on && styles.trackOn]}>
         <View style={styles.thumb}>

@@ -18,3 +18,16 @@ export function Text({ variant = 'body', color = colors.ink, style, ...props }) 
     <NativeText maxFontSizeMultiplier={most} style={[typeScale[variant], { color }, style]} {...props} />
   );
 }
+
+const mutedColor = (onGrey) => (onGrey ? colors.mutedOnGrey : colors.muted);
+
+/** A quiet line beside something that matters more. With no words it takes no room. */
+export const Hint = ({ onGrey, ...props }) =>
+  props.children ? <Text variant="small" color={mutedColor(onGrey)} {...props} /> : null;
+
+export const Heading = (props) => <Text role="heading" variant="heading" {...props} />;
+
+/** The small capitals over a card or a section. */
+export const Label = ({ onGrey, ...props }) => (
+  <Heading variant="label" color={mutedColor(onGrey)} {...props} />
+);

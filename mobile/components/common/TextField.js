@@ -1,7 +1,7 @@
 import { useController } from 'react-hook-form';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { colors, fonts, layout, radii, tones } from '../../constants/theme';
-import { Text } from './Text';
+import { Hint, Text } from './Text';
 
 /** A react-hook-form field with its label and error. `describe(value)` gives a note beside the label. */
 export function TextField({ control, name, rules, label, describe, accessory, ...input }) {
@@ -13,11 +13,7 @@ export function TextField({ control, name, rules, label, describe, accessory, ..
         <Text variant="strong" style={layout.fill}>
           {label}
         </Text>
-        {describe && (
-          <Text variant="small" color={colors.muted}>
-            {describe(value)}
-          </Text>
-        )}
+        {describe && <Hint>{describe(value)}</Hint>}
       </View>
       <View style={[styles.box, fieldState.error && styles.invalid]}>
         <TextInput

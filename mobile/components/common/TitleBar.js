@@ -1,20 +1,14 @@
 import { StyleSheet, View } from 'react-native';
-import { colors, layout, sizes } from '../../constants/theme';
-import { Text } from './Text';
+import { layout, sizes } from '../../constants/theme';
+import { Heading, Hint } from './Text';
 
 /** The header of a tab's first screen. `children` go under the title. */
 export function TitleBar({ title, subtitle, action, children }) {
   return (
     <View style={styles.bar}>
       <View style={styles.words}>
-        <Text role="heading" variant="title">
-          {title}
-        </Text>
-        {subtitle ? (
-          <Text variant="small" color={colors.muted}>
-            {subtitle}
-          </Text>
-        ) : null}
+        <Heading variant="title">{title}</Heading>
+        <Hint>{subtitle}</Hint>
         {children}
       </View>
       {action}

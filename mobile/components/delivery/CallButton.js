@@ -1,7 +1,7 @@
 import { useDispatchPhone } from '../../hooks/account/useAccount';
-import { useLinks } from '../../hooks/common/useLinks';
+import { useLinks } from '../../hooks/common/useActions';
 import { useTexts } from '../../hooks/common/useTexts';
-import { Button } from '../common/Button';
+import { Button } from '../common';
 
 /** Calls the order's `guest` or `venue`, or `dispatch`. It shows only where the number is known. */
 export function CallButton({ whom, order, ...props }) {

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { colors, tones } from '../../constants/theme';
 import { useServerTime } from '../../hooks/common/useServerTime';
 import { useTexts } from '../../hooks/common/useTexts';
-import { Text } from '../common/Text';
+import { Text } from '../common';
 
 const COLORS = { normal: colors.ink, soon: tones.warn.color, overdue: tones.bad.color };
 

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { colors, layout, radii } from '../../constants/theme';
 import { useTexts } from '../../hooks/common/useTexts';
-import { Text } from '../common/Text';
+import { Text } from '../common';
 
 /** Large enough to show across a counter. */
 export function OrderCode({ code }) {

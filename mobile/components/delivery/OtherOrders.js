@@ -3,8 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { colors, layout, radii } from '../../constants/theme';
 import { useTexts } from '../../hooks/common/useTexts';
 import { isUnreachable, useOrdersInSequence } from '../../hooks/delivery/usePlan';
-import { Text } from '../common/Text';
-import { Touchable } from '../common/Touchable';
+import { Hint, Text, Touchable } from '../common';
 import { Countdown } from './Countdown';
 
 /** The other orders in hand with what they need next, each one tap away. */
@@ -24,12 +23,12 @@ export function OtherOrders({ orderId }) {
         >
           <View style={layout.fill}>
             <Text variant="heading">{order.code}</Text>
-            <Text variant="small" color={colors.mutedOnGrey}>
+            <Hint onGrey>
               {t(`needs.${isUnreachable(order) ? 'unreachable' : order.status}`, {
                 venue: order.venue.name,
                 address: order.guestAddress,
               })}
-            </Text>
+            </Hint>
           </View>
           <Countdown order={order} variant="heading" />
         </Touchable>

@@ -2,10 +2,7 @@ import { secondsLeft } from '@courier-delivery/rules';
 import { StyleSheet } from 'react-native';
 import { tones } from '../../constants/theme';
 import { useTexts } from '../../hooks/common/useTexts';
-import { Card } from '../common/Card';
-import { Chip } from '../common/Chip';
-import { Icon } from '../common/Icon';
-import { Text } from '../common/Text';
+import { Card, Chip, Icon, Text } from '../common';
 import { Receipt } from './Receipt';
 import { StageRow } from './StageRow';
 

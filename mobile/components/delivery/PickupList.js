@@ -3,11 +3,8 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import { colors, layout, sizes } from '../../constants/theme';
 import { useTexts } from '../../hooks/common/useTexts';
 import { useItemTick, usePickupCheck } from '../../hooks/delivery/useOrderActions';
-import { Card } from '../common/Card';
-import { ChoiceRow } from '../common/ChoiceRow';
-import { SwitchRow } from '../common/SwitchRow';
-import { Text } from '../common/Text';
-import { ItemLine } from './ItemLine';
+import { Card, ChoiceRow, Label, SwitchRow, Text } from '../common';
+import { ItemLine } from './Contents';
 import { OrderCode } from './OrderCode';
 
 function CheckItem({ orderId, item }) {
@@ -35,9 +32,9 @@ function Heading({ orderId, code, total }) {
     <View style={styles.heading}>
       <OrderCode code={code} />
       <View style={layout.row}>
-        <Text role="heading" variant="label" color={colors.mutedOnGrey} style={layout.fill}>
+        <Label style={layout.fill} onGrey>
           {t('detail.contents')}
-        </Text>
+        </Label>
         <Text variant="heading">{t('pickup.progress', { done: total - gate.unticked, total })}</Text>
       </View>
     </View>

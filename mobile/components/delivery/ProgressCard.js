@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { layout, sizes } from '../../constants/theme';
-import { Card } from '../common/Card';
+import { Card } from '../common';
 import { StatusChip } from '../orders/StatusChip';
 import { Countdown } from './Countdown';
 import { StageRow } from './StageRow';

@@ -1,8 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { layout, tones } from '../../constants/theme';
 import { useTexts } from '../../hooks/common/useTexts';
-import { Icon } from '../common/Icon';
-import { Text } from '../common/Text';
+import { Icon, Text } from '../common';
 
 /** Whether a change is still only on the phone. */
 export function Receipt({ pendingSync, sentText }) {

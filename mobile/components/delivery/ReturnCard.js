@@ -1,11 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
-import { colors, layout } from '../../constants/theme';
+import { layout } from '../../constants/theme';
 import { useTexts } from '../../hooks/common/useTexts';
-import { useReturns } from '../../hooks/orders/useOrders';
-import { Button } from '../common/Button';
-import { Card } from '../common/Card';
-import { Text } from '../common/Text';
+import { useMarkReturned } from '../../hooks/orders/useOrders';
+import { Button, Card } from '../common';
+import { Place } from '../orders/Place';
 import { CallButton } from './CallButton';
 
 /** The way back with a cancelled order's goods. It stays until the courier says that they are back. */
@@ -13,15 +12,10 @@ export function ReturnCard({ order }) {
   const { id: orderId, code, venue } = order;
   const { t } = useTexts();
   const navigation = useNavigation();
-  const { markReturned } = useReturns();
+  const markReturned = useMarkReturned();
   return (
     <Card testID={`return-${orderId}`} label={t('goodsBack.title')}>
-      <View>
-        <Text selectable variant="action">
-          {venue.address}
-        </Text>
-        <Text variant="strong" color={colors.mutedOnGrey}>{`${code} · ${venue.name}`}</Text>
-      </View>
+      <Place lead={venue.address} rest={`${code} · ${venue.name}`} />
       <View style={layout.wrap}>
         <Button
           kind="secondary"

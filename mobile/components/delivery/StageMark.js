@@ -9,7 +9,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { STAGE_ICONS } from '../../constants/appearances';
 import { colors, layout, radii } from '../../constants/theme';
-import { Icon } from '../common/Icon';
+import { Icon } from '../common';
 
 const LOOKS = {
   done: { fill: colors.brandTint, ink: colors.ink },

@@ -2,7 +2,7 @@ import { hasReached, STAGES } from '@courier-delivery/rules';
 import { StyleSheet, View } from 'react-native';
 import { colors } from '../../constants/theme';
 import { useTexts } from '../../hooks/common/useTexts';
-import { Text } from '../common/Text';
+import { Text } from '../common';
 import { StageMark } from './StageMark';
 
 function stateOf(stage, status) {

@@ -2,8 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { colors, tones } from '../../constants/theme';
 import { useJustChanged } from '../../hooks/common/useJustChanged';
-import { Button } from '../common/Button';
-import { Text } from '../common/Text';
+import { Button, Text } from '../common';
 
 const REST_MS = 800;
 

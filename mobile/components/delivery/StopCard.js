@@ -1,12 +1,10 @@
 import { stopsOf } from '@courier-delivery/rules';
 import { StyleSheet, View } from 'react-native';
-import { colors, layout, radii, tones } from '../../constants/theme';
+import { layout, radii, tones } from '../../constants/theme';
 import { useTexts } from '../../hooks/common/useTexts';
 import { useReadiness } from '../../hooks/offers/useOfferAssessment';
-import { Card } from '../common/Card';
-import { Chip } from '../common/Chip';
-import { Icon } from '../common/Icon';
-import { Text } from '../common/Text';
+import { Card, Chip, Icon, Label, Text } from '../common';
+import { Place } from '../orders/Place';
 import { StopDot } from '../orders/StopDot';
 import { CallButton } from './CallButton';
 import { OrderCode } from './OrderCode';
@@ -41,18 +39,14 @@ export function StopCard({ order, kind }) {
       ) : (
         <View style={styles.label}>
           <StopDot kind={kind} />
-          <Text role="heading" variant="label" color={colors.muted} style={layout.fill}>
+          <Label style={layout.fill}>
             {pickup ? `${t('detail.pickup')} · ${venueType}` : t('detail.handover')}
-          </Text>
+          </Label>
         </View>
       )}
-      <Text selectable variant="action">
-        {lead}
-      </Text>
-      {there && note}
-      <Text selectable variant="strong" color={colors.mutedOnGrey}>
-        {rest}
-      </Text>
+      <Place lead={lead} rest={rest}>
+        {there && note}
+      </Place>
       {!there && note}
       {pickup && ['accepted', 'at_venue'].includes(status) && readiness?.kind === 'readyIn' && (
         <View style={layout.wrap}>

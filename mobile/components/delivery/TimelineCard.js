@@ -1,8 +1,7 @@
 import { View } from 'react-native';
 import { colors, layout } from '../../constants/theme';
 import { useTexts } from '../../hooks/common/useTexts';
-import { Card } from '../common/Card';
-import { Text } from '../common/Text';
+import { Card, Text } from '../common';
 import { Receipt } from './Receipt';
 
 function TimelineRow({ status, at, pendingSync, sentText }) {

@@ -1,12 +1,10 @@
 import { stageSince } from '@courier-delivery/rules';
 import { useNavigation } from '@react-navigation/native';
-import { colors, tones } from '../../constants/theme';
+import { tones } from '../../constants/theme';
 import { useServerTime } from '../../hooks/common/useServerTime';
 import { useTexts } from '../../hooks/common/useTexts';
 import { useWhatIsNext } from '../../hooks/delivery/useLeadOn';
-import { Button } from '../common/Button';
-import { Card } from '../common/Card';
-import { Text } from '../common/Text';
+import { Button, Card, Hint, Text } from '../common';
 import { CallButton } from './CallButton';
 
 /** What a courier can do at a door where nobody answers. */
@@ -31,9 +29,7 @@ export function UnreachableCard({ order }) {
           onPress={() => navigation.setParams({ orderId: next.order.id })}
         />
       )}
-      <Text variant="small" color={colors.mutedOnGrey}>
-        {t('unreachable.advice')}
-      </Text>
+      <Hint onGrey>{t('unreachable.advice')}</Hint>
     </Card>
   );
 }

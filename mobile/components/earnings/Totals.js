@@ -1,19 +1,13 @@
 import { View } from 'react-native';
-import { colors, layout } from '../../constants/theme';
+import { layout } from '../../constants/theme';
 import { useTexts } from '../../hooks/common/useTexts';
-import { Card } from '../common/Card';
-import { Chip } from '../common/Chip';
-import { Text } from '../common/Text';
+import { Card, Chip, Hint, Text } from '../common';
 
 /** Pay for cancelled orders is in the amount, though they are not deliveries. */
 function Settled({ settled, currency }) {
   const { t, format } = useTexts();
   if (!(settled > 0)) return null;
-  return (
-    <Text variant="small" color={colors.muted}>
-      {t('earnings.settled', { amount: format.money(settled, currency) })}
-    </Text>
-  );
+  return <Hint>{t('earnings.settled', { amount: format.money(settled, currency) })}</Hint>;
 }
 
 export function DayTotals({ day }) {
@@ -22,9 +16,9 @@ export function DayTotals({ day }) {
     <View accessible testID={`earnings-${day.date}`} style={layout.row}>
       <View style={layout.fill}>
         <Text variant="strong">{format.shortDay(day.date)}</Text>
-        <Text variant="small" color={colors.muted}>
+        <Hint>
           {`${t('earnings.deliveries', { count: day.deliveries })} · ${format.hours(day.presenceMinutes)}`}
-        </Text>
+        </Hint>
         <Settled {...day} />
       </View>
       <Text variant="heading">{format.money(day.amount, day.currency)}</Text>

@@ -4,7 +4,7 @@ import MapView, { Marker, Polyline, PROVIDER_GOOGLE } from 'react-native-maps';
 import { HAS_MAPS_KEY } from '../../constants/config';
 import { colors, layout, radii } from '../../constants/theme';
 import { useInSight } from '../../hooks/common/useInSight';
-import { Text } from '../common/Text';
+import { Text } from '../common';
 import { frameCorners } from './mapShapes';
 
 /** Without a key, Google's map crashes the app on Android. */

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { radii } from '../../constants/theme';
-import { useLinks } from '../../hooks/common/useLinks';
+import { useLinks } from '../../hooks/common/useActions';
 import { useTexts } from '../../hooks/common/useTexts';
 import { useTrip } from '../../hooks/delivery/useTrip';
-import { Button } from '../common/Button';
+import { Button } from '../common';
 import { CAN_DRAW_MAP } from './MapCanvas';
 import { TripMap } from './TripMap';
 

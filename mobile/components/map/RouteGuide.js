@@ -1,13 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 import { colors, layout, radii } from '../../constants/theme';
-import { useLinks } from '../../hooks/common/useLinks';
+import { useLinks } from '../../hooks/common/useActions';
 import { useCoarseNow } from '../../hooks/common/useServerTime';
 import { useTexts } from '../../hooks/common/useTexts';
 import { useLocationDenied, useTrip } from '../../hooks/delivery/useTrip';
-import { Button } from '../common/Button';
-import { Chip } from '../common/Chip';
-import { Page } from '../common/Page';
-import { Text } from '../common/Text';
+import { Button, Chip, Hint, Label, Page, Text } from '../common';
 import { SystemSettingsBanner } from '../settings/SystemSettingsBanner';
 import { TripMap } from './TripMap';
 
@@ -32,9 +29,7 @@ export function RouteGuide({ order }) {
       </View>
       <View style={styles.sheet}>
         <Page style={styles.content}>
-          <Text variant="label" color={colors.muted}>
-            {t(`map.to.${kind}`)}
-          </Text>
+          <Label>{t(`map.to.${kind}`)}</Label>
           <Text variant="action">{address}</Text>
           {locationDenied && <SystemSettingsBanner title={t('state.locationNeeded.title')} />}
           {route && !locationDenied && (
@@ -51,11 +46,7 @@ export function RouteGuide({ order }) {
               {route.estimated && <Chip tone="warn" label={t('detail.estimated')} />}
             </View>
           )}
-          {!route && !locationDenied && (
-            <Text variant="small" color={colors.muted}>
-              {t('state.locating.title')}
-            </Text>
-          )}
+          {!route && !locationDenied && <Hint>{t('state.locating.title')}</Hint>}
           <Button
             icon="open-outline"
             label={t('map.openInMaps')}

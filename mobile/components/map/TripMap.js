@@ -2,8 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { colors, fonts } from '../../constants/theme';
 import { useTexts } from '../../hooks/common/useTexts';
 import { useMapCredit } from '../../hooks/delivery/useRoute';
-import { ErrorBoundary } from '../common/ErrorBoundary';
-import { Text } from '../common/Text';
+import { ErrorBoundary, Text } from '../common';
 import { CAN_DRAW_MAP, MapCanvas } from './MapCanvas';
 import { mapShapes } from './mapShapes';
 

@@ -2,8 +2,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { useNotices } from '../../hooks/common/useNotices';
 import { useTexts } from '../../hooks/common/useTexts';
 import { useOrder } from '../../hooks/delivery/useOrder';
-import { Banner } from '../common/Banner';
-import { Steady } from '../common/Steady';
+import { Banner, Steady } from '../common';
 
 const GOOD_NEWS = ['assigned', 'reportSaved', 'testPush'];
 

@@ -4,8 +4,7 @@ import { colors, layout, radii, shadows } from '../../constants/theme';
 import { useAnnouncement } from '../../hooks/common/useAnnouncement';
 import { useTexts } from '../../hooks/common/useTexts';
 import { useUndo } from '../../hooks/delivery/useOrderActions';
-import { Button } from '../common/Button';
-import { Text } from '../common/Text';
+import { Button, Text } from '../common';
 
 function Bar({ step: { status, farMeters }, code, seconds, undo }) {
   const { t, format } = useTexts();

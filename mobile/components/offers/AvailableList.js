@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useLinks } from '../../hooks/common/useLinks';
+import { useLinks } from '../../hooks/common/useActions';
 import { useTexts } from '../../hooks/common/useTexts';
 import {
   useHasOfferList,
@@ -9,9 +9,7 @@ import {
   useSetAsideCount,
 } from '../../hooks/offers/useOffers';
 import { useRefresh } from '../../hooks/orders/useOrders';
-import { Page } from '../common/Page';
-import { PullToRefresh } from '../common/PullToRefresh';
-import { StateMessage } from '../common/StateMessage';
+import { Page, PullToRefresh, StateMessage } from '../common';
 import { OfferChoicesSheet } from './OfferChoicesSheet';
 import { OfferRows } from './OfferRows';
 import { OfferToolbar } from './OfferToolbar';

@@ -1,13 +1,8 @@
 import { VENUE_TYPES } from '@courier-delivery/rules';
-import { colors } from '../../constants/theme';
 import { useTexts } from '../../hooks/common/useTexts';
 import { SORTS } from '../../hooks/offers/useOfferAssessment';
 import { useOfferChoices } from '../../hooks/offers/useOffers';
-import { Button } from '../common/Button';
-import { ChoiceRow } from '../common/ChoiceRow';
-import { RadioGroup } from '../common/RadioGroup';
-import { Sheet } from '../common/Sheet';
-import { Text } from '../common/Text';
+import { Button, ChoiceRow, Label, RadioGroup, Sheet } from '../common';
 
 export function OfferChoicesSheet({ onClose }) {
   const { t } = useTexts();
@@ -18,9 +13,7 @@ export function OfferChoicesSheet({ onClose }) {
       onClose={onClose}
       footer={<Button label={t('common.done')} onPress={onClose} />}
     >
-      <Text variant="label" color={colors.muted}>
-        {t('offers.sortBy')}
-      </Text>
+      <Label>{t('offers.sortBy')}</Label>
       <RadioGroup
         label={t('offers.sortBy')}
         options={SORTS}
@@ -28,9 +21,7 @@ export function OfferChoicesSheet({ onClose }) {
         value={sort}
         onChange={chooseSort}
       />
-      <Text variant="label" color={colors.muted}>
-        {t('offers.venues')}
-      </Text>
+      <Label>{t('offers.venues')}</Label>
       {VENUE_TYPES.map((type) => (
         <ChoiceRow
           key={type}

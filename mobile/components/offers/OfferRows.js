@@ -7,10 +7,7 @@ import { useTexts } from '../../hooks/common/useTexts';
 import { useListHold } from '../../hooks/offers/useListHold';
 import { useOffers, useSetAside, useWhyOutdated } from '../../hooks/offers/useOffers';
 import { useSteadyRows } from '../../hooks/offers/useSteadyRows';
-import { Banner } from '../common/Banner';
-import { Button } from '../common/Button';
-import { PullToRefresh } from '../common/PullToRefresh';
-import { Steady } from '../common/Steady';
+import { Banner, Button, PullToRefresh, Steady } from '../common';
 import { OfferCard } from './OfferCard';
 
 const keyOf = (row) => row.order.id;

@@ -1,10 +1,8 @@
 import { StyleSheet, View } from 'react-native';
-import { colors, layout } from '../../constants/theme';
+import { layout } from '../../constants/theme';
 import { useTexts } from '../../hooks/common/useTexts';
 import { useOfferAssessment, useReadiness } from '../../hooks/offers/useOfferAssessment';
-import { Card } from '../common/Card';
-import { Chip } from '../common/Chip';
-import { Text } from '../common/Text';
+import { Card, Chip, Hint, Text } from '../common';
 import { StatusChip } from '../orders/StatusChip';
 import { VerdictChip } from './VerdictChip';
 
@@ -20,9 +18,7 @@ export function OfferSummary({ order }) {
         <View>
           <Text variant="title">{format.money(order.payout, order.currency)}</Text>
           {payPerKm !== null && (
-            <Text variant="small" color={colors.muted}>
-              {t('units.perKm', { amount: format.money(payPerKm, order.currency) })}
-            </Text>
+            <Hint>{t('units.perKm', { amount: format.money(payPerKm, order.currency) })}</Hint>
           )}
         </View>
         <StatusChip status={order.status} />
@@ -39,9 +35,7 @@ export function OfferSummary({ order }) {
             ? t('detail.tripFromVenue', { toGuest })
             : t('detail.trip', { toVenue: format.distance(toVenueMeters), toGuest })}
         </Text>
-        <Text variant="small" color={colors.muted}>
-          {t(estimated ? 'detail.estimated' : 'detail.routed')}
-        </Text>
+        <Hint>{t(estimated ? 'detail.estimated' : 'detail.routed')}</Hint>
       </View>
     </Card>
   );

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { layout } from '../../constants/theme';
 import { useTexts } from '../../hooks/common/useTexts';
 import { useOfferChoices, useSetAsideCount } from '../../hooks/offers/useOffers';
-import { Button } from '../common/Button';
+import { Button } from '../common';
 
 export function OfferToolbar({ showingSetAside, onShowSetAside, onChoose }) {
   const { t } = useTexts();

@@ -1,6 +1,6 @@
 import { VERDICT_LOOKS } from '../../constants/appearances';
 import { useTexts } from '../../hooks/common/useTexts';
-import { Chip } from '../common/Chip';
+import { Chip } from '../common';
 
 export function VerdictChip({ verdict, lines }) {
   const { t } = useTexts();

@@ -1,11 +1,8 @@
 import { remainingStops } from '@courier-delivery/rules';
 import { StyleSheet, View } from 'react-native';
-import { colors, layout } from '../../constants/theme';
+import { layout } from '../../constants/theme';
 import { useTexts } from '../../hooks/common/useTexts';
-import { Card } from '../common/Card';
-import { CardFooter } from '../common/CardFooter';
-import { Chip } from '../common/Chip';
-import { Text } from '../common/Text';
+import { Card, CardFooter, Chip, Label, Text } from '../common';
 import { Countdown } from '../delivery/Countdown';
 import { LoadMarks } from './LoadMarks';
 import { StatusChip } from './StatusChip';
@@ -28,9 +25,7 @@ export function HeldOrderCard({ order, onOpen }) {
       <View style={styles.stop}>
         <StopDot kind={kind} />
         <View style={layout.fill}>
-          <Text variant="label" color={colors.muted}>
-            {t(`orders.next.${kind}`)}
-          </Text>
+          <Label>{t(`orders.next.${kind}`)}</Label>
           <Text variant="strong">{address}</Text>
         </View>
       </View>

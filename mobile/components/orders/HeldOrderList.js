@@ -1,14 +1,10 @@
 import { Fragment } from 'react';
 import { View } from 'react-native';
-import { colors, layout } from '../../constants/theme';
+import { layout } from '../../constants/theme';
 import { useListMoves } from '../../hooks/common/useListMoves';
 import { useTexts } from '../../hooks/common/useTexts';
 import { useHeldOrders, useRefresh } from '../../hooks/orders/useOrders';
-import { Page } from '../common/Page';
-import { PullToRefresh } from '../common/PullToRefresh';
-import { StateMessage } from '../common/StateMessage';
-import { Steady } from '../common/Steady';
-import { Text } from '../common/Text';
+import { Label, Page, PullToRefresh, StateMessage, Steady } from '../common';
 import { ReturnCard } from '../delivery/ReturnCard';
 import { HeldOrderCard } from './HeldOrderCard';
 
@@ -29,9 +25,7 @@ export function HeldOrderList({ onOpen, onSeeAvailable }) {
       <Page refreshControl={<PullToRefresh />}>
         {sections.map(({ title, orders, Row }) => (
           <Fragment key={title}>
-            <Text role="heading" variant="label" color={colors.mutedOnGrey}>
-              {title}
-            </Text>
+            <Label onGrey>{title}</Label>
             {orders.map((order) => (
               <Steady
                 key={order.id}

@@ -1,6 +1,6 @@
 import { summariseItems } from '@courier-delivery/rules';
 import { useTexts } from '../../hooks/common/useTexts';
-import { Chip } from '../common/Chip';
+import { Chip } from '../common';
 
 /** Chips for how much there is to carry, and how carefully. */
 export function LoadMarks({ items }) {

@@ -3,10 +3,7 @@ import { View } from 'react-native';
 import { layout } from '../../constants/theme';
 import { useTexts } from '../../hooks/common/useTexts';
 import { useOfferCount, useOrderCounts, useRefresh } from '../../hooks/orders/useOrders';
-import { Chip } from '../common/Chip';
-import { IconButton } from '../common/IconButton';
-import { Segments } from '../common/Segments';
-import { TitleBar } from '../common/TitleBar';
+import { Chip, IconButton, Segments, TitleBar } from '../common';
 
 export function OrdersHeader({ tab, onSelectTab }) {
   const { t } = useTexts();

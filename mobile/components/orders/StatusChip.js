@@ -1,6 +1,6 @@
 import { STATUS_TONES } from '../../constants/appearances';
 import { useTexts } from '../../hooks/common/useTexts';
-import { Chip } from '../common/Chip';
+import { Chip } from '../common';
 
 export function StatusChip({ status }) {
   const { t } = useTexts();

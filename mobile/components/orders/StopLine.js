@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { colors, layout, tones } from '../../constants/theme';
-import { Text } from '../common/Text';
+import { Text } from '../common';
 import { StopDot } from './StopDot';
 
 const GAP = 6;

@@ -2,8 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { VENUE_ICONS } from '../../constants/appearances';
 import { colors, layout, radii, sizes } from '../../constants/theme';
 import { useTexts } from '../../hooks/common/useTexts';
-import { Icon } from '../common/Icon';
-import { Text, useLargeText } from '../common/Text';
+import { Hint, Icon, Text, useLargeText } from '../common';
 
 /** The top of an order card. `children` go at its right. */
 export function VenueHeading({ venue, code, children }) {
@@ -18,9 +17,7 @@ export function VenueHeading({ venue, code, children }) {
         <Text variant="heading" numberOfLines={4}>
           {venue.name}
         </Text>
-        <Text variant="small" color={colors.muted}>
-          {[code, t(`venue.${venue.type}`)].filter(Boolean).join(' · ')}
-        </Text>
+        <Hint>{[code, t(`venue.${venue.type}`)].filter(Boolean).join(' · ')}</Hint>
       </View>
       <View style={!stacked && styles.end}>{children}</View>
     </View>

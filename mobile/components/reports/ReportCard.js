@@ -1,9 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { layout } from '../../constants/theme';
 import { useTexts } from '../../hooks/common/useTexts';
-import { Button } from '../common/Button';
-import { Card } from '../common/Card';
-import { Text } from '../common/Text';
+import { Button, Card, Text } from '../common';
 import { Receipt } from '../delivery/Receipt';
 
 export function ReportCard({ report, changeable, onEdit, onDelete }) {

@@ -1,10 +1,7 @@
 import { commentLength, MAX_COMMENT_LENGTH as limit, REPORT_REASONS } from '@courier-delivery/rules';
 import { useController } from 'react-hook-form';
 import { useTexts } from '../../hooks/common/useTexts';
-import { Button } from '../common/Button';
-import { Card } from '../common/Card';
-import { RadioGroup } from '../common/RadioGroup';
-import { FieldError, TextField } from '../common/TextField';
+import { Button, Card, FieldError, RadioGroup, TextField } from '../common';
 
 export function ReportForm({ control, onCancel }) {
   const { t } = useTexts();

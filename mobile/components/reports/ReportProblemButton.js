@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { useTexts } from '../../hooks/common/useTexts';
-import { Button } from '../common/Button';
+import { Button } from '../common';
 
 /** Lives in the top bar, as far from the step button as the screen allows. */
 export function ReportProblemButton({ order }) {

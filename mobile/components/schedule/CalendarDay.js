@@ -1,8 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { colors, layout, radii } from '../../constants/theme';
 import { useTexts } from '../../hooks/common/useTexts';
-import { Text } from '../common/Text';
-import { Touchable } from '../common/Touchable';
+import { Text, Touchable } from '../common';
 
 /** react-native-calendars' `dayComponent`. */
 export function CalendarDay({ date, marking = {}, onPress }) {

@@ -2,10 +2,7 @@ import { View } from 'react-native';
 import { colors, layout } from '../../constants/theme';
 import { useTexts } from '../../hooks/common/useTexts';
 import { daysOfShift } from '../../utils/days';
-import { Card } from '../common/Card';
-import { CardFooter } from '../common/CardFooter';
-import { Chip } from '../common/Chip';
-import { Text } from '../common/Text';
+import { Card, CardFooter, Chip, Hint, Text } from '../common';
 
 export function DayCard({ day, shifts = [], minutesLogged, timeZone }) {
   const { t, format } = useTexts();
@@ -29,9 +26,7 @@ export function DayCard({ day, shifts = [], minutesLogged, timeZone }) {
       ))}
       {shifts.length === 0 && <Text color={colors.mutedOnGrey}>{t('schedule.noShiftThatDay')}</Text>}
       <CardFooter>
-        <Text variant="small" color={colors.muted} style={layout.fill}>
-          {t('schedule.logged')}
-        </Text>
+        <Hint style={layout.fill}>{t('schedule.logged')}</Hint>
         <Text variant="heading">{format.hours(minutesLogged)}</Text>
       </CardFooter>
     </Card>

@@ -3,9 +3,7 @@ import { Calendar } from 'react-native-calendars';
 import { colors } from '../../constants/theme';
 import { useTexts } from '../../hooks/common/useTexts';
 import { daysFromTo, mondayOf, monthOf, plusDays } from '../../utils/days';
-import { Card } from '../common/Card';
-import { Pager } from '../common/Pager';
-import { Text } from '../common/Text';
+import { Card, Pager, Text } from '../common';
 import { CalendarDay } from './CalendarDay';
 
 // The library's own header has neither our language nor labelled arrows.

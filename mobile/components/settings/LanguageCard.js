@@ -1,8 +1,7 @@
 import { useLanguageSetting } from '../../hooks/account/usePreferences';
 import { useTexts } from '../../hooks/common/useTexts';
 import { LANGUAGE_NAMES } from '../../locales';
-import { Card } from '../common/Card';
-import { RadioGroup } from '../common/RadioGroup';
+import { Card, RadioGroup } from '../common';
 
 export function LanguageCard() {
   const { t } = useTexts();

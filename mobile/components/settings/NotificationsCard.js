@@ -1,8 +1,6 @@
 import { useNotificationSetting } from '../../hooks/account/usePreferences';
 import { useTexts } from '../../hooks/common/useTexts';
-import { Button } from '../common/Button';
-import { Card } from '../common/Card';
-import { SwitchRow } from '../common/SwitchRow';
+import { Button, Card, SwitchRow } from '../common';
 import { SystemSettingsBanner } from './SystemSettingsBanner';
 
 export function NotificationsCard() {

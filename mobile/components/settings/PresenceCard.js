@@ -1,10 +1,18 @@
-import { usePresence } from '../../hooks/account/usePresence';
+import { usePresence, useTrackingState } from '../../hooks/account/usePresence';
 import { useTexts } from '../../hooks/common/useTexts';
-import { Banner } from '../common/Banner';
-import { Card } from '../common/Card';
-import { SwitchRow } from '../common/SwitchRow';
+import { Banner, Card, Hint, SwitchRow } from '../common';
 import { SystemSettingsBanner } from './SystemSettingsBanner';
-import { TrackingNote } from './TrackingNote';
+
+/** On duty, says how the courier's position is used, or what is lost without it. */
+function TrackingNote() {
+  const { t } = useTexts();
+  const state = useTrackingState();
+  if (!state) return null;
+  if (state === 'running' || state === 'unsupported') {
+    return <Hint>{t(`tracking.${state}`)}</Hint>;
+  }
+  return <SystemSettingsBanner title={t(`tracking.${state}.title`)} lines={[t(`tracking.${state}.lost`)]} />;
+}
 
 export function PresenceCard() {
   const { t, format } = useTexts();

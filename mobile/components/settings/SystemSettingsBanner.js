@@ -1,7 +1,6 @@
-import { useLinks } from '../../hooks/common/useLinks';
+import { useLinks } from '../../hooks/common/useActions';
 import { useTexts } from '../../hooks/common/useTexts';
-import { Banner } from '../common/Banner';
-import { Button } from '../common/Button';
+import { Banner, Button } from '../common';
 
 /** For a permission that only the system's settings can give. */
 export function SystemSettingsBanner({ title, lines }) {

@@ -2,10 +2,7 @@ import { MAX_LOGIN_LENGTH, MAX_PASSWORD_LENGTH } from '@courier-delivery/rules';
 import { useState } from 'react';
 import { useSignIn } from '../../hooks/account/useSignIn';
 import { useTexts } from '../../hooks/common/useTexts';
-import { Banner } from '../common/Banner';
-import { Button } from '../common/Button';
-import { IconButton } from '../common/IconButton';
-import { TextField } from '../common/TextField';
+import { Banner, Button, IconButton, TextField } from '../common';
 
 const VERBATIM = { autoCapitalize: 'none', autoCorrect: false };
 

@@ -2,10 +2,9 @@ import { StyleSheet, View } from 'react-native';
 import { FORGOT_PASSWORD_URL, JOIN_URL } from '../../constants/config';
 import { layout } from '../../constants/theme';
 import { useDialog } from '../../context/DialogContext';
-import { useLinks } from '../../hooks/common/useLinks';
+import { useLinks } from '../../hooks/common/useActions';
 import { useTexts } from '../../hooks/common/useTexts';
-import { Text } from '../common/Text';
-import { Touchable } from '../common/Touchable';
+import { Text, Touchable } from '../common';
 
 const LINKS = { forgot: FORGOT_PASSWORD_URL, join: JOIN_URL };
 

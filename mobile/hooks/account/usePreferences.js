@@ -1,5 +1,6 @@
 import { useDispatch, useSelector } from 'react-redux';
 import { allowNotifications, setPreference } from '../../store/device/preferences';
+import { useActions } from '../common/useActions';
 
 /** The switch is on only if the system agrees. Without that, the preference still governs the chime in front. */
 export function useNotificationSetting() {
@@ -16,10 +17,7 @@ export function useNotificationSetting() {
   return { on, blocked: wanted && access === 'refused', toggle: on ? turnOff : turnOn, turnOff };
 }
 
-export function useLanguageSetting() {
-  const dispatch = useDispatch();
-  return {
-    language: useSelector(({ device }) => device.language),
-    choose: (language) => dispatch(setPreference('language', language)),
-  };
-}
+export const useLanguageSetting = () => ({
+  language: useSelector(({ device }) => device.language),
+  choose: useActions((language) => setPreference('language', language)),
+});

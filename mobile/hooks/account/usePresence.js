@@ -4,8 +4,7 @@ import { useCallback, useEffect, useState } from 'react';
 import { useDispatch, useSelector, useStore } from 'react-redux';
 import { startPresence, stopPresence } from '../../store/session/presence';
 import { selectOffline } from '../../store/state/device';
-import { selectOnDuty } from '../../store/state/duty';
-import { selectOwnCopies } from '../../store/state/orderSelectors';
+import { selectOnDuty, selectOwnCopies } from '../../store/state/orderSelectors';
 import { useBusy } from '../common/useBusy';
 
 /** Whether each reason for a refused switch still holds. */

@@ -7,7 +7,7 @@ import { useStopsAhead } from './usePlan';
 /** What follows `order`, as `{kind, order}`: the trip's next stop, or else goods to return, or an assignment to confirm. */
 export function useWhatIsNext(order) {
   const stop = useStopsAhead().find((each) => each.order.id !== order.id);
-  const toReturn = useReturns().returns.find(({ id }) => id !== order.id);
+  const toReturn = useReturns().find(({ id }) => id !== order.id);
   const [assigned] = useAssignedOrders();
   if (stop) return stop;
   if (toReturn) return { kind: 'return', order: toReturn, address: toReturn.venue.address };

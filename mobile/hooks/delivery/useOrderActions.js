@@ -11,38 +11,27 @@ import {
   selectUndoable,
 } from '../../store/state/orderSelectors';
 import { isDue } from '../../store/state/outbox';
+import { useActions } from '../common/useActions';
 import { useServerTime } from '../common/useServerTime';
 
-export function useTake(orderId) {
-  const dispatch = useDispatch();
-  return {
-    phase: useSelector((state) => state.orders.taking[orderId]),
-    obstacle: useSelector(selectTakeObstacle),
-    take: () => dispatch(takeOrder(orderId)),
-  };
-}
+export const useTake = (orderId) => ({
+  phase: useSelector((state) => state.orders.taking[orderId]),
+  obstacle: useSelector(selectTakeObstacle),
+  take: useActions(() => takeOrder(orderId)),
+});
 
-export function useConfirmStep(orderId) {
-  const dispatch = useDispatch();
-  return (status) => dispatch(confirmStep(orderId, status));
-}
+export const useConfirmStep = (orderId) => useActions((status) => confirmStep(orderId, status));
 
-export function usePickupCheck(orderId) {
-  const dispatch = useDispatch();
-  return {
-    gate: useSelector((state) => selectGate(state, orderId)),
-    togglePackageIntact: () => dispatch(togglePackageIntact(orderId)),
-  };
-}
+export const usePickupCheck = (orderId) => ({
+  gate: useSelector((state) => selectGate(state, orderId)),
+  togglePackageIntact: useActions(() => togglePackageIntact(orderId)),
+});
 
 /** For one row, so that a tick redraws only that row. */
-export function useItemTick(orderId, itemId) {
-  const dispatch = useDispatch();
-  return {
-    ticked: useSelector((state) => selectCheck(state, orderId).checkedItemIds.includes(itemId)),
-    toggle: () => dispatch(toggleItem(orderId, itemId)),
-  };
-}
+export const useItemTick = (orderId, itemId) => ({
+  ticked: useSelector((state) => selectCheck(state, orderId).checkedItemIds.includes(itemId)),
+  toggle: useActions(() => toggleItem(orderId, itemId)),
+});
 
 /** The latest tap that can still be undone, or null. Undoing it leads back to its order. */
 export function useUndo() {

@@ -1,6 +1,6 @@
 import { VENUE_TYPES } from '@courier-delivery/rules';
 import { useIsFocused } from '@react-navigation/native';
-import { shallowEqual, useDispatch, useSelector } from 'react-redux';
+import { shallowEqual, useSelector } from 'react-redux';
 import { changeChoices, setOfferAside } from '../../store/orders/offerChoices';
 import { selectChoices, selectOffersOutdated } from '../../store/state/offers';
 import {
@@ -11,6 +11,7 @@ import {
 } from '../../store/state/offerSelectors';
 import { selectActiveOrders } from '../../store/state/orderSelectors';
 import { toggled } from '../../utils/toggled';
+import { useActions } from '../common/useActions';
 import { useSorted } from './useOfferAssessment';
 
 const WITHOUT_LIST = ['presenceOff', 'locationNeeded', 'locating'];
@@ -44,19 +45,16 @@ export const useGoneReason = (orderId) =>
     return ['taken', 'cancelled'].includes(gone[orderId]?.reason) ? gone[orderId].reason : 'other';
   });
 
-export function useSetAside() {
-  const dispatch = useDispatch();
-  return (orderId, aside) => dispatch(setOfferAside(orderId, aside));
-}
+export const useSetAside = () => useActions(setOfferAside);
 
 export function useOfferChoices() {
-  const dispatch = useDispatch();
+  const change = useActions(changeChoices);
   const { sort, venueTypes } = useSelector(selectChoices);
   return {
     sort,
     venueTypes,
-    chooseSort: (chosen) => dispatch(changeChoices({ sort: chosen })),
-    toggleVenueType: (type) => dispatch(changeChoices({ venueTypes: toggled(venueTypes, type) })),
-    clearFilters: () => dispatch(changeChoices({ venueTypes: VENUE_TYPES })),
+    chooseSort: (chosen) => change({ sort: chosen }),
+    toggleVenueType: (type) => change({ venueTypes: toggled(venueTypes, type) }),
+    clearFilters: () => change({ venueTypes: VENUE_TYPES }),
   };
 }

@@ -6,6 +6,7 @@ import { selectOffersOutdated } from '../../store/state/offers';
 import { selectChosenOffers } from '../../store/state/offerSelectors';
 import { selectActiveOrders, selectAssignedOrders, selectReturns } from '../../store/state/orderSelectors';
 import { selectPresenceOn } from '../../store/state/session';
+import { useActions } from '../common/useActions';
 import { useBusy } from '../common/useBusy';
 import { useOrdersInSequence } from '../delivery/usePlan';
 
@@ -16,16 +17,16 @@ function selectWhyEmpty({ device, orders }) {
 
 export const useAssignedOrders = () => useSelector(selectAssignedOrders);
 
-export function useReturns() {
-  const dispatch = useDispatch();
-  return { returns: useSelector(selectReturns), markReturned: (orderId) => dispatch(dismissReturn(orderId)) };
-}
+export const useReturns = () => useSelector(selectReturns);
+export const useMarkReturned = () => useActions(dismissReturn);
+/** Whether the order is cancelled, and its goods have yet to go back. */
+export const useMustGoBack = (orderId) => useReturns().some(({ id }) => id === orderId);
 
 export const useHeldOrders = () => ({
   // The list is usually under Order detail, whose own redraw goes first.
   active: useDeferredValue(useOrdersInSequence()),
   assigned: useAssignedOrders(),
-  returns: useSelector(selectReturns),
+  returns: useReturns(),
   whyEmpty: useSelector(selectWhyEmpty),
 });
 

@@ -1,6 +1,6 @@
 import { forgetPosition } from '../device/position.js';
 import { deviceChanged, selectMayLocate } from '../state/device.js';
-import { selectDelivering, selectOnDuty } from '../state/duty.js';
+import { selectDelivering, selectOnDuty } from '../state/orderSelectors.js';
 import { every, runWhile, stopAll } from './jobs.js';
 
 const RETRY_MS = 5000;

@@ -3,7 +3,7 @@ import { takeFix } from '../device/position.js';
 import { replayOutbox } from '../outbox/replay.js';
 import { restoreSession } from '../session/signIn.js';
 import { deviceChanged } from '../state/device.js';
-import { selectOnDuty } from '../state/duty.js';
+import { selectOnDuty } from '../state/orderSelectors.js';
 import { selectPresenceOn } from '../state/session.js';
 import { catchUp } from './catchUp.js';
 import { every, runWhile } from './jobs.js';

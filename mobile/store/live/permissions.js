@@ -1,5 +1,5 @@
 import { readPermission, requestPermission } from '../device/permissions.js';
-import { selectOnDuty } from '../state/duty.js';
+import { selectOnDuty } from '../state/orderSelectors.js';
 import { selectSignedIn } from '../state/session.js';
 import { runWhile } from './jobs.js';
 

@@ -1,7 +1,7 @@
 import { metersBetween } from '@courier-delivery/rules';
 import { createSlice } from '@reduxjs/toolkit';
 
-export const REROUTE_AFTER_METERS = 75;
+const REROUTE_AFTER_METERS = 75;
 
 export const deviceSlice = createSlice({
   name: 'device',

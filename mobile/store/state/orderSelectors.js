@@ -4,6 +4,7 @@ import { listSelector } from './listSelector.js';
 import { returnKey } from './orders.js';
 import { selectEntries, selectWithheldSteps } from './outbox.js';
 import { overlay } from './overlay.js';
+import { selectPresenceOn, selectSignedIn } from './session.js';
 
 const shown = weakMapMemoize(overlay);
 
@@ -92,3 +93,9 @@ export function selectTakeObstacle(state) {
   if (state.device.offline) return 'offline';
   return selectAtLimit(state) ? 'limitUnsent' : null;
 }
+
+export const selectDelivering = (state) => selectActiveOrders(state).length > 0;
+
+/** The only time at which the courier's position is used. */
+export const selectOnDuty = (state) =>
+  selectSignedIn(state) && (selectPresenceOn(state) || selectDelivering(state));

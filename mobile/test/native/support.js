@@ -7,7 +7,7 @@ import { createClient } from '../../../server/test/support/client';
 import { App } from '../../App';
 import { services } from '../../services';
 import { createStore } from '../../store/createStore';
-import { standBy } from '../../store/live/standBy';
+import { standBy } from '../../store/live/goLive';
 import { gps } from './standIns/location';
 import { tray } from './standIns/notifications';
 import { system } from './standIns/system';

@@ -1,10 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors, layout, sizes } from '../../constants/theme';
-import { Notices } from '../notices/Notices';
-import { UndoBar } from '../notices/UndoBar';
-import { BAR_GROWTH, TextGrowth } from './Text';
+import { colors, layout, sizes } from '../constants/theme';
+import { BAR_GROWTH, TextGrowth } from './common';
+import { Notices } from './notices/Notices';
+import { UndoBar } from './notices/UndoBar';
 
 /** Notices sit between the content and the footer, so that neither a row nor the step button moves for one. */
 export function Screen({ header, footer, children }) {

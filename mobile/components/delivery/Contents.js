@@ -1,8 +1,9 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { layout } from '../../constants/theme';
 import { useTexts } from '../../hooks/common/useTexts';
-import { Chip } from '../common/Chip';
-import { Text } from '../common/Text';
+import { Card, CardFooter, Chip, Text } from '../common';
+import { LoadMarks } from '../orders/LoadMarks';
 
 export function ItemLine({ item, style }) {
   const { t } = useTexts();
@@ -18,6 +19,20 @@ export function ItemLine({ item, style }) {
     </View>
   );
 }
+
+export const ContentsCard = memo(function ContentsCard({ items }) {
+  const { t } = useTexts();
+  return (
+    <Card label={t('detail.contents')}>
+      {items.map((item) => (
+        <ItemLine key={item.id} item={item} />
+      ))}
+      <CardFooter>
+        <LoadMarks items={items} />
+      </CardFooter>
+    </Card>
+  );
+});
 
 const styles = StyleSheet.create({
   line: { ...layout.row, gap: 6 },
