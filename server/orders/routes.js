@@ -1,8 +1,7 @@
 import { z } from 'zod';
 import { STATUSES, VENUE_TYPES } from '../../rules/index.js';
-import { rateLimited } from '../common/errors.js';
 import { LIMITS } from '../common/limits.js';
-import { MINUTE, SECOND } from '../common/time.js';
+import { MINUTE } from '../common/time.js';
 import { id, instant, numeric, oneOf, optional, withPosition } from '../http/fields.js';
 import { Order } from '../http/records.js';
 import { route } from '../http/route.js';
@@ -30,7 +29,6 @@ export async function orderRoutes(app, { service }) {
     max: service.settings.listCallsPerMinute,
     timeWindow: MINUTE,
     keyGenerator: ({ session, query }) => `${session.courierId} ${query.scope}`,
-    errorResponseBuilder: (request, { ttl }) => rateLimited(Math.ceil(ttl / SECOND)),
   });
 
   route(app, 'GET /orders', "The nearest available orders, or the courier's assigned and active ones", {
