@@ -42,6 +42,7 @@ function backup(file) {
   console.log(`Saved a copy of the database as ${file}`);
 }
 
+const timestamp = new Date().toISOString().slice(0, 19).replaceAll(':', '');
 const program = new Command('courier-delivery')
   .description('The server of the courier app. Settings come from the environment: see docs/server.md.')
   .version(VERSION);
@@ -54,11 +55,7 @@ program.command('serve').description('run the real server; needs DISPATCH_KEY').
 program
   .command('backup')
   .description('copy the SQLite database in DATA_DIR, even while the server runs')
-  .argument(
-    '[file]',
-    'the new file to write',
-    `courier-${new Date().toISOString().slice(0, 19).replaceAll(':', '')}.sqlite`,
-  )
+  .argument('[file]', 'the new file to write', `courier-${timestamp}.sqlite`)
   .action(backup);
 
 try {

@@ -26,12 +26,6 @@ import { mapRoutes } from '../routing/routes.js';
 import { shiftRoutes } from '../shifts/routes.js';
 import { trackingRoutes } from '../tracking/routes.js';
 
-/** What happens because time has passed. Every process may do it: a second attempt finds nothing to do. */
-async function keepHouse(service) {
-  await closeOverlongPresence(service);
-  await deleteExpiredSessions(service);
-}
-
 // Tokens travel in a header, never in a cookie, so another origin gains nothing by calling.
 const CORS = {
   origin: '*',
@@ -92,8 +86,10 @@ export function buildApp(service, logStream) {
 
   let stopHousekeeping;
   app.addHook('onReady', async () => {
+    // Every process may do this: a second attempt finds nothing to do.
+    const keepHouse = () => closeOverlongPresence(service).then(() => deleteExpiredSessions(service));
     const onError = (err) => app.log.warn({ err }, 'housekeeping failed');
-    stopHousekeeping = repeat(() => keepHouse(service), settings.housekeepingMs, onError);
+    stopHousekeeping = repeat(keepHouse, settings.housekeepingMs, onError);
   });
   app.addHook('onClose', async () => stopHousekeeping?.());
   return app;

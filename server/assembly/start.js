@@ -29,15 +29,8 @@ async function listen(app, { host, port }) {
  * Starts the server. `map` is a street map to use in place of MAP_FILE. `prepare({app, service})` runs before the
  * first request can arrive.
  */
-export async function startServer({
-  settings,
-  map,
-  demo,
-  prepare,
-  clock = systemClock,
-  passwords = createPasswords(),
-  logStream,
-}) {
+export async function startServer({ settings, map, demo, prepare, logStream, ...standIns }) {
+  const { clock = systemClock, passwords = createPasswords() } = standIns;
   const database = await openDatabase(settings);
   const service = createService({ database, clock, settings, passwords, demo });
   const app = buildApp(service, logStream);

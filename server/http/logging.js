@@ -28,10 +28,8 @@ export function logFailure(request, err, status) {
 
 export function logRequests(app) {
   app.addHook('onResponse', (request, reply, done) => {
-    request.log.debug(
-      { req: request, status: reply.statusCode, ms: Math.round(reply.elapsedTime) },
-      'request',
-    );
+    const ms = Math.round(reply.elapsedTime);
+    request.log.debug({ req: request, status: reply.statusCode, ms }, 'request');
     done();
   });
 }

@@ -9,6 +9,7 @@ const MEMORY_MS = 35 * DAY;
 const MOST_DELIVERIES = 50_000;
 const ROWS_PER_INSERT = 100;
 const ROWS_PER_READ = 5000;
+const UNTOLD = { rideMeters: null, rideMs: null, waitMs: null, handoverMs: null };
 
 /** The status is a literal, so that the partial index serves. */
 const selectDelivered = (db, since) =>
@@ -44,26 +45,15 @@ const readStepsAtStops = (db, courierId, since) =>
 
 async function storeTimings(service, timings) {
   const rides = timings.filter(({ ends }) => ends);
-  const measured = await service.streets.measure(
-    rides.map(({ ends }) => ends),
-    { caller: 'learning' },
-  );
-  rides.forEach((ride, index) => {
-    ride.rideMeters = Math.round(measured[index]?.rideMeters ?? estimateRideMeters(...ride.ends));
+  const pairs = rides.map(({ ends }) => ends);
+  (await service.streets.measure(pairs, { caller: 'learning' })).forEach((ride, index) => {
+    rides[index].rideMeters = Math.round(ride?.rideMeters ?? estimateRideMeters(...pairs[index]));
   });
-  const rows = timings.map(
-    ({ order, rideMeters = null, rideMs = null, waitMs = null, handoverMs = null }) => {
-      const { id: orderId, courierId, venueId, endedAt } = order;
-      return { orderId, courierId, venueId, endedAt, rideMeters, rideMs, waitMs, handoverMs };
-    },
-  );
+  const rows = timings.map(({ ends, tappedTogether, ...times }) => ({ ...UNTOLD, ...times }));
   // Another process may be timing the same deliveries.
+  const unlessTimed = (twin) => twin.doNothing();
   await service.transact(({ db }) =>
-    db
-      .insertInto('deliveryTimes')
-      .values(rows)
-      .onConflict((conflict) => conflict.doNothing())
-      .execute(),
+    db.insertInto('deliveryTimes').values(rows).onConflict(unlessTimed).execute(),
   );
 }
 
@@ -71,7 +61,7 @@ async function storeTimings(service, timings) {
 async function timeNewDeliveries(service, since) {
   const { db } = service;
   const untimed = await selectDelivered(db, since)
-    .select(['id', 'courierId', 'venueId', 'acceptedAt', 'endedAt'])
+    .select(['id as orderId', 'courierId', 'venueId', 'acceptedAt', 'endedAt'])
     .where(({ not, exists, selectFrom }) =>
       not(exists(selectFrom('deliveryTimes').select('orderId').whereRef('orderId', '=', 'orders.id'))),
     )
@@ -82,7 +72,7 @@ async function timeNewDeliveries(service, since) {
   for (const [courierId, orders] of group(untimed, (order) => order.courierId)) {
     const firstTaken = min(orders, (order) => order.acceptedAt);
     const timed = timeDeliveries(await readStepsAtStops(db, courierId, firstTaken));
-    orders.forEach((order) => timings.push({ order, ...timed.get(order.id) }));
+    orders.forEach(({ acceptedAt, ...order }) => timings.push({ ...order, ...timed.get(order.orderId) }));
     await letOthersRun();
   }
   while (timings.length > 0) await storeTimings(service, timings.splice(0, ROWS_PER_INSERT));

@@ -1,4 +1,4 @@
-import { setImmediate as afterPause } from 'node:timers/promises';
+import { setImmediate as letOthersRun } from 'node:timers/promises';
 import { mean, quantile, rollups } from 'd3-array';
 import { DEFAULT_PACE, rideSeconds } from '../../rules/index.js';
 import { SECOND } from '../common/time.js';
@@ -19,25 +19,16 @@ const rounded = (number) => Number(number.toPrecision(4));
 /** The mean of the middle half: as safe from wild taps as a median, and steadier on few samples. */
 function middle(values) {
   const cut = Math.floor((values.length + 1) / 4);
-  return (
-    mean(
-      Float64Array.from(values)
-        .sort()
-        .subarray(cut, values.length - cut),
-    ) ?? 0
-  );
+  const sorted = Float64Array.from(values).sort();
+  return mean(sorted.subarray(cut, values.length - cut)) ?? 0;
 }
 
 const pulled = (errors, halfway) => Math.exp(middle(errors) * trust(errors.length, halfway));
 
-const factorsBy = (samples, key, errorOf, halfway) =>
-  Object.fromEntries(
-    rollups(
-      samples,
-      (own) => rounded(pulled(own.map(errorOf), halfway)),
-      (sample) => sample[key],
-    ),
-  );
+function factorsBy(samples, key, errorOf, halfway) {
+  const factorOf = (own) => rounded(pulled(own.map(errorOf), halfway));
+  return Object.fromEntries(rollups(samples, factorOf, (sample) => sample[key]));
+}
 
 const logKm = ({ rideMeters }) => Math.log(rideMeters / 1000);
 const rideError = (ride, pace) => Math.log(ride.rideMs / SECOND / rideSeconds(ride.rideMeters, pace));
@@ -71,18 +62,16 @@ function usualSeconds(deliveries, time, byDefault) {
 /** It pauses between its parts, since a large fleet's would hold requests up. */
 async function fitUsualTimes(deliveries) {
   const rides = ridesIn(deliveries);
-  const curve = await afterPause(fitCurve(rides));
-  const couriers = await afterPause(
-    factorsBy(rides, 'courierId', (ride) => rideError(ride, curve), HALFWAY.courier),
-  );
+  const curve = fitCurve(rides);
+  await letOthersRun();
+  const couriers = factorsBy(rides, 'courierId', (ride) => rideError(ride, curve), HALFWAY.courier);
+  await letOthersRun();
   const waitSeconds = usualSeconds(deliveries, 'waitMs', DEFAULT_PACE.waitSeconds);
-  const handoverSeconds = await afterPause(
-    usualSeconds(deliveries, 'handoverMs', DEFAULT_PACE.handoverSeconds),
-  );
+  const handoverSeconds = usualSeconds(deliveries, 'handoverMs', DEFAULT_PACE.handoverSeconds);
+  await letOthersRun();
   const waitError = ({ waitMs }) => stopError(waitMs, waitSeconds);
-  const venues = await afterPause(
-    factorsBy(having(deliveries, 'waitMs'), 'venueId', waitError, HALFWAY.venue),
-  );
+  const venues = factorsBy(having(deliveries, 'waitMs'), 'venueId', waitError, HALFWAY.venue);
+  await letOthersRun();
   return { fleet: { ...curve, waitSeconds, handoverSeconds }, couriers, venues };
 }
 

@@ -17,8 +17,10 @@ export const SOCKETS_PER_SESSION = 8;
 export const SOCKETS_PER_COURIER = 32;
 
 /** The oldest give way, since they are likely the dead links of the phone that is reconnecting. */
-const keepNewest = (connections, count) =>
-  connections.slice(0, -count).forEach(({ socket }) => socket.close(CLOSE_CODES.tryLater));
+function keepNewest(connections, count) {
+  const open = connections.filter(({ socket }) => socket.readyState === socket.OPEN);
+  open.slice(0, -count).forEach(({ socket }) => socket.close(CLOSE_CODES.tryLater));
+}
 
 /** This process's signed-in sockets, as `{socket, session, ready}`, by courier. */
 export function createConnections() {
@@ -34,12 +36,9 @@ export function createConnections() {
     add(connection) {
       const { courierId, tokenHash } = connection.session;
       byCourier.set(courierId, [...of(courierId), connection]);
-      const stillOpen = () => of(courierId).filter(({ socket }) => socket.readyState === socket.OPEN);
-      keepNewest(
-        stillOpen().filter(({ session }) => session.tokenHash === tokenHash),
-        SOCKETS_PER_SESSION,
-      );
-      keepNewest(stillOpen(), SOCKETS_PER_COURIER);
+      const ofSession = of(courierId).filter(({ session }) => session.tokenHash === tokenHash);
+      keepNewest(ofSession, SOCKETS_PER_SESSION);
+      keepNewest(of(courierId), SOCKETS_PER_COURIER);
       connection.socket.once('close', () => {
         const others = of(courierId).filter((other) => other !== connection);
         if (others.length > 0) byCourier.set(courierId, others);

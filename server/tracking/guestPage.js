@@ -29,28 +29,19 @@ const POLICY = [
   "frame-ancestors 'none'",
 ].join('; ');
 
-async function trackingOrNull(service, token) {
-  try {
-    return id.safeParse(token).success ? await readTracking(service, token) : null;
-  } catch (error) {
-    if (error instanceof ApiError) return null;
-    throw error;
-  }
+function nullIfUnknown(error) {
+  if (error instanceof ApiError) return null;
+  throw error;
 }
 
 /** The page carries the order's present state, so it shows before its event stream has connected. */
 export async function sendGuestPage(service, { params, headers }, reply) {
-  const tracking = await trackingOrNull(service, params.token);
+  const isToken = id.safeParse(params.token).success;
+  const tracking = isToken ? await readTracking(service, params.token).catch(nullIfUnknown) : null;
   const language = chooseLanguage(headers['accept-language']);
   const { dispatchPhone, guestRefreshMs } = service.settings;
-  const start = {
-    tracking,
-    now: service.clock.now(),
-    stages: STAGES,
-    words: WORDS[language],
-    dispatchPhone,
-    guestRefreshMs,
-  };
+  const words = WORDS[language];
+  const start = { tracking, now: service.clock.now(), stages: STAGES, words, dispatchPhone, guestRefreshMs };
   // With no "<" left in it, a venue's name can't close the script element.
   const data = JSON.stringify(start).replaceAll('<', '\\u003c');
   const scripts = `<script id="start" type="application/json">${data}</script><script type="module">${script}</script>`;

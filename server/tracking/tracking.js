@@ -14,8 +14,7 @@ export async function findTrackedOrder({ db, clock }, token) {
     .selectAll()
     .where('trackingToken', '=', token)
     .executeTakeFirst();
-  if (!order || (order.endedAt !== null && clock.now() >= order.endedAt + DAY))
-    throw notFound('tracking link');
+  if (!order || clock.now() >= (order.endedAt ?? Infinity) + DAY) throw notFound('tracking link');
   return order;
 }
 

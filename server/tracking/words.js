@@ -98,13 +98,8 @@ export const WORDS = {
 
 /** The language that an Accept-Language header likes best among ours, or English. */
 export function chooseLanguage(header = '') {
-  const wanted = header.split(',').map((entry) => ({
-    language: entry
-      .trim()
-      .toLowerCase()
-      .split(/[-;\s]/)[0],
-    weight: Number(/;\s*q=([\d.]+)/i.exec(entry)?.[1] ?? 1),
-  }));
-  const ours = wanted.filter(({ language, weight }) => Object.hasOwn(WORDS, language) && weight > 0);
-  return ours.sort((a, b) => b.weight - a.weight)[0]?.language ?? 'en';
+  const weightOf = (entry) => Number(/;q=([\d.]+)/.exec(entry)?.[1] ?? 1);
+  const entries = header.toLowerCase().replace(/\s/g, '').split(',');
+  const wanted = entries.filter(weightOf).sort((a, b) => weightOf(b) - weightOf(a));
+  return wanted.map((entry) => entry.split(/[-;]/)[0]).find((code) => Object.hasOwn(WORDS, code)) ?? 'en';
 }

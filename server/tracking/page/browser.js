@@ -6,7 +6,7 @@ const TICK_MS = 5000;
 
 const byId = (id) => document.getElementById(id);
 const start = JSON.parse(byId('start').textContent);
-const { words, dispatchPhone } = start;
+const { words, dispatchPhone = '' } = start;
 const clockOffset = start.now - Date.now();
 const trackingUrl = location.pathname.replace('/t/', '/track/').replace(/\/$/, '');
 const clock = new Intl.DateTimeFormat([], { hour: 'numeric', minute: '2-digit' });
@@ -78,12 +78,9 @@ function showArrival() {
 function render() {
   const { status = 'expired', situation, courierLeft, updatedAt } = tracking ?? {};
   const { states } = words;
-  const [title, detail] =
-    states[situation] ?? states[courierLeft ? 'courier_left' : status] ?? states.available;
-  Object.assign(document.body.dataset, {
-    status,
-    situation: situation ?? (courierLeft ? 'courier_left' : ''),
-  });
+  const stage = courierLeft ? 'courier_left' : status;
+  const [title, detail] = states[situation] ?? states[stage] ?? states.available;
+  Object.assign(document.body.dataset, { status, situation: situation ?? (courierLeft ? stage : '') });
   document.title = title;
   show('stage', title);
   show('detail', courierLeft ? states.courier_left[1] : detail);
@@ -142,13 +139,9 @@ function listen() {
   };
 }
 
-if (dispatchPhone) {
-  show('phone', dispatchPhone);
-  Object.assign(byId('call'), {
-    hidden: false,
-    href: `tel:${dispatchPhone.replace(/[^\d+]/g, '')}`,
-  });
-}
+show('phone', dispatchPhone);
+byId('call').hidden = !dispatchPhone;
+byId('call').href = `tel:${dispatchPhone.replace(/[^\d+]/g, '')}`;
 // A phone that has slept may hold a stream that is dead without knowing it.
 document.addEventListener('visibilitychange', () => document.hidden || listen());
 globalThis.addEventListener('online', listen);

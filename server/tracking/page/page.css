@@ -42,6 +42,16 @@ main {
   max-width: 30rem;
   margin: auto;
 }
+.row,
+li {
+  display: flex;
+  gap: 4px 12px;
+  justify-content: space-between;
+}
+.pill {
+  padding: 6px 12px;
+  border-radius: 99px;
+}
 header {
   margin-bottom: -36px;
   padding: 20px 24px 58px;
@@ -51,17 +61,12 @@ header {
   transition: background 0.4s;
 }
 .order {
-  display: flex;
-  gap: 12px;
   align-items: center;
-  justify-content: space-between;
   margin-bottom: 20px;
   font-weight: 700;
 }
 #code {
   flex: none;
-  padding: 6px 12px;
-  border-radius: 99px;
   background: #fff;
   color: var(--ink);
   font-weight: 800;
@@ -86,20 +91,16 @@ h2 {
   background: #fff;
   box-shadow: 0 8px 28px #1c1c1e14;
 }
-.arrival {
-  display: flex;
+.card.row,
+.card .row {
   flex-wrap: wrap;
-  gap: 4px 12px;
   align-items: center;
-  justify-content: space-between;
 }
 #eta {
   font-size: clamp(1.5rem, 7.5vw, 2.25rem);
   font-weight: 800;
 }
 #minutes {
-  padding: 6px 12px;
-  border-radius: 99px;
   background: var(--soft-brand);
   font-size: 0.875rem;
   font-weight: 700;
@@ -113,10 +114,6 @@ h2 {
   border-radius: 16px;
 }
 #call {
-  display: flex;
-  flex-wrap: wrap;
-  gap: 2px 12px;
-  justify-content: space-between;
   padding: 16px 20px;
   color: inherit;
   font-weight: 800;
@@ -146,9 +143,6 @@ ol {
 }
 li {
   position: relative;
-  display: flex;
-  gap: 12px;
-  justify-content: space-between;
   padding: 0 0 22px 34px;
   color: var(--muted);
 }

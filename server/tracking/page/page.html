@@ -11,9 +11,9 @@
   <body>
     <main>
       <header>
-        <p class="order">
+        <p class="order row">
           <span id="venue">{yourOrder}</span>
-          <span id="code" hidden></span>
+          <span id="code" class="pill" hidden></span>
         </p>
         <div role="status">
           <h1 id="stage"></h1>
@@ -24,11 +24,11 @@
       <div role="status"><p id="warning" class="card warning" hidden></p></div>
       <section id="arrival" class="card" hidden>
         <h2>{arrival}</h2>
-        <p class="arrival"><time id="eta"></time> <span id="minutes"></span></p>
+        <p class="row"><time id="eta"></time> <span id="minutes" class="pill"></span></p>
         <p id="before" hidden></p>
         <p id="late" class="warning" hidden>{late}</p>
       </section>
-      <a id="call" class="card" hidden>{call} <span id="phone"></span></a>
+      <a id="call" class="card row" hidden>{call} <span id="phone"></span></a>
       <section id="progress" class="card" hidden>
         <h2>{progress}</h2>
         <ol id="stages"></ol>
