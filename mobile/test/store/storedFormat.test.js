@@ -6,21 +6,28 @@ import { restoreSession } from '../../store/session/signIn.js';
 import {
   selectActiveOrders,
   selectCheck,
+  selectCorrections,
+  selectReturns,
   selectUnseenCancellations,
 } from '../../store/state/orderSelectors.js';
+import { selectAllEntries } from '../../store/state/outbox.js';
 import { createStandInPhone } from '../support/standInPhone.js';
 
-// What the first release wrote. It is never edited: every later release must open it whole.
-const stored = JSON.parse(readFileSync(new URL('../fixtures/phone-format-1.json', import.meta.url), 'utf8'));
-
-test("the first release's storage opens whole", async () => {
+/** Starts the app on what a release wrote. A fixture is never edited: every later release must open it whole. */
+async function openFormat(format) {
+  const stored = JSON.parse(
+    readFileSync(new URL(`../fixtures/phone-format-${format}.json`, import.meta.url), 'utf8'),
+  );
   const phone = createStandInPhone({ adapter: () => Promise.reject(new Error('offline')) });
-  Object.assign(phone, { credentials: stored.credentials, disk: new Map(Object.entries(stored.disk)) });
+  Object.assign(phone, stored, { disk: new Map(Object.entries(stored.disk)) });
   const app = phone.start();
   await app.dispatch(restoreSession());
-  const state = app.getState();
-
   assert.deepEqual(phone.reportedErrors, []);
+  return { app, state: app.getState() };
+}
+
+test("the first release's storage opens whole", async () => {
+  const { app, state } = await openFormat(1);
   assert.deepEqual(
     [state.session.courier.displayName, state.device.language, state.offers.choices.sort],
     ['Alex Rider', 'es', 'pay'],
@@ -43,5 +50,30 @@ test("the first release's storage opens whole", async () => {
   assert.deepEqual(
     Object.values(state.notices.refusedReports).map(({ comment }) => comment),
     ['Too late'],
+  );
+});
+
+test('format 2 opens whole', async () => {
+  const { state } = await openFormat(2);
+  const [order] = selectActiveOrders(state);
+  assert.deepEqual([order.status, order.guestAddress, order.estimated], ['at_venue', 'Mill Lane 3', false]);
+  assert.deepEqual(
+    selectAllEntries(state)
+      .sort((a, b) => a.seq - b.seq)
+      .map(({ kind, status = kind, dueAt }) => [status, Boolean(dueAt)]),
+    [
+      ['createReport', false],
+      ['at_venue', false],
+      ['delivered', true],
+    ],
+  );
+  assert.deepEqual(
+    selectCorrections(state).map(({ fields }) => fields),
+    [['address', 'contact']],
+  );
+  assert.deepEqual([selectUnseenCancellations(state).length, selectReturns(state).length], [0, 1]);
+  assert.deepEqual(
+    [state.notices.draft.comment, state.offers.choices.sort, state.device.unsentSignOuts],
+    ['Ten more min', 'payPerTime', true],
   );
 });
