@@ -3,8 +3,10 @@ import { register } from 'node:module';
 import { isMainThread } from 'node:worker_threads';
 
 const SABOTAGES = {
-  idCheck: ['/server/orders/steps.js', /const first = step\.id &&/, 'const first = false &&'],
+  idCheck: ['/server/orders/steps.js', /const first = (?=rows)/, '$&false && '],
   writeBeforeAdvance: ['/store/outbox/taps.js', /await writeEntry\(/, 'dispatch(entriesQueued([entry])); $&'],
+  undoMark: ['/store/outbox/undo.js', /await records\.get\('undone'/, 'false && $&'],
+  reportTimes: ['/store/outbox/entries.js', /(changeId: id.*), at \}/g, '$1 }'],
   oneSignIn: ['/store/session/signIn.js', /problem \|\| runtime\.account/, 'problem'],
   entriesBeforeCopy: ['/store/storage/orderCopies.js', / of entries\)/, ' of [])'],
 };
@@ -16,6 +18,6 @@ export async function load(url, context, nextLoad) {
   const loaded = await nextLoad(url, context);
   if (!url.endsWith(file)) return loaded;
   const source = String(loaded.source);
-  if (!safeguard.test(source)) throw new Error(`${file} no longer contains ${safeguard}`);
+  if (source.search(safeguard) < 0) throw new Error(`${file} no longer contains ${safeguard}`);
   return { ...loaded, source: source.replace(safeguard, replacement) };
 }
