@@ -2,9 +2,9 @@ import { randomUUID } from 'node:crypto';
 import { request as httpRequest } from 'node:http';
 import { json } from 'node:stream/consumers';
 import { offset } from '../../common/geo.js';
-import { TOWN_CENTRE } from '../../demo/town.js';
 
-export const CENTRE = TOWN_CENTRE;
+/** The centre of the demo's town, whose module Jest can't load. */
+export const CENTRE = { lat: 60.17, lon: 24.94 };
 
 const ITEMS = [
   { name: 'Oat milk', quantity: 2, weightKg: 1, fragile: false },
