@@ -6,7 +6,7 @@ import { Provider } from 'react-redux';
 import { Dialog, ErrorBoundary, StateMessage } from './components/common';
 import { colors } from './constants/theme';
 import { DialogProvider } from './context/DialogContext';
-import { useSignedIn } from './hooks/account/useSignIn';
+import { useSignedIn } from './hooks';
 import { useStartUp } from './hooks/common/useStartUp';
 import { Navigation } from './navigation';
 

@@ -5,6 +5,7 @@ export * from './geo.js';
 export * from './limits.js';
 export * from './offerFigures.js';
 export * from './pace.js';
+export * from './phoneNumbers.js';
 export * from './pickupGate.js';
 export * from './reports.js';
 export * from './spread.js';

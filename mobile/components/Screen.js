@@ -1,8 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors, layout, sizes } from '../constants/theme';
-import { BAR_GROWTH, TextGrowth } from './common';
+import { colors, sizes } from '../constants/theme';
+import { BAR_GROWTH, Fill, TextGrowth } from './common';
 import { Notices } from './notices/Notices';
 import { UndoBar } from './notices/UndoBar';
 
@@ -15,10 +15,10 @@ export function Screen({ header, footer, children }) {
       <View style={[styles.header, { paddingTop: top }]}>
         <TextGrowth value={BAR_GROWTH}>{header}</TextGrowth>
       </View>
-      <View style={layout.fill}>
+      <Fill>
         {children}
         {focused && <UndoBar />}
-      </View>
+      </Fill>
       {focused && <Notices />}
       {footer ? <View style={styles.footer}>{footer}</View> : null}
     </KeyboardAvoidingView>

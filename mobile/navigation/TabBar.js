@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { BAR_GROWTH, Icon, Text, Touchable } from '../components/common';
 import { colors, layout } from '../constants/theme';
-import { useTexts } from '../hooks/common/useTexts';
+import { useTexts } from '../hooks';
 
 const ICONS = { orders: 'bag-handle', schedule: 'calendar', earnings: 'wallet', settings: 'settings' };
 

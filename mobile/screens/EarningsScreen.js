@@ -1,8 +1,7 @@
 import { Card, HistoryPage, Pager, StateMessage, TitleBar } from '../components/common';
 import { DayTotals, WeekTotals } from '../components/earnings/Totals';
 import { Screen } from '../components/Screen';
-import { useTexts } from '../hooks/common/useTexts';
-import { useEarnings } from '../hooks/history/useEarnings';
+import { useEarnings, useTexts } from '../hooks';
 
 export function EarningsScreen() {
   const { t, format } = useTexts();

@@ -5,8 +5,7 @@ import { OrderEnding } from '../components/delivery/OrderEnding';
 import { OrderSheet } from '../components/delivery/OrderSheet';
 import { ReportProblemButton } from '../components/reports/ReportProblemButton';
 import { Screen } from '../components/Screen';
-import { useTexts } from '../hooks/common/useTexts';
-import { useOpenOrder } from '../hooks/delivery/useOrder';
+import { useOpenOrder, useTexts } from '../hooks';
 
 export function OrderDetailScreen({ route }) {
   const { t } = useTexts();

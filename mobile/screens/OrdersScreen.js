@@ -3,7 +3,7 @@ import { AvailableList } from '../components/offers/AvailableList';
 import { HeldOrderList } from '../components/orders/HeldOrderList';
 import { OrdersHeader } from '../components/orders/OrdersHeader';
 import { Screen } from '../components/Screen';
-import { useOrderCounts } from '../hooks/orders/useOrders';
+import { useOrderCounts } from '../hooks';
 
 export function OrdersScreen({ navigation, route }) {
   const { own } = useOrderCounts();

@@ -4,9 +4,7 @@ import { PickupList } from '../components/delivery/PickupList';
 import { ProgressStrip } from '../components/delivery/ProgressCard';
 import { ReportProblemButton } from '../components/reports/ReportProblemButton';
 import { Screen } from '../components/Screen';
-import { useTexts } from '../hooks/common/useTexts';
-import { useLeaveCheck } from '../hooks/delivery/useLeadOn';
-import { useOrder } from '../hooks/delivery/useOrder';
+import { useLeaveCheck, useOrder, useTexts } from '../hooks';
 
 export function PickupCheckScreen({ route }) {
   const { t } = useTexts();

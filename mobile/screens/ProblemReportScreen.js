@@ -5,9 +5,7 @@ import { CallButton } from '../components/delivery/CallButton';
 import { ReportCard } from '../components/reports/ReportCard';
 import { ReportForm } from '../components/reports/ReportForm';
 import { Screen } from '../components/Screen';
-import { useTexts } from '../hooks/common/useTexts';
-import { useOpenOrder } from '../hooks/delivery/useOrder';
-import { useReportForm } from '../hooks/reports/useReportForm';
+import { useOpenOrder, useReportForm, useTexts } from '../hooks';
 
 export function ProblemReportScreen({ route }) {
   const { t } = useTexts();
@@ -24,6 +22,7 @@ export function ProblemReportScreen({ route }) {
       footer={
         <Button
           testID="save-report"
+          kind="primary"
           label={t(form.editingId ? 'report.saveChanges' : 'report.save')}
           busy={form.saving}
           resting={form.justSaved}

@@ -2,9 +2,7 @@ import { isOver } from '@courier-delivery/rules';
 import { BackBar } from '../components/common';
 import { RouteGuide } from '../components/map/RouteGuide';
 import { Screen } from '../components/Screen';
-import { useTexts } from '../hooks/common/useTexts';
-import { useLeaveWhen, useOrder } from '../hooks/delivery/useOrder';
-import { useMustGoBack } from '../hooks/orders/useOrders';
+import { useLeaveWhen, useMustGoBack, useOrder, useTexts } from '../hooks';
 
 export function RouteMapScreen({ route }) {
   const { t } = useTexts();

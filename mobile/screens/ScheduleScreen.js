@@ -2,8 +2,7 @@ import { Banner, HistoryPage, StateMessage, TitleBar } from '../components/commo
 import { DayCard } from '../components/schedule/DayCard';
 import { MonthCalendar } from '../components/schedule/MonthCalendar';
 import { Screen } from '../components/Screen';
-import { useTexts } from '../hooks/common/useTexts';
-import { useSchedule } from '../hooks/history/useSchedule';
+import { useSchedule, useTexts } from '../hooks';
 
 export function ScheduleScreen() {
   const { t, format } = useTexts();

@@ -3,8 +3,7 @@ import { Screen } from '../components/Screen';
 import { LanguageCard } from '../components/settings/LanguageCard';
 import { NotificationsCard } from '../components/settings/NotificationsCard';
 import { PresenceCard } from '../components/settings/PresenceCard';
-import { useAccount } from '../hooks/account/useAccount';
-import { useTexts } from '../hooks/common/useTexts';
+import { useAccount, useTexts } from '../hooks';
 
 export function SettingsScreen() {
   const { t } = useTexts();
@@ -17,7 +16,6 @@ export function SettingsScreen() {
         <LanguageCard />
         <Button
           testID="sign-out"
-          kind="secondary"
           danger
           icon="log-out-outline"
           label={t('settings.signOut')}

@@ -5,7 +5,7 @@ import { Heading, Hint, Page } from '../components/common';
 import { SignInForm } from '../components/signIn/SignInForm';
 import { SignInLinks } from '../components/signIn/SignInLinks';
 import { layout, radii } from '../constants/theme';
-import { useTexts } from '../hooks/common/useTexts';
+import { useTexts } from '../hooks';
 
 export function SignInScreen() {
   const { t } = useTexts();

@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 import { readFileSync } from 'node:fs';
-import { STAGES } from '../../rules/index.js';
+import { diallingLink, STAGES } from '../../rules/index.js';
 import { ApiError } from '../common/errors.js';
 import { id } from '../http/fields.js';
 import { readTracking } from './tracking.js';
@@ -39,9 +39,10 @@ export async function sendGuestPage(service, { params, headers }, reply) {
   const isToken = id.safeParse(params.token).success;
   const tracking = isToken ? await readTracking(service, params.token).catch(nullIfUnknown) : null;
   const language = chooseLanguage(headers['accept-language']);
-  const { dispatchPhone, guestRefreshMs } = service.settings;
+  const { dispatchPhone = '', guestRefreshMs } = service.settings;
   const words = WORDS[language];
-  const start = { tracking, now: service.clock.now(), stages: STAGES, words, dispatchPhone, guestRefreshMs };
+  const phone = { number: dispatchPhone, link: diallingLink(dispatchPhone) };
+  const start = { tracking, now: service.clock.now(), stages: STAGES, words, phone, guestRefreshMs };
   // With no "<" left in it, a venue's name can't close the script element.
   const data = JSON.stringify(start).replaceAll('<', '\\u003c');
   const scripts = `<script id="start" type="application/json">${data}</script><script type="module">${script}</script>`;

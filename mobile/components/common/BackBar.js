@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { layout } from '../../constants/theme';
-import { useTexts } from '../../hooks/common/useTexts';
+import { useTexts } from '../../hooks';
 import { IconButton } from './IconButton';
 import { Heading } from './Text';
 

@@ -1,7 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { layout, radii, tones } from '../../constants/theme';
-import { useAnnouncement } from '../../hooks/common/useAnnouncement';
-import { useTexts } from '../../hooks/common/useTexts';
+import { useAnnouncement, useTexts } from '../../hooks';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { Text } from './Text';

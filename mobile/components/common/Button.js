@@ -11,25 +11,15 @@ const KINDS = {
   quiet: {},
 };
 
-/** A `resting` button looks ready but ignores taps. */
-export function Button({
-  label,
-  icon,
-  kind = 'primary',
-  large,
-  danger,
-  busy,
-  disabled,
-  resting,
-  style,
-  ...props
-}) {
+/** A `resting` button looks ready but ignores taps. With `grow`, it shares out a row's spare room. */
+export function Button({ label, icon, kind, large, grow, danger, busy, disabled, resting, style, ...props }) {
+  const look = [KINDS[kind ?? 'secondary'], large && styles.large, grow && styles.grow];
   const color = disabled ? colors.mutedOnGrey : danger ? tones.bad.color : colors.ink;
   return (
     <Touchable
       aria-label={label}
       disabled={Boolean(disabled || busy || resting)}
-      style={[styles.button, KINDS[kind], large && styles.large, disabled && styles.disabled, style]}
+      style={[styles.button, look, disabled && styles.disabled, style]}
       {...props}
     >
       {busy && <ActivityIndicator aria-hidden color={color} />}
@@ -51,6 +41,7 @@ const styles = StyleSheet.create({
     paddingVertical: 6,
   },
   large: { minHeight: sizes.stepButton },
+  grow: { flexGrow: 1 },
   disabled: { backgroundColor: colors.line },
   label: { flexShrink: 1, textAlign: 'center' },
 });

@@ -4,10 +4,10 @@ import { Label } from './Text';
 import { Touchable } from './Touchable';
 
 /** With `onPress`, the whole card is one button. */
-export function Card({ label, style, children, ...props }) {
+export function Card({ label, gap = 10, style, children, ...props }) {
   const Surface = props.onPress ? Touchable : View;
   return (
-    <Surface style={[styles.card, style]} {...props}>
+    <Surface style={[styles.card, { gap }, style]} {...props}>
       {label ? <Label>{label}</Label> : null}
       {children}
     </Surface>
@@ -15,5 +15,5 @@ export function Card({ label, style, children, ...props }) {
 }
 
 const styles = StyleSheet.create({
-  card: { backgroundColor: colors.card, borderRadius: radii.card, padding: 16, gap: 10, ...shadows.card },
+  card: { backgroundColor: colors.card, borderRadius: radii.card, padding: 16, ...shadows.card },
 });

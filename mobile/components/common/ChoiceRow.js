@@ -18,7 +18,7 @@ export function ChoiceRow({ role, label, checked, style, children, ...props }) {
     >
       <Icon name={MARKS[role][Number(checked)]} size={26} color={checked ? colors.ink : colors.muted} />
       {children ?? (
-        <Text variant="strong" style={layout.fill}>
+        <Text variant="strong" fill>
           {label}
         </Text>
       )}

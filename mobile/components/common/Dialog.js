@@ -13,7 +13,9 @@ export function Dialog({ title, lines = [], confirm, cancel, onAnswer }) {
         danger={Boolean(cancel)}
         onPress={() => onAnswer(true)}
       />
-      {cancel ? <Button testID="dialog-cancel" label={cancel} onPress={() => onAnswer(false)} /> : null}
+      {cancel ? (
+        <Button testID="dialog-cancel" kind="primary" label={cancel} onPress={() => onAnswer(false)} />
+      ) : null}
     </>
   );
   return (

@@ -1,5 +1,5 @@
 import { Component } from 'react';
-import { useLinks } from '../../hooks/common/useActions';
+import { useLinks } from '../../hooks';
 
 class Boundary extends Component {
   state = { failed: false };

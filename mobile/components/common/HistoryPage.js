@@ -1,4 +1,4 @@
-import { useTexts } from '../../hooks/common/useTexts';
+import { useTexts } from '../../hooks';
 import { Banner } from './Banner';
 import { Button } from './Button';
 import { Page } from './Page';
@@ -11,7 +11,7 @@ export function HistoryPage({ outdated, reload, children }) {
     <Page refreshControl={<PullToRefresh reload={reload} />}>
       {outdated && (
         <Banner icon="time" title={t('state.outdated')} lines={[t(`state.${outdated}.title`)]}>
-          <Button kind="secondary" label={t('common.retry')} onPress={reload} />
+          <Button label={t('common.retry')} onPress={reload} />
         </Banner>
       )}
       {children}

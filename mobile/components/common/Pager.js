@@ -1,20 +1,16 @@
-import { StyleSheet, View } from 'react-native';
-import { layout } from '../../constants/theme';
 import { IconButton } from './IconButton';
+import { Row } from './Row';
 import { Heading } from './Text';
 
 /** A period's name between two arrows. `previous` and `next` are `{label, onPress}`. */
 export function Pager({ title, previous, next }) {
   return (
-    <View style={styles.pager}>
+    <Row gap={0}>
       <IconButton icon="chevron-back" {...previous} />
-      <Heading style={styles.title}>{title}</Heading>
+      <Heading fill centred>
+        {title}
+      </Heading>
       <IconButton icon="chevron-forward" {...next} />
-    </View>
+    </Row>
   );
 }
-
-const styles = StyleSheet.create({
-  pager: { ...layout.row, gap: 0 },
-  title: { flex: 1, textAlign: 'center' },
-});

@@ -1,6 +1,6 @@
 import { RefreshControl } from 'react-native';
 import { colors } from '../../constants/theme';
-import { useRefresh } from '../../hooks/orders/useOrders';
+import { useRefresh } from '../../hooks';
 
 /** A scroll view's `refreshControl`, for the orders or for `reload`. Android hands it the list as children. */
 export function PullToRefresh({ reload, ...props }) {

@@ -1,6 +1,6 @@
 import { Modal, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors, layout, radii } from '../../constants/theme';
+import { colors, layout } from '../../constants/theme';
 import { Page } from './Page';
 import { Heading } from './Text';
 
@@ -23,13 +23,6 @@ export function Sheet({ title, onClose, footer, children }) {
 
 const styles = StyleSheet.create({
   scrim: { flex: 1, backgroundColor: colors.scrim },
-  sheet: {
-    maxHeight: '92%',
-    gap: 10,
-    padding: 20,
-    borderTopLeftRadius: radii.sheet,
-    borderTopRightRadius: radii.sheet,
-    backgroundColor: colors.card,
-  },
+  sheet: { ...layout.sheet, maxHeight: '92%', gap: 10, padding: 20 },
   body: { gap: 6 },
 });

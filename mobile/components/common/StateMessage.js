@@ -1,6 +1,6 @@
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { colors, layout, shadows } from '../../constants/theme';
-import { useTexts } from '../../hooks/common/useTexts';
+import { useTexts } from '../../hooks';
 import { Button } from './Button';
 import { Icon } from './Icon';
 import { Heading, Hint } from './Text';
@@ -34,11 +34,11 @@ export function StateMessage({ state, action, onRetry }) {
           <Icon name={ICONS[state]} size={28} color={colors.muted} />
         )}
       </View>
-      <Heading style={styles.words}>{t(`state.${state}.title`)}</Heading>
-      <Hint style={styles.words} onGrey>
+      <Heading centred>{t(`state.${state}.title`)}</Heading>
+      <Hint centred onGrey>
         {t(`state.${state}.hint`)}
       </Hint>
-      {button && <Button {...button} style={styles.button} />}
+      {button && <Button kind="primary" {...button} style={styles.button} />}
     </View>
   );
 }
@@ -54,6 +54,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
     marginBottom: 10,
   },
-  words: { textAlign: 'center' },
   button: { marginTop: 12, paddingHorizontal: 24 },
 });

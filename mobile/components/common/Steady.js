@@ -1,6 +1,6 @@
 import { createContext, useLayoutEffect, useRef } from 'react';
 import { View } from 'react-native';
-import { useJustChanged } from '../../hooks/common/useJustChanged';
+import { useJustChanged } from '../../hooks';
 
 /** A thumb needs half a second to change its aim, and the screen a moment to show the move. */
 const REST_MS = 600;

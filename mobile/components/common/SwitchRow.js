@@ -1,3 +1,4 @@
+import { Fill } from './Row';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { colors, layout, radii } from '../../constants/theme';
 import { Icon } from './Icon';
@@ -15,10 +16,10 @@ export function SwitchRow({ label, hint, on, busy, ...props }) {
       style={layout.row}
       {...props}
     >
-      <View style={layout.fill}>
+      <Fill>
         <Text variant="heading">{label}</Text>
         <Hint>{hint}</Hint>
-      </View>
+      </Fill>
       <View style={[styles.track, on && styles.trackOn]}>
         <View style={styles.thumb}>
           {busy ? (

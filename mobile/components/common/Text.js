@@ -1,6 +1,6 @@
 import { createContext, useContext } from 'react';
 import { Text as NativeText, useWindowDimensions } from 'react-native';
-import { colors, typeScale } from '../../constants/theme';
+import { colors, layout, tones, typeScale } from '../../constants/theme';
 
 /** Text that is already large grows less, so that it still fits a narrow phone at 200%. */
 const GROWTH = { digits: 1.2, title: 1.3, figure: 1.4, action: 1.5 };
@@ -12,11 +12,25 @@ export const BAR_GROWTH = 1.2;
 /** Whether text is so large that things side by side should stack. */
 export const useLargeText = () => useWindowDimensions().fontScale > 1.3;
 
-export function Text({ variant = 'body', color = colors.ink, style, ...props }) {
+/** `tone` colours it, and `fill` gives it the room that is left in a row. */
+export function Text({
+  variant = 'body',
+  tone,
+  color = tones[tone]?.color ?? colors.ink,
+  fill,
+  centred,
+  style,
+  ...props
+}) {
   const most = Math.min(useContext(TextGrowth), GROWTH[variant] ?? Infinity);
-  return (
-    <NativeText maxFontSizeMultiplier={most} style={[typeScale[variant], { color }, style]} {...props} />
-  );
+  const look = [
+    typeScale[variant],
+    { color },
+    fill && layout.fill,
+    centred && { textAlign: 'center' },
+    style,
+  ];
+  return <NativeText maxFontSizeMultiplier={most} style={look} {...props} />;
 }
 
 const mutedColor = (onGrey) => (onGrey ? colors.mutedOnGrey : colors.muted);

@@ -1,6 +1,7 @@
+import { Row } from './Row';
 import { useController } from 'react-hook-form';
 import { StyleSheet, TextInput, View } from 'react-native';
-import { colors, fonts, layout, radii, tones } from '../../constants/theme';
+import { colors, fonts, radii, tones } from '../../constants/theme';
 import { Hint, Text } from './Text';
 
 /** A react-hook-form field with its label and error. `describe(value)` gives a note beside the label. */
@@ -9,12 +10,12 @@ export function TextField({ control, name, rules, label, describe, accessory, ..
   const { ref, value, onChange, onBlur } = field;
   return (
     <View style={styles.field}>
-      <View style={layout.row}>
-        <Text variant="strong" style={layout.fill}>
+      <Row>
+        <Text variant="strong" fill>
           {label}
         </Text>
         {describe && <Hint>{describe(value)}</Hint>}
-      </View>
+      </Row>
       <View style={[styles.box, fieldState.error && styles.invalid]}>
         <TextInput
           ref={ref}
@@ -59,7 +60,7 @@ const styles = StyleSheet.create({
 export function FieldError({ error }) {
   if (!error) return null;
   return (
-    <Text role="alert" variant="small" color={tones.bad.color}>
+    <Text role="alert" variant="small" tone="bad">
       {error.message}
     </Text>
   );

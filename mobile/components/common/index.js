@@ -14,6 +14,7 @@ export * from './Page';
 export * from './Pager';
 export * from './PullToRefresh';
 export * from './RadioGroup';
+export * from './Row';
 export * from './Segments';
 export * from './Sheet';
 export * from './StateMessage';

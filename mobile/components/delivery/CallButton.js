@@ -1,6 +1,4 @@
-import { useDispatchPhone } from '../../hooks/account/useAccount';
-import { useLinks } from '../../hooks/common/useActions';
-import { useTexts } from '../../hooks/common/useTexts';
+import { useDispatchPhone, useLinks, useTexts } from '../../hooks';
 import { Button } from '../common';
 
 /** Calls the order's `guest` or `venue`, or `dispatch`. It shows only where the number is known. */
@@ -9,13 +7,5 @@ export function CallButton({ whom, order, ...props }) {
   const { openDialler } = useLinks();
   const number = { guest: order?.guestPhone, venue: order?.venue.phone, dispatch: useDispatchPhone() }[whom];
   if (!number) return null;
-  return (
-    <Button
-      kind="secondary"
-      icon="call"
-      label={t(`call.${whom}`)}
-      onPress={() => openDialler(number)}
-      {...props}
-    />
-  );
+  return <Button icon="call" label={t(`call.${whom}`)} onPress={() => openDialler(number)} {...props} />;
 }

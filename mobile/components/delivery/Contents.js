@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { layout } from '../../constants/theme';
-import { useTexts } from '../../hooks/common/useTexts';
+import { useTexts } from '../../hooks';
 import { Card, CardFooter, Chip, Text } from '../common';
 import { LoadMarks } from '../orders/LoadMarks';
 

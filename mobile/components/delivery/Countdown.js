@@ -1,8 +1,7 @@
 import { countdownUrgency, formatCountdown, secondsLeft } from '@courier-delivery/rules';
 import { StyleSheet, View } from 'react-native';
 import { colors, tones } from '../../constants/theme';
-import { useServerTime } from '../../hooks/common/useServerTime';
-import { useTexts } from '../../hooks/common/useTexts';
+import { useServerTime, useTexts } from '../../hooks';
 import { Text } from '../common';
 
 const COLORS = { normal: colors.ink, soon: tones.warn.color, overdue: tones.bad.color };
@@ -14,8 +13,7 @@ function Digits({ secondsAt, ...props }) {
 /** Only Digits redraws each second. The words, and what a screen reader hears, change by the minute. */
 export function Countdown({ order, variant, testID }) {
   const { t } = useTexts();
-  const stoppedAt = order.events.find((event) => event.status === 'delivered')?.at;
-  const secondsAt = (now) => secondsLeft(order, stoppedAt ? Date.parse(stoppedAt) : now);
+  const secondsAt = (now) => secondsLeft(order, now);
   const urgency = useServerTime((now) => countdownUrgency(secondsAt(now)));
   const minutes = useServerTime((now) => Math.ceil(Math.abs(secondsAt(now)) / 60));
   const color = COLORS[urgency];
@@ -25,9 +23,7 @@ export function Countdown({ order, variant, testID }) {
     <View
       accessible
       role="timer"
-      aria-label={t(urgency === 'overdue' ? 'countdown.spokenLate' : 'countdown.spokenLeft', {
-        count: minutes,
-      })}
+      aria-label={t(`countdown.${urgency === 'overdue' ? 'spokenLate' : 'spokenLeft'}`, { count: minutes })}
       style={!leading && styles.aside}
     >
       <Text variant={leading ? 'label' : 'caption'} color={urgency === 'normal' ? colors.muted : color}>

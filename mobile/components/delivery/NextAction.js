@@ -1,9 +1,14 @@
 import { isOver, isTakeable, MAX_ACTIVE_ORDERS, nextStatus } from '@courier-delivery/rules';
 import { useNavigation } from '@react-navigation/native';
-import { useTexts } from '../../hooks/common/useTexts';
-import { useWhatComesFirst, useWhatIsNext } from '../../hooks/delivery/useLeadOn';
-import { useConfirmStep, usePickupCheck, useTake } from '../../hooks/delivery/useOrderActions';
-import { isUnreachable } from '../../hooks/delivery/usePlan';
+import {
+  isUnreachable,
+  useConfirmStep,
+  usePickupCheck,
+  useTake,
+  useTexts,
+  useWhatComesFirst,
+  useWhatIsNext,
+} from '../../hooks';
 import { StepButton } from './StepButton';
 
 /** Enough to swallow a double tap on the card, without costing a race for the order. */

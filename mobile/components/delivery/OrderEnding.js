@@ -1,7 +1,5 @@
 import { useDeferredValue } from 'react';
-import { useTexts } from '../../hooks/common/useTexts';
-import { useWhatIsNext } from '../../hooks/delivery/useLeadOn';
-import { useMustGoBack } from '../../hooks/orders/useOrders';
+import { useMustGoBack, useTexts, useWhatIsNext } from '../../hooks';
 import { Card, Page } from '../common';
 import { Place } from '../orders/Place';
 import { OutcomeCard } from './OutcomeCard';

@@ -3,8 +3,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, layout, radii } from '../../constants/theme';
-import { useLeadingScroll } from '../../hooks/delivery/useLeadingScroll';
-import { isUnreachable } from '../../hooks/delivery/usePlan';
+import { isUnreachable, useLeadingScroll } from '../../hooks';
 import { Page } from '../common';
 import { MapPreview } from '../map/MapPreview';
 import { OfferSummary } from '../offers/OfferSummary';
@@ -51,10 +50,5 @@ export function OrderSheet({ order: latest }) {
 
 const styles = StyleSheet.create({
   page: { flexGrow: 1 },
-  sheet: {
-    marginTop: -radii.sheet,
-    borderTopLeftRadius: radii.sheet,
-    borderTopRightRadius: radii.sheet,
-    backgroundColor: colors.page,
-  },
+  sheet: { ...layout.sheet, marginTop: -radii.sheet, backgroundColor: colors.page },
 });

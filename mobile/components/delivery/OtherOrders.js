@@ -1,9 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { colors, layout, radii } from '../../constants/theme';
-import { useTexts } from '../../hooks/common/useTexts';
-import { isUnreachable, useOrdersInSequence } from '../../hooks/delivery/usePlan';
-import { Hint, Text, Touchable } from '../common';
+import { isUnreachable, useOrdersInSequence, useTexts } from '../../hooks';
+import { Fill, Hint, Text, Touchable } from '../common';
 import { Countdown } from './Countdown';
 
 /** The other orders in hand with what they need next, each one tap away. */
@@ -21,7 +20,7 @@ export function OtherOrders({ orderId }) {
           onPress={() => navigation.setParams({ orderId: order.id })}
           style={styles.order}
         >
-          <View style={layout.fill}>
+          <Fill>
             <Text variant="heading">{order.code}</Text>
             <Hint onGrey>
               {t(`needs.${isUnreachable(order) ? 'unreachable' : order.status}`, {
@@ -29,7 +28,7 @@ export function OtherOrders({ orderId }) {
                 address: order.guestAddress,
               })}
             </Hint>
-          </View>
+          </Fill>
           <Countdown order={order} variant="heading" />
         </Touchable>
       ))}

@@ -1,7 +1,7 @@
 import { secondsLeft } from '@courier-delivery/rules';
 import { StyleSheet } from 'react-native';
 import { tones } from '../../constants/theme';
-import { useTexts } from '../../hooks/common/useTexts';
+import { useTexts } from '../../hooks';
 import { Card, Chip, Icon, Text } from '../common';
 import { Receipt } from './Receipt';
 import { StageRow } from './StageRow';

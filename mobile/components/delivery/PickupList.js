@@ -1,9 +1,8 @@
 import { memo } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { colors, layout, sizes } from '../../constants/theme';
-import { useTexts } from '../../hooks/common/useTexts';
-import { useItemTick, usePickupCheck } from '../../hooks/delivery/useOrderActions';
-import { Card, ChoiceRow, Label, SwitchRow, Text } from '../common';
+import { useItemTick, usePickupCheck, useTexts } from '../../hooks';
+import { Card, ChoiceRow, Label, Row, SwitchRow, Text } from '../common';
 import { ItemLine } from './Contents';
 import { OrderCode } from './OrderCode';
 
@@ -31,12 +30,12 @@ function Heading({ orderId, code, total }) {
   return (
     <View style={styles.heading}>
       <OrderCode code={code} />
-      <View style={layout.row}>
-        <Label style={layout.fill} onGrey>
+      <Row>
+        <Label fill onGrey>
           {t('detail.contents')}
         </Label>
         <Text variant="heading">{t('pickup.progress', { done: total - gate.unticked, total })}</Text>
-      </View>
+      </Row>
     </View>
   );
 }

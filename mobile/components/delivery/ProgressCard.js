@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { layout, sizes } from '../../constants/theme';
-import { Card } from '../common';
+import { Card, Fill } from '../common';
 import { StatusChip } from '../orders/StatusChip';
 import { Countdown } from './Countdown';
 import { StageRow } from './StageRow';
@@ -9,9 +9,9 @@ import { StageRow } from './StageRow';
 export function ProgressStrip({ order }) {
   return (
     <View style={styles.strip}>
-      <View style={layout.fill}>
+      <Fill>
         <StageRow status={order.status} />
-      </View>
+      </Fill>
       <Countdown order={order} variant="heading" />
     </View>
   );
@@ -20,7 +20,7 @@ export function ProgressStrip({ order }) {
 export function ProgressCard({ order }) {
   return (
     <Card style={styles.card}>
-      <View style={styles.top}>
+      <View style={layout.spread}>
         <Countdown testID="countdown" order={order} variant="digits" />
         <StatusChip status={order.status} />
       </View>
@@ -32,5 +32,4 @@ export function ProgressCard({ order }) {
 const styles = StyleSheet.create({
   strip: { ...layout.row, paddingHorizontal: sizes.gutter, paddingBottom: 8 },
   card: { gap: 4, paddingVertical: 14 },
-  top: { ...layout.wrap, alignItems: 'flex-start', justifyContent: 'space-between' },
 });

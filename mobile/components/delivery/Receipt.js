@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { layout, tones } from '../../constants/theme';
-import { useTexts } from '../../hooks/common/useTexts';
+import { useTexts } from '../../hooks';
 import { Icon, Text } from '../common';
 
 /** Whether a change is still only on the phone. */

@@ -1,9 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, View } from 'react-native';
-import { layout } from '../../constants/theme';
-import { useTexts } from '../../hooks/common/useTexts';
-import { useMarkReturned } from '../../hooks/orders/useOrders';
-import { Button, Card } from '../common';
+import { useMarkReturned, useTexts } from '../../hooks';
+import { Button, Card, Row } from '../common';
 import { Place } from '../orders/Place';
 import { CallButton } from './CallButton';
 
@@ -16,24 +13,16 @@ export function ReturnCard({ order }) {
   return (
     <Card testID={`return-${orderId}`} label={t('goodsBack.title')}>
       <Place lead={venue.address} rest={`${code} · ${venue.name}`} />
-      <View style={layout.wrap}>
+      <Row wrap>
         <Button
-          kind="secondary"
           icon="navigate"
           label={t('map.route')}
           onPress={() => navigation.navigate('RouteMap', { orderId })}
-          style={styles.action}
+          grow
         />
-        <CallButton whom="venue" order={order} style={styles.action} />
-      </View>
-      <Button
-        kind="secondary"
-        icon="checkmark"
-        label={t('goodsBack.done')}
-        onPress={() => markReturned(orderId)}
-      />
+        <CallButton whom="venue" order={order} grow />
+      </Row>
+      <Button icon="checkmark" label={t('goodsBack.done')} onPress={() => markReturned(orderId)} />
     </Card>
   );
 }
-
-const styles = StyleSheet.create({ action: { flexGrow: 1 } });

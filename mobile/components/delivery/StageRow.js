@@ -1,7 +1,7 @@
 import { hasReached, STAGES } from '@courier-delivery/rules';
 import { StyleSheet, View } from 'react-native';
 import { colors } from '../../constants/theme';
-import { useTexts } from '../../hooks/common/useTexts';
+import { useTexts } from '../../hooks';
 import { Text } from '../common';
 import { StageMark } from './StageMark';
 

@@ -1,9 +1,8 @@
 import { stopsOf } from '@courier-delivery/rules';
 import { StyleSheet, View } from 'react-native';
 import { layout, radii, tones } from '../../constants/theme';
-import { useTexts } from '../../hooks/common/useTexts';
-import { useReadiness } from '../../hooks/offers/useOfferAssessment';
-import { Card, Chip, Icon, Label, Text } from '../common';
+import { useReadiness, useTexts } from '../../hooks';
+import { Card, Chip, Icon, Label, Row, Text } from '../common';
 import { Place } from '../orders/Place';
 import { StopDot } from '../orders/StopDot';
 import { CallButton } from './CallButton';
@@ -13,7 +12,7 @@ function GuestNote({ text, large }) {
   return (
     <View style={styles.note}>
       <Icon name="chatbubble-ellipses" size={18} color={tones.warn.color} />
-      <Text selectable variant={large ? 'action' : 'strong'} style={layout.fill}>
+      <Text selectable variant={large ? 'action' : 'strong'} fill>
         {text}
       </Text>
     </View>
@@ -33,25 +32,23 @@ export function StopCard({ order, kind }) {
     there && pickup ? [name, `${venueType} · ${address}`] : [address, name ?? t('detail.nameLater')];
   const note = !pickup && order.guestNote ? <GuestNote text={order.guestNote} large={there} /> : null;
   return (
-    <Card style={styles.card}>
+    <Card gap={4}>
       {there ? (
         <OrderCode code={order.code} />
       ) : (
-        <View style={styles.label}>
+        <Row gap={8}>
           <StopDot kind={kind} />
-          <Label style={layout.fill}>
-            {pickup ? `${t('detail.pickup')} · ${venueType}` : t('detail.handover')}
-          </Label>
-        </View>
+          <Label fill>{pickup ? `${t('detail.pickup')} · ${venueType}` : t('detail.handover')}</Label>
+        </Row>
       )}
       <Place lead={lead} rest={rest}>
         {there && note}
       </Place>
       {!there && note}
       {pickup && ['accepted', 'at_venue'].includes(status) && readiness?.kind === 'readyIn' && (
-        <View style={layout.wrap}>
+        <Row wrap>
           <Chip tone="warn" icon="hourglass" label={t('offers.readyIn', readiness)} />
-        </View>
+        </Row>
       )}
       <CallButton whom={pickup ? 'venue' : 'guest'} order={order} style={styles.call} />
     </Card>
@@ -59,8 +56,6 @@ export function StopCard({ order, kind }) {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 4 },
-  label: { ...layout.row, gap: 8 },
   note: { ...layout.row, gap: 8, padding: 10, borderRadius: radii.section, backgroundColor: tones.warn.tint },
   call: { marginTop: 6 },
 });

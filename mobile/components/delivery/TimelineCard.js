@@ -1,39 +1,22 @@
 import { View } from 'react-native';
-import { colors, layout } from '../../constants/theme';
-import { useTexts } from '../../hooks/common/useTexts';
-import { Card, Text } from '../common';
+import { layout } from '../../constants/theme';
+import { useTexts } from '../../hooks';
+import { Card, Hint, Text } from '../common';
 import { Receipt } from './Receipt';
-
-function TimelineRow({ status, at, pendingSync, sentText }) {
-  const { t, format } = useTexts();
-  return (
-    <View testID={`event-${status}`}>
-      <View style={layout.row}>
-        <Text variant="strong" style={layout.fill}>
-          {t(`status.${status}`)}
-        </Text>
-        <Text variant="strong" color={colors.muted}>
-          {format.time(at)}
-        </Text>
-      </View>
-      <Receipt pendingSync={pendingSync} sentText={sentText} />
-    </View>
-  );
-}
 
 /** A cancelled order's guest may be following another by now, so its steps reach only dispatch. */
 export function TimelineCard({ events, cancelled }) {
-  const { t } = useTexts();
+  const { t, format } = useTexts();
   return (
     <Card label={t('detail.timeline')}>
       {events.map(({ status, at, pendingSync }) => (
-        <TimelineRow
-          key={status}
-          status={status}
-          at={at}
-          pendingSync={pendingSync}
-          sentText={t(cancelled ? 'report.sent' : 'detail.sent')}
-        />
+        <View key={status} testID={`event-${status}`}>
+          <View style={layout.spread}>
+            <Text variant="strong">{t(`status.${status}`)}</Text>
+            <Hint>{format.time(at)}</Hint>
+          </View>
+          <Receipt pendingSync={pendingSync} sentText={t(cancelled ? 'report.sent' : 'detail.sent')} />
+        </View>
       ))}
     </Card>
   );

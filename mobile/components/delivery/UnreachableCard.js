@@ -1,9 +1,6 @@
 import { stageSince } from '@courier-delivery/rules';
 import { useNavigation } from '@react-navigation/native';
-import { tones } from '../../constants/theme';
-import { useServerTime } from '../../hooks/common/useServerTime';
-import { useTexts } from '../../hooks/common/useTexts';
-import { useWhatIsNext } from '../../hooks/delivery/useLeadOn';
+import { useServerTime, useTexts, useWhatIsNext } from '../../hooks';
 import { Button, Card, Hint, Text } from '../common';
 import { CallButton } from './CallButton';
 
@@ -15,7 +12,7 @@ export function UnreachableCard({ order }) {
   const minutes = useServerTime((now) => Math.max(0, Math.floor((now - stageSince(order)) / 60_000)));
   return (
     <Card label={t('report.reason.guest_unreachable')}>
-      <Text variant="figure" color={tones.warn.color}>
+      <Text variant="figure" tone="warn">
         {t('unreachable.waited', { count: minutes })}
       </Text>
       <CallButton whom="guest" order={order} />
@@ -23,7 +20,6 @@ export function UnreachableCard({ order }) {
       {next && (
         <Button
           testID="lead-on"
-          kind="secondary"
           icon="arrow-forward"
           label={t('unreachable.goOn', { code: next.order.code })}
           onPress={() => navigation.setParams({ orderId: next.order.id })}

@@ -1,7 +1,5 @@
-import { View } from 'react-native';
-import { layout } from '../../constants/theme';
-import { useTexts } from '../../hooks/common/useTexts';
-import { Card, Chip, Hint, Text } from '../common';
+import { useTexts } from '../../hooks';
+import { Card, Chip, Fill, Hint, Row, Text } from '../common';
 
 /** Pay for cancelled orders is in the amount, though they are not deliveries. */
 function Settled({ settled, currency }) {
@@ -13,34 +11,30 @@ function Settled({ settled, currency }) {
 export function DayTotals({ day }) {
   const { t, format } = useTexts();
   return (
-    <View accessible testID={`earnings-${day.date}`} style={layout.row}>
-      <View style={layout.fill}>
+    <Row accessible testID={`earnings-${day.date}`}>
+      <Fill>
         <Text variant="strong">{format.shortDay(day.date)}</Text>
         <Hint>
           {`${t('earnings.deliveries', { count: day.deliveries })} · ${format.hours(day.presenceMinutes)}`}
         </Hint>
         <Settled {...day} />
-      </View>
+      </Fill>
       <Text variant="heading">{format.money(day.amount, day.currency)}</Text>
-    </View>
+    </Row>
   );
 }
 
 export function WeekTotals({ week }) {
   const { t, format } = useTexts();
+  const deliveries = t('earnings.deliveries', { count: week.deliveries });
   return (
     <Card testID="week-totals" label={t('earnings.total')}>
       <Text variant="title">{format.money(week.amount, week.currency)}</Text>
       <Settled {...week} />
-      <View style={layout.wrap}>
-        <Chip
-          large
-          tone="brand"
-          icon="bag-check"
-          label={t('earnings.deliveries', { count: week.deliveries })}
-        />
+      <Row wrap>
+        <Chip large tone="brand" icon="bag-check" label={deliveries} />
         <Chip large icon="time" label={format.hours(week.presenceMinutes)} />
-      </View>
+      </Row>
     </Card>
   );
 }

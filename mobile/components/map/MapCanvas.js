@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import MapView, { Marker, Polyline, PROVIDER_GOOGLE } from 'react-native-maps';
 import { HAS_MAPS_KEY } from '../../constants/config';
 import { colors, layout, radii } from '../../constants/theme';
-import { useInSight } from '../../hooks/common/useInSight';
+import { useInSight } from '../../hooks';
 import { Text } from '../common';
 import { frameCorners } from './mapShapes';
 

@@ -2,7 +2,7 @@ import * as Leaflet from 'leaflet';
 import 'leaflet/dist/leaflet.css';
 import { useEffect, useRef, useState } from 'react';
 import { colors, fonts } from '../../constants/theme';
-import { useStreets } from '../../hooks/delivery/useRoute';
+import { useStreets } from '../../hooks';
 import { frameCorners } from './mapShapes';
 
 export const CAN_DRAW_MAP = true;
@@ -59,7 +59,7 @@ export function MapCanvas({ pins, routes, frame, padding, interactive }) {
   const container = useRef(null);
   const [map, setMap] = useState(null);
   const [view, setView] = useState(null);
-  const [zoom, setZoom] = useState(null);
+  const zoom = view?.zoom;
   const streets = useStreets(view);
   const movedByHand = useRef(false);
   const noteGesture = () => void (movedByHand.current = true);
@@ -76,14 +76,8 @@ export function MapCanvas({ pins, routes, frame, padding, interactive }) {
       maxZoom: 18,
     });
     created.on('moveend', () => {
-      const bounds = created.getBounds();
-      setZoom(created.getZoom());
-      setView({
-        south: bounds.getSouth(),
-        west: bounds.getWest(),
-        north: bounds.getNorth(),
-        east: bounds.getEast(),
-      });
+      const [west, south, east, north] = created.getBounds().toBBoxString().split(',').map(Number);
+      setView({ south, west, north, east, zoom: created.getZoom() });
     });
     // A screen in the stack has no size while it is hidden. Coming back at the same size needs no redraw.
     let size;

@@ -1,9 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { radii } from '../../constants/theme';
-import { useLinks } from '../../hooks/common/useActions';
-import { useTexts } from '../../hooks/common/useTexts';
-import { useTrip } from '../../hooks/delivery/useTrip';
+import { useLinks, useTexts, useTrip } from '../../hooks';
 import { Button } from '../common';
 import { CAN_DRAW_MAP } from './MapCanvas';
 import { TripMap } from './TripMap';

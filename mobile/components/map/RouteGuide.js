@@ -1,10 +1,7 @@
 import { StyleSheet, View } from 'react-native';
-import { colors, layout, radii } from '../../constants/theme';
-import { useLinks } from '../../hooks/common/useActions';
-import { useCoarseNow } from '../../hooks/common/useServerTime';
-import { useTexts } from '../../hooks/common/useTexts';
-import { useLocationDenied, useTrip } from '../../hooks/delivery/useTrip';
-import { Button, Chip, Hint, Label, Page, Text } from '../common';
+import { layout, radii } from '../../constants/theme';
+import { useCoarseNow, useLinks, useLocationDenied, useTexts, useTrip } from '../../hooks';
+import { Button, Chip, Fill, Hint, Label, Page, Row, Text } from '../common';
 import { SystemSettingsBanner } from '../settings/SystemSettingsBanner';
 import { TripMap } from './TripMap';
 
@@ -16,24 +13,21 @@ export function RouteGuide({ order }) {
   const { openInMaps } = useLinks();
   const now = useCoarseNow();
   const trip = useTrip(order);
-  const {
-    stop: { kind, point, address },
-    toStop: route,
-  } = trip;
+  const { stop, toStop: route } = trip;
   const locationDenied = useLocationDenied();
 
   return (
     <>
-      <View style={styles.map}>
+      <Fill>
         <TripMap interactive padding={PADDING} trip={{ ...trip, onward: null }} />
-      </View>
+      </Fill>
       <View style={styles.sheet}>
         <Page style={styles.content}>
-          <Label>{t(`map.to.${kind}`)}</Label>
-          <Text variant="action">{address}</Text>
+          <Label>{t(`map.to.${stop.kind}`)}</Label>
+          <Text variant="action">{stop.address}</Text>
           {locationDenied && <SystemSettingsBanner title={t('state.locationNeeded.title')} />}
           {route && !locationDenied && (
-            <View style={layout.wrap}>
+            <Row wrap>
               <Chip
                 tone="brand"
                 icon="bicycle"
@@ -44,14 +38,14 @@ export function RouteGuide({ order }) {
                 label={t('map.arrival', { time: format.time(now + route.seconds * 1000) })}
               />
               {route.estimated && <Chip tone="warn" label={t('detail.estimated')} />}
-            </View>
+            </Row>
           )}
           {!route && !locationDenied && <Hint>{t('state.locating.title')}</Hint>}
           <Button
+            kind="primary"
             icon="open-outline"
             label={t('map.openInMaps')}
-            onPress={() => openInMaps(point)}
-            style={styles.handOff}
+            onPress={() => openInMaps(stop.point)}
           />
         </Page>
       </View>
@@ -60,14 +54,6 @@ export function RouteGuide({ order }) {
 }
 
 const styles = StyleSheet.create({
-  map: { flex: 1 },
-  sheet: {
-    maxHeight: '65%',
-    marginTop: -radii.sheet,
-    borderTopLeftRadius: radii.sheet,
-    borderTopRightRadius: radii.sheet,
-    backgroundColor: colors.card,
-  },
-  content: { gap: 6, padding: 20, paddingBottom: 14 },
-  handOff: { marginTop: 6 },
+  sheet: { ...layout.sheet, maxHeight: '65%', marginTop: -radii.sheet },
+  content: { gap: 8, padding: 20, paddingBottom: 14 },
 });

@@ -1,7 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { colors, fonts } from '../../constants/theme';
-import { useTexts } from '../../hooks/common/useTexts';
-import { useMapCredit } from '../../hooks/delivery/useRoute';
+import { useMapCredit, useTexts } from '../../hooks';
 import { ErrorBoundary, Text } from '../common';
 import { CAN_DRAW_MAP, MapCanvas } from './MapCanvas';
 import { mapShapes } from './mapShapes';
@@ -25,7 +24,7 @@ export function TripMap({ trip, padding, interactive = false }) {
         </View>
       )}
       {credit ? (
-        <Text variant="caption" color={colors.mutedOnGrey} style={styles.credit}>
+        <Text variant="caption" tone="neutral" style={styles.credit}>
           {credit}
         </Text>
       ) : null}

@@ -6,13 +6,8 @@ const MARGIN_DEGREES = 0.0005;
 /** `south,west,north,east` as text, so that the same box is the same value and refits nothing. */
 function frameAround(points) {
   const { south, west, north, east } = boundsOf(points);
-  const edges = [
-    south - MARGIN_DEGREES,
-    west - MARGIN_DEGREES,
-    north + MARGIN_DEGREES,
-    east + MARGIN_DEGREES,
-  ];
-  return edges.map((degrees) => degrees.toFixed(4)).join();
+  const widen = (degrees, way) => (degrees + way * MARGIN_DEGREES).toFixed(4);
+  return [widen(south, -1), widen(west, -1), widen(north, 1), widen(east, 1)].join();
 }
 
 const COLORS = { pickup: colors.ink, handover: colors.brand };
@@ -41,12 +36,8 @@ export function mapShapes({ courier, stop, stops, toStop, onward }) {
     { key: 'onward', route: onward, color: COLORS.handover },
     { key: 'toStop', route: toStop, color: COLORS[stop.kind] },
   ].filter(({ route }) => route);
-  const inView = [
-    stop.point,
-    ...pins.map(({ point }) => point),
-    ...routes.flatMap(({ route }) => route.line),
-  ];
-  return { pins, routes, frame: frameAround(inView) };
+  const points = [stop, ...pins].map(({ point }) => point);
+  return { pins, routes, frame: frameAround([...points, ...routes.flatMap(({ route }) => route.line)]) };
 }
 
 export function frameCorners(frame) {

@@ -1,7 +1,5 @@
 import { ScrollView, StyleSheet } from 'react-native';
-import { useNotices } from '../../hooks/common/useNotices';
-import { useTexts } from '../../hooks/common/useTexts';
-import { useOrder } from '../../hooks/delivery/useOrder';
+import { useNotices, useOrder, useTexts } from '../../hooks';
 import { Banner, Steady } from '../common';
 
 const GOOD_NEWS = ['assigned', 'reportSaved', 'testPush'];

@@ -1,10 +1,8 @@
 import { hasReached } from '@courier-delivery/rules';
 import { StyleSheet, View } from 'react-native';
 import { colors, layout, radii, shadows } from '../../constants/theme';
-import { useAnnouncement } from '../../hooks/common/useAnnouncement';
-import { useTexts } from '../../hooks/common/useTexts';
-import { useUndo } from '../../hooks/delivery/useOrderActions';
-import { Button, Text } from '../common';
+import { useAnnouncement, useTexts, useUndo } from '../../hooks';
+import { Button, Fill, Text } from '../common';
 
 function Bar({ step: { status, farMeters }, code, seconds, undo }) {
   const { t, format } = useTexts();
@@ -14,15 +12,15 @@ function Bar({ step: { status, farMeters }, code, seconds, undo }) {
   useAnnouncement(`${title}. ${t('undo.action')}`);
   return (
     <View style={styles.bar}>
-      <View style={layout.fill}>
+      <Fill>
         <Text role="alert" aria-live="assertive" variant="heading" color={colors.card}>
           {title}
         </Text>
         <Text variant="small" color={colors.line}>
           {[farMeters && t(`status.${status}`), t('undo.sendsIn', { seconds })].filter(Boolean).join(' · ')}
         </Text>
-      </View>
-      <Button testID="undo" label={t('undo.action')} onPress={undo} />
+      </Fill>
+      <Button kind="primary" testID="undo" label={t('undo.action')} onPress={undo} />
     </View>
   );
 }

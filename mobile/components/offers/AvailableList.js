@@ -1,14 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useLinks } from '../../hooks/common/useActions';
-import { useTexts } from '../../hooks/common/useTexts';
 import {
   useHasOfferList,
+  useLinks,
   useOfferChoices,
   useOffersState,
+  useRefresh,
   useSetAsideCount,
-} from '../../hooks/offers/useOffers';
-import { useRefresh } from '../../hooks/orders/useOrders';
+  useTexts,
+} from '../../hooks';
 import { Page, PullToRefresh, StateMessage } from '../common';
 import { OfferChoicesSheet } from './OfferChoicesSheet';
 import { OfferRows } from './OfferRows';

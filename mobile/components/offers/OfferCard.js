@@ -1,9 +1,7 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, sizes } from '../../constants/theme';
-import { useTexts } from '../../hooks/common/useTexts';
-import { useOfferAssessment, useReadiness } from '../../hooks/offers/useOfferAssessment';
-import { useGoneReason } from '../../hooks/offers/useOffers';
+import { useGoneReason, useOfferAssessment, useReadiness, useTexts } from '../../hooks';
 import { Card, CardFooter, Chip, IconButton, Text, useLargeText } from '../common';
 import { LoadMarks } from '../orders/LoadMarks';
 import { StopLine } from '../orders/StopLine';

@@ -1,7 +1,5 @@
 import { VENUE_TYPES } from '@courier-delivery/rules';
-import { useTexts } from '../../hooks/common/useTexts';
-import { SORTS } from '../../hooks/offers/useOfferAssessment';
-import { useOfferChoices } from '../../hooks/offers/useOffers';
+import { SORTS, useOfferChoices, useTexts } from '../../hooks';
 import { Button, ChoiceRow, Label, RadioGroup, Sheet } from '../common';
 
 export function OfferChoicesSheet({ onClose }) {
@@ -11,7 +9,7 @@ export function OfferChoicesSheet({ onClose }) {
     <Sheet
       title={t('offers.sortAndFilter')}
       onClose={onClose}
-      footer={<Button label={t('common.done')} onPress={onClose} />}
+      footer={<Button kind="primary" label={t('common.done')} onPress={onClose} />}
     >
       <Label>{t('offers.sortBy')}</Label>
       <RadioGroup

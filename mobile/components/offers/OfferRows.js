@@ -1,13 +1,17 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
-import { layout, radii, shadows, sizes } from '../../constants/theme';
-import { useListMoves } from '../../hooks/common/useListMoves';
-import { useTexts } from '../../hooks/common/useTexts';
-import { useListHold } from '../../hooks/offers/useListHold';
-import { useOffers, useSetAside, useWhyOutdated } from '../../hooks/offers/useOffers';
-import { useSteadyRows } from '../../hooks/offers/useSteadyRows';
-import { Banner, Button, PullToRefresh, Steady } from '../common';
+import { FlatList, StyleSheet } from 'react-native';
+import { radii, shadows, sizes } from '../../constants/theme';
+import {
+  useListHold,
+  useListMoves,
+  useOffers,
+  useSetAside,
+  useSteadyRows,
+  useTexts,
+  useWhyOutdated,
+} from '../../hooks';
+import { Banner, Button, Fill, PullToRefresh, Steady } from '../common';
 import { OfferCard } from './OfferCard';
 
 const keyOf = (row) => row.order.id;
@@ -56,8 +60,8 @@ export function OfferRows({ showingSetAside, header, empty, onOpen }) {
   );
 
   return (
-    <View style={layout.fill} onLayout={onResize('list')}>
-      <View style={layout.fill} {...touchHandlers}>
+    <Fill onLayout={onResize('list')}>
+      <Fill {...touchHandlers}>
         <FlatList
           ref={list}
           testID="offer-list"
@@ -73,7 +77,7 @@ export function OfferRows({ showingSetAside, header, empty, onOpen }) {
           windowSize={5}
           contentContainerStyle={styles.content}
         />
-      </View>
+      </Fill>
       {whyOutdated && rows.length > 0 && (
         <Floating onGone={noteMove} style={styles.message}>
           <Banner
@@ -87,6 +91,7 @@ export function OfferRows({ showingSetAside, header, empty, onOpen }) {
         <Floating onGone={noteMove}>
           <Button
             testID="new-offers"
+            kind="primary"
             icon="arrow-up"
             label={waitingCount > 0 ? t('offers.waiting', { count: waitingCount }) : t('offers.update')}
             onPress={showLatest}
@@ -94,7 +99,7 @@ export function OfferRows({ showingSetAside, header, empty, onOpen }) {
           />
         </Floating>
       )}
-    </View>
+    </Fill>
   );
 }
 

@@ -1,8 +1,7 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { layout } from '../../constants/theme';
-import { useTexts } from '../../hooks/common/useTexts';
-import { useOfferAssessment, useReadiness } from '../../hooks/offers/useOfferAssessment';
-import { Card, Chip, Hint, Text } from '../common';
+import { useOfferAssessment, useReadiness, useTexts } from '../../hooks';
+import { Card, Chip, Hint, Row, Text } from '../common';
 import { StatusChip } from '../orders/StatusChip';
 import { VerdictChip } from './VerdictChip';
 
@@ -14,7 +13,7 @@ export function OfferSummary({ order }) {
   const toGuest = format.distance(toGuestMeters);
   return (
     <Card>
-      <View style={styles.pay}>
+      <View style={layout.spread}>
         <View>
           <Text variant="title">{format.money(order.payout, order.currency)}</Text>
           {payPerKm !== null && (
@@ -23,12 +22,12 @@ export function OfferSummary({ order }) {
         </View>
         <StatusChip status={order.status} />
       </View>
-      <View style={layout.wrap}>
+      <Row wrap>
         <VerdictChip verdict={verdict} />
         <Chip icon="timer-outline" label={t('offers.allowed', { minutes: order.allowanceMinutes })} />
         {readiness && <Chip tone="warn" icon="hourglass" label={t(`offers.${readiness.kind}`, readiness)} />}
         {sameVenue && <Chip tone="good" icon="git-merge" label={t('offers.sameVenue')} />}
-      </View>
+      </Row>
       <View>
         <Text variant="strong">
           {toVenueMeters === null
@@ -40,7 +39,3 @@ export function OfferSummary({ order }) {
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  pay: { ...layout.wrap, alignItems: 'flex-start', justifyContent: 'space-between' },
-});

@@ -1,8 +1,6 @@
 import { remainingStops } from '@courier-delivery/rules';
-import { StyleSheet, View } from 'react-native';
-import { layout } from '../../constants/theme';
-import { useTexts } from '../../hooks/common/useTexts';
-import { Card, CardFooter, Chip, Label, Text } from '../common';
+import { useTexts } from '../../hooks';
+import { Card, CardFooter, Chip, Fill, Label, Row, Text } from '../common';
 import { Countdown } from '../delivery/Countdown';
 import { LoadMarks } from './LoadMarks';
 import { StatusChip } from './StatusChip';
@@ -22,13 +20,13 @@ export function HeldOrderCard({ order, onOpen }) {
           <Countdown order={order} variant="figure" />
         )}
       </VenueHeading>
-      <View style={styles.stop}>
+      <Row>
         <StopDot kind={kind} />
-        <View style={layout.fill}>
+        <Fill>
           <Label>{t(`orders.next.${kind}`)}</Label>
           <Text variant="strong">{address}</Text>
-        </View>
-      </View>
+        </Fill>
+      </Row>
       <CardFooter>
         {assigned ? (
           <Chip tone="warn" icon="hand-right" label={t('orders.confirmHint')} />
@@ -40,5 +38,3 @@ export function HeldOrderCard({ order, onOpen }) {
     </Card>
   );
 }
-
-const styles = StyleSheet.create({ stop: { ...layout.row, gap: 10 } });

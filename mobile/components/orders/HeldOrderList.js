@@ -1,10 +1,6 @@
 import { Fragment } from 'react';
-import { View } from 'react-native';
-import { layout } from '../../constants/theme';
-import { useListMoves } from '../../hooks/common/useListMoves';
-import { useTexts } from '../../hooks/common/useTexts';
-import { useHeldOrders, useRefresh } from '../../hooks/orders/useOrders';
-import { Label, Page, PullToRefresh, StateMessage, Steady } from '../common';
+import { useHeldOrders, useListMoves, useRefresh, useTexts } from '../../hooks';
+import { Fill, Label, Page, PullToRefresh, StateMessage, Steady } from '../common';
 import { ReturnCard } from '../delivery/ReturnCard';
 import { HeldOrderCard } from './HeldOrderCard';
 
@@ -14,16 +10,17 @@ export function HeldOrderList({ onOpen, onSeeAvailable }) {
   const { refresh } = useRefresh();
   const { moves, onResize } = useListMoves();
   const sections = [
-    { title: t('orders.inHand'), orders: active, Row: HeldOrderCard },
-    { title: t('orders.toReturn'), orders: returns, Row: ReturnCard },
-    { title: t('orders.toConfirm'), orders: assigned, Row: HeldOrderCard },
+    { title: t('orders.inHand'), orders: active, Item: HeldOrderCard },
+    { title: t('orders.toReturn'), orders: returns, Item: ReturnCard },
+    { title: t('orders.toConfirm'), orders: assigned, Item: HeldOrderCard },
   ].filter(({ orders }) => orders.length > 0);
+  const seeAvailable = { label: t('offers.seeAvailable'), onPress: onSeeAvailable };
   const rows = sections.flatMap(({ title, orders }) => [title, ...orders.map(({ id }) => id)]);
 
   return (
-    <View style={layout.fill} onLayout={onResize('list')}>
+    <Fill onLayout={onResize('list')}>
       <Page refreshControl={<PullToRefresh />}>
-        {sections.map(({ title, orders, Row }) => (
+        {sections.map(({ title, orders, Item }) => (
           <Fragment key={title}>
             <Label onGrey>{title}</Label>
             {orders.map((order) => (
@@ -32,23 +29,15 @@ export function HeldOrderList({ onOpen, onSeeAvailable }) {
                 place={`${moves} ${rows.slice(0, rows.indexOf(order.id))}`}
                 onLayout={onResize(order.id)}
               >
-                <Row order={order} onOpen={onOpen} />
+                <Item order={order} onOpen={onOpen} />
               </Steady>
             ))}
           </Fragment>
         ))}
         {sections.length === 0 && (
-          <StateMessage
-            state={whyEmpty}
-            onRetry={refresh}
-            action={
-              whyEmpty === 'noneHeld'
-                ? { label: t('offers.seeAvailable'), onPress: onSeeAvailable }
-                : undefined
-            }
-          />
+          <StateMessage state={whyEmpty} onRetry={refresh} action={whyEmpty === 'noneHeld' && seeAvailable} />
         )}
       </Page>
-    </View>
+    </Fill>
   );
 }

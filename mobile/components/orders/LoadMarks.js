@@ -1,5 +1,5 @@
 import { summariseItems } from '@courier-delivery/rules';
-import { useTexts } from '../../hooks/common/useTexts';
+import { useTexts } from '../../hooks';
 import { Chip } from '../common';
 
 /** Chips for how much there is to carry, and how carefully. */

@@ -1,9 +1,6 @@
 import { isAtOrderLimit, MAX_ACTIVE_ORDERS } from '@courier-delivery/rules';
-import { View } from 'react-native';
-import { layout } from '../../constants/theme';
-import { useTexts } from '../../hooks/common/useTexts';
-import { useOfferCount, useOrderCounts, useRefresh } from '../../hooks/orders/useOrders';
-import { Chip, IconButton, Segments, TitleBar } from '../common';
+import { useOfferCount, useOrderCounts, useRefresh, useTexts } from '../../hooks';
+import { Chip, IconButton, Row, Segments, TitleBar } from '../common';
 
 export function OrdersHeader({ tab, onSelectTab }) {
   const { t } = useTexts();
@@ -18,7 +15,7 @@ export function OrdersHeader({ tab, onSelectTab }) {
           <IconButton filled icon="refresh" label={t('common.refresh')} busy={refreshing} onPress={refresh} />
         }
       >
-        <View style={layout.wrap}>
+        <Row wrap>
           {presenceOn ? (
             <Chip tone="good" icon="radio-button-on" label={t('orders.presenceOn')} />
           ) : (
@@ -28,7 +25,7 @@ export function OrdersHeader({ tab, onSelectTab }) {
             tone={isAtOrderLimit(active) ? 'warn' : 'neutral'}
             label={t('orders.active', { count: active, limit: MAX_ACTIVE_ORDERS })}
           />
-        </View>
+        </Row>
       </TitleBar>
       <Segments
         selected={tab}

@@ -1,5 +1,4 @@
 import { View } from 'react-native';
-import { colors } from '../../constants/theme';
 import { Text } from '../common';
 
 /** Where to go, large, over who or what is there. `children` go between the two. */
@@ -10,7 +9,7 @@ export function Place({ lead, rest, children }) {
         {lead}
       </Text>
       {children}
-      <Text selectable variant="strong" color={colors.mutedOnGrey}>
+      <Text selectable variant="strong" tone="neutral">
         {rest}
       </Text>
     </View>

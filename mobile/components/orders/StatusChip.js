@@ -1,5 +1,5 @@
 import { STATUS_TONES } from '../../constants/appearances';
-import { useTexts } from '../../hooks/common/useTexts';
+import { useTexts } from '../../hooks';
 import { Chip } from '../common';
 
 export function StatusChip({ status }) {

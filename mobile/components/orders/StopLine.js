@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { colors, layout, tones } from '../../constants/theme';
+import { colors } from '../../constants/theme';
 import { Text } from '../common';
 import { StopDot } from './StopDot';
 
@@ -16,11 +16,11 @@ export function StopLine({ aside, ...stops }) {
             <StopDot kind={kind} />
             {kind === 'pickup' && <View style={styles.line} />}
           </View>
-          <Text variant="small" numberOfLines={2} style={layout.fill}>
+          <Text variant="small" numberOfLines={2} fill>
             {stops[kind]}
           </Text>
           {kind === 'pickup' && aside ? (
-            <Text variant="small" color={tones.warn.color}>
+            <Text variant="small" tone="warn">
               {aside}
             </Text>
           ) : null}

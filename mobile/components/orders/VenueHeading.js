@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { VENUE_ICONS } from '../../constants/appearances';
 import { colors, layout, radii, sizes } from '../../constants/theme';
-import { useTexts } from '../../hooks/common/useTexts';
+import { useTexts } from '../../hooks';
 import { Hint, Icon, Text, useLargeText } from '../common';
 
 /** The top of an order card. `children` go at its right. */

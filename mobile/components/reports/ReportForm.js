@@ -1,6 +1,6 @@
 import { commentLength, MAX_COMMENT_LENGTH as limit, REPORT_REASONS } from '@courier-delivery/rules';
 import { useController } from 'react-hook-form';
-import { useTexts } from '../../hooks/common/useTexts';
+import { useTexts } from '../../hooks';
 import { Button, Card, FieldError, RadioGroup, TextField } from '../common';
 
 export function ReportForm({ control, onCancel }) {

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
-import { useTexts } from '../../hooks/common/useTexts';
+import { useTexts } from '../../hooks';
 import { Button } from '../common';
 
 /** Lives in the top bar, as far from the step button as the screen allows. */
@@ -10,7 +10,6 @@ export function ReportProblemButton({ order }) {
   const { id: orderId, reports } = order;
   return (
     <Button
-      kind="secondary"
       icon={reports.length > 0 ? 'flag' : 'flag-outline'}
       label={t('report.title')}
       onPress={() => navigation.navigate('ProblemReport', { orderId })}

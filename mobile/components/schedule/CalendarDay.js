@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { colors, layout, radii } from '../../constants/theme';
-import { useTexts } from '../../hooks/common/useTexts';
+import { useTexts } from '../../hooks';
 import { Text, Touchable } from '../common';
 
 /** react-native-calendars' `dayComponent`. */

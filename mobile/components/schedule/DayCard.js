@@ -1,8 +1,6 @@
-import { View } from 'react-native';
-import { colors, layout } from '../../constants/theme';
-import { useTexts } from '../../hooks/common/useTexts';
+import { useTexts } from '../../hooks';
 import { daysOfShift } from '../../utils/days';
-import { Card, CardFooter, Chip, Hint, Text } from '../common';
+import { Card, CardFooter, Chip, Hint, Row, Text } from '../common';
 
 export function DayCard({ day, shifts = [], minutesLogged, timeZone }) {
   const { t, format } = useTexts();
@@ -19,14 +17,14 @@ export function DayCard({ day, shifts = [], minutesLogged, timeZone }) {
   return (
     <Card label={format.longDay(day)}>
       {shifts.map((shift) => (
-        <View key={shift.id} style={layout.wrap}>
+        <Row wrap key={shift.id}>
           <Text variant="heading">{hoursOf(shift)}</Text>
           <Chip tone="brand" icon="location" label={t('schedule.zone', { zone: shift.zoneId })} />
-        </View>
+        </Row>
       ))}
-      {shifts.length === 0 && <Text color={colors.mutedOnGrey}>{t('schedule.noShiftThatDay')}</Text>}
+      {shifts.length === 0 && <Text tone="neutral">{t('schedule.noShiftThatDay')}</Text>}
       <CardFooter>
-        <Hint style={layout.fill}>{t('schedule.logged')}</Hint>
+        <Hint fill>{t('schedule.logged')}</Hint>
         <Text variant="heading">{format.hours(minutesLogged)}</Text>
       </CardFooter>
     </Card>

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { Calendar } from 'react-native-calendars';
 import { colors } from '../../constants/theme';
-import { useTexts } from '../../hooks/common/useTexts';
+import { useTexts } from '../../hooks';
 import { daysFromTo, mondayOf, monthOf, plusDays } from '../../utils/days';
 import { Card, Pager, Text } from '../common';
 import { CalendarDay } from './CalendarDay';
@@ -27,7 +27,7 @@ export function MonthCalendar({ day, today, shiftDays, onSelectDay, onMoveMonth 
       />
       <View aria-hidden style={styles.weekdays}>
         {daysFromTo(mondayOf(day), plusDays(mondayOf(day), 6)).map((weekday) => (
-          <Text key={weekday} variant="label" color={colors.muted} style={styles.weekday}>
+          <Text key={weekday} variant="label" color={colors.muted} fill centred>
             {format.weekdayInitial(weekday)}
           </Text>
         ))}
@@ -51,6 +51,5 @@ export function MonthCalendar({ day, today, shiftDays, onSelectDay, onMoveMonth 
 const styles = StyleSheet.create({
   card: { gap: 2, padding: 4, paddingBottom: 12 },
   weekdays: { flexDirection: 'row' },
-  weekday: { flex: 1, textAlign: 'center' },
   calendar: { paddingLeft: 0, paddingRight: 0 },
 });

@@ -1,5 +1,4 @@
-import { useLanguageSetting } from '../../hooks/account/usePreferences';
-import { useTexts } from '../../hooks/common/useTexts';
+import { useLanguageSetting, useTexts } from '../../hooks';
 import { LANGUAGE_NAMES } from '../../locales';
 import { Card, RadioGroup } from '../common';
 

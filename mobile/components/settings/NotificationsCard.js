@@ -1,5 +1,4 @@
-import { useNotificationSetting } from '../../hooks/account/usePreferences';
-import { useTexts } from '../../hooks/common/useTexts';
+import { useNotificationSetting, useTexts } from '../../hooks';
 import { Button, Card, SwitchRow } from '../common';
 import { SystemSettingsBanner } from './SystemSettingsBanner';
 

@@ -1,5 +1,4 @@
-import { usePresence, useTrackingState } from '../../hooks/account/usePresence';
-import { useTexts } from '../../hooks/common/useTexts';
+import { usePresence, useTexts, useTrackingState } from '../../hooks';
 import { Banner, Card, Hint, SwitchRow } from '../common';
 import { SystemSettingsBanner } from './SystemSettingsBanner';
 
@@ -8,26 +7,21 @@ function TrackingNote() {
   const { t } = useTexts();
   const state = useTrackingState();
   if (!state) return null;
-  if (state === 'running' || state === 'unsupported') {
-    return <Hint>{t(`tracking.${state}`)}</Hint>;
-  }
+  if (state === 'running' || state === 'unsupported') return <Hint>{t(`tracking.${state}`)}</Hint>;
   return <SystemSettingsBanner title={t(`tracking.${state}.title`)} lines={[t(`tracking.${state}.lost`)]} />;
 }
 
 export function PresenceCard() {
   const { t, format } = useTexts();
   const { presence, problem, busy, toggle } = usePresence();
+  const time = presence && format.time(presence.startedAt);
   const Problem = problem === 'locationNeeded' ? SystemSettingsBanner : Banner;
   return (
     <Card>
       <SwitchRow
         testID="presence-switch"
         label={t('settings.presence')}
-        hint={
-          presence
-            ? t('settings.presenceOn', { time: format.time(presence.startedAt) })
-            : t('settings.presenceOff')
-        }
+        hint={t(presence ? 'settings.presenceOn' : 'settings.presenceOff', { time })}
         on={presence !== null}
         busy={busy}
         onPress={toggle}

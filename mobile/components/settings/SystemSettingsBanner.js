@@ -1,5 +1,4 @@
-import { useLinks } from '../../hooks/common/useActions';
-import { useTexts } from '../../hooks/common/useTexts';
+import { useLinks, useTexts } from '../../hooks';
 import { Banner, Button } from '../common';
 
 /** For a permission that only the system's settings can give. */
@@ -9,13 +8,7 @@ export function SystemSettingsBanner({ title, lines }) {
   return (
     <>
       <Banner title={title} lines={lines} />
-      <Button
-        role="link"
-        kind="secondary"
-        icon="open-outline"
-        label={t('common.openSettings')}
-        onPress={openSystemSettings}
-      />
+      <Button role="link" icon="open-outline" label={t('common.openSettings')} onPress={openSystemSettings} />
     </>
   );
 }

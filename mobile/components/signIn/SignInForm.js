@@ -1,7 +1,6 @@
 import { MAX_LOGIN_LENGTH, MAX_PASSWORD_LENGTH } from '@courier-delivery/rules';
 import { useState } from 'react';
-import { useSignIn } from '../../hooks/account/useSignIn';
-import { useTexts } from '../../hooks/common/useTexts';
+import { useSignIn, useTexts } from '../../hooks';
 import { Banner, Button, IconButton, TextField } from '../common';
 
 const VERBATIM = { autoCapitalize: 'none', autoCorrect: false };
@@ -48,7 +47,14 @@ export function SignInForm() {
         }
       />
       {problem ? <Banner tone="bad" title={t(`signIn.${problem}`)} /> : null}
-      <Button large testID="sign-in" label={t('signIn.submit')} busy={submitting} onPress={() => submit()} />
+      <Button
+        large
+        kind="primary"
+        testID="sign-in"
+        label={t('signIn.submit')}
+        busy={submitting}
+        onPress={() => submit()}
+      />
     </>
   );
 }

@@ -2,8 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { FORGOT_PASSWORD_URL, JOIN_URL } from '../../constants/config';
 import { layout } from '../../constants/theme';
 import { useDialog } from '../../context/DialogContext';
-import { useLinks } from '../../hooks/common/useActions';
-import { useTexts } from '../../hooks/common/useTexts';
+import { useLinks, useTexts } from '../../hooks';
 import { Text, Touchable } from '../common';
 
 const LINKS = { forgot: FORGOT_PASSWORD_URL, join: JOIN_URL };

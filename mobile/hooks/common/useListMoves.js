@@ -10,17 +10,12 @@ export function useListMoves() {
   const [heights] = useState(() => new Map());
   const noteMove = useCallback(() => setCount((before) => before + 1), []);
 
-  const onResize =
-    (name) =>
-    ({
-      nativeEvent: {
-        layout: { height },
-      },
-    }) => {
-      // A covered screen has no size on the web.
-      if (height === 0) return;
-      if (Math.abs(heights.get(name) - height) > 1) noteMove();
-      heights.set(name, height);
-    };
+  const onResize = (name) => (event) => {
+    const { height } = event.nativeEvent.layout;
+    // A covered screen has no size on the web.
+    if (height === 0) return;
+    if (Math.abs(heights.get(name) - height) > 1) noteMove();
+    heights.set(name, height);
+  };
   return { moves: `${count} ${useIsFocused()}`, noteMove, onResize };
 }

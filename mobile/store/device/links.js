@@ -1,3 +1,4 @@
+import { diallingLink } from '@courier-delivery/rules';
 import { noticeShown } from '../state/notices.js';
 
 const handOff = (open) => (dispatch, _getState, runtime) =>
@@ -5,9 +6,7 @@ const handOff = (open) => (dispatch, _getState, runtime) =>
 
 export const openPage = (url) => handOff((links) => links.openPage(url));
 export const openInMaps = (point) => handOff((links) => links.openInMaps(point));
-/** Only the digits are dialled. A trunk zero in brackets is not dialled after a country code. */
-export const openDialler = (number) =>
-  openPage(`tel:${number.replace(/^(\+\d+\s*)\(0\)/, '$1').replace(/[^+\d]/g, '')}`);
+export const openDialler = (number) => openPage(diallingLink(number));
 export const openSystemSettings = () => handOff((links) => links.openSystemSettings());
 
 export const reportError = (error) => (_dispatch, _getState, runtime) =>

@@ -6,7 +6,7 @@ const TICK_MS = 5000;
 
 const byId = (id) => document.getElementById(id);
 const start = JSON.parse(byId('start').textContent);
-const { words, dispatchPhone = '' } = start;
+const { words, phone } = start;
 const clockOffset = start.now - Date.now();
 const trackingUrl = location.pathname.replace('/t/', '/track/').replace(/\/$/, '');
 const clock = new Intl.DateTimeFormat([], { hour: 'numeric', minute: '2-digit' });
@@ -139,9 +139,8 @@ function listen() {
   };
 }
 
-show('phone', dispatchPhone);
-byId('call').hidden = !dispatchPhone;
-byId('call').href = `tel:${dispatchPhone.replace(/[^\d+]/g, '')}`;
+show('phone', phone.number);
+Object.assign(byId('call'), { hidden: !phone.number, href: phone.link });
 // A phone that has slept may hold a stream that is dead without knowing it.
 document.addEventListener('visibilitychange', () => document.hidden || listen());
 globalThis.addEventListener('online', listen);
