@@ -10,7 +10,7 @@ export * from './common/useListMoves';
 export * from './common/useNotices';
 export * from './common/usePageLanguage';
 export * from './common/useServerTime';
-export * from './common/useTappedOrder';
+export * from './common/useOrderNavigation';
 export * from './common/useTexts';
 export * from './delivery/useLeadOn';
 export * from './delivery/useLeadingScroll';

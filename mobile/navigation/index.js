@@ -1,10 +1,9 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { DefaultTheme, NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
-import { useState } from 'react';
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { Platform } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 import { colors } from '../constants/theme';
-import { usePageLanguage, useSignedIn, useTappedOrder, useTexts } from '../hooks';
+import { useOrderNavigation, usePageLanguage, useSignedIn, useTexts } from '../hooks';
 import { EarningsScreen } from '../screens/EarningsScreen';
 import { ScheduleScreen } from '../screens/ScheduleScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
@@ -35,13 +34,9 @@ function MainTabs() {
 
 function SignedIn() {
   const { t } = useTexts();
-  const navigation = useNavigationContainerRef();
-  const [ready, setReady] = useState(false);
-  useTappedOrder(ready ? navigation : null);
   return (
     <NavigationContainer
-      ref={navigation}
-      onReady={() => setReady(true)}
+      {...useOrderNavigation()}
       theme={THEME}
       documentTitle={{ formatter: () => t('appName') }}
     >

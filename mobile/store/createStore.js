@@ -24,7 +24,7 @@ const combined = combineSlices(
 /** Only what belongs to the phone outlives a courier's session. */
 function reducer(state, action) {
   const changesHands = accountOpened.match(action) || accountClosed.match(action);
-  return combined(changesHands ? { device: state.device } : state, action);
+  return combined(changesHands ? { device: { ...state.device, shownOrderId: null } } : state, action);
 }
 
 const storeOn = (runtime) =>

@@ -5,6 +5,7 @@ import { BatchingClient } from './postgresClient.js';
 import { listenForEvents } from './postgresListener.js';
 import { runTransaction } from './postgresTransaction.js';
 
+const DEADLOCK = '40P01';
 // A lost connection also fails the query that needs it, and that is where it is handled.
 const ignore = () => {};
 
@@ -29,10 +30,13 @@ export async function openPostgres(connectionString, deliver) {
   });
   pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));
   const db = new Kysely({ dialect: new PostgresDialect({ pool }) });
+  const attempt = async (work) => runTransaction(await pool.connect(), work);
 
   return {
     db,
-    transact: async (work) => runTransaction(await pool.connect(), work),
+    // Changing a row's unique column can deadlock despite the order of locks. The loser has changed nothing.
+    transact: (work) =>
+      attempt(work).catch((error) => (error.code === DEADLOCK ? attempt(work) : Promise.reject(error))),
     async close() {
       await listener.close();
       await db.destroy();

@@ -3,7 +3,7 @@ import { recentFix, takeFix } from '../device/position.js';
 import { accountThunk } from '../runtime/accountThunk.js';
 import { deviceChanged, selectMayLocate, selectPosition } from '../state/device.js';
 import { selectNeedsRefill } from '../state/offerSelectors.js';
-import { selectDelivering, selectOnDuty } from '../state/orderSelectors.js';
+import { selectActiveOrders, selectDelivering, selectOnDuty } from '../state/orderSelectors.js';
 import { selectPresenceOn } from '../state/session.js';
 import { refreshOffers } from '../sync/refresh.js';
 import { every, runWhile, stopAll } from './jobs.js';
@@ -13,7 +13,11 @@ const REFETCH_AFTER_METERS = 100;
 const REFILL_MS = 2000;
 
 const isDelivering = (state) => state.device.inFront && selectDelivering(state);
-const isChoosing = (state) => state.device.inFront && selectPresenceOn(state);
+// On the screens of an order in hand no offer shows, so the list can wait until the courier leaves them.
+const isChoosing = (state) =>
+  state.device.inFront &&
+  selectPresenceOn(state) &&
+  !selectActiveOrders(state).some(({ id }) => id === state.device.shownOrderId);
 
 export const reportPosition = () =>
   accountThunk(async ({ call, dispatch }) => {

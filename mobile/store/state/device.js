@@ -22,6 +22,8 @@ export const deviceSlice = createSlice({
     // Counts the moments at which the app has woken out of sight, for jobs whose timers are paused there.
     beats: 0,
     tappedOrderId: null,
+    // The order that the top screen is about.
+    shownOrderId: null,
     unsentSignOuts: false,
     language: 'system',
     notifications: true,

@@ -4,7 +4,9 @@ import { CENTRE } from '../../../server/test/support/testServer.js';
 import { createLocalPushGateway } from '../../services/pushGateway.js';
 import { setPreference } from '../../store/device/preferences.js';
 import { goLive, standBy } from '../../store/live/goLive.js';
+import { deviceChanged } from '../../store/state/device.js';
 import { selectOffersState } from '../../store/state/offerSelectors.js';
+import { selectActiveOrders } from '../../store/state/orderSelectors.js';
 import { refreshAll } from '../../store/sync/refresh.js';
 import { createDeliveryWorld } from '../support/deliveryWorld.js';
 import { server } from '../support/sharedServer.js';
@@ -112,6 +114,14 @@ test('the list is fetched again once the courier has moved 100 metres', async (t
   const moveTo = (degrees) =>
     requestsAfter(() => outside.location.onFix({ ...CENTRE, lat: CENTRE.lat + degrees }));
   assert.deepEqual([await moveTo(0.0005), await moveTo(0.001)], [[], ['/orders']]);
+});
+
+test('riding with an order in hand on the screen fetches no list, and leaving that screen fetches one', async (t) => {
+  const { world, outside, requestsAfter } = await goLiveHolding(t, 'picked_up');
+  const show = (shownOrderId) => requestsAfter(() => world.run(deviceChanged({ shownOrderId })));
+  await show(selectActiveOrders(world.state())[0].id);
+  const onMoving = await requestsAfter(() => outside.location.onFix({ ...CENTRE, lat: CENTRE.lat + 0.002 }));
+  assert.deepEqual([onMoving, await show(null)], [[], ['/orders']]);
 });
 
 test('back in front after a ride, the app looks for its position instead of sending the old one', async (t) => {
