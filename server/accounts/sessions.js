@@ -2,7 +2,7 @@ import { unauthorized } from '../common/errors.js';
 import { DAY } from '../common/time.js';
 import { hashToken, newToken } from '../common/tokens.js';
 import { notActive } from '../couriers/couriers.js';
-import { findRow, updateRow } from '../db/rows.js';
+import { findRow, prepared, selectWhere, updateRow } from '../db/rows.js';
 import { leaveDuty } from '../presence/leaveDuty.js';
 
 export async function openSession({ db, now, settings }, courierId) {
@@ -13,14 +13,12 @@ export async function openSession({ db, now, settings }, courierId) {
   return token;
 }
 
+const readUnexpired = prepared((db, tokenHash, now) =>
+  selectWhere(db, 'sessions', { tokenHash }).where('expiresAt', '>', now),
+);
+
 /** An ended session is kept until its expiry, so that a deactivated courier can be told why. */
-const readSession = ({ db, clock }, tokenHash) =>
-  db
-    .selectFrom('sessions')
-    .selectAll()
-    .where('tokenHash', '=', tokenHash)
-    .where('expiresAt', '>', clock.now())
-    .executeTakeFirst();
+const readSession = async ({ db, clock }, tokenHash) => (await readUnexpired(db, tokenHash, clock.now()))[0];
 
 export const findSession = (service, tokenHash) =>
   readSession(service, tokenHash).then((session) => (session?.endedAt === null ? session : undefined));

@@ -11,8 +11,28 @@ export const selectWhere = (db, table, match) =>
     .where((eb) => eb.and(match));
 
 export const findWhere = (...query) => selectWhere(...query).executeTakeFirst();
-export const findRow = (db, table, id) =>
-  db.selectFrom(table).selectAll().where('id', '=', id).executeTakeFirst();
+
+/**
+ * Returns `read(db, ...values)`, which gives the rows of `build(db, ...values)`. Building a query costs more than
+ * running it, so the busiest are built once for each `db`. The values may only be bound as parameters.
+ */
+export function prepared(build) {
+  const built = new WeakMap();
+  const slots = Array.from({ length: build.length - 1 }, (_, index) => `\0${index}`);
+  return async (db, ...values) => {
+    const query = built.get(db) ?? built.set(db, build(db, ...slots).compile()).get(db);
+    const parameters = query.parameters.map((value) =>
+      slots.includes(value) ? values[slots.indexOf(value)] : value,
+    );
+    return (await db.executeQuery({ ...query, parameters })).rows;
+  };
+}
+
+const readersById = {};
+export async function findRow(db, table, id) {
+  readersById[table] ??= prepared((on, id) => selectWhere(on, table, { id }));
+  return (await readersById[table](db, id))[0];
+}
 
 export const updateRow = (db, table, id, changes) =>
   db.updateTable(table).set(changes).where('id', '=', id).returningAll().executeTakeFirst();

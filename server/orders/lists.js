@@ -5,7 +5,7 @@ import { openPresenceOf } from '../couriers/presencePeriods.js';
 import { around, reachOf } from '../db/nearby.js';
 import { findRow } from '../db/rows.js';
 import { withFigures } from '../routing/figures.js';
-import { selectOrdersInHand } from './queries.js';
+import { readOrdersInHand } from './queries.js';
 import { venuePoint, viewOrdersAsCourier } from './views.js';
 import { offerRadiusMeters } from './visibility.js';
 
@@ -58,7 +58,7 @@ export async function listOrders(service, courierId, { scope, position, venueTyp
   const courier = position
     ? await reportPosition(service, courierId, position)
     : await findRow(db, 'couriers', courierId);
-  const readOwn = () => selectOrdersInHand(db, courierId).execute();
+  const readOwn = () => readOrdersInHand(db, courierId);
   const orders = await (scope === 'assigned' ? readOwn() : availableOrders(service, courier, venueTypes));
   if (orders.length === 0) return [];
   const inHand = scope === 'assigned' ? orders : await readOwn();

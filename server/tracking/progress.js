@@ -1,6 +1,7 @@
-import { handoverOf, planTrip, readyAt, spreadOf } from '../../rules/index.js';
+import { sql } from 'kysely';
+import { handoverOf, isAtStop, planTrip, readyAt, spreadOf } from '../../rules/index.js';
 import { MINUTE, SECOND } from '../common/time.js';
-import { findRow } from '../db/rows.js';
+import { findRow, prepared } from '../db/rows.js';
 import { readActiveOrders, readEvents, readReports } from '../orders/queries.js';
 import { advancesOf, toCourierOrder } from '../orders/views.js';
 import { withFigures } from '../routing/figures.js';
@@ -11,16 +12,16 @@ const SILENCE_MS = 5 * MINUTE;
 /** News from further ahead than this is from before the server's clock was set back. */
 const CLOCK_SLACK_MS = MINUTE;
 
-const readLastDelivery = (db, courierId, latest) =>
+const readLastDelivery = prepared((db, courierId, latest) =>
   db
     .selectFrom('orders')
-    .selectAll()
+    .select(['guestLat', 'guestLon', 'guestErasedAt', 'endedAt', 'statusChangedAt'])
     .where('courierId', '=', courierId)
     .where('endedAt', '<=', latest)
     .where('status', '!=', 'cancelled')
     .orderBy('endedAt', 'desc')
-    .limit(1)
-    .executeTakeFirst();
+    .limit(sql.lit(1)),
+);
 
 function tapPlaceOf(order, events) {
   const { lat, lon } = advancesOf(order, events).at(-1);
@@ -63,9 +64,11 @@ export async function readProgress(service, order) {
   await learned.catchUp();
   const courier = await findRow(db, 'couriers', order.courierId);
   const held = [order, ...(await readActiveOrders(db, courier.id)).filter(({ id }) => id !== order.id)];
-  const rows = { events: await readEvents(db, held), reports: await readReports(db, held, courier.id) };
+  // A report matters only while its order is at a stop.
+  const atStops = held.filter(({ status }) => isAtStop(status));
+  const rows = { events: await readEvents(db, held), reports: await readReports(db, atStops, courier.id) };
   const latest = clock.now() + CLOCK_SLACK_MS;
-  const delivery = await readLastDelivery(db, courier.id, latest);
+  const [delivery] = await readLastDelivery(db, courier.id, latest);
 
   const { fixLat, fixLon, fixAt } = courier;
   const from = fixLat === null || fixAt > latest ? null : { lat: fixLat, lon: fixLon, at: fixAt };

@@ -1,19 +1,18 @@
 import { isActive, isHeldUp, isTakeable } from '../../rules/index.js';
 import { notFound } from '../common/errors.js';
 import { DAY, toIso } from '../common/time.js';
+import { prepared, selectWhere } from '../db/rows.js';
 import { readEvents } from '../orders/queries.js';
 import { deadlineOf, toCourierOrder } from '../orders/views.js';
 import { readProgress } from './progress.js';
 
 export const SITUATIONS = ['waiting_for_venue', 'guest_unreachable', 'finding_new_courier', 'no_news'];
 
+const readByToken = prepared((db, trackingToken) => selectWhere(db, 'orders', { trackingToken }));
+
 /** The order that a guest's token opens, until a day after it ends. A reissue moves the token to the successor. */
 export async function findTrackedOrder({ db, clock }, token) {
-  const order = await db
-    .selectFrom('orders')
-    .selectAll()
-    .where('trackingToken', '=', token)
-    .executeTakeFirst();
+  const [order] = await readByToken(db, token);
   if (!order || clock.now() >= (order.endedAt ?? Infinity) + DAY) throw notFound('tracking link');
   return order;
 }

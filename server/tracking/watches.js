@@ -29,8 +29,10 @@ export function createWatches(service) {
     byToken.delete(watch.token);
   }
 
-  function broadcast({ streams }, tracking) {
+  function broadcast({ streams, timer }, tracking) {
     const frame = `data: ${JSON.stringify(tracking)}\n\n`;
+    // The timer is for silences, and a frame that goes to every stream ends one.
+    if (streams.size > 0 && ![...streams.values()].includes(frame)) timer.refresh();
     for (const [stream, lastFrame] of streams) {
       if (stream.writableLength > LIMITS.unreadBytes) stream.destroy();
       else if (frame !== lastFrame && !stream.writableEnded) stream.write(frame);
