@@ -24,11 +24,7 @@ function verdictOn(offer, held, { withOffer, without, addedMs, trip }) {
   const ownLateness = lateness(withOffer, offer);
   const ownMinutes = ownLateness >= LATE_FROM_MS ? toMinutes(ownLateness) : 0;
   const lateHeld = held
-    .map((order) => ({
-      code: order.code,
-      before: lateness(without, order),
-      after: lateness(withOffer, order),
-    }))
+    .map((each) => ({ code: each.code, before: lateness(without, each), after: lateness(withOffer, each) }))
     .filter(({ after }) => after >= LATE_FROM_MS)
     .sort((a, b) => b.after - a.after);
   const harmed = lateHeld.find(

@@ -53,10 +53,8 @@ export function createCaller({ now, pace, rideMeters }, { place, origin, standin
       const start = previous?.stops[0].point ?? place;
       const meters = start ? rideMeters(start, point) : 0;
       const whole = !previous && origin ? Math.max(meters, rideMeters(origin, point)) : meters;
-      ridesFrom.set(previous, {
-        rideMs: toMs(rideSeconds(meters, pace, whole)),
-        legShare: meters ? meters / whole : 1,
-      });
+      const legShare = meters ? meters / whole : 1;
+      ridesFrom.set(previous, { rideMs: toMs(rideSeconds(meters, pace, whole)), legShare });
     }
     return ridesFrom.get(previous);
   }
@@ -64,11 +62,8 @@ export function createCaller({ now, pace, rideMeters }, { place, origin, standin
   /** Where the courier stands, the wait runs from their arrival, or from the pickup that they have just made. */
   function presentWait({ stops, usualMs }) {
     const [{ kind, order }] = stops;
-    if (
-      kind === 'pickup' &&
-      origin.order?.status === 'picked_up' &&
-      origin.order.venue.id === order.venue.id
-    ) {
+    const pickedUpAt = origin.order?.status === 'picked_up' && origin.order.venue.id;
+    if (kind === 'pickup' && pickedUpAt === order.venue.id) {
       return { arriveAt: Math.min(now, origin.at), firstStayMs: FURTHER_PICKUP_MS };
     }
     const arrived = stops.map((stop) => stop.order).filter(({ status }) => isAtStop(status));

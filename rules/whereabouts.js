@@ -57,15 +57,13 @@ export function findWhereabouts({ from, setOut, now, orders, rideMeters }) {
     .filter((step) => step.order.status === 'at_guest' && (isHeldUp(step.order) || isFarFrom(step)))
     .map(({ order }) => order);
   const open = next.filter(({ order }) => !setAside.includes(order));
+  const isStillToDo = (order) => (stop) =>
+    order.status === 'at_guest'
+      ? stop.order === order
+      : stop.kind === 'pickup' && stop.order.venue.id === order.venue.id;
   const standing = steps
     .filter((step) => (arrivals.includes(step) || step === origin) && !isFarFrom(step))
-    .map(({ order }) =>
-      open.find((stop) =>
-        order.status === 'at_guest'
-          ? stop.order === order
-          : stop.kind === 'pickup' && stop.order.venue.id === order.venue.id,
-      ),
-    )
+    .map(({ order }) => open.find(isStillToDo(order)))
     .find(Boolean);
 
   const approached = open.filter(({ point }) => isNearer(point));

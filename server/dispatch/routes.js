@@ -56,11 +56,7 @@ export async function dispatchRoutes(app, { service }) {
     route(app, call, summary, { ...(body && { body }), reply: DispatchOrder, handler });
   }
   for (const [name, querystring, entry, list] of LISTS) {
-    const handler = ({ query }) => list(service, query);
-    route(app, `GET /dispatch/${name}`, `A page of ${name}, oldest first`, {
-      querystring,
-      reply: z.array(entry),
-      handler,
-    });
+    const paging = { querystring, reply: z.array(entry), handler: ({ query }) => list(service, query) };
+    route(app, `GET /dispatch/${name}`, `A page of ${name}, oldest first`, paging);
   }
 }

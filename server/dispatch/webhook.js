@@ -23,11 +23,8 @@ async function post({ webhookUrl, webhookSecret }, event, deadline, signal) {
     'webhook-signature': new Webhook(webhookSecret).sign(event.id, now, body),
   };
   // Unlike fetch, this takes a password in the address, and never quotes it in an error.
-  const request = (url.protocol === 'https:' ? https : http).request(url, {
-    method: 'POST',
-    headers,
-    signal,
-  });
+  const client = url.protocol === 'https:' ? https : http;
+  const request = client.request(url, { method: 'POST', headers, signal });
   const timer = setTimeout(() => request.destroy(new Error('no answer in time')), deadline - now);
   // An error after the answer no longer matters.
   request.on('close', () => clearTimeout(timer)).on('error', () => {});
@@ -80,10 +77,8 @@ export async function startWebhook(service, log) {
         retryMs = POLL_MS;
       } catch (error) {
         if (signal.aborted) return;
-        log.warn(
-          { after: turn?.sentUpTo, problem: error.code ?? error.message },
-          'the webhook will try again',
-        );
+        const problem = error.code ?? error.message;
+        log.warn({ after: turn?.sentUpTo, problem }, 'the webhook will try again');
         await sleep(Math.max(0, startedAt + retryMs - performance.now()), null, { signal }).catch(() => {});
         [turn, retryMs] = [null, Math.min(2 * retryMs, ATTEMPT_MS)];
       }

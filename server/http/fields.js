@@ -12,12 +12,8 @@ export const name = text(LIMITS.nameLength);
 export const address = text(LIMITS.addressLength);
 export const phone = text(40)
   // A number copied from a phone's contacts comes with invisible marks and typographic dashes.
-  .overwrite((value) =>
-    value
-      .replace(/\p{Cf}/gu, '')
-      .replace(/\p{Pd}/gu, '-')
-      .trim(),
-  )
+  .overwrite((value) => value.replace(/\p{Cf}/gu, '').replace(/\p{Pd}/gu, '-'))
+  .trim()
   .regex(/^[+(\d][\d\s()./-]*\d$/, 'must be a phone number such as +358 40 123 4567');
 export const id = z.string().regex(/^[\w-]{1,64}$/, 'must be an id, such as a UUID');
 export const idParams = z.object({ id });
@@ -96,21 +92,15 @@ export const optional = (schema) => whenBlank(undefined, schema.optional());
 export const clearable = (schema) => whenBlank(null, schema.nullable());
 
 /** Refuses any field outside `shape`, since a misspelt one would succeed and do nothing. */
-export const only = (shape, alsoAllowed = {}) =>
-  z.strictObject(
-    { ...alsoAllowed, ...shape },
-    {
-      error: ({ code }) =>
-        code === 'unrecognized_keys' ? `is not one of ${Object.keys(shape).join(', ')}` : undefined,
-    },
-  );
+export function only(shape, alsoAllowed = {}) {
+  const messages = { unrecognized_keys: `is not one of ${Object.keys(shape).join(', ')}` };
+  return z.strictObject({ ...alsoAllowed, ...shape }, { error: ({ code }) => messages[code] });
+}
 
 /** Any of `shape`'s `fields`, and whichever read-only fields of `record` are `carried` along with them. */
 export function patchParts(shape, record) {
-  const readOnly = Object.keys(record.shape).map((key) => [
-    key,
-    z.unknown().optional().meta({ readOnly: true }),
-  ]);
+  const carried = z.unknown().optional().meta({ readOnly: true });
+  const readOnly = Object.keys(record.shape).map((key) => [key, carried]);
   return only(z.object(shape).partial().shape, Object.fromEntries(readOnly)).transform((given) => {
     const parts = { fields: {}, carried: {} };
     for (const [key, value] of Object.entries(given)) parts[key in shape ? 'fields' : 'carried'][key] = value;

@@ -30,11 +30,8 @@ const mayNameGuest = (service, courierId, orderId) =>
 /** One order. This is the only call that gives an offer's guest's name and note. */
 export async function openOrder(service, courierId, orderId) {
   const order = await findVisibleOrder(service, courierId, orderId);
-  const view = await withOwnFigures(
-    service,
-    courierId,
-    await viewOrderAsCourier(service.db, order, courierId),
-  );
+  const plain = await viewOrderAsCourier(service.db, order, courierId);
+  const view = await withOwnFigures(service, courierId, plain);
   const named = order.status === 'available' && (await mayNameGuest(service, courierId, orderId));
   return named ? { ...view, guestLabel: order.guestLabel, guestNote: order.guestNote } : view;
 }

@@ -4,7 +4,7 @@ import { conflict, invalid, notFound } from '../common/errors.js';
 import { LIMITS } from '../common/limits.js';
 import { clampTime, toIso } from '../common/time.js';
 import { moveCourier } from '../couriers/couriers.js';
-import { findRow, lockRow, orNotFound } from '../db/rows.js';
+import { findRow, lockRow } from '../db/rows.js';
 import { reviseOrder } from './changes.js';
 import { readEvents, readReports } from './queries.js';
 import { advancesOf, isHeldBy, isRefusal, itemsOf, toCourierOrder } from './views.js';
@@ -25,12 +25,8 @@ function applyOutcome(tx, order, { id, courierId, outcome, status, at, byDispatc
     return reviseOrder(tx, order, {}, { type: 'refused_step', at, step });
   }
   const changes = { accepted: { courierId, acceptedAt: tx.now }, delivered: { endedAt: at } }[status];
-  return reviseOrder(
-    tx,
-    order,
-    { status, ...changes },
-    { type: 'status', at, ...(byDispatch && { byDispatch: true }) },
-  );
+  const logged = { type: 'status', at, ...(byDispatch && { byDispatch: true }) };
+  return reviseOrder(tx, order, { status, ...changes }, logged);
 }
 
 /** Applies a judged step, stores it, adds it to the order's `events`, and returns the order that it leaves. */
@@ -77,11 +73,7 @@ async function holdersStep(tx, order, rows, step) {
 async function refuseStranger(tx, courierId, order, step) {
   const first = step.id && (await findRow(tx.db, 'statusEvents', step.id));
   if (first && (first.orderId !== order?.id || first.courierId !== courierId)) throw conflict('duplicate');
-  const view = await viewIfVisible(
-    tx,
-    await findRow(tx.db, 'couriers', courierId),
-    orNotFound(order, 'order'),
-  );
+  const view = order && (await viewIfVisible(tx, await findRow(tx.db, 'couriers', courierId), order));
   if (!view) throw notFound('order');
   return { outcome: judgeStep(order.status, step.status), order: view };
 }

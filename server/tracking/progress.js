@@ -83,11 +83,7 @@ export async function readProgress(service, order) {
   const plan = planTrip(trip);
   const door = handoverOf(plan, order.id);
 
-  const heardAt = Math.max(
-    from?.at ?? 0,
-    delivery?.statusChangedAt ?? 0,
-    ...held.map((each) => each.statusChangedAt),
-  );
+  const heardAt = Math.max(from?.at ?? 0, ...[delivery, ...held].map((each) => each?.statusChangedAt ?? 0));
   const progress = { view: door.order, updatedAt: heardAt };
   if (order.status === 'at_guest') {
     const etaAt = Date.parse(door.order.events.at(-1).at);

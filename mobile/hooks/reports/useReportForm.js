@@ -84,12 +84,9 @@ export function useReportForm(orderId, { showTop }) {
       if (await mayDiscard()) open(report);
     },
     async remove(report) {
-      const question = {
-        title: t('report.deleteTitle'),
-        confirm: t('report.delete'),
-        cancel: t('common.cancel'),
-      };
-      if (await ask(question)) await dispatch(deleteReport(orderId, report.id));
+      const answers = { confirm: t('report.delete'), cancel: t('common.cancel') };
+      if (await ask({ title: t('report.deleteTitle'), ...answers }))
+        await dispatch(deleteReport(orderId, report.id));
     },
   };
 }

@@ -23,12 +23,8 @@ export const reportPosition = () =>
   accountThunk(async ({ call, dispatch }) => {
     const fix = dispatch(recentFix());
     if (!fix) return;
-    const { lat, lon, accuracy, at } = fix;
-    await call({
-      method: 'post',
-      url: '/me/position',
-      data: { lat, lon, accuracy, at: new Date(at).toISOString() },
-    });
+    const data = { lat: fix.lat, lon: fix.lon, accuracy: fix.accuracy, at: new Date(fix.at).toISOString() };
+    await call({ method: 'post', url: '/me/position', data });
   });
 
 function watchLocation(store, location) {

@@ -31,11 +31,8 @@ function timeOf(change, now, state) {
   // A step that is redone stands in for one tapped before those that are held behind it.
   const heldBehind = entries.filter(({ status }) => change.status && hasReached(status, change.status));
   if (heldBehind.length > 0) return Math.min(now, ...heldBehind.map(({ at }) => Date.parse(at)));
-  const earlier = [
-    ...entries.map(({ at }) => at),
-    ...(order?.reports ?? []).map(({ updatedAt }) => updatedAt),
-  ];
-  return Math.max(now, ...earlier.map((at) => Date.parse(at)));
+  const earlier = [...entries, ...(order?.reports ?? [])];
+  return Math.max(now, ...earlier.map(({ at, updatedAt }) => Date.parse(at ?? updatedAt)));
 }
 
 async function writeEntry({ records, courierId }, state, entry) {
@@ -46,20 +43,21 @@ async function writeEntry({ records, courierId }, state, entry) {
 }
 
 /**
- * Queues the changes that `describe(state)` lists. They are on disk before the screen advances.
+ * Queues the changes that `describe(state, newId)` lists. They are on disk before the screen advances.
  * Resolves to whether any was queued.
  */
 const queue = (describe) =>
   accountThunk(async (scope) => {
     const { account, clock, dispatch, getState, inTurn, services } = scope;
     const now = clock.now();
+    const changes = () => describe(getState(), services.newId);
     const written = [];
 
     async function write() {
       // An order's next step makes the one before it due.
-      const stepped = describe(getState()).flatMap(({ kind, orderId }) => (kind === 'step' ? orderId : []));
+      const stepped = changes().flatMap(({ kind, orderId }) => (kind === 'step' ? orderId : []));
       await releaseSteps(scope, ({ orderId }) => stepped.includes(orderId));
-      for (const change of describe(getState())) {
+      for (const change of changes()) {
         const at = new Date(timeOf(change, now, getState())).toISOString();
         const entry = { ...change, id: services.newId(), seq: account.nextSeq(), at, pendingSync: true };
         await writeEntry(account, getState(), entry);
@@ -111,23 +109,16 @@ export const confirmStep =
         const farMeters = order.missesStep ? undefined : strayMeters(order, fix, now);
         const mayBeSlip = farMeters || status === 'delivered';
         const wait = mayBeSlip && { undoId: services.newId(), dueAt: now + UNDO_MS, farMeters };
-        return stepsFor(state, order, status).map((step) => ({
-          kind: 'step',
-          status,
-          ...coordinates,
-          ...wait,
-          ...step,
-        }));
+        const shared = { kind: 'step', status, ...coordinates, ...wait };
+        return stepsFor(state, order, status).map((step) => ({ ...shared, ...step }));
       }),
     );
     if (queued) services.feedback.confirm();
     return queued;
   };
 
-export const createReport =
-  (orderId, { reason, comment }) =>
-  (dispatch, _getState, { services }) =>
-    dispatch(queue(() => [{ kind: 'createReport', orderId, reportId: services.newId(), reason, comment }]));
+export const createReport = (orderId, { reason, comment }) =>
+  queue((_state, newId) => [{ kind: 'createReport', orderId, reportId: newId(), reason, comment }]);
 
 const changeReport = (change) =>
   queue((state) => (canChangeReports(selectOrder(state, change.orderId)?.status) ? [change] : []));

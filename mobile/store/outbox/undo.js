@@ -9,19 +9,15 @@ import { entriesReleased, isDue, selectWithheldSteps } from '../state/outbox.js'
 // only then look for the other's. Whichever way they interleave, a step is never both sent and undone.
 
 async function releaseTap(scope, steps) {
-  const {
-    account: { records },
-    clock,
-    dispatch,
-  } = scope;
+  const { account, clock, dispatch } = scope;
   const [{ undoId }] = steps;
   try {
-    for (const { dueAt, ...step } of steps) await records.put('entry', step.id, step);
+    for (const { dueAt, ...step } of steps) await account.records.put('entry', step.id, step);
   } catch (error) {
     // A full disk must not keep a step back for good. Once it is due, no copy can undo it anyway.
     if (!isDue(steps[0], clock.now())) throw error;
   }
-  if (await records.get('undone', undoId)) endEntries(scope, steps);
+  if (await account.records.get('undone', undoId)) endEntries(scope, steps);
   else dispatch(entriesReleased(undoId));
 }
 
@@ -29,10 +25,8 @@ async function releaseTap(scope, steps) {
 export async function releaseSteps(scope, isWanted) {
   const steps = selectWithheldSteps(scope.getState());
   for (const wanted of new Set(steps.filter(isWanted).map(({ undoId }) => undoId))) {
-    await releaseTap(
-      scope,
-      steps.filter(({ undoId }) => undoId === wanted),
-    );
+    const ofTap = steps.filter(({ undoId }) => undoId === wanted);
+    await releaseTap(scope, ofTap);
   }
 }
 
@@ -42,15 +36,12 @@ async function isStillWithheld({ account, clock }, steps) {
 }
 
 async function takeBack(scope, steps) {
-  const {
-    account: { records },
-    clock,
-  } = scope;
+  const { account, clock } = scope;
   const [{ undoId }] = steps;
   if (!(await isStillWithheld(scope, steps))) return false;
-  await records.put('undone', undoId, clock.now());
+  await account.records.put('undone', undoId, clock.now());
   if (await isStillWithheld(scope, steps)) return true;
-  await records.remove('undone', undoId);
+  await account.records.remove('undone', undoId);
   return false;
 }
 

@@ -31,35 +31,28 @@ const finishSignOut = (at) =>
  * told. So its token sends nothing else, and the next courier sees nothing of it.
  */
 export const noteSignOut = (signOut) => (dispatch, _getState, runtime) => {
-  const {
-    signOuts,
-    services: { keychain },
-  } = runtime;
+  const { signOuts } = runtime;
+  const { keychain } = runtime.services;
   async function forget() {
     signOuts.delete(signOut.token);
     dispatch(deviceChanged({ unsentSignOuts: signOuts.size > 0 }));
     if ((await keychain.read())?.token === signOut.token) await keychain.clear();
-    await keychain.writeSignOuts(
-      (await keychain.readSignOuts()).filter(({ token }) => token !== signOut.token),
-    );
+    const others = (await keychain.readSignOuts()).filter(({ token }) => token !== signOut.token);
+    await keychain.writeSignOuts(others);
   }
   const store = runtime.createHiddenStore({ keychain: { read: async () => signOut, clear: forget } });
   let opening;
   let sending;
-  signOuts.set(
-    signOut.token,
-    () =>
-      (sending ??= (opening ??= store.dispatch(openAccount(signOut)))
-        .then(() => store.dispatch(finishSignOut(signOut.at)))
-        .finally(() => (sending = null))),
-  );
+  async function send() {
+    await (opening ??= store.dispatch(openAccount(signOut)));
+    await store.dispatch(finishSignOut(signOut.at));
+  }
+  signOuts.set(signOut.token, () => (sending ??= send().finally(() => (sending = null))));
   dispatch(deviceChanged({ unsentSignOuts: true }));
 };
 
-export const sendSignOuts =
-  () =>
-  (_dispatch, _getState, { signOuts }) =>
-    Promise.all([...signOuts.values()].map((send) => send()));
+export const sendSignOuts = () => (_dispatch, _getState, runtime) =>
+  Promise.all([...runtime.signOuts.values()].map((send) => send()));
 
 /** `confirm({steps, reportChanges, active, presenceOn})` is asked when signing out would leave something behind. */
 export const signOut = (confirm) => async (storeDispatch) => {

@@ -49,7 +49,7 @@ function dropOffers(state, ids) {
   }
 }
 
-/** What the server last said, offers and held orders alike. The outbox is applied on top in selectors.js. */
+/** What the server last said, offers and held orders alike. The outbox is applied on top in overlay.js. */
 export const ordersSlice = createSlice({
   name: 'orders',
   initialState: { byId: {}, gone: {}, taking: {}, checks: {}, dismissed: {}, syncStatus: 'loading' },
@@ -58,11 +58,8 @@ export const ordersSlice = createSlice({
     orderRewound: (state, { payload: order }) => void (state.byId[order.id] = order),
     /** `knownBefore` spares the offers that the socket brought while the list was on its way. */
     offersListed(state, { payload: { offers, knownBefore } }) {
-      const listed = new Set(offers.map((offer) => offer.id));
-      dropOffers(
-        state,
-        knownBefore.filter((id) => !listed.has(id)),
-      );
+      const unlisted = knownBefore.filter((id) => !offers.some((offer) => offer.id === id));
+      dropOffers(state, unlisted);
       offers.forEach((offer) => receive(state, offer));
     },
     /** Copies up to `version` are void. An offer that is merely out of reach may come back unchanged. */

@@ -31,9 +31,8 @@ async function keepOwnCopy({ account, dispatch, getState, services }, copy) {
   const order = withKnownFigures(copy, known);
   const { entries, correction: standing } = selectCompanions(getState(), order.id);
   const correction = known && correctionBetween(known, order, standing);
-  await storeOrder(account.records, order, { entries, correction: correction ?? standing }).catch(
-    services.crashReports.record,
-  );
+  const companions = { entries, correction: correction ?? standing };
+  await storeOrder(account.records, order, companions).catch(services.crashReports.record);
   dispatch(orderReceived(order));
   if (correction) dispatch(orderCorrected(correction));
   if (order.status !== 'assigned') dispatch(ownershipSeen(order.id));
