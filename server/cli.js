@@ -2,7 +2,7 @@
 import { Command } from 'commander';
 import { readSettings } from './assembly/settings.js';
 import { startServer } from './assembly/start.js';
-import { SetupError } from './common/errors.js';
+import { SetupError } from './common/index.js';
 import { VERSION } from './common/version.js';
 import { backUp } from './db/backup.js';
 import { startDemo } from './demo/demo.js';

@@ -1,6 +1,5 @@
 import { timingSafeEqual } from 'node:crypto';
-import { unauthorized } from '../common/errors.js';
-import { hashToken } from '../common/tokens.js';
+import { hashToken, unauthorized } from '../common/index.js';
 import { requireSession } from './sessions.js';
 import { createKeyThrottle } from './throttle.js';
 

@@ -3,9 +3,8 @@ import { hash, verify } from '@node-rs/argon2';
 import pLimit from 'p-limit';
 import { z } from 'zod';
 import { MAX_LOGIN_LENGTH, MAX_PASSWORD_LENGTH } from '../../rules/index.js';
-import { ApiError } from '../common/errors.js';
-import { newToken } from '../common/tokens.js';
-import { text } from '../http/fields.js';
+import { ApiError, newToken } from '../common/index.js';
+import { text } from '../http/index.js';
 
 // Hashes share Node's four worker threads with compression and file reads, and must leave them and a core free.
 const HASHES_AT_ONCE = availableParallelism() > 2 ? 2 : 1;

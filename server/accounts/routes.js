@@ -1,9 +1,7 @@
 import { z } from 'zod';
-import { LIMITS } from '../common/limits.js';
+import { LIMITS } from '../common/index.js';
 import { reportPosition } from '../couriers/couriers.js';
-import { accuracy, instant, lat, lon, text } from '../http/fields.js';
-import { Courier, PresenceSession, record } from '../http/records.js';
-import { route } from '../http/route.js';
+import { accuracy, Courier, instant, lat, lon, PresenceSession, record, route, text } from '../http/index.js';
 import { readMe, updateMe } from './me.js';
 import { credentials } from './passwords.js';
 import { signIn, signOut } from './signIn.js';

@@ -1,6 +1,4 @@
-import { unauthorized } from '../common/errors.js';
-import { DAY } from '../common/time.js';
-import { hashToken, newToken } from '../common/tokens.js';
+import { DAY, hashToken, newToken, unauthorized } from '../common/index.js';
 import { notActive } from '../couriers/couriers.js';
 import { findRow, prepared, selectWhere, updateRow } from '../db/rows.js';
 import { leaveDuty } from '../presence/leaveDuty.js';

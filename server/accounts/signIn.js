@@ -1,4 +1,4 @@
-import { unauthorized } from '../common/errors.js';
+import { unauthorized } from '../common/index.js';
 import { findCourierByLogin, lockCourier, toCourier } from '../couriers/couriers.js';
 import { describeMe } from './me.js';
 import { endSessions, openSession } from './sessions.js';

@@ -1,5 +1,4 @@
-import { rateLimited, unauthorized } from '../common/errors.js';
-import { MINUTE } from '../common/time.js';
+import { MINUTE, rateLimited, unauthorized } from '../common/index.js';
 import { loginKey } from '../couriers/couriers.js';
 
 const login = (request) => loginKey(request.body.login);

@@ -1,4 +1,4 @@
-import { createTurns } from '../common/turns.js';
+import { createTurns } from '../common/index.js';
 
 /** SQLite has one writer and no round trips, so there is nothing to put off. */
 const directWriter = (events) => ({

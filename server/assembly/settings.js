@@ -1,7 +1,6 @@
 import { z } from 'zod';
-import { SetupError } from '../common/errors.js';
-import { TIMINGS } from '../common/limits.js';
-import { phone } from '../http/fields.js';
+import { SetupError, TIMINGS } from '../common/index.js';
+import { phone } from '../http/index.js';
 
 function canonicalTimeZone(timeZone, context) {
   try {

@@ -1,6 +1,5 @@
 import { createPasswords } from '../accounts/passwords.js';
-import { SetupError } from '../common/errors.js';
-import { systemClock } from '../common/time.js';
+import { SetupError, systemClock } from '../common/index.js';
 import { openDatabase } from '../db/database.js';
 import { openLearned } from '../learning/learned.js';
 import { openStreets } from '../routing/streets.js';

@@ -1,7 +1,7 @@
 import { group } from 'd3-array';
 import { sql } from 'kysely';
 import { COARSE_METERS, isCoarse } from '../../rules/index.js';
-import { ApiError } from '../common/errors.js';
+import { ApiError } from '../common/index.js';
 import { lockRow } from '../db/rows.js';
 import { MAX_PRESENCE_MS } from './presencePeriods.js';
 

@@ -1,8 +1,10 @@
 import { MAX_PRESENCE_MINUTES, metersBetween } from '../../rules/index.js';
-import { MINUTE, toIso, wholeMinutes } from '../common/time.js';
+import { MINUTE, toIso, wholeMinutes } from '../common/index.js';
 import { around, reachOf } from '../db/nearby.js';
+import { selectWhere } from '../db/rows.js';
 
 export const MAX_PRESENCE_MS = MAX_PRESENCE_MINUTES * MINUTE;
+const OF_FIX = ['positionAt', 'positionAccuracy'];
 
 /**
  * The session on a courier's row, or null. One that has run past the limit reads as ended at the limit, so
@@ -27,10 +29,7 @@ export function openPresenceOf(courier, now) {
 
 /** The courier's sessions that touch the time from `start` to `end`, the current one included. */
 export async function presenceBetween(db, courier, { start, end, now }) {
-  const closed = await db
-    .selectFrom('presenceSessions')
-    .selectAll()
-    .where('courierId', '=', courier.id)
+  const closed = await selectWhere(db, 'presenceSessions', { courierId: courier.id })
     .where('startedAt', '>=', start - MAX_PRESENCE_MS)
     .where('startedAt', '<=', end)
     .execute();
@@ -49,12 +48,7 @@ export const toPresenceSession = ({ id, courierId, startedAt, endedAt }, now) =>
 });
 
 /** The couriers who have presence on within `meters` of `point`, with the columns that positionOf reads. */
-export async function presentCouriersNear(
-  { db, clock },
-  point,
-  meters,
-  more = ['positionAt', 'positionAccuracy'],
-) {
+export async function presentCouriersNear({ db, clock }, point, meters, more = OF_FIX) {
   const { reach, band } = around(point, 'lat', 'lon');
   const couriers = await db
     .selectFrom('couriers')

@@ -1,7 +1,7 @@
 import { closeSync, existsSync, fsyncSync, mkdirSync, openSync, renameSync, rmSync } from 'node:fs';
 import { dirname } from 'node:path';
 import Sqlite from 'better-sqlite3';
-import { SetupError } from '../common/errors.js';
+import { SetupError } from '../common/index.js';
 import { databaseFile } from './sqlite.js';
 
 function writeSnapshot(source, file) {

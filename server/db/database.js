@@ -1,5 +1,5 @@
 import { EventEmitter } from 'node:events';
-import { SetupError } from '../common/errors.js';
+import { SetupError } from '../common/index.js';
 import { migrate } from './migrate.js';
 import { openPostgres } from './postgres.js';
 import { openSqlite } from './sqlite.js';

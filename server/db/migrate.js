@@ -1,5 +1,5 @@
 import { Migrator } from 'kysely';
-import { SetupError } from '../common/errors.js';
+import { SetupError } from '../common/index.js';
 import * as first from './migrations/0001-first-release.js';
 import * as second from './migrations/0002-back-office.js';
 

@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { longitudeScale, METERS_PER_DEGREE } from '../common/geo.js';
+import { longitudeScale, METERS_PER_DEGREE } from '../common/index.js';
 
 /** Covers the error of treating the ground as flat. */
 const MARGIN = 1.02;

@@ -19,7 +19,7 @@ export async function listenForEvents(connection, deliver) {
     if (broken !== client) return;
     client = null;
     broken.end();
-    later(reconnect, RETRY_MS);
+    retry();
   }
 
   // A connection that only listens would never notice that the other end has vanished.
@@ -47,12 +47,8 @@ export async function listenForEvents(connection, deliver) {
     later(probe, PROBE_MS);
   }
 
-  function reconnect() {
-    connect().then(
-      () => deliver({ type: 'eventsMissed' }),
-      () => later(reconnect, RETRY_MS),
-    );
-  }
+  const retry = () => later(reconnect, RETRY_MS);
+  const reconnect = () => connect().then(() => deliver({ type: 'eventsMissed' }), retry);
 
   await connect();
   return {

@@ -1,4 +1,4 @@
-import { invalid, notFound } from '../common/errors.js';
+import { invalid, notFound } from '../common/index.js';
 
 /** Columns that no index covers, so that locking writes as little as it can. */
 const LOCK_COLUMNS = { couriers: 'active', orders: 'version', venues: 'name' };

@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import Sqlite from 'better-sqlite3';
 import { Kysely, SqliteAdapter, SqliteDialect } from 'kysely';
 import { Lru } from 'toad-cache';
-import { SetupError } from '../common/errors.js';
+import { SetupError } from '../common/index.js';
 import { createGroupCommit } from './groupCommit.js';
 
 export const IN_MEMORY = ':memory:';

@@ -1,5 +1,5 @@
 import { isTakeable } from '../../rules/index.js';
-import { invalid } from '../common/errors.js';
+import { invalid } from '../common/index.js';
 import { lockCourier } from '../couriers/couriers.js';
 import { orNotFound } from '../db/rows.js';
 import { lockOrder, reviseOrder } from '../orders/changes.js';

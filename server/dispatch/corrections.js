@@ -1,7 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import { isOver, isTakeable, judgeStep } from '../../rules/index.js';
-import { invalid } from '../common/errors.js';
-import { toMinorUnits } from '../common/money.js';
+import { invalid, toMinorUnits } from '../common/index.js';
 import { differences } from '../db/rows.js';
 import { lockOrder, reviseOrder } from '../orders/changes.js';
 import { readEvents } from '../orders/queries.js';

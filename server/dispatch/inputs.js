@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import { STATUSES, VENUE_TYPES } from '../../rules/index.js';
-import { LIMITS } from '../common/limits.js';
-import * as field from '../http/fields.js';
-import { DispatchOrder, Venue } from '../http/records.js';
+import { LIMITS } from '../common/index.js';
+import * as field from '../http/index.js';
+import { DispatchOrder, Venue } from '../http/index.js';
 
 const { address, amount, clearable, id, instant, lat, lon, name, oneOf, only, optional, phone } = field;
 

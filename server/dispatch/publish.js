@@ -1,8 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { allowanceMinutes, toGrams } from '../../rules/index.js';
-import { conflict } from '../common/errors.js';
-import { toMinorUnits } from '../common/money.js';
-import { hashToken, newToken } from '../common/tokens.js';
+import { conflict, hashToken, newToken, toMinorUnits } from '../common/index.js';
 import { findWhere } from '../db/rows.js';
 import { logEvent } from '../orders/changes.js';
 import { newOrderCode } from '../orders/codes.js';

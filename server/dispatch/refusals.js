@@ -1,6 +1,5 @@
 import { metersBetween } from '../../rules/index.js';
-import { conflict, invalid } from '../common/errors.js';
-import { DAY } from '../common/time.js';
+import { conflict, DAY, invalid } from '../common/index.js';
 import { venuePoint, viewOrderAsDispatch } from '../orders/views.js';
 
 /** A 409 that shows dispatch the order's present state. */

@@ -1,7 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { invalid } from '../common/errors.js';
-import { toDecimal } from '../common/money.js';
-import { newToken } from '../common/tokens.js';
+import { invalid, newToken, toDecimal } from '../common/index.js';
 import { findRow, orNotFound } from '../db/rows.js';
 import { lockOrder, reviseOrder } from '../orders/changes.js';
 import { guestDetails, itemsOf, viewOrderAsDispatch } from '../orders/views.js';

@@ -1,8 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { isActive } from '../../rules/index.js';
 import { endSessions } from '../accounts/sessions.js';
-import { conflict } from '../common/errors.js';
-import { toIso } from '../common/time.js';
+import { conflict, toIso } from '../common/index.js';
 import {
   findCourierByLogin,
   lockCourier,

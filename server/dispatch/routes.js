@@ -1,6 +1,5 @@
 import { z } from 'zod';
-import { DispatchOrder, Event, ProblemReport, Venue } from '../http/records.js';
-import { route } from '../http/route.js';
+import { DispatchOrder, Event, ProblemReport, route, Venue } from '../http/index.js';
 import { assignOrder } from './assign.js';
 import { cancelOrder } from './cancel.js';
 import { confirmForHolder, correctOrder, eraseGuest, settleOrder } from './corrections.js';

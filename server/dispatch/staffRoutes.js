@@ -2,9 +2,19 @@ import { z } from 'zod';
 import { credentials, newPassword } from '../accounts/passwords.js';
 import { listPayroll } from '../earnings/earnings.js';
 import { dateRange, Payroll } from '../earnings/routes.js';
-import { id, instant, name, only, optional, patchOf } from '../http/fields.js';
-import { Courier, PresenceSession, record, time } from '../http/records.js';
-import { route } from '../http/route.js';
+import {
+  Courier,
+  id,
+  instant,
+  name,
+  only,
+  optional,
+  patchOf,
+  PresenceSession,
+  record,
+  route,
+  time,
+} from '../http/index.js';
 import { month, Shift } from '../shifts/routes.js';
 import { createShift, deleteShift, listShifts } from '../shifts/shifts.js';
 import { page } from './inputs.js';

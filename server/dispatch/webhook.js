@@ -4,7 +4,7 @@ import http from 'node:http';
 import https from 'node:https';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { Webhook } from 'standardwebhooks';
-import { SECOND } from '../common/time.js';
+import { SECOND } from '../common/index.js';
 import { listEvents } from './lookUp.js';
 
 /** One process sends at a time. Its turn outlasts any attempt, and the others ask for it every POLL_MS. */

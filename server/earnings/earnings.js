@@ -1,10 +1,7 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { sum } from 'd3-array';
 import { daySpans } from '../common/calendar.js';
-import { invalid } from '../common/errors.js';
-import { LIMITS } from '../common/limits.js';
-import { toDecimal } from '../common/money.js';
-import { DAY, wholeMinutes } from '../common/time.js';
+import { DAY, invalid, LIMITS, toDecimal, wholeMinutes } from '../common/index.js';
 import { presenceBetween } from '../couriers/presencePeriods.js';
 import { findRow } from '../db/rows.js';
 

@@ -1,6 +1,5 @@
 import { z } from 'zod';
-import { decimal, record } from '../http/records.js';
-import { route } from '../http/route.js';
+import { decimal, record, route } from '../http/index.js';
 import { listEarnings } from './earnings.js';
 
 const totals = { deliveries: z.int(), presenceMinutes: z.int(), amount: decimal, settled: decimal };

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { LIMITS } from '../common/limits.js';
+import { LIMITS } from '../common/index.js';
 
 /** Text that both databases can store as it is: PostgreSQL has no NUL, and UTF-8 no half surrogate. */
 export const storable = z

@@ -1,5 +1,5 @@
 import { randomBytes } from 'node:crypto';
-import { LIMITS } from '../common/limits.js';
+import { LIMITS } from '../common/index.js';
 import { isOutage } from '../db/failures.js';
 import { route } from './route.js';
 

@@ -1,5 +1,5 @@
 import { LogController } from 'fastify';
-import { SECOND } from '../common/time.js';
+import { SECOND } from '../common/index.js';
 
 /**
  * Addresses hold tracking tokens and positions, and database errors quote rows. So a request is logged by

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { REPORT_REASONS, STATUSES, VENUE_TYPES } from '../../rules/index.js';
-import { CONFLICT_CODES } from '../common/errors.js';
+import { CONFLICT_CODES } from '../common/index.js';
 
 // The shapes of replies. They make the OpenAPI description, and the tests hold every reply to them.
 

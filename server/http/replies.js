@@ -1,5 +1,4 @@
-import { ApiError, conflict, notFound, unavailable } from '../common/errors.js';
-import { LIMITS } from '../common/limits.js';
+import { ApiError, conflict, LIMITS, notFound, unavailable } from '../common/index.js';
 import { isOutage, isUniqueViolation } from '../db/failures.js';
 import { logFailure } from './logging.js';
 

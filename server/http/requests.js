@@ -1,4 +1,4 @@
-import { invalid, notFound } from '../common/errors.js';
+import { invalid, notFound } from '../common/index.js';
 
 const missingIsRequired = (issue) => (issue.input === undefined ? 'is required' : undefined);
 

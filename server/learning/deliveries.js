@@ -2,7 +2,7 @@ import { setImmediate as letOthersRun } from 'node:timers/promises';
 import { group, min } from 'd3-array';
 import { sql } from 'kysely';
 import { estimateRideMeters } from '../../rules/index.js';
-import { DAY } from '../common/time.js';
+import { DAY } from '../common/index.js';
 import { timeDeliveries } from './timings.js';
 
 const MEMORY_MS = 35 * DAY;
@@ -80,15 +80,12 @@ async function timeNewDeliveries(service, since) {
 
 /** The times of the last five weeks' deliveries, oldest first. SQLite blocks, so they are read in pages. */
 export async function readRecentDeliveries(service) {
+  const { db } = service;
   const since = await startOfMemory(service);
   await timeNewDeliveries(service, since);
-  await service.transact(({ db }) => db.deleteFrom('deliveryTimes').where('endedAt', '<', since).execute());
+  await service.transact((tx) => tx.db.deleteFrom('deliveryTimes').where('endedAt', '<', since).execute());
 
-  const oldestFirst = service.db
-    .selectFrom('deliveryTimes')
-    .selectAll()
-    .orderBy('endedAt')
-    .orderBy('orderId');
+  const oldestFirst = db.selectFrom('deliveryTimes').selectAll().orderBy('endedAt').orderBy('orderId');
   const deliveries = [];
   for (let page; page?.length !== 0; await letOthersRun()) {
     page = await oldestFirst.limit(ROWS_PER_READ).offset(deliveries.length).execute();

@@ -1,7 +1,7 @@
 import { setImmediate as letOthersRun } from 'node:timers/promises';
 import { mean, quantile, rollups } from 'd3-array';
 import { DEFAULT_PACE, rideSeconds } from '../../rules/index.js';
-import { SECOND } from '../common/time.js';
+import { SECOND } from '../common/index.js';
 
 // Times vary by multiples, so everything here is worked out on the logarithms of their ratios to a forecast.
 

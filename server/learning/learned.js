@@ -1,5 +1,4 @@
-import { repeat } from '../common/repeat.js';
-import { HOUR, MINUTE } from '../common/time.js';
+import { HOUR, MINUTE, repeat } from '../common/index.js';
 import { readRecentDeliveries } from './deliveries.js';
 import { fitFigures, paceIn, waitIn } from './fit.js';
 

@@ -1,5 +1,5 @@
 import { estimateRideMeters, guestPoint } from '../../rules/index.js';
-import { SECOND } from '../common/time.js';
+import { SECOND } from '../common/index.js';
 import { venuePoint } from '../orders/views.js';
 
 /** Doors closer than this are one building, with no ride between them. */

@@ -1,4 +1,4 @@
-import { LIMITS } from '../common/limits.js';
+import { LIMITS } from '../common/index.js';
 
 export const CLOSE_CODES = { goingAway: 1001, tryLater: 1013, sessionEnded: 4401, noToken: 4408 };
 

@@ -1,5 +1,5 @@
 import websocket from '@fastify/websocket';
-import { LIMITS } from '../common/limits.js';
+import { LIMITS } from '../common/index.js';
 import { CLOSE_CODES, createConnections, RESYNC } from './connections.js';
 import { fanOut } from './fanOut.js';
 import { serveSocket } from './socketSession.js';

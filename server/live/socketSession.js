@@ -1,7 +1,5 @@
 import { findSession } from '../accounts/sessions.js';
-import { LIMITS } from '../common/limits.js';
-import { SECOND } from '../common/time.js';
-import { hashToken } from '../common/tokens.js';
+import { hashToken, LIMITS, SECOND } from '../common/index.js';
 import { CLOSE_CODES, encode, send } from './connections.js';
 
 const sendTime = ({ clock }, socket, type) => send(socket, encode({ type, serverTime: clock.now() }));

@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { toIso } from '../common/time.js';
+import { toIso } from '../common/index.js';
 import { lockRow, orNotFound } from '../db/rows.js';
 import { lineageOf, venuePoint } from './views.js';
 

@@ -1,4 +1,4 @@
-import { LIMITS } from '../common/limits.js';
+import { LIMITS } from '../common/index.js';
 import { lockCourier, positionOf } from '../couriers/couriers.js';
 import { findRow } from '../db/rows.js';
 import { withFigures } from '../routing/figures.js';

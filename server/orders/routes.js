@@ -1,10 +1,7 @@
 import { z } from 'zod';
 import { STATUSES, VENUE_TYPES } from '../../rules/index.js';
-import { LIMITS } from '../common/limits.js';
-import { MINUTE } from '../common/time.js';
-import { id, instant, numeric, oneOf, optional, withPosition } from '../http/fields.js';
-import { Order } from '../http/records.js';
-import { route } from '../http/route.js';
+import { LIMITS, MINUTE } from '../common/index.js';
+import { id, instant, numeric, oneOf, optional, Order, route, withPosition } from '../http/index.js';
 import { listOrders } from './lists.js';
 import { openOrder } from './open.js';
 import { confirmStep } from './steps.js';

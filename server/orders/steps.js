@@ -1,8 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { judgeStep, pickupGate } from '../../rules/index.js';
-import { conflict, invalid, notFound } from '../common/errors.js';
-import { LIMITS } from '../common/limits.js';
-import { clampTime, toIso } from '../common/time.js';
+import { clampTime, conflict, invalid, LIMITS, notFound, toIso } from '../common/index.js';
 import { moveCourier } from '../couriers/couriers.js';
 import { findRow, lockRow } from '../db/rows.js';
 import { reviseOrder } from './changes.js';

@@ -1,5 +1,5 @@
 import { isAtOrderLimit, isTakeable } from '../../rules/index.js';
-import { conflict, notFound } from '../common/errors.js';
+import { conflict, notFound } from '../common/index.js';
 import { lockCourier, positionOf } from '../couriers/couriers.js';
 import { openPresenceOf } from '../couriers/presencePeriods.js';
 import { lockOrder } from './changes.js';

@@ -1,6 +1,5 @@
 import { isOver, pickupGate } from '../../rules/index.js';
-import { toDecimal } from '../common/money.js';
-import { MINUTE, toIso } from '../common/time.js';
+import { MINUTE, toDecimal, toIso } from '../common/index.js';
 import { readEvents, readReports } from './queries.js';
 
 export const venuePoint = (order) => ({ lat: order.venueLat, lon: order.venueLon });

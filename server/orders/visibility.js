@@ -1,5 +1,5 @@
 import { metersBetween } from '../../rules/index.js';
-import { notFound } from '../common/errors.js';
+import { notFound } from '../common/index.js';
 import { positionOf } from '../couriers/couriers.js';
 import { openPresenceOf } from '../couriers/presencePeriods.js';
 import { findRow } from '../db/rows.js';

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { conflict } from '../common/errors.js';
+import { conflict } from '../common/index.js';
 import { forgetPositionOffDuty, lockCourier, moveCourier, notActive } from '../couriers/couriers.js';
 import {
   currentPresenceOf,

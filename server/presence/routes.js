@@ -1,6 +1,4 @@
-import { withPosition } from '../http/fields.js';
-import { PresenceSession } from '../http/records.js';
-import { route } from '../http/route.js';
+import { PresenceSession, route, withPosition } from '../http/index.js';
 import { startPresence, stopPresence } from './presence.js';
 
 export async function presenceRoutes(app, { service }) {

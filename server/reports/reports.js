@@ -1,8 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { canChangeReports } from '../../rules/index.js';
-import { conflict, invalid, notFound } from '../common/errors.js';
-import { LIMITS } from '../common/limits.js';
-import { clampTime, toIso } from '../common/time.js';
+import { clampTime, conflict, invalid, LIMITS, notFound, toIso } from '../common/index.js';
 import { lockCourier } from '../couriers/couriers.js';
 import { findRow, findWhere, updateRow } from '../db/rows.js';
 import { lockOrder, reviseOrder } from '../orders/changes.js';

@@ -1,8 +1,6 @@
 import { z } from 'zod';
 import { commentLength, MAX_COMMENT_LENGTH, REPORT_REASONS } from '../../rules/index.js';
-import { id, instant, oneOf, optional, storable } from '../http/fields.js';
-import { Order, ProblemReport } from '../http/records.js';
-import { route } from '../http/route.js';
+import { id, instant, oneOf, optional, Order, ProblemReport, route, storable } from '../http/index.js';
 import { viewOrderAsCourier } from '../orders/views.js';
 import { findVisibleOrder } from '../orders/visibility.js';
 import { changeReport, createReport } from './reports.js';

@@ -3,7 +3,7 @@
 // be saved, as with an empty GRAPH_FILE, goes to standard output.
 import { mkdir, writeFile } from 'node:fs/promises';
 import { dirname } from 'node:path';
-import { SetupError } from '../common/errors.js';
+import { SetupError } from '../common/index.js';
 import { buildGraph } from './buildGraph.js';
 import { encodeGraph } from './graphFile.js';
 import { readMap } from './readMap.js';

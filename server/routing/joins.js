@@ -1,4 +1,4 @@
-import { longitudeScale, METERS_PER_DEGREE } from '../common/geo.js';
+import { longitudeScale, METERS_PER_DEGREE } from '../common/index.js';
 import { openIndex, UNITS_PER_DEGREE } from './graph.js';
 
 /** A point further than the last of these from any street is outside the map. */

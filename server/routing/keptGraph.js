@@ -5,7 +5,7 @@ import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
-import { SetupError } from '../common/errors.js';
+import { SetupError } from '../common/index.js';
 import { VERSION } from '../common/version.js';
 import { decodeGraph } from './graphFile.js';
 import { OUT_OF_MEMORY, readMapBytes, tooLarge } from './readMap.js';

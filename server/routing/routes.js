@@ -1,10 +1,7 @@
 import { z } from 'zod';
 import { estimateRideMeters, rideSeconds } from '../../rules/index.js';
-import { LIMITS } from '../common/limits.js';
-import { MINUTE } from '../common/time.js';
-import { commaSeparated, lat, lon } from '../http/fields.js';
-import { record } from '../http/records.js';
-import { route } from '../http/route.js';
+import { LIMITS, MINUTE } from '../common/index.js';
+import { commaSeparated, lat, lon, record, route } from '../http/index.js';
 import { STREET_KINDS } from './cycling.js';
 
 const point = commaSeparated({ lat, lon });

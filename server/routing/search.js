@@ -1,6 +1,6 @@
 import { extent, max, merge } from 'd3-array';
 import FlatQueue from 'flatqueue';
-import { longitudeScale, METERS_PER_DEGREE } from '../common/geo.js';
+import { longitudeScale, METERS_PER_DEGREE } from '../common/index.js';
 import { costOf, MODES, RIDDEN_CM, UNITS_PER_DEGREE } from './graph.js';
 
 /** Just under the least that a unit of latitude can cost, so that the search never overrates what is left. */

@@ -1,7 +1,6 @@
 import { merge } from 'd3-array';
 import { Piscina } from 'piscina';
-import { SetupError } from '../common/errors.js';
-import { createTurns } from '../common/turns.js';
+import { createTurns, SetupError } from '../common/index.js';
 import { IN_MEMORY } from '../db/sqlite.js';
 import { toRide } from './graph.js';
 

@@ -1,8 +1,7 @@
 import { setImmediate } from 'node:timers/promises';
 import pLimit from 'p-limit';
 import { workerData } from 'piscina';
-import { SetupError } from '../common/errors.js';
-import { LIMITS } from '../common/limits.js';
+import { LIMITS, SetupError } from '../common/index.js';
 import { buildGraph } from './buildGraph.js';
 import { createDrawing } from './drawing.js';
 import { loadGraph } from './keptGraph.js';

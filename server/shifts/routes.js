@@ -1,6 +1,5 @@
 import { z } from 'zod';
-import { record, time } from '../http/records.js';
-import { route } from '../http/route.js';
+import { record, route, time } from '../http/index.js';
 import { listShifts } from './shifts.js';
 
 export const Shift = record('Shift', {

@@ -1,9 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { monthSpan } from '../common/calendar.js';
-import { invalid } from '../common/errors.js';
-import { LIMITS } from '../common/limits.js';
-import { HOUR, toIso } from '../common/time.js';
-import { findRow, orNotFound } from '../db/rows.js';
+import { HOUR, invalid, LIMITS, toIso } from '../common/index.js';
+import { findRow, orNotFound, selectWhere } from '../db/rows.js';
 
 const toShift = (shift) => ({ ...shift, startAt: toIso(shift.startAt), endAt: toIso(shift.endAt) });
 
@@ -25,10 +23,7 @@ export async function deleteShift({ db }, id) {
 
 /** With no `courierId`, everybody's. */
 export async function shiftsBetween({ db }, courierId, { start, end }) {
-  const shifts = await db
-    .selectFrom('shifts')
-    .selectAll()
-    .$if(Boolean(courierId), (query) => query.where('courierId', '=', courierId))
+  const shifts = await selectWhere(db, 'shifts', { courierId })
     // The longest shift bounds how far back the index must be read.
     .where('startAt', '>', start - LIMITS.shiftMs)
     .where('startAt', '<', end)

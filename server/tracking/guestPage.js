@@ -1,8 +1,8 @@
 import { createHash } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { diallingLink, STAGES } from '../../rules/index.js';
-import { ApiError } from '../common/errors.js';
-import { id } from '../http/fields.js';
+import { ApiError } from '../common/index.js';
+import { id } from '../http/index.js';
 import { readTracking } from './tracking.js';
 import { chooseLanguage, WORDS } from './words.js';
 

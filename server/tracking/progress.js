@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { handoverOf, isAtStop, planTrip, readyAt, spreadOf } from '../../rules/index.js';
-import { MINUTE, SECOND } from '../common/time.js';
+import { MINUTE, SECOND } from '../common/index.js';
 import { findRow, prepared } from '../db/rows.js';
 import { readActiveOrders, readEvents, readReports } from '../orders/queries.js';
 import { advancesOf, toCourierOrder } from '../orders/views.js';

@@ -1,9 +1,7 @@
 import { z } from 'zod';
 import { STATUSES } from '../../rules/index.js';
-import { id } from '../http/fields.js';
-import { record, time } from '../http/records.js';
+import { id, record, route, time } from '../http/index.js';
 import { addCommonHeaders } from '../http/replies.js';
-import { route } from '../http/route.js';
 import { sendGuestPage } from './guestPage.js';
 import { findTrackedOrder, readTracking, SITUATIONS } from './tracking.js';
 import { createWatches } from './watches.js';

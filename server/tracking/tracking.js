@@ -1,6 +1,5 @@
 import { isActive, isHeldUp, isTakeable } from '../../rules/index.js';
-import { notFound } from '../common/errors.js';
-import { DAY, toIso } from '../common/time.js';
+import { DAY, notFound, toIso } from '../common/index.js';
 import { prepared, selectWhere } from '../db/rows.js';
 import { readEvents } from '../orders/queries.js';
 import { deadlineOf, toCourierOrder } from '../orders/views.js';

@@ -1,6 +1,5 @@
 import { finished } from 'node:stream';
-import { rateLimited } from '../common/errors.js';
-import { LIMITS } from '../common/limits.js';
+import { LIMITS, rateLimited } from '../common/index.js';
 import { describeTracking, findTrackedOrder } from './tracking.js';
 
 /**

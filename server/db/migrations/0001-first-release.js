@@ -3,6 +3,7 @@ import { DOUBLE, extendSchema, INTEGER, key, required, TEXT } from '../schema.js
 
 const unique = [TEXT, (column) => column.notNull().unique()];
 const idIn = (table) => [TEXT, (column) => column.notNull().references(`${table}.id`)];
+const IS_PRESENT = sql`"presenceStartedAt" is not null`;
 
 const TABLES = {
   couriers: {
@@ -106,13 +107,8 @@ const TABLES = {
 /** The partial ones keep hot queries clear of history. */
 const INDEXES = [
   ['couriersByAge', 'couriers', ['createdAt', 'id']],
-  [
-    'presentCouriers',
-    'couriers',
-    ['lat', 'lon', 'presenceStartedAt', 'id'],
-    sql`"presenceStartedAt" is not null`,
-  ],
-  ['openPresence', 'couriers', ['presenceStartedAt'], sql`"presenceStartedAt" is not null`],
+  ['presentCouriers', 'couriers', ['lat', 'lon', 'presenceStartedAt', 'id'], IS_PRESENT],
+  ['openPresence', 'couriers', ['presenceStartedAt'], IS_PRESENT],
   ['sessionsByCourier', 'sessions', ['courierId']],
   ['sessionsByExpiry', 'sessions', ['expiresAt']],
   ['presenceByCourier', 'presenceSessions', ['courierId', 'startedAt']],
