@@ -21,7 +21,8 @@ const STAGES = {
   logic: () =>
     runTestsIn(['rules/test', 'mobile/test/store', 'mobile/test/simulation', 'mobile/test/config']),
   server: () => runNode('server/test/run.js'),
-  native: () => runNode('mobile/test/native/run.js'),
+  // These tests and the browser's mostly wait, so more run at once than the cores suggest.
+  native: () => runNode('mobile/test/native/run.js', ['--maxWorkers=2']),
   bundles: () =>
     runExpo([
       'export',
@@ -34,7 +35,7 @@ const STAGES = {
   async browser() {
     // It imports Playwright, which may only just have been installed.
     (await import('./support/chromium.js')).installChromiumIfMissing();
-    runTestsIn(['e2e'], ['--test-concurrency=2']);
+    runTestsIn(['e2e'], ['--test-concurrency=3']);
   },
 };
 
