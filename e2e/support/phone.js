@@ -63,7 +63,9 @@ export function movesOn(page) {
     /** Resolves once the app has been given the new position. */
     async moveTo({ lat, lon }) {
       await page.context().setGeolocation({ latitude: lat, longitude: lon });
-      await page.waitForFunction((latitude) => window.lastFix?.latitude === latitude, lat);
+      const isThere = (place) =>
+        window.lastFix?.latitude === place.lat && window.lastFix.longitude === place.lon;
+      await page.waitForFunction(isThere, { lat, lon });
     },
     back: () => button('Back').click(),
 
