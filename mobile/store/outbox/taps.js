@@ -108,9 +108,15 @@ export const confirmStep =
         // A step that is redone was made at the stop, wherever the courier is now.
         const farMeters = order.missesStep ? undefined : strayMeters(order, fix, now);
         const mayBeSlip = farMeters || status === 'delivered';
-        const wait = mayBeSlip && { undoId: services.newId(), dueAt: now + UNDO_MS, farMeters };
+        const steps = stepsFor(state, order, status);
+        const wait = mayBeSlip && {
+          undoId: services.newId(),
+          dueAt: now + UNDO_MS,
+          farMeters,
+          stepCount: steps.length,
+        };
         const shared = { kind: 'step', status, ...coordinates, ...wait };
-        return stepsFor(state, order, status).map((step) => ({ ...shared, ...step }));
+        return steps.map((step) => ({ ...shared, ...step }));
       }),
     );
     if (queued) services.feedback.confirm();

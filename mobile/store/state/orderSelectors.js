@@ -67,9 +67,10 @@ export const selectUndoable = listSelector(
   (outbox, byId) => {
     const steps = selectWithheldSteps({ outbox }).sort((a, b) => b.seq - a.seq);
     const latest = steps.filter(({ undoId }) => undoId === steps[0].undoId);
-    return latest.some(({ orderId, status }) => !byId[orderId] || hasReached(byId[orderId].status, status))
-      ? []
-      : latest;
+    // A kill may have ended the wait of only some of a shared arrival's steps.
+    const isOpen = ({ orderId, status, stepCount = 1 }) =>
+      stepCount === latest.length && byId[orderId] && !hasReached(byId[orderId].status, status);
+    return latest.every(isOpen) ? latest : [];
   },
 );
 

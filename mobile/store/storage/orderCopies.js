@@ -9,13 +9,17 @@ const storedCopies = (records) =>
 
 export const storedOrderIds = (records) => storedCopies(records).map(({ orderId }) => orderId);
 
+/** Another browser tab has seen the order end, so whatever copy this one still gets is out of date. */
+const wasRemovedElsewhere = async (records, orderId) =>
+  storedOrderIds(records).includes(orderId) && (await records.namesOnDisk(`order/${orderId}/`)).length === 0;
+
 /**
  * What goes with a copy is written first. Without the order's unsettled `entries` it could show an earlier stage
  * after a restart, and without the notice of its `correction` nothing would show that there was one.
  */
 export async function storeOrder(records, order, { entries, correction }) {
   const id = copyId(order.id, order.version);
-  if (records.idsOf('order').includes(id)) return;
+  if (records.idsOf('order').includes(id) || (await wasRemovedElsewhere(records, order.id))) return;
   // Another browser tab may have settled and removed them.
   if (entries.length > 0) await records.relist('entry/');
   // It may have sent them too, so they go back with no wait for an Undo.
@@ -37,7 +41,8 @@ async function removeCopies(records, orderId, belowVersion) {
 
 export async function keepOnly(records, order, companions) {
   await storeOrder(records, order, companions);
-  await removeCopies(records, order.id, order.version);
+  const isStored = records.idsOf('order').includes(copyId(order.id, order.version));
+  if (isStored) await removeCopies(records, order.id, order.version);
 }
 
 export async function removeOrder(records, orderId) {

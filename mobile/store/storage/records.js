@@ -76,5 +76,5 @@ export function openRecords(storage, owner) {
     return { records, unreadable: found.filter(({ value }) => value === undefined).map(({ kind }) => kind) };
   }
 
-  return { load, relist, get, put, remove, idsOf };
+  return { load, relist, get, put, remove, idsOf, namesOnDisk };
 }

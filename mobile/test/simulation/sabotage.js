@@ -5,10 +5,12 @@ import { isMainThread } from 'node:worker_threads';
 const SABOTAGES = {
   idCheck: ['/server/orders/steps.js', /const first = (?=rows)/, '$&false && '],
   writeBeforeAdvance: ['/store/outbox/taps.js', /await writeEntry\(/, 'dispatch(entriesQueued([entry])); $&'],
-  undoMark: ['/store/outbox/undo.js', /await records\.get\('undone'/, 'false && $&'],
+  undoMark: ['/store/outbox/undo.js', /await account\.records\.get\('undone'/, 'false && $&'],
   reportTimes: ['/store/outbox/entries.js', /(changeId: id.*), at \}/g, '$1 }'],
   oneSignIn: ['/store/session/signIn.js', /problem \|\| runtime\.account/, 'problem'],
   entriesBeforeCopy: ['/store/storage/orderCopies.js', / of entries\)/, ' of [])'],
+  wholeTap: ['/store/state/orderSelectors.js', /stepCount === latest\.length/, 'true'],
+  removedElsewhere: ['/store/storage/orderCopies.js', /await wasRemovedElsewhere/, 'false && $&'],
 };
 
 if (isMainThread) register(import.meta.url);
