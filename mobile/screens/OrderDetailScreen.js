@@ -1,4 +1,5 @@
 import { isOver } from '@courier-delivery/rules';
+import { useDeferredValue } from 'react';
 import { BackBar, StateMessage } from '../components/common';
 import { NextAction } from '../components/delivery/NextAction';
 import { OrderEnding } from '../components/delivery/OrderEnding';
@@ -6,6 +7,13 @@ import { OrderSheet } from '../components/delivery/OrderSheet';
 import { ReportProblemButton } from '../components/reports/ReportProblemButton';
 import { Screen } from '../components/Screen';
 import { useOpenOrder, useTexts } from '../hooks';
+
+/** Delivered is answered on the sheet that is already drawn, and the outcome follows a frame later. */
+function Body({ order }) {
+  const wasOver = useDeferredValue(isOver(order.status));
+  const ended = order.status === 'cancelled' || (wasOver && isOver(order.status));
+  return ended ? <OrderEnding order={order} /> : <OrderSheet order={order} />;
+}
 
 export function OrderDetailScreen({ route }) {
   const { t } = useTexts();
@@ -29,7 +37,7 @@ export function OrderDetailScreen({ route }) {
       }
       footer={<NextAction order={order} />}
     >
-      {isOver(order.status) ? <OrderEnding order={order} /> : <OrderSheet order={order} />}
+      <Body order={order} />
     </Screen>
   );
 }

@@ -1,4 +1,3 @@
-import { useDeferredValue } from 'react';
 import { useMustGoBack, useTexts, useWhatIsNext } from '../../hooks';
 import { Card, Page } from '../common';
 import { Place } from '../orders/Place';
@@ -24,8 +23,7 @@ function NextCard({ after }) {
 /** A finished order: its outcome, and what is really next. */
 export function OrderEnding({ order }) {
   const mustGoBack = useMustGoBack(order.id);
-  // The outcome is drawn first.
-  const events = useDeferredValue(order.events, []);
+  const { events } = order;
   return (
     <Page>
       {mustGoBack && <ReturnCard order={order} />}

@@ -1,5 +1,6 @@
 import { isHeldUp, planTrip } from '@courier-delivery/rules';
 import { lruMemoize } from '@reduxjs/toolkit';
+import { useDeferredValue } from 'react';
 import { useSelector } from 'react-redux';
 import { selectPosition } from '../../store/state/device';
 import { selectActiveOrders } from '../../store/state/orderSelectors';
@@ -19,7 +20,10 @@ const stopsAhead = lruMemoize((orders, from, now, pace) => planTrip({ orders, fr
 /** The trip's remaining stops, in the planned sequence. */
 export const useStopsAhead = () => stopsAhead(...useTripSoFar());
 
-/** The active orders, by when their next stop comes. */
-export const useOrdersInSequence = () => [...new Set(useStopsAhead().map((stop) => stop.order))];
+/** The active orders, by when their next stop comes. A tap's new stage is drawn before they change. */
+export function useOrdersInSequence() {
+  const stops = useDeferredValue(useStopsAhead());
+  return [...new Set(stops.map((stop) => stop.order))];
+}
 
 export const isUnreachable = (order) => order.status === 'at_guest' && isHeldUp(order);

@@ -1,4 +1,3 @@
-import { useDeferredValue } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { catchUp } from '../../store/live/catchUp';
 import { dismissReturn } from '../../store/orders/dismiss';
@@ -23,8 +22,7 @@ export const useMarkReturned = () => useActions(dismissReturn);
 export const useMustGoBack = (orderId) => useReturns().some(({ id }) => id === orderId);
 
 export const useHeldOrders = () => ({
-  // The list is usually under Order detail, whose own redraw goes first.
-  active: useDeferredValue(useOrdersInSequence()),
+  active: useOrdersInSequence(),
   assigned: useAssignedOrders(),
   returns: useReturns(),
   whyEmpty: useSelector(selectWhyEmpty),

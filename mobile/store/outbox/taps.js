@@ -68,8 +68,9 @@ const queue = (describe) =>
     await inTurn(async () => {
       await isSaved(write(), scope);
       dispatch(entriesQueued(written));
+      // In the same tick, so that the request leaves before the screen is redrawn.
+      if (written.length > 0) dispatch(replayOutbox());
     });
-    if (written.length > 0) dispatch(replayOutbox());
     return written.length > 0;
   });
 
