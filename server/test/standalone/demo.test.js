@@ -70,7 +70,7 @@ test('the stream of orders is bounded, replaces stale offers, and assigns one to
   await eventually(async () => assert.equal(await count('available'), MOST_OFFERS));
   clock.advance(HOUR);
   await eventually(async () => assert.equal(await count('cancelled'), MOST_OFFERS));
-  assert.equal(await count('available'), MOST_OFFERS);
+  await eventually(async () => assert.equal(await count('available'), MOST_OFFERS));
   assert.deepEqual(statuses(await courier.get('/orders?scope=assigned')), ['assigned']);
 });
 
