@@ -1,6 +1,6 @@
 import { DAY, hashToken, newToken, unauthorized } from '../common/index.js';
 import { notActive } from '../couriers/couriers.js';
-import { findRow, prepared, selectWhere, updateRow } from '../db/rows.js';
+import { findRow, findWhere, updateRow } from '../db/rows.js';
 import { leaveDuty } from '../presence/leaveDuty.js';
 
 export async function openSession({ db, now, settings }, courierId) {
@@ -11,12 +11,11 @@ export async function openSession({ db, now, settings }, courierId) {
   return token;
 }
 
-const readUnexpired = prepared((db, tokenHash, now) =>
-  selectWhere(db, 'sessions', { tokenHash }).where('expiresAt', '>', now),
-);
-
 /** An ended session is kept until its expiry, so that a deactivated courier can be told why. */
-const readSession = async ({ db, clock }, tokenHash) => (await readUnexpired(db, tokenHash, clock.now()))[0];
+async function readSession({ db, clock }, tokenHash) {
+  const session = await findWhere(db, 'sessions', { tokenHash });
+  return session?.expiresAt > clock.now() ? session : undefined;
+}
 
 export const findSession = (service, tokenHash) =>
   readSession(service, tokenHash).then((session) => (session?.endedAt === null ? session : undefined));

@@ -15,7 +15,7 @@ import { describeApi } from '../http/openapi.js';
 import { addCommonHeaders, sendError, shapeReplies } from '../http/replies.js';
 import { readRequests } from '../http/requests.js';
 import { webApp } from '../http/webApp.js';
-import { acceptSockets, socketRoutes } from '../live/routes.js';
+import { socketRoutes } from '../live/routes.js';
 import { orderRoutes } from '../orders/routes.js';
 import { closeOverlongPresence } from '../presence/presence.js';
 import { presenceRoutes } from '../presence/routes.js';
@@ -62,7 +62,6 @@ export function buildApp(service, logStream) {
     errorResponseBuilder: (request, { ttl }) => rateLimited(Math.ceil(ttl / 1000)),
   });
   app.register(compress, { threshold: 8192, encodings: ['gzip'], globalDecompression: false });
-  acceptSockets(app);
   describeApi(app);
   reportHealth(app, service);
 

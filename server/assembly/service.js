@@ -20,21 +20,37 @@ const directWriter = (events) => ({
  *
  * `transactFor(courierId, work)` is for one that locks a courier. It waits for that courier's earlier ones
  * before it takes a connection, so one courier can't fill the pool. Never call it inside a transaction.
+ * Both take `{expendable: true}` for a write that a power cut may lose, which then needn't wait for the disk.
  */
 export function createService({ database, clock, settings, passwords, demo }) {
-  const shared = { clock, settings, locate: demo?.locate ?? ((point) => point) };
+  const locate = demo?.locate ?? ((point) => point);
   const inTurn = createTurns();
-  const transact = (work) =>
-    database.transact((db, events, writer = directWriter(events)) =>
-      work({ ...shared, ...writer, db, now: clock.now(), emit: (event) => events.push(event) }),
-    );
+  const inContext =
+    (work) =>
+    (db, events, writer = directWriter(events)) => {
+      const emit = (event) => events.push(event);
+      return work({
+        clock,
+        settings,
+        locate,
+        write: writer.write,
+        append: writer.append,
+        db,
+        now: clock.now(),
+        emit,
+      });
+    };
+  const transact = (work, options) => database.transact(inContext(work), options);
   return {
-    ...shared,
+    clock,
+    settings,
+    locate,
     db: database.db,
     committed: database.committed,
     passwords,
     demoArea: demo?.area ?? null,
     transact,
-    transactFor: (courierId, work) => (courierId ? inTurn(courierId, () => transact(work)) : transact(work)),
+    transactFor: (courierId, ...call) =>
+      courierId ? inTurn(courierId, () => transact(...call)) : transact(...call),
   };
 }

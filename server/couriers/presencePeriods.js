@@ -1,6 +1,7 @@
 import { MAX_PRESENCE_MINUTES, metersBetween } from '../../rules/index.js';
 import { MINUTE, toIso, wholeMinutes } from '../common/index.js';
-import { around, reachOf } from '../db/nearby.js';
+import { around, circleAround } from '../db/nearby.js';
+import { prepared } from '../db/prepared.js';
 import { selectWhere } from '../db/rows.js';
 
 export const MAX_PRESENCE_MS = MAX_PRESENCE_MINUTES * MINUTE;
@@ -47,16 +48,18 @@ export const toPresenceSession = ({ id, courierId, startedAt, endedAt }, now) =>
   minutes: wholeMinutes((endedAt ?? now) - startedAt),
 });
 
-/** The couriers who have presence on within `meters` of `point`, with the columns that positionOf reads. */
-export async function presentCouriersNear({ db, clock }, point, meters, more = OF_FIX) {
-  const { reach, band } = around(point, 'lat', 'lon');
-  const couriers = await db
+const presentInside = prepared((db, { since, ...circle }, ...more) =>
+  db
     .selectFrom('couriers')
     .select(['id', 'lat', 'lon', ...more])
-    .where(band(meters))
-    .where(reach, '<=', reachOf(meters))
-    .where('presenceStartedAt', '>', clock.now() - MAX_PRESENCE_MS)
-    .execute();
+    .where(around(circle, 'lat', 'lon').inside)
+    .where('presenceStartedAt', '>', since),
+);
+
+/** The couriers who have presence on within `meters` of `point`, with the columns that positionOf reads. */
+export async function presentCouriersNear({ db, clock }, point, meters, more = OF_FIX) {
+  const values = { ...circleAround(point, meters), since: clock.now() - MAX_PRESENCE_MS };
+  const couriers = await presentInside(db, values, ...more).execute();
   return couriers.filter((courier) => metersBetween(courier, point) <= meters);
 }
 

@@ -1,22 +1,25 @@
+import { setImmediate } from 'node:timers/promises';
+
 /** Bounds how long one batch keeps the event loop to itself. */
-const LARGEST_BATCH = 64;
+const LARGEST_BATCH = 256;
 
 /**
- * Returns `transact(work)` for a SQLite connection. Transactions that arrive in the same turn of the event
- * loop run one after another and share one commit, and so one wait for the disk. Each has a savepoint, so a
- * failure undoes only its own writes, and none is answered before the commit is on disk.
+ * Transactions on a SQLite connection. Those that arrive in the same turn of the event loop run one after
+ * another and share one commit, and so one wait for the disk. Each has a savepoint, so a failure undoes only
+ * its own writes, and none is answered before the commit is on disk, unless it is `expendable`.
  */
-export function createGroupCommit(db, connection) {
-  const [mark, undo, release] = ['savepoint', 'rollback to', 'release'].map((verb) =>
-    connection.prepare(`${verb} job`),
-  );
+export function createGroupCommit(connection) {
+  const verbs = ['begin', 'commit', 'rollback', 'savepoint job', 'rollback to job', 'release job'];
+  const [begin, commit, rollback, mark, undo, release] = verbs.map((verb) => connection.prepare(verb));
   const waiting = [];
+  let draining;
+  let running;
 
   /** Runs a job, and returns the function that will answer it. */
-  async function runJob(trx, { work, resolve, reject }) {
+  async function runJob({ work, resolve, reject }) {
     mark.run();
     try {
-      const result = await work(trx);
+      const result = await work();
       release.run();
       return () => resolve(result);
     } catch (error) {
@@ -28,22 +31,41 @@ export function createGroupCommit(db, connection) {
     }
   }
 
-  async function runBatch() {
-    const batch = waiting.splice(0, LARGEST_BATCH);
-    if (waiting.length > 0) setImmediate(runBatch);
+  async function runBatch(batch) {
+    const skipsSync = batch.every((job) => job.expendable);
     const answers = [];
     try {
-      await db.transaction().execute(async (trx) => {
-        for (const job of batch) answers.push(await runJob(trx, job));
-      });
+      if (skipsSync) connection.exec('pragma synchronous = NORMAL');
+      begin.run();
+      for (const job of batch) answers.push(await runJob(job));
+      commit.run();
       answers.forEach((answer) => answer());
     } catch (error) {
       batch.forEach(({ reject }) => reject(error));
+      if (connection.inTransaction) rollback.run();
     }
+    if (skipsSync && connection.open) connection.exec('pragma synchronous = FULL');
   }
 
-  return (work) =>
-    new Promise((resolve, reject) => {
-      if (waiting.push({ work, resolve, reject }) === 1) setImmediate(runBatch);
-    });
+  async function drain() {
+    while (waiting.length > 0) {
+      await setImmediate();
+      await (running = runBatch(waiting.splice(0, LARGEST_BATCH)));
+      running = null;
+    }
+    draining = null;
+  }
+
+  return {
+    transact: (work, expendable) =>
+      new Promise((resolve, reject) => {
+        waiting.push({ work, expendable, resolve, reject });
+        draining ??= drain();
+      }),
+    /** Calls `query` when no batch is open, so that it sees only what has committed. */
+    async between(query) {
+      while (running) await running;
+      return query();
+    },
+  };
 }

@@ -1,4 +1,5 @@
-import { CompiledQuery, Kysely, PostgresDialect } from 'kysely';
+import { CompiledQuery, PostgresDialect } from 'kysely';
+import { kyselyOver } from './kyselyOver.js';
 import { CHANNEL } from './postgresListener.js';
 
 const { raw } = CompiledQuery;
@@ -9,15 +10,6 @@ const APPEND_LOCK = 0x636f7572;
 
 const nothing = async () => {};
 const afterMicrotasks = () => new Promise((resolve) => process.nextTick(resolve));
-
-/** Unlike Kysely's own transaction, this doesn't hold a query back until the one before is answered. */
-class BatchingDialect extends PostgresDialect {
-  constructor(executeQuery) {
-    super({});
-    const acquireConnection = async () => ({ executeQuery });
-    this.createDriver = () => ({ init: nothing, acquireConnection, releaseConnection: nothing });
-  }
-}
 
 /** PostgreSQL holds a notification until the commit, and hands them to every process in commit order. */
 function* notifications(events) {
@@ -55,7 +47,7 @@ export async function runTransaction(client, work) {
   }
 
   try {
-    const result = await work(new Kysely({ dialect: new BatchingDialect(executeQuery) }), events, {
+    const result = await work(kyselyOver(new PostgresDialect({}), executeQuery), events, {
       write: (query) => void waiting.push(query.compile()),
       append(query, event) {
         appends.push(query.compile());

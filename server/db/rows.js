@@ -1,48 +1,46 @@
+import { sql } from 'kysely';
 import { invalid, notFound } from '../common/index.js';
+import { prepared } from './prepared.js';
 
 /** Columns that no index covers, so that locking writes as little as it can. */
 const LOCK_COLUMNS = { couriers: 'active', orders: 'version', venues: 'name' };
 
-/** The rows whose columns equal those of `match`. An undefined one isn't compared. */
+const comparison = (value) => (value === null ? 'is' : Array.isArray(value) ? 'in' : '=');
+
+/** The rows whose columns equal those of `match`, or are among them. An undefined one isn't compared. */
 export const selectWhere = (db, table, match) =>
-  db
-    .selectFrom(table)
-    .selectAll()
-    .where((eb) => eb.and(match));
-
-export const findWhere = (...query) => selectWhere(...query).executeTakeFirst();
-
-/**
- * Returns `read(db, ...values)`, which gives the rows of `build(db, ...values)`. Building a query costs more than
- * running it, so the busiest are built once for each `db`. The values may only be bound as parameters.
- */
-export function prepared(build) {
-  const built = new WeakMap();
-  const slots = Array.from({ length: build.length - 1 }, (_, index) => `\0${index}`);
-  return async (db, ...values) => {
-    const query = built.get(db) ?? built.set(db, build(db, ...slots).compile()).get(db);
-    const parameters = query.parameters.map((value) =>
-      slots.includes(value) ? values[slots.indexOf(value)] : value,
+  Object.entries(match)
+    .filter(([, value]) => value !== undefined)
+    .reduce(
+      (rows, [column, value]) => rows.where(column, comparison(value), value),
+      db.selectFrom(table).selectAll(),
     );
-    return (await db.executeQuery({ ...query, parameters })).rows;
-  };
-}
 
-const readersById = {};
-export async function findRow(db, table, id) {
-  readersById[table] ??= prepared((on, id) => selectWhere(on, table, { id }));
-  return (await readersById[table](db, id))[0];
-}
+const selecting = prepared((db, match, table, ...order) =>
+  order.reduce((rows, column) => rows.orderBy(column), selectWhere(db, table, match)),
+);
+export const readWhere = (db, table, match, ...order) => selecting(db, match, table, ...order).execute();
+export const findWhere = (db, table, match) => selecting(db, match, table).executeTakeFirst();
+export const findRow = (db, table, id) => findWhere(db, table, { id: id ?? null });
+
+/** These two give queries, to run or to pass to a transaction's `write`. */
+export const inserting = prepared((db, row, table) => db.insertInto(table).values(row));
+export const updating = prepared((db, { id, ...changes }, table) =>
+  db.updateTable(table).set(changes).where('id', '=', id),
+);
 
 export const updateRow = (db, table, id, changes) =>
   db.updateTable(table).set(changes).where('id', '=', id).returningAll().executeTakeFirst();
+
+const locking = prepared((db, { id }, table, column) =>
+  db.updateTable(table).set(column, sql.ref(column)).where('id', '=', id).returningAll(),
+);
 
 /**
  * Reads a row and keeps other transactions off it, by an update that changes nothing: both databases run
  * that. To rule out deadlocks, a transaction locks a courier, then a venue, then an order.
  */
-export const lockRow = (db, table, id) =>
-  updateRow(db, table, id, ({ ref }) => ({ [LOCK_COLUMNS[table]]: ref(LOCK_COLUMNS[table]) }));
+export const lockRow = (db, table, id) => locking(db, { id }, table, LOCK_COLUMNS[table]).executeTakeFirst();
 
 /** The `fields` that differ from the row's, or null if none does. */
 export function differences(row, fields) {

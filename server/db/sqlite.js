@@ -1,10 +1,11 @@
 import { appendFileSync, chmodSync, mkdirSync, statSync } from 'node:fs';
 import { join } from 'node:path';
 import Sqlite from 'better-sqlite3';
-import { Kysely, SqliteAdapter, SqliteDialect } from 'kysely';
+import { SqliteAdapter, SqliteDialect } from 'kysely';
 import { Lru } from 'toad-cache';
 import { SetupError } from '../common/index.js';
 import { createGroupCommit } from './groupCommit.js';
+import { kyselyOver } from './kyselyOver.js';
 
 export const IN_MEMORY = ':memory:';
 export const databaseFile = (dataDir) => join(dataDir, 'courier.sqlite');
@@ -39,18 +40,25 @@ function makePrivate(dataDir) {
   }
 }
 
-/** Kysely prepares a statement at every call, which costs more than running it. */
-function withStatementCache(connection) {
-  const statements = new Lru(500);
-  return {
-    prepare(text) {
-      if (!statements.get(text)) statements.set(text, connection.prepare(text));
-      return statements.get(text);
-    },
-    close: () => connection.close(),
-    get inTransaction() {
-      return connection.inTransaction;
-    },
+/** Preparing a statement costs more than running it, and so does the driver's way of making rows. */
+function createRunner(connection) {
+  const runners = new Lru(1000);
+  function prepare(text) {
+    const statement = connection.prepare(text);
+    if (!statement.reader)
+      return (values) => ({ rows: [], numAffectedRows: BigInt(statement.run(values).changes) });
+    const columns = statement.raw().columns();
+    const blank = Object.fromEntries(columns.map(({ name }) => [name, null]));
+    function toRow(values) {
+      const row = { ...blank };
+      for (let at = 0; at < values.length; at++) if (values[at] !== null) row[columns[at].name] = values[at];
+      return row;
+    }
+    return (values) => ({ rows: statement.all(values).map(toRow) });
+  }
+  return ({ sql, parameters }) => {
+    if (!runners.get(sql)) runners.set(sql, prepare(sql));
+    return runners.get(sql)(parameters);
   };
 }
 
@@ -65,20 +73,18 @@ export function openSqlite(dataDir, deliver) {
   connection.pragma('temp_store = MEMORY');
   // An erased guest must not linger in the file's free pages. FAST would leave whole pages as they were.
   connection.pragma('secure_delete = ON');
-  const db = new Kysely({ dialect: new Dialect({ database: withStatementCache(connection) }) });
-  const commit = createGroupCommit(db, connection);
+  const run = createRunner(connection);
+  const batches = createGroupCommit(connection);
+  const inBatch = kyselyOver(new Dialect(), run);
 
   return {
-    db,
-    async transact(work) {
+    db: kyselyOver(new Dialect(), (query) => batches.between(() => run(query))),
+    async transact(work, { expendable } = {}) {
       const events = [];
-      const result = await commit((trx) => work(trx, events));
+      const result = await batches.transact(() => work(inBatch, events), expendable);
       events.forEach(deliver);
       return result;
     },
-    async close() {
-      await db.destroy();
-      lock?.close();
-    },
+    close: () => batches.between(() => [connection, lock].forEach((file) => file?.close())),
   };
 }

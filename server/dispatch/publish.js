@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { allowanceMinutes, toGrams } from '../../rules/index.js';
 import { conflict, hashToken, newToken, toMinorUnits } from '../common/index.js';
+import { prepared } from '../db/prepared.js';
 import { findWhere } from '../db/rows.js';
 import { logEvent } from '../orders/changes.js';
 import { newOrderCode } from '../orders/codes.js';
@@ -43,27 +44,30 @@ export async function lockParties(tx, { courierId, venueId }) {
   return lockVenue(tx, venueId);
 }
 
+const insertingUnlessTwin = prepared((db, order) =>
+  db
+    .insertInto('orders')
+    .values(order)
+    .onConflict((twin) => twin.column('externalId').doNothing())
+    .returningAll(),
+);
+
 /** `identity` holds its code, token and version. Gives nothing if its `externalId` has just been used. */
 export async function insertOrder(tx, venue, { courierId, ...fields }, identity) {
   const { db, now, settings } = tx;
   const content = { ...contentOf(settings, fields), ...venueColumns(venue) };
   checkTrip(settings, content);
   checkReadyAt(tx, content);
-  const order = await db
-    .insertInto('orders')
-    .values({
-      id: randomUUID(),
-      ...identity,
-      ...content,
-      status: courierId ? 'assigned' : 'available',
-      courierId,
-      wasOffered: Number(!courierId),
-      createdAt: now,
-      statusChangedAt: now,
-    })
-    .onConflict((twin) => twin.column('externalId').doNothing())
-    .returningAll()
-    .executeTakeFirst();
+  const order = await insertingUnlessTwin(db, {
+    id: randomUUID(),
+    ...identity,
+    ...content,
+    status: courierId ? 'assigned' : 'available',
+    courierId,
+    wasOffered: Number(!courierId),
+    createdAt: now,
+    statusChangedAt: now,
+  }).executeTakeFirst();
   if (order) await logEvent(tx, order, { type: 'status' });
   return order;
 }

@@ -1,10 +1,10 @@
 import { invalid, notFound } from '../common/index.js';
 
-const missingIsRequired = (issue) => (issue.input === undefined ? 'is required' : undefined);
+const WORDING = { error: (issue) => (issue.input === undefined ? 'is required' : undefined) };
 
 function validatorCompiler({ schema, httpPart }) {
   return (input) => {
-    const { data, error } = schema.safeParse(input ?? {}, { error: missingIsRequired });
+    const { data, error } = schema.safeParse(input ?? {}, WORDING);
     if (!error) return { value: data };
     // An id that can't exist is as unknown as any other.
     if (httpPart === 'params') return { error: notFound('record') };

@@ -4,7 +4,8 @@ import { presentCourierIdsNear } from '../couriers/presencePeriods.js';
 import { findRow } from '../db/rows.js';
 import { withOwnFigures } from '../orders/open.js';
 import { offerRadiusMeters, viewIfVisible } from '../orders/visibility.js';
-import { CLOSE_CODES, RESYNC } from './connections.js';
+import { CLOSE_CODES } from './closeCodes.js';
+import { RESYNC } from './connections.js';
 import { composeOffer } from './offers.js';
 
 /** A courier may have ridden out of the radius with the offer still on screen. */
@@ -51,8 +52,9 @@ function createComposers(service, connections) {
   }
 
   async function resync() {
-    for (const { socket, session } of connections.all()) {
-      if (!(await findSession(service, session.tokenHash))) socket.close(CLOSE_CODES.sessionEnded);
+    for (const connection of connections.all()) {
+      const session = await findSession(service, connection.session.tokenHash);
+      if (!session) connections.close([connection], CLOSE_CODES.sessionEnded);
     }
     return letter(connections.courierIds(), RESYNC);
   }
@@ -71,7 +73,7 @@ export function fanOut(service, connections, log) {
   // The event is lost, and only a fresh connection is sure to check its session and refetch.
   function giveUp(err) {
     log.warn({ err }, 'an event could not be passed on');
-    connections.all().forEach(({ socket }) => socket.close(CLOSE_CODES.tryLater));
+    connections.close(connections.all(), CLOSE_CODES.tryLater);
   }
 
   for (const [type, compose] of createComposers(service, connections)) {
@@ -82,8 +84,9 @@ export function fanOut(service, connections, log) {
   }
 
   service.committed.on('sessionsEnded', ({ courierId, tokenHash }) => {
-    for (const { socket, session } of connections.of(courierId)) {
-      if (!tokenHash || session.tokenHash === tokenHash) socket.close(CLOSE_CODES.sessionEnded);
-    }
+    const ended = connections
+      .of(courierId)
+      .filter(({ session }) => !tokenHash || session.tokenHash === tokenHash);
+    connections.close(ended, CLOSE_CODES.sessionEnded);
   });
 }

@@ -5,7 +5,6 @@ import { readReports } from '../orders/queries.js';
 import { toCourierOrder, venuePoint } from '../orders/views.js';
 import { offerRadiusMeters } from '../orders/visibility.js';
 import { measureFigures } from '../routing/figures.js';
-import { send } from './connections.js';
 
 /**
  * Prepares a message of `type` about the offer in the row `order` for every courier near it, each with their own
@@ -25,14 +24,14 @@ export async function composeOffer(service, connections, type, order) {
   }));
   const figures = await measureFigures(service, asks, { urgent: true });
 
-  // What all share is encoded once: the message up to its order's closing brace.
-  const opening = (view) =>
-    JSON.stringify({ type, orderId: order.id, version: order.version, order: view }).slice(0, -2);
-  const shared = opening(offer);
-  return () =>
-    couriers.forEach(({ id }, index) => {
-      const start = reports.has(id) ? opening(toCourierOrder(order, { reports: reports.get(id) })) : shared;
-      const text = `${start},${JSON.stringify(figures[index]).slice(1)}}`;
-      for (const { socket, ready } of connections.of(id)) if (ready) send(socket, text);
-    });
+  const message = (view) => ({ type, orderId: order.id, version: order.version, order: view });
+  return () => {
+    // All but those who have reported on the offer share one message, apart from their figures.
+    const ids = couriers.map(({ id }) => (reports.has(id) ? null : id));
+    connections.tell(ids, message(offer), figures);
+    for (const [id, own] of reports) {
+      const at = couriers.findIndex((courier) => courier.id === id);
+      if (at >= 0) connections.tell([id], message(toCourierOrder(order, { reports: own })), [figures[at]]);
+    }
+  };
 }

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { toIso } from '../common/index.js';
-import { lockRow, orNotFound } from '../db/rows.js';
+import { prepared } from '../db/prepared.js';
+import { lockRow, orNotFound, updating } from '../db/rows.js';
 import { lineageOf, venuePoint } from './views.js';
 
 export const lockOrder = async ({ db }, orderId) => orNotFound(await lockRow(db, 'orders', orderId), 'order');
@@ -9,8 +10,10 @@ export const lockOrder = async ({ db }, orderId) => orNotFound(await lockRow(db,
  * Ids rise in commit order, so a reader that follows them misses nothing. They start from the clock, so that
  * a database restored from a backup doesn't use an id again.
  */
-const nextLogId = (least) =>
-  sql`(select coalesce(max(id) + 1, ${least}) from "orderLog" where id >= ${least})`;
+const logEntry = prepared((db, { least, eventJson }) => {
+  const id = sql`(select coalesce(max(id) + 1, ${least}) from "orderLog" where id >= ${least})`;
+  return db.insertInto('orderLog').values({ id, eventJson });
+});
 
 /** What sockets need to know of a version of an order, even once a later one has replaced it. */
 const glimpse = (order) => ({ status: order.status, courierId: order.courierId, venue: venuePoint(order) });
@@ -19,9 +22,7 @@ const glimpse = (order) => ({ status: order.status, courierId: order.courierId, 
 export function logEvent({ db, now, append }, order, { type, at = now, ...details }, before = order) {
   const { id: orderId, version, status, courierId } = order;
   const event = { type, at: toIso(at), orderId, version, status, courierId, ...lineageOf(order), ...details };
-  const entry = db
-    .insertInto('orderLog')
-    .values({ id: nextLogId(now * 1000), eventJson: JSON.stringify(event) });
+  const entry = logEntry(db, { least: now * 1000, eventJson: JSON.stringify(event) });
   const change = { orderId, version, cause: type, reporterId: details.report?.courierId };
   return append(entry, { type: 'orderChanged', ...change, ...glimpse(order), before: glimpse(before) });
 }
@@ -30,7 +31,7 @@ export function logEvent({ db, now, append }, order, { type, at = now, ...detail
 export async function reviseOrder(tx, order, changes, event = { type: 'status' }) {
   const columns = { ...changes, version: order.version + 1 };
   if (changes.status) columns.statusChangedAt = tx.now;
-  await tx.write(tx.db.updateTable('orders').set(columns).where('id', '=', order.id));
+  await tx.write(updating(tx.db, { ...columns, id: order.id }, 'orders'));
   const revised = { ...order, ...columns };
   await logEvent(tx, revised, event, order);
   return revised;

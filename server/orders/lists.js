@@ -2,8 +2,9 @@ import { sql } from 'kysely';
 import { MAX_OFFERS_LISTED, metersBetween } from '../../rules/index.js';
 import { positionOf, reportPosition } from '../couriers/couriers.js';
 import { openPresenceOf } from '../couriers/presencePeriods.js';
-import { around, reachOf } from '../db/nearby.js';
-import { findRow } from '../db/rows.js';
+import { around, circleAround } from '../db/nearby.js';
+import { prepared } from '../db/prepared.js';
+import { findRow, readWhere } from '../db/rows.js';
 import { withFigures } from '../routing/figures.js';
 import { readOrdersInHand } from './queries.js';
 import { venuePoint, viewOrdersAsCourier } from './views.js';
@@ -14,26 +15,25 @@ const RINGS = [1 / 16, 1 / 8, 1 / 4, 1 / 2, 1];
 // Written out, since a database can't match a parameter to the partial index on offers.
 const IS_OFFER = sql`status = 'available'`;
 
-async function nearestOfferIds(db, position, radius, venueTypes) {
-  const { reach, band } = around(position, 'venueLat', 'venueLon');
-  const offersInBand = (meters) =>
-    db
-      .selectFrom('orders')
-      .select('id')
-      .where(IS_OFFER)
-      .where(band(meters))
-      .$if(venueTypes !== undefined, (query) => query.where('venueType', 'in', venueTypes))
-      .limit(sql.lit(MAX_OFFERS_LISTED));
+const offersIn = prepared((db, { venueTypes, ...circle }, ranked) => {
+  const { reach, inBand, inside } = around(circle, 'venueLat', 'venueLon');
+  const offers = db
+    .selectFrom('orders')
+    .select('id')
+    .where(IS_OFFER)
+    .$if(venueTypes !== undefined, (query) => query.where('venueType', 'in', venueTypes))
+    .limit(sql.lit(MAX_OFFERS_LISTED));
+  if (!ranked) return offers.where(inside);
+  return offers.where(inBand).select(reach.as('reach')).orderBy('reach').orderBy('createdAt');
+});
 
+async function nearestOfferIds(db, position, radius, venueTypes) {
   // Most of the time all the offers in reach fit in the list, and there is no need to rank them.
-  let nearest = await offersInBand(radius).where(reach, '<=', reachOf(radius)).execute();
-  for (const meters of nearest.length < MAX_OFFERS_LISTED ? [] : RINGS.map((share) => share * radius)) {
-    const inBand = await offersInBand(meters)
-      .select(reach.as('reach'))
-      .orderBy('reach')
-      .orderBy('createdAt')
-      .execute();
-    nearest = inBand.filter((offer) => offer.reach <= reachOf(meters));
+  let nearest = await offersIn(db, { ...circleAround(position, radius), venueTypes }).execute();
+  for (const share of nearest.length < MAX_OFFERS_LISTED ? [] : RINGS) {
+    const ring = circleAround(position, share * radius);
+    const inBand = await offersIn(db, { ...ring, venueTypes }, 'ranked').execute();
+    nearest = inBand.filter((offer) => offer.reach <= ring.reach);
     if (nearest.length === MAX_OFFERS_LISTED) break;
   }
   return nearest.map(({ id }) => id);
@@ -45,7 +45,7 @@ async function availableOrders({ db, clock, settings }, courier, venueTypes) {
   const ids = await nearestOfferIds(db, position, radius, venueTypes);
   if (ids.length === 0) return [];
 
-  const orders = await db.selectFrom('orders').selectAll().where('id', 'in', ids).execute();
+  const orders = await readWhere(db, 'orders', { id: ids });
   return orders
     .map((order) => ({ order, meters: metersBetween(position, venuePoint(order)) }))
     .filter(({ order, meters }) => order.status === 'available' && meters <= radius)

@@ -1,10 +1,9 @@
 import { isActive } from '../../rules/index.js';
-import { prepared, selectWhere } from '../db/rows.js';
+import { readWhere } from '../db/rows.js';
 
 /** The courier's assigned and active orders, oldest first. */
-export const readOrdersInHand = prepared((db, courierId) =>
-  selectWhere(db, 'orders', { courierId, endedAt: null }).orderBy('createdAt').orderBy('id'),
-);
+export const readOrdersInHand = (db, courierId) =>
+  readWhere(db, 'orders', { courierId, endedAt: null }, 'createdAt', 'id');
 
 export const readActiveOrders = async (db, courierId) =>
   (await readOrdersInHand(db, courierId)).filter((order) => isActive(order.status));
@@ -12,18 +11,12 @@ export const readActiveOrders = async (db, courierId) =>
 export const countActiveOrders = async (db, courierId) => (await readActiveOrders(db, courierId)).length;
 
 /** The rows of `table` that belong to the orders, in the order in which they were made. */
-async function readChildren(db, table, orders, match = {}) {
+async function readChildren(db, table, orders, courierId) {
   if (orders.length === 0) return [];
-  const ids = orders.map((order) => order.id);
-  return selectWhere(db, table, match).where('orderId', 'in', ids).orderBy('orderVersion').execute();
+  return readWhere(db, table, { orderId: orders.map((order) => order.id), courierId }, 'orderVersion');
 }
 
-const readEventsOf = prepared((db, orderId) =>
-  selectWhere(db, 'statusEvents', { orderId }).orderBy('orderVersion'),
-);
-
-export const readEvents = (db, orders) =>
-  orders.length === 1 ? readEventsOf(db, orders[0].id) : readChildren(db, 'statusEvents', orders);
+export const readEvents = (db, orders) => readChildren(db, 'statusEvents', orders);
 
 /** Deleted reports are included. With a `courierId`, only that courier's. */
-export const readReports = (db, orders, courierId) => readChildren(db, 'reports', orders, { courierId });
+export const readReports = (db, orders, courierId) => readChildren(db, 'reports', orders, courierId);

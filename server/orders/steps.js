@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { judgeStep, pickupGate } from '../../rules/index.js';
 import { clampTime, conflict, invalid, LIMITS, notFound, toIso } from '../common/index.js';
 import { moveCourier } from '../couriers/couriers.js';
-import { findRow, lockRow } from '../db/rows.js';
+import { findRow, inserting, lockRow } from '../db/rows.js';
 import { reviseOrder } from './changes.js';
 import { readEvents, readReports } from './queries.js';
 import { advancesOf, isHeldBy, isRefusal, itemsOf, toCourierOrder } from './views.js';
@@ -48,7 +48,7 @@ export async function storeStep(tx, order, events, { position, pickupCheck, ...s
   };
   const revised = await applyOutcome(tx, order, event);
   event.orderVersion = revised.version;
-  await tx.write(tx.db.insertInto('statusEvents').values(event));
+  await tx.write(inserting(tx.db, event, 'statusEvents'));
   events.push(event);
   return revised;
 }

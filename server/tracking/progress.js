@@ -1,7 +1,8 @@
 import { sql } from 'kysely';
 import { handoverOf, isAtStop, planTrip, readyAt, spreadOf } from '../../rules/index.js';
 import { MINUTE, SECOND } from '../common/index.js';
-import { findRow, prepared } from '../db/rows.js';
+import { prepared } from '../db/prepared.js';
+import { findRow } from '../db/rows.js';
 import { readActiveOrders, readEvents, readReports } from '../orders/queries.js';
 import { advancesOf, toCourierOrder } from '../orders/views.js';
 import { withFigures } from '../routing/figures.js';
@@ -12,7 +13,7 @@ const SILENCE_MS = 5 * MINUTE;
 /** News from further ahead than this is from before the server's clock was set back. */
 const CLOCK_SLACK_MS = MINUTE;
 
-const readLastDelivery = prepared((db, courierId, latest) =>
+const lastDelivery = prepared((db, { courierId, latest }) =>
   db
     .selectFrom('orders')
     .select(['guestLat', 'guestLon', 'guestErasedAt', 'endedAt', 'statusChangedAt'])
@@ -68,7 +69,7 @@ export async function readProgress(service, order) {
   const atStops = held.filter(({ status }) => isAtStop(status));
   const rows = { events: await readEvents(db, held), reports: await readReports(db, atStops, courier.id) };
   const latest = clock.now() + CLOCK_SLACK_MS;
-  const [delivery] = await readLastDelivery(db, courier.id, latest);
+  const delivery = await lastDelivery(db, { courierId: courier.id, latest }).executeTakeFirst();
 
   const { fixLat, fixLon, fixAt } = courier;
   const from = fixLat === null || fixAt > latest ? null : { lat: fixLat, lon: fixLon, at: fixAt };

@@ -1,17 +1,15 @@
 import { isActive, isHeldUp, isTakeable } from '../../rules/index.js';
 import { DAY, notFound, toIso } from '../common/index.js';
-import { prepared, selectWhere } from '../db/rows.js';
+import { findWhere } from '../db/rows.js';
 import { readEvents } from '../orders/queries.js';
 import { deadlineOf, toCourierOrder } from '../orders/views.js';
 import { readProgress } from './progress.js';
 
 export const SITUATIONS = ['waiting_for_venue', 'guest_unreachable', 'finding_new_courier', 'no_news'];
 
-const readByToken = prepared((db, trackingToken) => selectWhere(db, 'orders', { trackingToken }));
-
 /** The order that a guest's token opens, until a day after it ends. A reissue moves the token to the successor. */
 export async function findTrackedOrder({ db, clock }, token) {
-  const [order] = await readByToken(db, token);
+  const order = await findWhere(db, 'orders', { trackingToken: token });
   if (!order || clock.now() >= (order.endedAt ?? Infinity) + DAY) throw notFound('tracking link');
   return order;
 }

@@ -16,8 +16,6 @@ export function createWatches(service) {
       bySubject.get(id).delete(watch);
       if (bySubject.get(id).size === 0) bySubject.delete(id);
     }
-    // News of a subject that wasn't followed yet may have been missed.
-    watch.stale ||= subjects.some((id) => !watch.subjects.includes(id));
     watch.subjects = subjects;
     for (const id of subjects) bySubject.set(id, (bySubject.get(id) ?? new Set()).add(watch));
   }
@@ -47,9 +45,13 @@ export function createWatches(service) {
     if (watch.reading) return;
     watch.reading = true;
     try {
+      // One commit may bring several events.
+      await null;
       while (watch.stale && watch.streams.size > 0) {
         watch.stale = false;
         const order = await findTrackedOrder(service, watch.token);
+        // After a reissue, news of the successor may have come before it was followed.
+        watch.stale ||= !watch.subjects.includes(order.id);
         if (watch.streams.size > 0) follow(watch, [order.id, order.courierId].filter(Boolean));
         broadcast(watch, await describeTracking(service, order));
       }

@@ -175,7 +175,7 @@ test('a message that is too long, or a flood of them, closes the socket', async 
 
 test('a reader that falls far behind is dropped', async (t) => {
   const { server, courier, order } = await scene(t);
-  const { socket } = await connect(server, courier);
+  const { socket, closed, received } = await connect(server, courier);
   socket.pause();
   t.after(() => socket.terminate());
   const items = Array(LIMITS.itemLines).fill({
@@ -183,10 +183,10 @@ test('a reader that falls far behind is dropped', async (t) => {
     quantity: 1,
     weightKg: 1,
   });
-  const { clients } = server.app.websocketServer;
 
   // The operating system's buffers take the first few megabytes.
-  for (let sent = 0; sent < 300 && clients.size > 0; sent++)
-    await server.createOrder({ venueId: order.venueId, items });
-  assert.equal(clients.size, 0);
+  for (let sent = 0; sent < 150; sent++) await server.createOrder({ venueId: order.venueId, items });
+  socket.resume();
+  assert.equal(await closed, 1006);
+  assert.ok(received.length < 150);
 });
