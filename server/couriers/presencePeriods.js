@@ -48,18 +48,18 @@ export const toPresenceSession = ({ id, courierId, startedAt, endedAt }, now) =>
   minutes: wholeMinutes((endedAt ?? now) - startedAt),
 });
 
-const presentInside = prepared((db, { since, ...circle }, ...more) =>
+const presentAround = prepared((db, { since, ...circle }, ...more) =>
   db
     .selectFrom('couriers')
     .select(['id', 'lat', 'lon', ...more])
-    .where(around(circle, 'lat', 'lon').inside)
+    .where(around(circle, 'lat', 'lon').inBox)
     .where('presenceStartedAt', '>', since),
 );
 
 /** The couriers who have presence on within `meters` of `point`, with the columns that positionOf reads. */
 export async function presentCouriersNear({ db, clock }, point, meters, more = OF_FIX) {
   const values = { ...circleAround(point, meters), since: clock.now() - MAX_PRESENCE_MS };
-  const couriers = await presentInside(db, values, ...more).execute();
+  const couriers = await presentAround(db, values, ...more).execute();
   return couriers.filter((courier) => metersBetween(courier, point) <= meters);
 }
 

@@ -1,7 +1,9 @@
-import { setImmediate } from 'node:timers/promises';
+import { setImmediate, setTimeout as sleep } from 'node:timers/promises';
 
 /** Bounds how long one batch keeps the event loop to itself. */
 const LARGEST_BATCH = 256;
+/** Under a steady trickle of writers, the disk would take a fifth of the thread. A short wait gathers them. */
+const TRICKLE = { fewest: 2, most: 12, gatherMs: 10 };
 
 /**
  * Transactions on a SQLite connection. Those that arrive in the same turn of the event loop run one after
@@ -14,6 +16,7 @@ export function createGroupCommit(connection) {
   const waiting = [];
   let draining;
   let running;
+  let gatherUntil = 0;
 
   /** Runs a job, and returns the function that will answer it. */
   async function runJob({ work, resolve, reject }) {
@@ -50,8 +53,13 @@ export function createGroupCommit(connection) {
   async function drain() {
     while (waiting.length > 0) {
       await setImmediate();
-      await (running = runBatch(waiting.splice(0, LARGEST_BATCH)));
+      const early = gatherUntil - performance.now();
+      if (early > 0 && waiting.length < TRICKLE.most) await sleep(early);
+      const batch = waiting.splice(0, LARGEST_BATCH);
+      await (running = runBatch(batch));
       running = null;
+      const isTrickle = batch.length >= TRICKLE.fewest && batch.length < TRICKLE.most;
+      gatherUntil = isTrickle ? performance.now() + TRICKLE.gatherMs : 0;
     }
     draining = null;
   }

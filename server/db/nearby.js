@@ -7,8 +7,11 @@ const MARGIN = 1.02;
 /** The values that the SQL below needs, for a circle of a little over `meters`. Check finds with metersBetween. */
 export function circleAround(centre, meters) {
   const [{ lat, lon }, degrees] = [centre, (meters * MARGIN) / METERS_PER_DEGREE];
-  const squeeze = longitudeScale(centre) ** 2;
-  return { lat, lon, squeeze, south: lat - degrees, north: lat + degrees, reach: degrees ** 2 };
+  const scale = longitudeScale(centre);
+  // A circle that crosses the date line has no west and east.
+  const across = Math.abs(lon) + degrees / scale < 180 ? degrees / scale : 360;
+  const box = { south: lat - degrees, north: lat + degrees, west: lon - across, east: lon + across };
+  return { lat, lon, squeeze: scale ** 2, reach: degrees ** 2, ...box };
 }
 
 /** SQL for finding rows in a circle on flat ground, which needs no functions that a database may lack. */
@@ -18,7 +21,7 @@ export function around(circle, latColumn, lonColumn) {
   // Folding at 180 takes the short way across the date line.
   const east = sql`(180 - abs(180 - abs(${lon} - ${circle.lon})))`;
   const reach = sql`(${north} * ${north} + ${east} * ${east} * ${circle.squeeze})`;
-  // An index narrows the search to this band of latitude.
-  const inBand = sql`${lat} between ${circle.south} and ${circle.north}`;
-  return { reach, inBand, inside: sql`${inBand} and ${reach} <= ${circle.reach}` };
+  const inBox = sql`${lat} between ${circle.south} and ${circle.north}
+    and ${lon} between ${circle.west} and ${circle.east}`;
+  return { reach, inBox, inside: sql`${inBox} and ${reach} <= ${circle.reach}` };
 }

@@ -16,7 +16,7 @@ const RINGS = [1 / 16, 1 / 8, 1 / 4, 1 / 2, 1];
 const IS_OFFER = sql`status = 'available'`;
 
 const offersIn = prepared((db, { venueTypes, ...circle }, ranked) => {
-  const { reach, inBand, inside } = around(circle, 'venueLat', 'venueLon');
+  const { reach, inBox, inside } = around(circle, 'venueLat', 'venueLon');
   const offers = db
     .selectFrom('orders')
     .select('id')
@@ -24,7 +24,7 @@ const offersIn = prepared((db, { venueTypes, ...circle }, ranked) => {
     .$if(venueTypes !== undefined, (query) => query.where('venueType', 'in', venueTypes))
     .limit(sql.lit(MAX_OFFERS_LISTED));
   if (!ranked) return offers.where(inside);
-  return offers.where(inBand).select(reach.as('reach')).orderBy('reach').orderBy('createdAt');
+  return offers.where(inBox).select(reach.as('reach')).orderBy('reach').orderBy('createdAt');
 });
 
 async function nearestOfferIds(db, position, radius, venueTypes) {
@@ -32,8 +32,8 @@ async function nearestOfferIds(db, position, radius, venueTypes) {
   let nearest = await offersIn(db, { ...circleAround(position, radius), venueTypes }).execute();
   for (const share of nearest.length < MAX_OFFERS_LISTED ? [] : RINGS) {
     const ring = circleAround(position, share * radius);
-    const inBand = await offersIn(db, { ...ring, venueTypes }, 'ranked').execute();
-    nearest = inBand.filter((offer) => offer.reach <= ring.reach);
+    const inBox = await offersIn(db, { ...ring, venueTypes }, 'ranked').execute();
+    nearest = inBox.filter((offer) => offer.reach <= ring.reach);
     if (nearest.length === MAX_OFFERS_LISTED) break;
   }
   return nearest.map(({ id }) => id);

@@ -1,4 +1,3 @@
-import { merge } from 'd3-array';
 import {
   estimateRideMeters,
   guestPoint,
@@ -26,7 +25,7 @@ export async function measureFigures({ streets, learned }, asks, options) {
     const points = [position].concat(stopsOf(order), ...others);
     return { order, position, points, pairs: pairsAmong(points) };
   });
-  const all = await streets.measure(merge(plans.map(({ pairs }) => pairs)), options);
+  const all = await streets.measure([].concat(...plans.map(({ pairs }) => pairs)), options);
 
   let next = 0;
   return plans.map(({ order, position, points, pairs }) => {
