@@ -3,7 +3,6 @@ import { SetupError, systemClock } from '../common/index.js';
 import { openDatabase } from '../db/database.js';
 import { openLearned } from '../learning/learned.js';
 import { openStreets } from '../routing/streets.js';
-import { buildApp } from './app.js';
 import { createService } from './service.js';
 
 const LISTEN_PROBLEMS = {
@@ -32,7 +31,12 @@ export async function startServer({ settings, map, demo, prepare, logStream, ...
   const { clock = systemClock, passwords = createPasswords() } = standIns;
   const database = await openDatabase(settings);
   const service = createService({ database, clock, settings, passwords, demo });
-  const app = buildApp(service, logStream);
+  // Loading the routes' code takes about as long as a kept map does, so the two go side by side.
+  const building = import('./app.js').then(({ buildApp }) => buildApp(service, logStream));
+  const log = (level, ...entry) => building.then((built) => built.log[level](...entry));
+  const opening = openStreets(settings, map, log);
+  await Promise.allSettled([building, opening]);
+  const app = await building;
 
   async function close() {
     const cutOff = setTimeout(() => app.server.closeAllConnections(), settings.drainMs);
@@ -43,7 +47,7 @@ export async function startServer({ settings, map, demo, prepare, logStream, ...
   }
 
   try {
-    service.streets = await openStreets(settings, map, app.log);
+    service.streets = await opening;
     service.learned = await openLearned(service, app.log);
     await prepare?.({ app, service });
     return { url: await listen(app, settings), app, service, close };

@@ -1,8 +1,10 @@
 import { EventEmitter } from 'node:events';
 import { SetupError } from '../common/index.js';
 import { migrate } from './migrate.js';
-import { openPostgres } from './postgres.js';
 import { openSqlite } from './sqlite.js';
+
+// Its driver takes a tenth of the start to load.
+const openPostgres = async (...call) => (await import('./postgres.js')).openPostgres(...call);
 
 /** Earnings add up stored amounts, which only makes sense in one currency. */
 async function checkCurrency(db, currency) {

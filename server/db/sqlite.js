@@ -47,13 +47,12 @@ function createRunner(connection) {
     const statement = connection.prepare(text);
     if (!statement.reader)
       return (values) => ({ rows: [], numAffectedRows: BigInt(statement.run(values).changes) });
-    const columns = statement.raw().columns();
-    const blank = Object.fromEntries(columns.map(({ name }) => [name, null]));
-    function toRow(values) {
-      const row = { ...blank };
-      for (let at = 0; at < values.length; at++) if (values[at] !== null) row[columns[at].name] = values[at];
-      return row;
-    }
+    // A literal makes objects of one shape, which are quick to read as well. The names are the schema's own.
+    const fields = statement
+      .raw()
+      .columns()
+      .map(({ name }, at) => `${JSON.stringify(name)}: values[${at}]`);
+    const toRow = new Function('values', `return { ${fields} };`);
     return (values) => ({ rows: statement.all(values).map(toRow) });
   }
   return ({ sql, parameters }) => {

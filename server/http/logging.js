@@ -27,6 +27,7 @@ export function logFailure(request, err, status) {
 }
 
 export function logRequests(app) {
+  if (app.log.level !== 'debug') return;
   app.addHook('onResponse', (request, reply, done) => {
     const ms = Math.round(reply.elapsedTime);
     request.log.debug({ req: request, status: reply.statusCode, ms }, 'request');

@@ -3,19 +3,24 @@ import { INWARD, OUTWARD } from './graph.js';
 import { createRideCache } from './rideCache.js';
 
 /**
- * Returns `plan(ends)`, where `ends` has each ride's start and then its end. It gives the `costs` that are already
+ * Returns `plan(ends)`, where `ends` has each ride's two latitudes and longitudes. It gives the `costs` that are already
  * known, and the `searches` to call for the rest. A ride is searched from the end that it shares with more others.
  */
 export function createPlanner({ placeAt, areJoined, findWays }) {
   const remembered = createRideCache();
 
   return (ends) => {
-    // The points are this thread's own copies, and most of them come many times.
-    const places = ends.map((point) => (point.place ??= placeAt(point)));
-    const costs = new Float64Array(ends.length / 2);
+    // Most points come many times.
+    const byLat = new Map();
+    function placeOf(at) {
+      const known = byLat.get(ends[at]);
+      if (known?.lon === ends[at + 1]) return known;
+      return byLat.set(ends[at], placeAt({ lat: ends[at], lon: ends[at + 1] })).get(ends[at]);
+    }
+    const costs = new Float64Array(ends.length / 4);
     const missing = [];
     for (let index = 0; index < costs.length; index++) {
-      const [from, to] = [places[2 * index], places[2 * index + 1]];
+      const [from, to] = [placeOf(4 * index), placeOf(4 * index + 2)];
       const cost = areJoined(from, to) ? remembered(from.id, to.id) : Infinity;
       if (cost === undefined) missing.push({ from, to, index });
       else costs[index] = cost;

@@ -17,7 +17,10 @@ export function createRideCache() {
     let at = first;
     while (at < first + BUCKET - ENTRY && !matches(at)) at += ENTRY;
     if (matches(at)) cost ??= table[at + 2];
-    if (cost !== undefined) table.copyWithin(first + ENTRY, first, at).set([from, to, cost], first);
-    return cost;
+    if (cost === undefined) return cost;
+    for (at -= 1; at >= first; at--) table[at + ENTRY] = table[at];
+    table[first] = from;
+    table[first + 1] = to;
+    return (table[first + 2] = cost);
   };
 }

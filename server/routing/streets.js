@@ -1,4 +1,3 @@
-import { merge } from 'd3-array';
 import { Piscina } from 'piscina';
 import { createTurns, SetupError } from '../common/index.js';
 import { IN_MEMORY } from '../db/sqlite.js';
@@ -14,6 +13,14 @@ const THREAD = {
   // The graph is outside the heap. A low limit makes V8 collect garbage before it has piled up.
   resourceLimits: { maxYoungGenerationSizeMb: 4, maxOldGenerationSizeMb: 512 },
 };
+
+/** Numbers cross to the thread far faster than objects do. */
+function packEnds(pairs) {
+  const ends = new Float64Array(4 * pairs.length);
+  let at = 0;
+  for (const pair of pairs) for (const { lat, lon } of pair) [ends[at++], ends[at++]] = [lat, lon];
+  return ends;
+}
 
 /**
  * The street map, on its own thread: a search across a large city would hold up every other request. Resolves
@@ -40,7 +47,7 @@ export async function openStreets({ mapFile, dataDir }, elements, log) {
   }
 
   const { problem, warning } = (await run('status')) ?? {};
-  if (warning) log?.warn(warning);
+  if (warning) log?.('warn', warning);
   if (problem) {
     await close();
     throw new SetupError(problem);
@@ -62,8 +69,8 @@ export async function openStreets({ mapFile, dataDir }, elements, log) {
      * never fails: an order that has been taken must be answered, if only with figures marked as estimates.
      */
     async measure(pairs, options = {}) {
-      const costs = await run(options.urgent ? 'measureUrgently' : 'measure', merge(pairs), options).catch(
-        (err) => thread && log?.error({ err }, 'rides could not be measured'),
+      const costs = await run(options.urgent ? 'measureUrgently' : 'measure', packEnds(pairs), options).catch(
+        (err) => thread && void log?.('error', { err }, 'rides could not be measured'),
       );
       return pairs.map((pair, index) => toRide(costs?.[index]));
     },

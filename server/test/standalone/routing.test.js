@@ -149,7 +149,7 @@ test('one offer takes four searches, however many couriers with orders in hand a
   const pairs = points
     .slice(0, 200)
     .flatMap((courier, index) => pairsAmong([courier, venue, guest, points[200 + index]]));
-  const { searches } = plan(pairs.flat());
+  const { searches } = plan(pairs.flat().flatMap(({ lat, lon }) => [lat, lon]));
   assert.equal(searches.length, 4);
 });
 
