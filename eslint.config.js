@@ -73,6 +73,11 @@ export default [
   { files: ['**/*.{js,cjs}'], languageOptions: { globals: globals.node } },
   { files: ['e2e/**', 'bench/app/**', 'scripts/**'], languageOptions: { globals: globals.browser } },
   { files: ['mobile/test/native/**'], languageOptions: { globals: globals.jest } },
+  // The compiler silently skips what it can't read, and that then redraws in full every time.
+  {
+    files: ['mobile/{components,hooks,screens}/**'],
+    rules: { 'react-hooks/todo': 'error', 'react-hooks/invariant': 'error' },
+  },
   { files: ['mobile/app.config.js'], rules: { 'expo/no-env-var-destructuring': 'off' } },
   { rules: { eqeqeq: ['error', 'smart'], 'no-unused-vars': ['error', { ignoreRestSiblings: true }] } },
 

@@ -1,3 +1,5 @@
+import { StyleSheet } from 'react-native';
+
 export const colors = {
   brand: '#FA6205',
   brandTint: '#FDEEE2',
@@ -55,7 +57,7 @@ export const shadows = {
   raised: { boxShadow: '0 1px 5px rgba(0, 0, 0, 0.14)' },
 };
 
-export const layout = {
+export const layout = StyleSheet.create({
   fill: { flex: 1 },
   row: { flexDirection: 'row', alignItems: 'center', gap: 12 },
   wrap: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 6 },
@@ -72,4 +74,4 @@ export const layout = {
   },
   centred: { alignItems: 'center', justifyContent: 'center' },
   page: { flexGrow: 1, padding: sizes.gutter, gap: sizes.gap },
-};
+});

@@ -1,23 +1,16 @@
 import { isOver } from '@courier-delivery/rules';
-import { useDeferredValue } from 'react';
 import { BackBar, StateMessage } from '../components/common';
 import { NextAction } from '../components/delivery/NextAction';
 import { OrderEnding } from '../components/delivery/OrderEnding';
 import { OrderSheet } from '../components/delivery/OrderSheet';
 import { ReportProblemButton } from '../components/reports/ReportProblemButton';
 import { Screen } from '../components/Screen';
-import { useOpenOrder, useTexts } from '../hooks';
-
-/** Delivered is answered on the sheet that is already drawn, and the outcome follows a frame later. */
-function Body({ order }) {
-  const wasOver = useDeferredValue(isOver(order.status));
-  const ended = order.status === 'cancelled' || (wasOver && isOver(order.status));
-  return ended ? <OrderEnding order={order} /> : <OrderSheet order={order} />;
-}
+import { useOpenOrder, useTexts, useUnhurried } from '../hooks';
 
 export function OrderDetailScreen({ route }) {
   const { t } = useTexts();
-  const { order, offline } = useOpenOrder(route.params.orderId);
+  const { order: latest, offline } = useOpenOrder(route.params.orderId);
+  const order = useUnhurried(latest);
   if (!order) {
     return (
       <Screen header={<BackBar title={t('tabs.orders')} />}>
@@ -37,7 +30,7 @@ export function OrderDetailScreen({ route }) {
       }
       footer={<NextAction order={order} />}
     >
-      <Body order={order} />
+      {isOver(order.status) ? <OrderEnding order={order} /> : <OrderSheet order={order} />}
     </Screen>
   );
 }

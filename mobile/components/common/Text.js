@@ -1,5 +1,6 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import { createContext, useContext } from 'react';
-import { Text as NativeText, useWindowDimensions } from 'react-native';
+import { StyleSheet, Text as NativeText, useWindowDimensions } from 'react-native';
 import { colors, layout, tones, typeScale } from '../../constants/theme';
 
 /** Text that is already large grows less, so that it still fits a narrow phone at 200%. */
@@ -12,20 +13,16 @@ export const BAR_GROWTH = 1.2;
 /** Whether text is so large that things side by side should stack. */
 export const useLargeText = () => useWindowDimensions().fontScale > 1.3;
 
+// In a browser, a style from a sheet is worked out once, and any other at every redraw.
+const lookOf = weakMapMemoize(
+  (variant, color) => StyleSheet.create({ look: { ...typeScale[variant], color } }).look,
+);
+
 /** `tone` colours it, and `fill` gives it the room that is left in a row. */
-export function Text({
-  variant = 'body',
-  tone,
-  color = tones[tone]?.color ?? colors.ink,
-  fill,
-  centred,
-  style,
-  ...props
-}) {
+export function Text({ variant = 'body', tone, color, fill, centred, style, ...props }) {
   const most = Math.min(useContext(TextGrowth), GROWTH[variant] ?? Infinity);
   const look = [
-    typeScale[variant],
-    { color },
+    lookOf(variant, color ?? tones[tone]?.color ?? colors.ink),
     fill && layout.fill,
     centred && { textAlign: 'center' },
     style,

@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import {
   isUnreachable,
   useConfirmStep,
+  useNewest,
   usePickupCheck,
   useTake,
   useTexts,
@@ -87,7 +88,7 @@ export function PickedUpButton({ order }) {
   const hint = gateText(gate);
   return (
     <StepButton
-      step={order.status}
+      step={useNewest(order).status}
       label={t('step.picked_up')}
       disabled={!gate.open}
       hint={hint && t(hint, { count: gate.unticked })}
@@ -97,7 +98,8 @@ export function PickedUpButton({ order }) {
 }
 
 /** Order detail's one primary button. */
-export function NextAction({ order }) {
+export function NextAction({ order: shown }) {
+  const order = useNewest(shown);
   if (isTakeable(order.status)) return <Take order={order} />;
   return isOver(order.status) ? <LeadOn order={order} /> : <Confirm order={order} />;
 }

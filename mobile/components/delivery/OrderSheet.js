@@ -1,6 +1,4 @@
 import { isActive, isTakeable, remainingStops } from '@courier-delivery/rules';
-import { useIsFocused } from '@react-navigation/native';
-import { useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, layout, radii } from '../../constants/theme';
 import { isUnreachable, useLeadingScroll } from '../../hooks';
@@ -32,16 +30,13 @@ function Particulars({ order }) {
 }
 
 /** An order that is not over: the map above, and a sheet of cards below that leads with what matters now. */
-export function OrderSheet({ order: latest }) {
-  // A tap draws the new stage first. The map and the other cards follow a frame later.
-  const order = useDeferredValue(latest);
-  const leading = useIsFocused() ? latest : order;
+export function OrderSheet({ order }) {
   const { page, onMapLayout } = useLeadingScroll(order.status);
   return (
     <Page ref={page} style={styles.page}>
       <MapPreview order={order} onLayout={onMapLayout} />
       <View style={[layout.page, styles.sheet]}>
-        {isTakeable(leading.status) ? <OfferSummary order={leading} /> : <ProgressCard order={leading} />}
+        {isTakeable(order.status) ? <OfferSummary order={order} /> : <ProgressCard order={order} />}
         <Particulars order={order} />
       </View>
     </Page>

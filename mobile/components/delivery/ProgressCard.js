@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { layout, sizes } from '../../constants/theme';
+import { useNewest } from '../../hooks';
 import { Card, Fill } from '../common';
 import { StatusChip } from '../orders/StatusChip';
 import { Countdown } from './Countdown';
@@ -7,10 +8,11 @@ import { StageRow } from './StageRow';
 
 /** The stages and the countdown in one line, for a screen that is about something else. */
 export function ProgressStrip({ order }) {
+  const { status } = useNewest(order);
   return (
     <View style={styles.strip}>
       <Fill>
-        <StageRow status={order.status} />
+        <StageRow status={status} />
       </Fill>
       <Countdown order={order} variant="heading" />
     </View>
@@ -18,13 +20,14 @@ export function ProgressStrip({ order }) {
 }
 
 export function ProgressCard({ order }) {
+  const { status } = useNewest(order);
   return (
     <Card style={styles.card}>
       <View style={layout.spread}>
         <Countdown testID="countdown" order={order} variant="digits" />
-        <StatusChip status={order.status} />
+        <StatusChip status={status} />
       </View>
-      <StageRow withWords status={order.status} />
+      <StageRow withWords status={status} />
     </Card>
   );
 }

@@ -1,6 +1,6 @@
 import { hasReached } from '@courier-delivery/rules';
 import { CommonActions, useIsFocused, useNavigation } from '@react-navigation/native';
-import { useDeferredValue, useEffect } from 'react';
+import { useEffect } from 'react';
 import { useAssignedOrders, useReturns } from '../orders/useOrders';
 import { useStopsAhead } from './usePlan';
 
@@ -36,10 +36,7 @@ export function useLeaveCheck(order) {
   const navigation = useNavigation();
   const focused = useIsFocused();
   const stops = useStopsAhead();
-  // The new stage shows here first, so that the tap is answered before the screens change.
-  const shown = useDeferredValue(order);
-  const done =
-    focused && shown?.id === order?.id && shown?.status !== 'at_venue' && order?.status !== 'at_venue';
+  const done = focused && order?.status !== 'at_venue';
   const carried = order && hasReached(order.status, 'picked_up');
   const bag = carried && bagLeftBehind(order, stops);
   const orderId = carried && (bag ?? stops[0]?.order)?.id;

@@ -1,5 +1,5 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useDeferredValue, useEffect } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { selectOffline } from '../../store/state/device';
 import { ownershipNoted, ownershipSeen } from '../../store/state/notices';
@@ -7,6 +7,17 @@ import { selectOrder } from '../../store/state/orderSelectors';
 import { lookUpOrder } from '../../store/sync/refresh';
 
 export const useOrder = (orderId) => useSelector((state) => selectOrder(state, orderId));
+
+/** A tap's new stage and button are drawn first, through useNewest. The rest of the screen follows a frame later. */
+export function useUnhurried(order) {
+  const before = useDeferredValue(order);
+  return before && order && before.id === order.id ? before : order;
+}
+
+export function useNewest(order) {
+  const focused = useIsFocused();
+  return useSelector((state) => (focused && selectOrder(state, order.id)) || order);
+}
 
 function selectWhyGone({ orders, session }, orderId) {
   const reason = orders.gone[orderId]?.reason;

@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { catchUp } from '../../store/live/catchUp';
 import { dismissReturn } from '../../store/orders/dismiss';
@@ -30,10 +31,11 @@ export const useHeldOrders = () => ({
 
 const OWN_LISTS = [selectActiveOrders, selectAssignedOrders, selectReturns];
 
+/** These change with a tap on another screen, which is drawn first. */
 export const useOrderCounts = () => ({
   presenceOn: useSelector(selectPresenceOn),
-  active: useSelector((state) => selectActiveOrders(state).length),
-  own: useSelector((state) => OWN_LISTS.flatMap((select) => select(state)).length),
+  active: useDeferredValue(useSelector((state) => selectActiveOrders(state).length)),
+  own: useDeferredValue(useSelector((state) => OWN_LISTS.flatMap((select) => select(state)).length)),
 });
 
 export const useOfferCount = () =>
