@@ -18,6 +18,8 @@ export function Button({ label, icon, kind, large, grow, danger, busy, disabled,
   return (
     <Touchable
       aria-label={label}
+      // Left to change with `disabled`, it makes a browser work out the page's styles in mid-redraw.
+      tabIndex={0}
       disabled={Boolean(disabled || busy || resting)}
       style={[styles.button, look, disabled && styles.disabled, style]}
       {...props}

@@ -17,13 +17,13 @@ export const useTripSoFar = () => [
 // Several screens and cards ask at once.
 const stopsAhead = lruMemoize((orders, from, now, pace) => planTrip({ orders, from, now, pace }).stops);
 
-/** The trip's remaining stops, in the planned sequence. */
-export const useStopsAhead = () => stopsAhead(...useTripSoFar());
-
-/** The active orders, by when their next stop comes. A tap's new stage is drawn before they change. */
-export function useOrdersInSequence() {
-  const stops = useDeferredValue(useStopsAhead());
-  return [...new Set(stops.map((stop) => stop.order))];
+/** The trip's remaining stops, in the planned sequence. A tap's new stage is drawn before they change. */
+export function useStopsAhead() {
+  const [orders, ...rest] = useTripSoFar();
+  return stopsAhead(useDeferredValue(orders), ...rest);
 }
+
+/** The active orders, by when their next stop comes. */
+export const useOrdersInSequence = () => [...new Set(useStopsAhead().map((stop) => stop.order))];
 
 export const isUnreachable = (order) => order.status === 'at_guest' && isHeldUp(order);

@@ -1,5 +1,4 @@
 import { isActive, isTakeable, remainingStops, stopsOf } from '@courier-delivery/rules';
-import { useDeferredValue } from 'react';
 import { useSelector } from 'react-redux';
 import { selectPosition } from '../../store/state/device';
 import { useStopsAhead } from './usePlan';
@@ -13,8 +12,7 @@ import { useRoute } from './useRoute';
 export function useTrip(order) {
   const courier = useSelector(selectPosition);
   const start = useSelector(({ device }) => device.routeStart);
-  // A tap's new stage is drawn before the map.
-  const planned = useDeferredValue(useStopsAhead());
+  const planned = useStopsAhead();
   const own =
     isActive(order.status) || isTakeable(order.status) ? remainingStops(order) : stopsOf(order).slice(0, 1);
   const [stop, following] = own;

@@ -1,9 +1,9 @@
-import { metersBetween } from '@courier-delivery/rules';
+import { isActive, metersBetween } from '@courier-delivery/rules';
 import { recentFix, takeFix } from '../device/position.js';
 import { accountThunk } from '../runtime/accountThunk.js';
 import { deviceChanged, selectMayLocate, selectPosition } from '../state/device.js';
 import { selectNeedsRefill } from '../state/offerSelectors.js';
-import { selectActiveOrders, selectDelivering, selectOnDuty } from '../state/orderSelectors.js';
+import { selectDelivering, selectOnDuty } from '../state/orderSelectors.js';
 import { selectPresenceOn } from '../state/session.js';
 import { refreshOffers } from '../sync/refresh.js';
 import { every, runWhile, stopAll } from './jobs.js';
@@ -17,7 +17,7 @@ const isDelivering = (state) => state.device.inFront && selectDelivering(state);
 const isChoosing = (state) =>
   state.device.inFront &&
   selectPresenceOn(state) &&
-  !selectActiveOrders(state).some(({ id }) => id === state.device.shownOrderId);
+  !isActive(state.orders.byId[state.device.shownOrderId]?.status);
 
 export const reportPosition = () =>
   accountThunk(async ({ call, dispatch }) => {
