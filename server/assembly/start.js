@@ -32,11 +32,9 @@ export async function startServer({ settings, map, demo, prepare, logStream, ...
   const database = await openDatabase(settings);
   const service = createService({ database, clock, settings, passwords, demo });
   // Loading the routes' code takes about as long as a kept map does, so the two go side by side.
-  const building = import('./app.js').then(({ buildApp }) => buildApp(service, logStream));
-  const log = (level, ...entry) => building.then((built) => built.log[level](...entry));
-  const opening = openStreets(settings, map, log);
-  await Promise.allSettled([building, opening]);
-  const app = await building;
+  const opening = openStreets(settings, map, (err) => app.log.error({ err }, 'rides could not be measured'));
+  const [{ buildApp }] = await Promise.all([import('./app.js'), opening.catch(() => {})]);
+  const app = buildApp(service, logStream);
 
   async function close() {
     const cutOff = setTimeout(() => app.server.closeAllConnections(), settings.drainMs);
@@ -48,6 +46,7 @@ export async function startServer({ settings, map, demo, prepare, logStream, ...
 
   try {
     service.streets = await opening;
+    if (service.streets.warning) app.log.warn(service.streets.warning);
     service.learned = await openLearned(service, app.log);
     await prepare?.({ app, service });
     return { url: await listen(app, settings), app, service, close };

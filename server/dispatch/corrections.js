@@ -37,6 +37,12 @@ export const correctOrder = onOrder(async (tx, order, { fields, carried }) => {
   return reviseOrder(tx, order, { ...changes, publishedHash: publishedHashOf(order) }, event);
 });
 
+/** Cancels an order at any point before it is delivered. A repeat changes nothing. */
+export const cancelOrder = onOrder(async (tx, order) => {
+  if (order.replacedBy || order.status === 'delivered') throw await refusalAsOver(tx, order, 'cancelled');
+  return isOver(order.status) ? order : reviseOrder(tx, order, { status: 'cancelled', endedAt: tx.now });
+});
+
 /** Confirms the holder's next step for them. A stage already reached changes nothing. */
 export const confirmForHolder = onOrder(async (tx, order, { status, at }) => {
   const outcome = judgeStep(order.status, status);

@@ -1,8 +1,7 @@
 import { z } from 'zod';
 import { DispatchOrder, Event, ProblemReport, route, Venue } from '../http/index.js';
 import { assignOrder } from './assign.js';
-import { cancelOrder } from './cancel.js';
-import { confirmForHolder, correctOrder, eraseGuest, settleOrder } from './corrections.js';
+import { cancelOrder, confirmForHolder, correctOrder, eraseGuest, settleOrder } from './corrections.js';
 import * as inputs from './inputs.js';
 import { listAllOrders, listAllReports, listEvents, lookUpOrder } from './lookUp.js';
 import { publishOrder } from './publish.js';

@@ -34,43 +34,24 @@ function parse(data) {
   }
 }
 
-/** Closes a socket whose peer has vanished. Every WebSocket client answers a protocol ping by itself. */
-function dropWhenSilent(socket, silenceMs) {
-  let asked = false;
-  const timer = setTimeout(() => {
-    if (asked) return socket.terminate();
-    asked = true;
-    socket.ping();
-    timer.refresh();
-  }, silenceMs / 2);
-  function heard() {
-    asked = false;
-    timer.refresh();
-  }
-  socket.on('message', heard).on('pong', heard);
-  socket.once('close', () => clearTimeout(timer));
-}
+function hold(socket, { id, socketGreetingMs, socketSilenceMs }) {
+  const greetingDue = setTimeout(() => socket.close(CLOSE_CODES.noToken), socketGreetingMs);
+  // Every WebSocket client answers a protocol ping by itself, so one that stays silent has vanished.
+  const ask = setTimeout(() => socket.ping(), socketSilenceMs / 2);
+  const giveUp = setTimeout(() => socket.terminate(), socketSilenceMs);
+  let [windowEnd, count] = [0, 0];
 
-function dropWhenFlooding(socket) {
-  let windowEnd = 0;
-  let count = 0;
-  function counted() {
+  function heard() {
+    [ask, giveUp].forEach((timer) => timer.refresh());
     if (performance.now() > windowEnd) [windowEnd, count] = [performance.now() + 1000, 0];
     if (++count > LIMITS.socketMessagesPerSecond) socket.terminate();
   }
-  socket.on('message', counted).on('ping', counted);
-}
 
-function hold(socket, { id, socketGreetingMs, socketSilenceMs }) {
-  sockets.set(id, socket);
-  dropWhenSilent(socket, socketSilenceMs);
-  dropWhenFlooding(socket);
+  sockets.set(id, socket.on('message', heard).on('ping', heard).on('pong', heard));
   // A broken frame or a lost peer is the client's trouble, and not worth a log line.
   socket.on('error', () => socket.terminate());
-
-  const greetingDue = setTimeout(() => socket.close(CLOSE_CODES.noToken), socketGreetingMs);
   socket.once('close', () => {
-    clearTimeout(greetingDue);
+    [greetingDue, ask, giveUp].forEach(clearTimeout);
     sockets.delete(id);
     report('closed', id);
   });

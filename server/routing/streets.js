@@ -29,7 +29,7 @@ function packEnds(pairs) {
  * Each call takes `{caller, isAbandoned}`. The thread has one task of each caller at a time, and serves them in
  * turn, so that nobody's searches starve anyone else's.
  */
-export async function openStreets({ mapFile, dataDir }, elements, log) {
+export async function openStreets({ mapFile, dataDir }, elements, onError) {
   const workerData = { elements, mapFile, folder: dataDir === IN_MEMORY ? undefined : dataDir };
   let thread = (elements || mapFile) && new Piscina({ ...THREAD, workerData });
   const inTurn = createTurns();
@@ -47,7 +47,6 @@ export async function openStreets({ mapFile, dataDir }, elements, log) {
   }
 
   const { problem, warning } = (await run('status')) ?? {};
-  if (warning) log?.('warn', warning);
   if (problem) {
     await close();
     throw new SetupError(problem);
@@ -55,6 +54,7 @@ export async function openStreets({ mapFile, dataDir }, elements, log) {
 
   return {
     credit: mapFile && !elements ? '© OpenStreetMap contributors' : null,
+    warning,
     close,
     streetsIn: async (box, options) => (await run('streetsIn', box, options)) ?? [],
 
@@ -69,9 +69,8 @@ export async function openStreets({ mapFile, dataDir }, elements, log) {
      * never fails: an order that has been taken must be answered, if only with figures marked as estimates.
      */
     async measure(pairs, options = {}) {
-      const costs = await run(options.urgent ? 'measureUrgently' : 'measure', packEnds(pairs), options).catch(
-        (err) => thread && void log?.('error', { err }, 'rides could not be measured'),
-      );
+      const name = options.urgent ? 'measureUrgently' : 'measure';
+      const costs = await run(name, packEnds(pairs), options).catch((error) => thread && onError(error));
       return pairs.map((pair, index) => toRide(costs?.[index]));
     },
   };

@@ -1,10 +1,11 @@
 import { createHash } from 'node:crypto';
 import { readFileSync } from 'node:fs';
+import Negotiator from 'negotiator';
 import { diallingLink, STAGES } from '../../rules/index.js';
 import { ApiError } from '../common/index.js';
 import { id } from '../http/index.js';
 import { readTracking } from './tracking.js';
-import { chooseLanguage, WORDS } from './words.js';
+import { WORDS } from './words.js';
 
 const [html, css, script] = ['page.html', 'page.css', 'browser.js'].map((name) =>
   // Browsers hash inline code with Unix line ends, whatever the checkout gave it.
@@ -38,7 +39,7 @@ function nullIfUnknown(error) {
 export async function sendGuestPage(service, { params, headers }, reply) {
   const isToken = id.safeParse(params.token).success;
   const tracking = isToken ? await readTracking(service, params.token).catch(nullIfUnknown) : null;
-  const language = chooseLanguage(headers['accept-language']);
+  const language = new Negotiator({ headers }).language(Object.keys(WORDS)) ?? 'en';
   const { dispatchPhone = '', guestRefreshMs } = service.settings;
   const words = WORDS[language];
   const phone = { number: dispatchPhone, link: diallingLink(dispatchPhone) };

@@ -1,3 +1,4 @@
+import { EventEmitter } from 'node:events';
 import { finished } from 'node:stream';
 import { LIMITS, rateLimited } from '../common/index.js';
 import { describeTracking, findTrackedOrder } from './tracking.js';
@@ -8,16 +9,13 @@ import { describeTracking, findTrackedOrder } from './tracking.js';
  */
 export function createWatches(service) {
   const byToken = new Map();
-  /** From the id of an order or a courier to the watches that it concerns. */
-  const bySubject = new Map();
+  /** Each watch listens under the ids of its order and its courier. */
+  const news = new EventEmitter().setMaxListeners(0);
 
   function follow(watch, subjects) {
-    for (const id of watch.subjects) {
-      bySubject.get(id).delete(watch);
-      if (bySubject.get(id).size === 0) bySubject.delete(id);
-    }
+    watch.subjects.forEach((id) => news.off(id, watch.refresh));
+    subjects.forEach((id) => news.on(id, watch.refresh));
     watch.subjects = subjects;
-    for (const id of subjects) bySubject.set(id, (bySubject.get(id) ?? new Set()).add(watch));
   }
 
   function forget(watch) {
@@ -63,7 +61,7 @@ export function createWatches(service) {
   }
 
   function startWatch({ id, trackingToken: token }) {
-    const watch = { token, subjects: [], streams: new Map() };
+    const watch = { token, subjects: [], streams: new Map(), refresh: () => refresh(watch) };
     watch.timer = setInterval(() => {
       // Even an unchanged state is sent again: it keeps proxies open, and shows a page that its stream is alive.
       watch.streams.forEach((lastFrame, stream) => watch.streams.set(stream, null));
@@ -75,8 +73,7 @@ export function createWatches(service) {
   }
 
   // One order's step, or the courier's move, shifts the arrival of every order in their hands.
-  const refreshAround = ({ orderId, courierId }) =>
-    new Set([orderId, courierId].flatMap((id) => [...(bySubject.get(id) ?? [])])).forEach(refresh);
+  const refreshAround = ({ orderId, courierId }) => [orderId, courierId].forEach((id) => news.emit(id));
   service.committed.on('orderChanged', refreshAround).on('courierMoved', refreshAround);
   service.committed.on('eventsMissed', () => byToken.forEach(refresh));
 

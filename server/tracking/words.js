@@ -95,11 +95,3 @@ export const WORDS = {
     reconnecting: 'Reconectando. Puede que esto no esté al día.',
   },
 };
-
-/** The language that an Accept-Language header likes best among ours, or English. */
-export function chooseLanguage(header = '') {
-  const weightOf = (entry) => Number(/;q=([\d.]+)/.exec(entry)?.[1] ?? 1);
-  const entries = header.toLowerCase().replace(/\s/g, '').split(',');
-  const wanted = entries.filter(weightOf).sort((a, b) => weightOf(b) - weightOf(a));
-  return wanted.map((entry) => entry.split(/[-;]/)[0]).find((code) => Object.hasOwn(WORDS, code)) ?? 'en';
-}
