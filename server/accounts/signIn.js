@@ -1,4 +1,4 @@
-import { unauthorized } from '../common/index.js';
+import { clampTime, unauthorized } from '../common/index.js';
 import { findCourierByLogin, lockCourier, toCourier } from '../couriers/couriers.js';
 import { describeMe } from './me.js';
 import { endSessions, openSession } from './sessions.js';
@@ -26,9 +26,7 @@ export async function signIn(service, { login, password }, attempt) {
 
 /** `at` is the time of the tap, which is kept between the sign-in and now. */
 export const signOut = (service, { courierId, tokenHash, createdAt }, at) =>
-  service.transactFor(courierId, async (tx) =>
-    endSessions(tx, await lockCourier(tx, courierId), {
-      tokenHash,
-      at: Math.min(Math.max(at ?? tx.now, createdAt ?? 0), tx.now),
-    }),
-  );
+  service.transactFor(courierId, async (tx) => {
+    const time = Math.min(clampTime(at, createdAt ?? 0, tx.now), tx.now);
+    await endSessions(tx, await lockCourier(tx, courierId), { tokenHash, at: time });
+  });

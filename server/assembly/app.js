@@ -66,18 +66,8 @@ export function buildApp(service, logStream) {
   reportHealth(app, service);
 
   for (const routes of [signInRoutes, socketRoutes, trackingRoutes]) app.register(routes, { service });
-  app.register(forCouriers, {
-    service,
-    plugins: [
-      accountRoutes,
-      presenceRoutes,
-      orderRoutes,
-      reportRoutes,
-      shiftRoutes,
-      earningsRoutes,
-      mapRoutes,
-    ],
-  });
+  const own = [accountRoutes, presenceRoutes, shiftRoutes, earningsRoutes];
+  app.register(forCouriers, { service, plugins: [...own, orderRoutes, reportRoutes, mapRoutes] });
   app.register(forDispatch, { service, plugins: [dispatchRoutes, staffRoutes] });
   app.register(webApp, { root: settings.webDir });
 

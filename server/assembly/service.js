@@ -23,34 +23,14 @@ const directWriter = (events) => ({
  * Both take `{expendable: true}` for a write that a power cut may lose, which then needn't wait for the disk.
  */
 export function createService({ database, clock, settings, passwords, demo }) {
-  const locate = demo?.locate ?? ((point) => point);
+  const shared = { clock, settings, locate: demo?.locate ?? ((point) => point) };
   const inTurn = createTurns();
-  const inContext =
-    (work) =>
-    (db, events, writer = directWriter(events)) => {
-      const emit = (event) => events.push(event);
-      return work({
-        clock,
-        settings,
-        locate,
-        write: writer.write,
-        append: writer.append,
-        db,
-        now: clock.now(),
-        emit,
-      });
-    };
-  const transact = (work, options) => database.transact(inContext(work), options);
-  return {
-    clock,
-    settings,
-    locate,
-    db: database.db,
-    committed: database.committed,
-    passwords,
-    demoArea: demo?.area ?? null,
-    transact,
-    transactFor: (courierId, ...call) =>
-      courierId ? inTurn(courierId, () => transact(...call)) : transact(...call),
-  };
+  function transact(work, options) {
+    const run = (db, events, { write, append } = directWriter(events)) =>
+      work({ ...shared, db, write, append, now: clock.now(), emit: (event) => events.push(event) });
+    return database.transact(run, options);
+  }
+  const transactFor = (id, ...call) => (id ? inTurn(id, () => transact(...call)) : transact(...call));
+  const { db, committed } = database;
+  return { ...shared, db, committed, passwords, demoArea: demo?.area ?? null, transact, transactFor };
 }

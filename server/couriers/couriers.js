@@ -11,14 +11,9 @@ const CLOCK_SLACK_MS = 10_000;
 /** A coarse fix counts as this much older than it is, so a precise one outranks it for that long. */
 const COARSE_HANDICAP_MS = 30_000;
 
-export const toCourier = ({ id, login, displayName, zoneId, active, pushToken }) => ({
-  id,
-  login,
-  displayName,
-  zoneId,
-  active: Boolean(active),
-  pushToken,
-});
+export function toCourier({ id, login, displayName, zoneId, active, pushToken }) {
+  return { id, login, displayName, zoneId, active: Boolean(active), pushToken };
+}
 
 export const notActive = () =>
   new ApiError(401, 'unauthorized', 'Account not active', { reason: 'inactive' });

@@ -11,16 +11,10 @@ const OF_FIX = ['positionAt', 'positionAccuracy'];
  * The session on a courier's row, or null. One that has run past the limit reads as ended at the limit, so
  * nothing depends on the server having been up at that moment.
  */
-export function currentPresenceOf({ id, presenceId, presenceStartedAt, presenceRenewedAt }, now) {
-  if (presenceId === null) return null;
-  const limit = presenceStartedAt + MAX_PRESENCE_MS;
-  return {
-    id: presenceId,
-    courierId: id,
-    startedAt: presenceStartedAt,
-    renewedAt: presenceRenewedAt,
-    endedAt: now >= limit ? limit : null,
-  };
+export function currentPresenceOf(courier, now) {
+  const { presenceId: id, presenceStartedAt: startedAt, presenceRenewedAt: renewedAt } = courier;
+  const limit = startedAt + MAX_PRESENCE_MS;
+  return id && { id, courierId: courier.id, startedAt, renewedAt, endedAt: now >= limit ? limit : null };
 }
 
 export function openPresenceOf(courier, now) {

@@ -5,16 +5,14 @@ import { prepared } from './prepared.js';
 /** Columns that no index covers, so that locking writes as little as it can. */
 const LOCK_COLUMNS = { couriers: 'active', orders: 'version', venues: 'name' };
 
-const comparison = (value) => (value === null ? 'is' : Array.isArray(value) ? 'in' : '=');
+const narrow = (rows, [column, value]) =>
+  value === undefined
+    ? rows
+    : rows.where(column, value === null ? 'is' : Array.isArray(value) ? 'in' : '=', value);
 
 /** The rows whose columns equal those of `match`, or are among them. An undefined one isn't compared. */
 export const selectWhere = (db, table, match) =>
-  Object.entries(match)
-    .filter(([, value]) => value !== undefined)
-    .reduce(
-      (rows, [column, value]) => rows.where(column, comparison(value), value),
-      db.selectFrom(table).selectAll(),
-    );
+  Object.entries(match).reduce(narrow, db.selectFrom(table).selectAll());
 
 const selecting = prepared((db, match, table, ...order) =>
   order.reduce((rows, column) => rows.orderBy(column), selectWhere(db, table, match)),

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { STATUSES, VENUE_TYPES } from '../../rules/index.js';
+import { credentials, newPassword } from '../accounts/passwords.js';
 import { LIMITS } from '../common/index.js';
 import * as field from '../http/index.js';
 import { DispatchOrder, Venue } from '../http/index.js';
@@ -45,6 +46,15 @@ export const patch = field.patchParts(correctable(clearable), DispatchOrder);
 export const assignee = z.object({ courierId: id });
 export const settlement = z.object({ amount });
 export const step = z.object({ status: oneOf(STATUSES), at: optional(instant) });
+
+export const courierFields = {
+  login: credentials.login,
+  password: newPassword,
+  displayName: name,
+  zoneId: name,
+  active: z.boolean(),
+};
+export const newShift = z.object({ courierId: id, startAt: instant, endAt: instant, zoneId: name });
 
 const after = (schema) => optional(schema).meta({ description: 'The last id of the page before' });
 const limit = field.numeric(z.int().min(1).max(LIMITS.pageSize)).transform((given) => given ?? 100);

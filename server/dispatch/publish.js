@@ -58,16 +58,9 @@ export async function insertOrder(tx, venue, { courierId, ...fields }, identity)
   const content = { ...contentOf(settings, fields), ...venueColumns(venue) };
   checkTrip(settings, content);
   checkReadyAt(tx, content);
-  const order = await insertingUnlessTwin(db, {
-    id: randomUUID(),
-    ...identity,
-    ...content,
-    status: courierId ? 'assigned' : 'available',
-    courierId,
-    wasOffered: Number(!courierId),
-    createdAt: now,
-    statusChangedAt: now,
-  }).executeTakeFirst();
+  const state = { status: courierId ? 'assigned' : 'available', courierId, wasOffered: Number(!courierId) };
+  const row = { id: randomUUID(), ...identity, ...content, ...state, createdAt: now, statusChangedAt: now };
+  const order = await insertingUnlessTwin(db, row).executeTakeFirst();
   if (order) await logEvent(tx, order, { type: 'status' });
   return order;
 }

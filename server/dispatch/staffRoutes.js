@@ -1,23 +1,10 @@
 import { z } from 'zod';
-import { credentials, newPassword } from '../accounts/passwords.js';
 import { listPayroll } from '../earnings/earnings.js';
 import { dateRange, Payroll } from '../earnings/routes.js';
-import {
-  Courier,
-  id,
-  instant,
-  name,
-  only,
-  optional,
-  patchOf,
-  PresenceSession,
-  record,
-  route,
-  time,
-} from '../http/index.js';
+import { Courier, id, only, optional, patchOf, PresenceSession, record, route, time } from '../http/index.js';
 import { month, Shift } from '../shifts/routes.js';
 import { createShift, deleteShift, listShifts } from '../shifts/shifts.js';
-import { page } from './inputs.js';
+import { courierFields, newShift, page } from './inputs.js';
 import { createCourier, listCouriers, signOutEverywhere, updateCourier } from './roster.js';
 
 const DispatchCourier = record('DispatchCourier', {
@@ -26,14 +13,6 @@ const DispatchCourier = record('DispatchCourier', {
   position: z.strictObject({ lat: z.number(), lon: z.number(), at: time }).nullable(),
   heldOrderIds: z.array(z.string()),
 });
-
-const courierFields = {
-  login: credentials.login,
-  password: newPassword,
-  displayName: name,
-  zoneId: name,
-  active: z.boolean(),
-};
 
 export async function staffRoutes(app, { service }) {
   route(app, 'POST /dispatch/couriers', 'Add a courier', {
@@ -56,7 +35,7 @@ export async function staffRoutes(app, { service }) {
   });
 
   route(app, 'POST /dispatch/shifts', 'Publish a shift', {
-    body: z.object({ courierId: id, startAt: instant, endAt: instant, zoneId: name }),
+    body: newShift,
     reply: Shift,
     handler: ({ body }) => createShift(service, body),
   });

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { differences, lockRow, orNotFound, readPage, selectWhere, updateRow } from '../db/rows.js';
+import { differences, lockRow, orNotFound, readPage, readWhere, updateRow } from '../db/rows.js';
 import { lockOrder, reviseOrder } from '../orders/changes.js';
 import { checkTrip } from './refusals.js';
 
@@ -37,7 +37,7 @@ export const updateVenue = (service, id, fields) =>
     const before = await lockVenue(tx, id);
     if (!differences(before, fields)) return toVenue(before);
     const venue = await updateRow(tx.db, 'venues', id, fields);
-    for (const order of await selectWhere(tx.db, 'orders', { venueId: id, endedAt: null }).execute()) {
+    for (const order of await readWhere(tx.db, 'orders', { venueId: id, endedAt: null })) {
       await passOn(tx, venue, await lockOrder(tx, order.id));
     }
     return toVenue(venue);

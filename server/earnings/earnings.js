@@ -3,7 +3,7 @@ import { sum } from 'd3-array';
 import { daySpans } from '../common/calendar.js';
 import { DAY, invalid, LIMITS, toDecimal, wholeMinutes } from '../common/index.js';
 import { presenceBetween } from '../couriers/presencePeriods.js';
-import { findRow } from '../db/rows.js';
+import { findRow, readWhere } from '../db/rows.js';
 
 /** Minutes are counted from the session's start, so that its days add up to its own rounded-down total. */
 function minutesWithin(span, { startedAt, endedAt }, now) {
@@ -54,9 +54,8 @@ export async function listEarnings(service, courierId, dates) {
 /** Every courier's totals, oldest courier first, from the same sums that each of them is shown. */
 export async function listPayroll(service, dates) {
   const range = rangeOf(service, dates);
-  const couriers = service.db.selectFrom('couriers').selectAll().orderBy('createdAt').orderBy('id');
   const payroll = [];
-  for (const courier of await couriers.execute()) {
+  for (const courier of await readWhere(service.db, 'couriers', {}, 'createdAt', 'id')) {
     const totalsOf = await readWork(service, courier, range);
     payroll.push({ courierId: courier.id, ...totalsOf(range) });
     // SQLite answers without yielding, and a large fleet's month must not hold up couriers' calls.

@@ -7,7 +7,7 @@ import {
   openPresenceOf,
   toPresenceSession,
 } from '../couriers/presencePeriods.js';
-import { updateRow } from '../db/rows.js';
+import { selectWhere, updateRow } from '../db/rows.js';
 import { countActiveOrders } from '../orders/queries.js';
 
 /** Closes the locked courier's session, if there is one, at the time `at`, and returns it. */
@@ -44,13 +44,7 @@ export const startPresence = (service, courierId, position) =>
   });
 
 const lastClosedPresence = (db, courierId) =>
-  db
-    .selectFrom('presenceSessions')
-    .selectAll()
-    .where('courierId', '=', courierId)
-    .orderBy('startedAt', 'desc')
-    .limit(1)
-    .executeTakeFirst();
+  selectWhere(db, 'presenceSessions', { courierId }).orderBy('startedAt', 'desc').limit(1).executeTakeFirst();
 
 /** A repeat gives the last session again, and null if there has never been one. */
 export const stopPresence = (service, courierId) =>

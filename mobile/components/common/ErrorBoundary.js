@@ -1,26 +1,9 @@
-import { Component } from 'react';
+import { ErrorBoundary as Boundary } from 'react-error-boundary';
 import { useLinks } from '../../hooks';
 
-class Boundary extends Component {
-  state = { failed: false };
-
-  static getDerivedStateFromError() {
-    return { failed: true };
-  }
-
-  componentDidCatch(error) {
-    this.props.onError(error);
-  }
-
-  render() {
-    return this.state.failed
-      ? this.props.fallback(() => this.setState({ failed: false }))
-      : this.props.children;
-  }
-}
-
 /** Reports a crash below it and shows `fallback(retry)`. The store is above it, so no queued step is lost. */
-export function ErrorBoundary(props) {
+export function ErrorBoundary({ fallback, ...props }) {
   const { reportError } = useLinks();
-  return <Boundary onError={reportError} {...props} />;
+  const render = ({ resetErrorBoundary }) => fallback(() => resetErrorBoundary());
+  return <Boundary onError={(error) => reportError(error)} fallbackRender={render} {...props} />;
 }

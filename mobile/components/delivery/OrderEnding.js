@@ -10,12 +10,10 @@ function NextCard({ after }) {
   const next = useWhatIsNext(after);
   if (!next) return null;
   const { kind, order, address } = next;
+  const name = kind === 'handover' ? order.guestLabel : order.venue.name;
   return (
     <Card label={t(`orders.next.${kind}`)}>
-      <Place
-        lead={address}
-        rest={`${order.code} · ${kind === 'handover' ? order.guestLabel : order.venue.name}`}
-      />
+      <Place lead={address} rest={`${order.code} · ${name}`} />
     </Card>
   );
 }

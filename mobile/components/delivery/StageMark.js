@@ -1,39 +1,23 @@
-import { useDeferredValue, useEffect, useRef } from 'react';
+import { useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-  withSequence,
-  withSpring,
-  withTiming,
-} from 'react-native-reanimated';
+import Animated, { useReducedMotion } from 'react-native-reanimated';
 import { STAGE_ICONS } from '../../constants/appearances';
 import { colors, layout, radii } from '../../constants/theme';
 import { useTexts } from '../../hooks';
 import { Icon, Text } from '../common';
 
-const HIDDEN = 0.9;
+const SWELL = { animationName: { '30%': { transform: [{ scale: 1.25 }] } }, animationDuration: 450 };
 
-/** Lies behind a circle, which seems to swell for a moment when the order reaches it. */
-function Swell({ current }) {
-  const scale = useSharedValue(HIDDEN);
-  const before = useRef(current);
-  useEffect(() => {
-    if (current && !before.current)
-      scale.set(withSequence(withTiming(1.25, { duration: 140 }), withSpring(HIDDEN)));
-    before.current = current;
-  }, [scale, current]);
-  const swell = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
-  return <Animated.View style={[styles.mark, styles.current, styles.behind, swell]} />;
-}
-
+/** One circle in the row of stages. Another swells behind it for a moment once it is the current one. */
 export function StageMark({ stage, state, withWords }) {
   const { t } = useTexts();
+  const still = useReducedMotion();
+  const swells = useDeferredValue(state) === 'current' && state === 'current' && !still;
   const colorIf = (strong) => (strong ? colors.ink : colors.muted);
   return (
     <View style={styles.stage}>
       {stage !== 'delivered' && <View style={[styles.link, state === 'done' && styles.current]} />}
-      <Swell current={useDeferredValue(state) === 'current'} />
+      {swells && <Animated.View style={[styles.mark, styles.current, styles.behind, SWELL]} />}
       <View style={[styles.mark, styles[state]]}>
         <Icon
           name={state === 'done' ? 'checkmark' : STAGE_ICONS[stage]}

@@ -33,12 +33,12 @@ export function Notices() {
   const naming = (code) => code && t('detail.title', { code });
 
   const banners = [
-    ...notices.cancellations.map(({ order, goods, dismiss }) => (
+    ...notices.cancellations.map(({ id, code, venue, goods, dismiss }) => (
       <Banner
-        key={`cancelled ${order.id}`}
+        key={`cancelled ${id}`}
         tone="bad"
         title={t('notice.cancelled')}
-        lines={[`${order.code} · ${order.venue.name}`, goods && t(`notice.goods.${goods}`)]}
+        lines={[`${code} · ${venue.name}`, goods && t(`notice.goods.${goods}`)]}
         onDismiss={dismiss}
       />
     )),

@@ -4,12 +4,6 @@ import { Chip } from '../common';
 
 export function VerdictChip({ verdict, lines }) {
   const { t } = useTexts();
-  return (
-    <Chip
-      large
-      lines={lines}
-      {...VERDICT_LOOKS[verdict.kind]}
-      label={t(`verdict.${verdict.kind}`, verdict)}
-    />
-  );
+  const label = t(`verdict.${verdict.kind}`, verdict);
+  return <Chip large lines={lines} label={label} {...VERDICT_LOOKS[verdict.kind]} />;
 }

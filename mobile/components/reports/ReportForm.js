@@ -5,11 +5,8 @@ import { Button, Card, FieldError, RadioGroup, TextField } from '../common';
 
 export function ReportForm({ control, onCancel }) {
   const { t } = useTexts();
-  const { field, fieldState } = useController({
-    control,
-    name: 'reason',
-    rules: { required: t('report.reasonMissing') },
-  });
+  const rules = { required: t('report.reasonMissing') };
+  const { field, fieldState } = useController({ control, name: 'reason', rules });
   const title = t(onCancel ? 'report.editing' : 'report.new');
   return (
     <Card label={title}>

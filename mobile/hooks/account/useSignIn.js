@@ -20,15 +20,9 @@ export function useSignIn() {
   });
 
   // Being offline has its own banner. When that goes, the sign-in that got no answer still needs its words.
-  return {
-    control,
-    submit,
-    setFocus,
-    submitting: formState.isSubmitting,
-    problem: problem === 'unanswered' && offline ? null : problem,
-    offline,
-    endedBecause,
-  };
+  const submitting = formState.isSubmitting;
+  const shown = problem === 'unanswered' && offline ? null : problem;
+  return { control, submit, setFocus, submitting, problem: shown, offline, endedBecause };
 }
 
 export const useSignedIn = () => useSelector(selectSignedIn);

@@ -9,6 +9,7 @@ import { selectUnsent } from '../../store/state/outbox';
 const PASSING_MS = 7000;
 /** Word of an assignment waits for the courier, who may not be looking. Word of a lost offer passes. */
 const LASTING_KINDS = ['assigned', 'reassigned'];
+const UNREADABLE = { id: 'unreadable', kind: 'unreadable' };
 const NOTHING_UNSENT = { steps: 0, reportChanges: 0 };
 
 /** What the courier must be told, on whichever screen is open. Each notice comes with its `dismiss`. */
@@ -16,7 +17,10 @@ export function useNotices() {
   const dispatch = useDispatch();
   const { passing, ownership, unreadableEntries, refusedReports } = useSelector((state) => state.notices);
   const offline = useSelector(selectOffline);
-  const by = (action) => () => dispatch(action);
+  const owned = Object.values(ownership).map((notice) => ({ ...notice, id: notice.orderId }));
+  const cancelled = useSelector(selectUnseenCancellations).map((each) => ({ ...each, goods: goodsOf(each) }));
+  const dismissible = (all, ending) =>
+    all.map((each) => ({ ...each, dismiss: () => dispatch(ending(each)) }));
 
   useEffect(() => {
     const fleeting = Object.values(ownership).filter(({ kind }) => !LASTING_KINDS.includes(kind));
@@ -36,28 +40,12 @@ export function useNotices() {
       shallowEqual,
     ),
     messages: [
-      ...(passing ? [{ ...passing, dismiss: by(noticeEnded(passing.id)) }] : []),
-      ...Object.values(ownership).map((notice) => ({
-        ...notice,
-        id: notice.orderId,
-        dismiss: by(ownershipSeen(notice.orderId)),
-      })),
-      ...(unreadableEntries
-        ? [{ id: 'unreadable', kind: 'unreadable', dismiss: by(unreadableEntriesNoted(false)) }]
-        : []),
+      ...dismissible(passing ? [passing] : [], ({ id }) => noticeEnded(id)),
+      ...dismissible(owned, ({ id }) => ownershipSeen(id)),
+      ...dismissible(unreadableEntries ? [UNREADABLE] : [], () => unreadableEntriesNoted(false)),
     ],
-    cancellations: useSelector(selectUnseenCancellations).map((order) => ({
-      order,
-      goods: goodsOf(order),
-      dismiss: by(dismissCancellation(order.id)),
-    })),
-    corrections: useSelector(selectCorrections).map((notice) => ({
-      ...notice,
-      dismiss: by(dismissCorrection(notice.orderId)),
-    })),
-    refusedReports: Object.values(refusedReports).map((notice) => ({
-      ...notice,
-      dismiss: by(dismissRefusedReport(notice.id)),
-    })),
+    cancellations: dismissible(cancelled, ({ id }) => dismissCancellation(id)),
+    corrections: dismissible(useSelector(selectCorrections), ({ orderId }) => dismissCorrection(orderId)),
+    refusedReports: dismissible(Object.values(refusedReports), ({ id }) => dismissRefusedReport(id)),
   };
 }

@@ -3,6 +3,8 @@ import { useEarningsQuery } from '../../store/sync/reads';
 import { mondayOf, plusDays } from '../../utils/days';
 import { standingOf, useToday, useWhileOpen } from './useHistory';
 
+const TOTALS = ['deliveries', 'presenceMinutes', 'amount', 'settled'];
+
 export function useEarnings() {
   const { today } = useToday();
   const [weeksBack, setWeeksBack] = useState(0);
@@ -18,13 +20,7 @@ export function useEarnings() {
     isThisYear: [from, to].every((day) => day.slice(0, 4) === today.slice(0, 4)),
     ...standingOf(earnings),
     days: data.filter(({ date }) => date <= today),
-    week: {
-      deliveries: sum('deliveries'),
-      presenceMinutes: sum('presenceMinutes'),
-      amount: sum('amount'),
-      settled: sum('settled'),
-      currency: data[0]?.currency,
-    },
+    week: { ...Object.fromEntries(TOTALS.map((field) => [field, sum(field)])), currency: data[0]?.currency },
     earlier: () => setWeeksBack(weeksBack + 1),
     later: weeksBack > 0 ? () => setWeeksBack(weeksBack - 1) : undefined,
   };

@@ -39,10 +39,8 @@ export const loadRecords = () =>
 
       for (const record of records) if (RESTORE[record.kind]) dispatch(RESTORE[record.kind](record));
       entries.forEach(({ seq }) => account.noteSeq(seq));
-      endEntries(
-        scope,
-        entries.filter(({ undoId }) => undone.has(undoId)),
-      );
+      const takenBack = entries.filter(({ undoId }) => undone.has(undoId));
+      endEntries(scope, takenBack);
       dispatch(entriesQueued(entries.filter(({ id }) => !account.settled.has(id))));
       for (const { value } of stored('order')) {
         // A stored copy's distances are older than those in memory.

@@ -40,13 +40,8 @@ export const takeOrder = (orderId) =>
 
     for (let attempt = 0; !isMine(); attempt += 1) {
       if (clock.now() < repeatUntil) {
-        const data = dispatch(recentCoordinates());
-        const reply = await call({
-          method: 'post',
-          url: `/orders/${orderId}/take`,
-          data,
-          timeout: ATTEMPT_TIMEOUT_MS,
-        });
+        const [url, data] = [`/orders/${orderId}/take`, dispatch(recentCoordinates())];
+        const reply = await call({ method: 'post', url, data, timeout: ATTEMPT_TIMEOUT_MS });
         if (reply.kind === 'ok' || reply.kind === 'refused') {
           await dispatch(reply.kind === 'ok' ? receiveOrder(reply.data) : explainRefusal(orderId, reply));
           break;

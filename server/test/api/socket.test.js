@@ -1,12 +1,13 @@
 import assert from 'node:assert/strict';
 import { once } from 'node:events';
 import { test } from 'node:test';
+import WebSocket from 'ws';
 import { offset } from '../../common/geo.js';
 import { LIMITS } from '../../common/limits.js';
 import { DAY, HOUR } from '../../common/time.js';
 import { CENTRE } from '../support/client.js';
 import { offDuty, onDuty } from '../support/courier.js';
-import { connect, openSocket } from '../support/listeners.js';
+import { connect, openSocket, socketUrl } from '../support/listeners.js';
 import { assign, cancel, ids, scene, serverFor, times } from '../support/setup.js';
 import { eventually } from '../support/waiting.js';
 
@@ -189,4 +190,25 @@ test('a reader that falls far behind is dropped', async (t) => {
   socket.resume();
   assert.equal(await closed, 1006);
   assert.ok(received.length < 150);
+});
+
+test('an upgrade to any other address is turned away', async (t) => {
+  const { url } = await serverFor(t);
+  const [error] = await once(new WebSocket(socketUrl(url).replace('/ws', '/health')), 'error');
+  assert.match(error.message, /404/);
+});
+
+test("an offer reaches each of a courier's sockets with that courier's own figures and reports", async (t) => {
+  const { server, courier, order } = await scene(t);
+  const further = await listening(server, onDuty(server, offset(CENTRE, 2000, 0)));
+  const phones = await times(2, () => connect(server, courier));
+  await courier.call('POST', `/orders/${order.id}/reports`, { reason: 'other', comment: 'No such door' });
+  await Promise.all(phones.map((phone) => phone.next('changed')));
+  await server.dispatch('PATCH', `/dispatch/orders/${order.id}`, { payout: '99' });
+
+  for (const [phone, owner] of [...phones.map((each) => [each, courier]), [further, further]]) {
+    const [listed] = await owner.get('/orders?scope=available');
+    assert.equal(listed.reports.length, owner === courier ? 1 : 0);
+    assert.deepEqual((await phone.next('changed')).order, listed);
+  }
 });

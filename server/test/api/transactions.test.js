@@ -1,5 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { readWhere } from '../../db/rows.js';
 import { createVenue } from '../../dispatch/venues.js';
 import { CENTRE } from '../support/client.js';
 import { serverFor } from '../support/setup.js';
@@ -61,4 +63,40 @@ test('a query with a very long list is answered each time', async (t) => {
     ...(await Promise.all([find(db), find(db)])),
   ]);
   assert.deepEqual(found, Array(3).fill([{ id, lat }]));
+});
+
+test("a prepared query binds each call's own values, whatever their nulls and lengths", async (t) => {
+  const server = await serverFor(t);
+  const venues = [
+    await server.createVenue({ name: 'A' }),
+    await server.createVenue({ name: 'B', phone: '040 123' }),
+  ];
+  const [a, b] = venues.map(({ id }) => id);
+  const cases = [
+    [{ id: [a] }, 'A'],
+    [{ id: [b] }, 'B'],
+    [{ id: [b, a] }, 'A,B'],
+    [{ phone: '040 123' }, 'B'],
+    [{ phone: null }, 'A'],
+    [{ phone: undefined }, 'A,B'],
+    [{ phone: 'null' }, ''],
+  ];
+  for (const [match, expected] of cases) {
+    const read = async ({ db }) =>
+      (await readWhere(db, 'venues', match, 'name')).map(({ name }) => name).join();
+    assert.deepEqual([await read(server.service), await server.service.transact(read)], [expected, expected]);
+  }
+});
+
+test('a read never sees the writes of a transaction that is still open', async (t) => {
+  const { service } = await serverFor(t);
+  let reading;
+  const failing = service.transact(async (tx) => {
+    await createVenue(tx, { type: 'shop', name: 'Unfinished', address: 'Quay 1', ...CENTRE });
+    reading = readWhere(service.db, 'venues', {});
+    await sleep(20);
+    throw new Error('Undone');
+  });
+  await assert.rejects(failing, /Undone/);
+  assert.deepEqual(await reading, []);
 });

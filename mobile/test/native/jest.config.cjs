@@ -6,11 +6,13 @@ const UNTRANSPILED = [
   '@react-navigation',
   '@reduxjs/toolkit',
   'immer',
+  'react-error-boundary',
   'react-redux',
   'standard-navigation',
 ];
 
 const project = (platform) => ({
+  rootDir: `${__dirname}/../..`,
   preset: `jest-expo/${platform}`,
   displayName: platform,
   testMatch: ['<rootDir>/test/native/*.test.js'],
@@ -23,4 +25,4 @@ const project = (platform) => ({
   },
 });
 
-module.exports = { projects: ['ios', 'android'].map(project), testTimeout: 120_000 };
+module.exports = { rootDir: '../..', projects: ['ios', 'android'].map(project), testTimeout: 120_000 };
