@@ -39,7 +39,8 @@ function nullIfUnknown(error) {
 export async function sendGuestPage(service, { params, headers }, reply) {
   const isToken = id.safeParse(params.token).success;
   const tracking = isToken ? await readTracking(service, params.token).catch(nullIfUnknown) : null;
-  const language = new Negotiator({ headers }).language(Object.keys(WORDS)) ?? 'en';
+  const liked = new Negotiator({ headers }).languages().map((tag) => tag.toLowerCase().split('-')[0]);
+  const language = liked.find((code) => Object.hasOwn(WORDS, code)) ?? 'en';
   const { dispatchPhone = '', guestRefreshMs } = service.settings;
   const words = WORDS[language];
   const phone = { number: dispatchPhone, link: diallingLink(dispatchPhone) };

@@ -72,7 +72,7 @@ export async function everyRoute(t, options) {
 
   const calls = server.routes
     .flatMap((route) => [route.method].flat().map((method) => ({ ...route, method })))
-    .filter(({ method, url }) => ['GET', 'POST', 'PATCH', 'DELETE'].includes(method))
+    .filter(({ method }) => ['GET', 'POST', 'PATCH', 'DELETE'].includes(method))
     .map((route) => ({
       name: `${route.method} ${route.url}`,
       guard: guardOf(route),
