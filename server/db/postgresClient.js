@@ -1,7 +1,7 @@
 import pg from 'pg';
 
 /** Each length of an `in` list makes another statement, and a connection never forgets a named one. */
-const MOST_NAMED_VALUES = 110;
+const MOST_NAMED_VALUES = 120;
 const statementNames = new Map();
 
 /** Every stored integer fits a JavaScript number. */

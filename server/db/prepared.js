@@ -1,15 +1,18 @@
-import { Lru } from 'toad-cache';
+/** A list is filled up with its last value to one of a few lengths, so that few queries need keeping. */
+function roomFor({ length }) {
+  const step = 2 ** Math.max(0, Math.floor(Math.log2(length)) - 2);
+  return Math.ceil(length / step) * step;
+}
 
-const SHAPES_KEPT = 300;
-
-const shapeOf = (value) => (Array.isArray(value) ? value.length : value == null ? value : '');
+const shapeOf = (value) => (Array.isArray(value) ? roomFor(value) : value == null ? value : '');
 
 /** Builds the query with a marker for each value, and gives the function that binds real ones. */
 function compileWithMarkers(build, values) {
   const readers = new Map();
   const mark = (read) => readers.set(`\0${readers.size}`, read) && `\0${readers.size - 1}`;
   const marked = Object.entries(values).map(([name, value]) => {
-    if (Array.isArray(value)) return [name, value.map((_, at) => mark((given) => given[name][at]))];
+    const markEntry = (_, at) => mark((given) => given[name][Math.min(at, given[name].length - 1)]);
+    if (Array.isArray(value)) return [name, Array.from({ length: roomFor(value) }, markEntry)];
     return [name, value == null ? value : mark((given) => given[name])];
   });
   const query = build(Object.fromEntries(marked)).compile();
@@ -22,7 +25,7 @@ function compileWithMarkers(build, values) {
  * `build(db, values, ...names)`. `build` may test `values` for null and bind them, but not compute with them.
  */
 export function prepared(build) {
-  const built = new Lru(SHAPES_KEPT);
+  const built = new Map();
   return (db, values, ...names) => {
     let shape = db.getExecutor().adapter.constructor.name + names;
     for (const name in values) shape += ` ${name} ${shapeOf(values[name])}`;

@@ -42,7 +42,7 @@ function makePrivate(dataDir) {
 
 /** Preparing a statement costs more than running it, and so does the driver's way of making rows. */
 function createRunner(connection) {
-  const runners = new Lru(1000);
+  const runners = new Lru(500);
   function prepare(text) {
     const statement = connection.prepare(text);
     if (!statement.reader)

@@ -17,7 +17,7 @@ export async function socketRoutes(app, { service }) {
 
   function upgrade(request, link) {
     link.on('error', () => {});
-    if (SOCKET_ADDRESS.test(request.url)) connections.open(request, link);
+    if (SOCKET_ADDRESS.test(request.url)) connections.open(request, link).catch(() => link.destroy());
     else link.end('HTTP/1.1 404 Not Found\r\nConnection: close\r\n\r\n', () => link.destroy());
   }
   app.server.on('upgrade', upgrade);

@@ -87,3 +87,4 @@ process.on('message', (command, link) => COMMANDS[command.name](command, link));
 // This ends with the server, however that ends, and not at a signal that was meant for both.
 process.on('disconnect', () => sockets.forEach((socket) => socket.close(CLOSE_CODES.goingAway)));
 for (const signal of ['SIGTERM', 'SIGINT']) process.on(signal, () => {});
+if (!process.connected) process.exit();

@@ -24,7 +24,8 @@ export function createSockets({ socketGreetingMs, socketSilenceMs }, { onNews, o
   }
 
   return {
-    open({ method, url, headers }, link) {
+    /** Rejects if there is no memory or file descriptor to start the host with. */
+    async open({ method, url, headers }, link) {
       host ??= startHost();
       const request = { method, url, headers };
       const message = { name: 'open', id: ++count, request, socketGreetingMs, socketSilenceMs };

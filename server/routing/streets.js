@@ -70,7 +70,8 @@ export async function openStreets({ mapFile, dataDir }, elements, onError) {
      */
     async measure(pairs, options = {}) {
       const name = options.urgent ? 'measureUrgently' : 'measure';
-      const costs = await run(name, packEnds(pairs), options).catch((error) => thread && onError(error));
+      const costs =
+        thread && (await run(name, packEnds(pairs), options).catch((err) => thread && onError(err)));
       return pairs.map((pair, index) => toRide(costs?.[index]));
     },
   };
