@@ -4,12 +4,12 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-const KINDS = {
+const KINDS = StyleSheet.create({
   primary: { backgroundColor: colors.brand },
   secondary: { backgroundColor: colors.card, borderWidth: 1, borderColor: colors.line },
   floating: { backgroundColor: colors.card, borderRadius: radii.round, ...shadows.raised },
   quiet: {},
-};
+});
 
 /** A `resting` button looks ready but ignores taps. With `grow`, it shares out a row's spare room. */
 export function Button({ label, icon, kind, large, grow, danger, busy, disabled, resting, style, ...props }) {

@@ -1,4 +1,3 @@
-import { weakMapMemoize } from '@reduxjs/toolkit';
 import { createContext, useContext } from 'react';
 import { StyleSheet, Text as NativeText, useWindowDimensions } from 'react-native';
 import { colors, layout, tones, typeScale } from '../../constants/theme';
@@ -13,20 +12,16 @@ export const BAR_GROWTH = 1.2;
 /** Whether text is so large that things side by side should stack. */
 export const useLargeText = () => useWindowDimensions().fontScale > 1.3;
 
-// In a browser, a style from a sheet is worked out once, and any other at every redraw.
-const lookOf = weakMapMemoize(
-  (variant, color) => StyleSheet.create({ look: { ...typeScale[variant], color } }).look,
-);
+// A browser works a sheet's styles out once, at the start, and any other at every redraw.
+const variants = StyleSheet.create(typeScale);
+const INKS = [...Object.values(colors), ...Object.values(tones).map(({ color }) => color)];
+const inks = StyleSheet.create(Object.fromEntries(INKS.map((color) => [color, { color }])));
 
-/** `tone` colours it, and `fill` gives it the room that is left in a row. */
+/** `tone` or a `color` of the theme colours it, and `fill` gives it the room that is left in a row. */
 export function Text({ variant = 'body', tone, color, fill, centred, style, ...props }) {
   const most = Math.min(useContext(TextGrowth), GROWTH[variant] ?? Infinity);
-  const look = [
-    lookOf(variant, color ?? tones[tone]?.color ?? colors.ink),
-    fill && layout.fill,
-    centred && { textAlign: 'center' },
-    style,
-  ];
+  const ink = inks[color ?? tones[tone]?.color ?? colors.ink];
+  const look = [variants[variant], ink, fill && layout.fill, centred && { textAlign: 'center' }, style];
   return <NativeText maxFontSizeMultiplier={most} style={look} {...props} />;
 }
 

@@ -12,7 +12,7 @@ const SWELL = { animationName: { '30%': { transform: [{ scale: 1.25 }] } }, anim
 export function StageMark({ stage, state, withWords }) {
   const { t } = useTexts();
   const still = useReducedMotion();
-  const swells = useDeferredValue(state) === 'current' && state === 'current' && !still;
+  const swells = useDeferredValue(state) === 'current' && !still;
   const colorIf = (strong) => (strong ? colors.ink : colors.muted);
   return (
     <View style={styles.stage}>
