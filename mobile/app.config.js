@@ -33,7 +33,7 @@ export default {
   name: 'Courier',
   slug: 'courier-delivery',
   scheme: 'courier-delivery',
-  version: '0.2.0',
+  version: '0.2.1',
   orientation: 'portrait',
   userInterfaceStyle: 'light',
   icon: './assets/icon.png',
