@@ -24,11 +24,13 @@ const bagLeftBehind = (order, stops) =>
 export function useWhatComesFirst(order) {
   const stops = useStopsAhead();
   const [first] = stops;
+  // The plan follows a frame behind an order that has just been taken.
+  if (!stops.some((stop) => stop.order.id === order.id)) return null;
   // At one counter, the order that is open goes first.
-  if (!hasReached(order.status, 'picked_up')) return first && !isAtCounterOf(order)(first) ? first : null;
+  if (!hasReached(order.status, 'picked_up')) return isAtCounterOf(order)(first) ? null : first;
   const bag = bagLeftBehind(order, stops);
   if (bag) return { kind: 'bagAtCounter', order: bag };
-  return first?.order.id === order.id ? null : first;
+  return first.order.id === order.id ? null : first;
 }
 
 /** Leaves a pickup check that is over: for the next check at this counter, or for the trip's next stop. */
