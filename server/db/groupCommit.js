@@ -1,9 +1,8 @@
-import { setImmediate, setTimeout as sleep } from 'node:timers/promises';
+import { setImmediate } from 'node:timers/promises';
+import { createGatherer } from './gather.js';
 
 /** Bounds how long one batch keeps the event loop to itself. */
 const LARGEST_BATCH = 256;
-/** Under a steady trickle of writers, the disk would take a fifth of the thread. A short wait gathers them. */
-const TRICKLE = { fewest: 2, most: 12, gatherMs: 10 };
 
 /**
  * Transactions on a SQLite connection. Those that arrive in the same turn of the event loop run one after
@@ -13,10 +12,10 @@ const TRICKLE = { fewest: 2, most: 12, gatherMs: 10 };
 export function createGroupCommit(connection) {
   const verbs = ['begin', 'commit', 'rollback', 'savepoint job', 'rollback to job', 'release job'];
   const [begin, commit, rollback, mark, undo, release] = verbs.map((verb) => connection.prepare(verb));
-  const waiting = [];
+  const [waiting, gather] = [[], createGatherer()];
   let draining;
   let running;
-  let gatherUntil = 0;
+  let last = { size: 0 };
 
   /** Runs a job, and returns the function that will answer it. */
   async function runJob({ work, resolve, reject }) {
@@ -53,13 +52,10 @@ export function createGroupCommit(connection) {
   async function drain() {
     while (waiting.length > 0) {
       await setImmediate();
-      const early = gatherUntil - performance.now();
-      if (early > 0 && waiting.length < TRICKLE.most) await sleep(early);
+      await gather(waiting.length, last);
       const batch = waiting.splice(0, LARGEST_BATCH);
       await (running = runBatch(batch));
-      running = null;
-      const isTrickle = batch.length >= TRICKLE.fewest && batch.length < TRICKLE.most;
-      gatherUntil = isTrickle ? performance.now() + TRICKLE.gatherMs : 0;
+      [running, last] = [null, { size: batch.length, endedAt: performance.now() }];
     }
     draining = null;
   }

@@ -8,7 +8,8 @@ export function kyselyOver(dialect, executeQuery) {
     acquireConnection: async () => ({ executeQuery }),
     beginTransaction: saying('begin'),
     commitTransaction: saying('commit'),
-    rollbackTransaction: saying('rollback'),
+    // A full disk ends the transaction by itself, and that is the error to report.
+    rollbackTransaction: (connection) => saying('rollback')(connection).catch(() => {}),
   });
   return new Kysely({ dialect: Object.assign(dialect, { createDriver: () => driver }) });
 }
