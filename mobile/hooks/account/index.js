@@ -1,0 +1,4 @@
+export * from './useAccount';
+export * from './usePreferences';
+export * from './usePresence';
+export * from './useSignIn';

@@ -1,0 +1,4 @@
+export * from './useListHold';
+export * from './useOfferAssessment';
+export * from './useOffers';
+export * from './useSteadyRows';

@@ -1,0 +1,19 @@
+export const duty = {
+  duty: { title: 'On duty', body: 'Your position finds orders and tells guests when you will arrive.' },
+  tracking: {
+    running: 'On duty, your position is used with the screen off too.',
+    unsupported: 'In a browser, your position is used only while this tab is in view.',
+    denied: {
+      title: 'Location needed',
+      lost: 'Without it you see no offers, and guests can’t follow your progress between steps.',
+    },
+    approximate: {
+      title: 'Precise location needed',
+      lost: 'Distances are only estimates, guests’ times ignore your position, and with the screen off news may come late.',
+    },
+    failed: {
+      title: 'Keep the app open',
+      lost: 'Location can’t run in the background. Check that it is on. With the screen off you hear of no orders, unsent steps wait, and guests get no position.',
+    },
+  },
+};

@@ -1,0 +1,27 @@
+export const reports = {
+  report: {
+    title: 'Report problem',
+    new: 'What is wrong?',
+    editing: 'Edit report',
+    comment: 'Comment',
+    counter: '%{used} / %{limit}',
+    tooLong: 'Shorten the comment to %{limit} characters',
+    reasonMissing: 'Choose a reason',
+    save: 'Save report',
+    saveChanges: 'Save changes',
+    edit: 'Edit',
+    delete: 'Delete',
+    deleteTitle: 'Delete this report?',
+    discardTitle: 'Discard what you typed?',
+    discard: 'Discard',
+    keep: 'Keep writing',
+    sent: 'Sent to dispatch',
+    reason: {
+      missing_item: 'Missing item',
+      damaged_package: 'Damaged package',
+      guest_unreachable: 'Guest unreachable',
+      venue_delay: 'Venue delay',
+      other: 'Other',
+    },
+  },
+};

@@ -1,0 +1,27 @@
+export const reports = {
+  report: {
+    title: 'Avisar problema',
+    new: '¿Qué ocurre?',
+    editing: 'Editar aviso',
+    comment: 'Comentario',
+    counter: '%{used} / %{limit}',
+    tooLong: 'Acorta el comentario a %{limit} caracteres',
+    reasonMissing: 'Elige un motivo',
+    save: 'Guardar aviso',
+    saveChanges: 'Guardar cambios',
+    edit: 'Editar',
+    delete: 'Eliminar',
+    deleteTitle: '¿Eliminar este aviso?',
+    discardTitle: '¿Descartar lo que has escrito?',
+    discard: 'Descartar',
+    keep: 'Seguir escribiendo',
+    sent: 'Enviado a la central',
+    reason: {
+      missing_item: 'Falta un artículo',
+      damaged_package: 'Paquete dañado',
+      guest_unreachable: 'El cliente no responde',
+      venue_delay: 'Retraso del local',
+      other: 'Otro',
+    },
+  },
+};
