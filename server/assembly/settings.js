@@ -39,6 +39,8 @@ const environment = z.object({
     .pipe(z.enum(Intl.supportedValuesOf('currency'), 'must be an ISO 4217 code such as EUR'))
     .default('EUR'),
   OFFER_RADIUS_KM: numberBetween(0.1, 100).default(5),
+  OFFER_LEAD_MINUTES: numberBetween(0, 1440).default(10),
+  EXTRA_ALLOWANCE_MINUTES: numberBetween(0, 240).int('must be a whole number').default(0),
   MAX_TRIP_KM: numberBetween(0.1, 20_000).default(50),
   DISPATCH_PHONE: phone.optional(),
   WEBHOOK_URL: z.url({ protocol: /^https?$/, error: 'must be an http:// or https:// address' }).optional(),

@@ -2,8 +2,9 @@ import { Migrator } from 'kysely';
 import { SetupError } from '../common/index.js';
 import * as first from './migrations/0001-first-release.js';
 import * as second from './migrations/0002-back-office.js';
+import * as third from './migrations/0003-busy-day.js';
 
-const migrations = { '0001-first-release': first, '0002-back-office': second };
+const migrations = { '0001-first-release': first, '0002-back-office': second, '0003-busy-day': third };
 
 /** Brings the schema up to date, all or nothing. Processes that start together take turns. */
 export async function migrate(db) {
