@@ -6,9 +6,11 @@ const UNTRANSPILED = [
   '@react-navigation',
   '@reduxjs/toolkit',
   'immer',
+  'p-limit',
   'react-error-boundary',
   'react-redux',
   'standard-navigation',
+  'yocto-queue',
 ];
 
 const project = (platform) => ({
