@@ -6,9 +6,9 @@ import {
   stopLocationUpdatesAsync,
 } from 'expo-location';
 import { defineTask } from 'expo-task-manager';
+import pLimit from 'p-limit';
 import { colors } from '../constants/theme';
 import { textsFor } from '../locales';
-import { createQueue } from '../utils/createQueue';
 import { crashReports } from './crashReports';
 import { toFix } from './fix';
 
@@ -45,7 +45,7 @@ async function stop() {
   if (await hasStartedLocationUpdatesAsync(TASK)) await stopLocationUpdatesAsync(TASK);
 }
 
-const inTurn = createQueue();
+const inTurn = pLimit(1);
 
 /** Location updates that keep the app alive out of sight, under the foreground permission alone. */
 export const dutyTask = {

@@ -1,6 +1,6 @@
 import * as Notifications from 'expo-notifications';
+import pLimit from 'p-limit';
 import { textsFor } from '../locales';
-import { createQueue } from '../utils/createQueue';
 import { crashReports } from './crashReports';
 import { permissionAccess } from './permissionAccess';
 
@@ -63,7 +63,7 @@ async function replaceWarnings(warnings) {
   }
 }
 
-const queue = createQueue();
+const queue = pLimit(1);
 const inTurn = (work) => queue(work).catch(crashReports.record);
 
 /** Local notifications only. The app never asks for a vendor's push token. */
