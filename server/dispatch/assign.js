@@ -21,7 +21,8 @@ export const assignOrder = (service, orderId, { courierId }) =>
     if (!isTakeable(order.status)) {
       throw await refusal(tx, order, 'already_taken', 'Order already taken. Reissue it to move it');
     }
-    if (order.courierId)
-      await tx.write(tx.db.insertInto('formerAssignees').values({ orderId, courierId: order.courierId }));
+    if (order.courierId) {
+      await tx.db.insertInto('formerAssignees').values({ orderId, courierId: order.courierId }).execute();
+    }
     return viewOrderAsDispatch(tx.db, await reviseOrder(tx, order, { status: 'assigned', courierId }));
   });

@@ -55,8 +55,10 @@ export const settleOrder = onOrder(async (tx, order, { amount }) => {
   if (order.status !== 'cancelled' || order.acceptedAt === null) {
     throw await refusal(tx, order, 'wrong_step', 'Only a cancelled order that was taken can be settled');
   }
-  const changes = differences(order, { settledPay: toMinorUnits(amount, order.currency, 'amount') });
-  return changes ? reviseOrder(tx, order, changes, { type: 'changed', fields: ['settledPay'] }) : order;
+  const settledPay = toMinorUnits(amount, order.currency, 'amount');
+  if (settledPay === order.settledPay) return order;
+  const changes = { settledPay, settledAt: order.settledAt ?? tx.now };
+  return reviseOrder(tx, order, changes, { type: 'changed', fields: ['settledPay'] });
 });
 
 /** Four of these columns can't be null. */
@@ -68,7 +70,7 @@ async function erase(tx, order) {
   if (order.guestErasedAt !== null) return order;
   // Steps at the door were made where the guest lives.
   const steps = tx.db.updateTable('statusEvents').where('orderId', '=', order.id);
-  await tx.write(steps.where('status', 'in', ['at_guest', 'delivered']).set({ lat: null, lon: null }));
+  await steps.where('status', 'in', ['at_guest', 'delivered']).set({ lat: null, lon: null }).execute();
   const changes = { ...ERASED, guestErasedAt: tx.now, publishedHash: publishedHashOf(order) };
   return reviseOrder(tx, order, changes, { type: 'changed', fields: GUEST_FIELDS });
 }

@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { allowanceMinutes, toGrams } from '../../rules/index.js';
 import { conflict, hashToken, newToken, toMinorUnits } from '../common/index.js';
-import { prepared } from '../db/prepared.js';
 import { findWhere } from '../db/rows.js';
 import { logEvent } from '../orders/changes.js';
 import { newOrderCode } from '../orders/codes.js';
@@ -44,14 +43,6 @@ export async function lockParties(tx, { courierId, venueId }) {
   return lockVenue(tx, venueId);
 }
 
-const insertingUnlessTwin = prepared((db, order) =>
-  db
-    .insertInto('orders')
-    .values(order)
-    .onConflict((twin) => twin.column('externalId').doNothing())
-    .returningAll(),
-);
-
 /** `identity` holds its code, token and version. Gives nothing if its `externalId` has just been used. */
 export async function insertOrder(tx, venue, { courierId, ...fields }, identity) {
   const { db, now, settings } = tx;
@@ -60,7 +51,12 @@ export async function insertOrder(tx, venue, { courierId, ...fields }, identity)
   checkReadyAt(tx, content);
   const state = { status: courierId ? 'assigned' : 'available', courierId, wasOffered: Number(!courierId) };
   const row = { id: randomUUID(), ...identity, ...content, ...state, createdAt: now, statusChangedAt: now };
-  const order = await insertingUnlessTwin(db, row).executeTakeFirst();
+  const order = await db
+    .insertInto('orders')
+    .values({ ...row, offerAt: now })
+    .onConflict((twin) => twin.column('externalId').doNothing())
+    .returningAll()
+    .executeTakeFirst();
   if (order) await logEvent(tx, order, { type: 'status' });
   return order;
 }

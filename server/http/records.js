@@ -84,6 +84,7 @@ export const Order = record('Order', {
   allowanceMinutes: integer,
   createdAt: time,
   readyAt: time.nullable(),
+  offerAt: time,
   acceptedAt: time.nullable(),
   deadlineAt: time.nullable(),
   endedAt: time.nullable(),
@@ -117,6 +118,7 @@ export const DispatchOrder = record('DispatchOrder', {
   guestAddress: string.nullable(),
   guestLat: number.nullable(),
   guestLon: number.nullable(),
+  promisedAt: time.nullable(),
   externalId: string.nullable(),
   replaces: string.nullable(),
   replacedBy: string.nullable(),
@@ -135,7 +137,7 @@ export const DispatchOrder = record('DispatchOrder', {
 
 export const Event = record('Event', {
   id: string,
-  type: z.enum(['status', 'changed', 'refused_step', 'report']),
+  type: z.enum(['status', 'offered', 'untaken', 'changed', 'refused_step', 'report']),
   at: time,
   orderId: string,
   externalId: string.nullable(),

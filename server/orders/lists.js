@@ -3,52 +3,59 @@ import { MAX_OFFERS_LISTED, metersBetween } from '../../rules/index.js';
 import { positionOf, reportPosition } from '../couriers/couriers.js';
 import { openPresenceOf } from '../couriers/presencePeriods.js';
 import { around, circleAround } from '../db/nearby.js';
-import { prepared } from '../db/prepared.js';
 import { findRow, readWhere } from '../db/rows.js';
 import { withFigures } from '../routing/figures.js';
 import { readOrdersInHand } from './queries.js';
-import { venuePoint, viewOrdersAsCourier } from './views.js';
-import { offerRadiusMeters } from './visibility.js';
+import { outlineOf, venuePoint, viewOrdersAsCourier } from './views.js';
+import { isOffered, offerRadiusMeters } from './visibility.js';
 
-/** Shares of the radius to search in turn. In a busy city the list fills long before the last. */
-const RINGS = [1 / 16, 1 / 8, 1 / 4, 1 / 2, 1];
-// Written out, since a database can't match a parameter to the partial index on offers.
-const IS_OFFER = sql`status = 'available'`;
+/** Shares of the radius to search first. In a busy city the list fills long before the whole. */
+const INNER_RINGS = [1 / 16, 1 / 8, 1 / 4, 1 / 2];
 
-const offersIn = prepared((db, { venueTypes, ...circle }, ranked) => {
-  const { reach, inBox, inside } = around(circle, 'venueLat', 'venueLon');
+/** `isOffered` as a query. The status is a literal, so that the partial index on offers serves. */
+function selectOffers(db, now, venueTypes) {
   const offers = db
     .selectFrom('orders')
     .select('id')
-    .where(IS_OFFER)
-    .$if(venueTypes !== undefined, (query) => query.where('venueType', 'in', venueTypes))
+    .where('status', '=', sql.lit('available'))
+    .where((eb) => eb('heldBack', '=', 0).or('offerAt', '<=', now))
     .limit(sql.lit(MAX_OFFERS_LISTED));
-  if (!ranked) return offers.where(inside);
-  return offers.where(inBox).select(reach.as('reach')).orderBy('reach').orderBy('createdAt');
-});
+  return venueTypes ? offers.where('venueType', 'in', venueTypes) : offers;
+}
 
-async function nearestOfferIds(db, position, radius, venueTypes) {
+async function nearestWithin(offers, position, meters) {
+  const circle = circleAround(position, meters);
+  const { reach, inBox } = around(circle, 'venueLat', 'venueLon');
+  const ranked = offers.where(inBox).select(reach.as('reach')).orderBy('reach').orderBy('createdAt');
+  return (await ranked.execute()).filter((offer) => offer.reach <= circle.reach);
+}
+
+async function findNearest(offers, position, radius) {
   // Most of the time all the offers in reach fit in the list, and there is no need to rank them.
-  let nearest = await offersIn(db, { ...circleAround(position, radius), venueTypes }).execute();
-  for (const share of nearest.length < MAX_OFFERS_LISTED ? [] : RINGS) {
-    const ring = circleAround(position, share * radius);
-    const inBox = await offersIn(db, { ...ring, venueTypes }, 'ranked').execute();
-    nearest = inBox.filter((offer) => offer.reach <= ring.reach);
-    if (nearest.length === MAX_OFFERS_LISTED) break;
+  const { inside } = around(circleAround(position, radius), 'venueLat', 'venueLon');
+  const inReach = await offers.where(inside).execute();
+  if (inReach.length < MAX_OFFERS_LISTED) return inReach;
+
+  for (const share of INNER_RINGS) {
+    const nearest = await nearestWithin(offers, position, share * radius);
+    if (nearest.length === MAX_OFFERS_LISTED) return nearest;
   }
-  return nearest.map(({ id }) => id);
+  return nearestWithin(offers, position, radius);
 }
 
 async function availableOrders({ db, clock, settings }, courier, venueTypes) {
-  const [position, radius] = [positionOf(courier), offerRadiusMeters(settings)];
-  if (!position || !openPresenceOf(courier, clock.now())) return [];
-  const ids = await nearestOfferIds(db, position, radius, venueTypes);
-  if (ids.length === 0) return [];
+  const now = clock.now();
+  const position = positionOf(courier);
+  if (!position || !openPresenceOf(courier, now)) return [];
 
-  const orders = await readWhere(db, 'orders', { id: ids });
+  const radius = offerRadiusMeters(settings);
+  const nearest = await findNearest(selectOffers(db, now, venueTypes), position, radius);
+  if (nearest.length === 0) return [];
+
+  const orders = await readWhere(db, 'orders', { id: nearest.map(({ id }) => id) });
   return orders
     .map((order) => ({ order, meters: metersBetween(position, venuePoint(order)) }))
-    .filter(({ order, meters }) => order.status === 'available' && meters <= radius)
+    .filter(({ order, meters }) => isOffered(order, now) && meters <= radius)
     .sort((a, b) => a.meters - b.meters || a.order.createdAt - b.order.createdAt)
     .map(({ order }) => order);
 }
@@ -58,10 +65,11 @@ export async function listOrders(service, courierId, { scope, position, venueTyp
   const courier = position
     ? await reportPosition(service, courierId, position)
     : await findRow(db, 'couriers', courierId);
-  const readOwn = () => readOrdersInHand(db, courierId);
-  const orders = await (scope === 'assigned' ? readOwn() : availableOrders(service, courier, venueTypes));
+  const own = await readOrdersInHand(db, courierId);
+  const orders = scope === 'assigned' ? own : await availableOrders(service, courier, venueTypes);
   if (orders.length === 0) return [];
-  const inHand = scope === 'assigned' ? orders : await readOwn();
+
   const views = await viewOrdersAsCourier(db, orders, courierId);
+  const inHand = own.map(outlineOf);
   return withFigures(service, { position: positionOf(courier), inHand, caller: `list ${courierId}` }, views);
 }

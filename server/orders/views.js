@@ -3,6 +3,16 @@ import { MINUTE, toDecimal, toIso } from '../common/index.js';
 import { readEvents, readReports } from './queries.js';
 
 export const venuePoint = (order) => ({ lat: order.venueLat, lon: order.venueLon });
+
+/** As much of a view as measuring the rides to an order's stops needs. */
+export const outlineOf = (order) => ({
+  id: order.id,
+  status: order.status,
+  venue: venuePoint(order),
+  guestLat: order.guestLat,
+  guestLon: order.guestLon,
+});
+
 export const deadlineOf = ({ acceptedAt, allowanceMinutes }) =>
   acceptedAt === null ? null : acceptedAt + allowanceMinutes * MINUTE;
 
@@ -32,7 +42,7 @@ const pick = (row, columns) => Object.fromEntries(columns.map((column) => [colum
 
 export const toReport = (report) => ({
   ...pick(report, ['id', 'orderId', 'courierId', 'reason', 'comment']),
-  createdAt: toIso(report.madeAt ?? report.createdAt),
+  createdAt: toIso(report.madeAt),
   updatedAt: toIso(report.updatedAt),
 });
 
@@ -75,6 +85,7 @@ const toOrder = (order, { events, reports }, toEvent) => ({
   allowanceMinutes: order.allowanceMinutes,
   createdAt: toIso(order.createdAt),
   readyAt: toIso(order.readyAt),
+  offerAt: toIso(order.offerAt),
   acceptedAt: toIso(order.acceptedAt),
   deadlineAt: toIso(deadlineOf(order)),
   endedAt: toIso(order.endedAt),
@@ -128,6 +139,7 @@ export async function viewOrdersAsDispatch(db, orders) {
   return orders.map((order) => ({
     ...toOrder(order, rows, toStatusEvent),
     ...(order.guestErasedAt === null ? guestDetails(order) : NO_GUEST),
+    promisedAt: toIso(order.promisedAt),
     replaces: null,
     replacedBy: null,
     ...lineageOf(order),

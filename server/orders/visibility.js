@@ -12,10 +12,15 @@ export function isNear(settings, courier, order) {
   return Boolean(position) && metersBetween(position, venuePoint(order)) <= offerRadiusMeters(settings);
 }
 
-/** An order shows to its own courier and, while it is available, to those near it with presence on. */
+/** Whether couriers may see and take the order. That follows the clock, even before the opening is logged. */
+export const isOffered = (order, now) =>
+  order.status === 'available' && (!order.heldBack || order.offerAt <= now);
+
+/** An order shows to its own courier and, while it is offered, to those near it with presence on. */
 function canSee({ settings, clock }, courier, order) {
-  if (order.status !== 'available') return order.courierId === courier.id;
-  return openPresenceOf(courier, clock.now()) !== null && isNear(settings, courier, order);
+  const now = clock.now();
+  if (!isOffered(order, now)) return order.courierId === courier.id;
+  return openPresenceOf(courier, now) !== null && isNear(settings, courier, order);
 }
 
 /** The courier's view of the order, or undefined if they may not see it. */

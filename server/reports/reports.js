@@ -54,7 +54,7 @@ async function wasTappedInTime(db, order, at) {
   if (canChangeReports(order.status)) return true;
   if (at === undefined) return false;
   const { tappedAt } = advancesOf(order, await readEvents(db, [order])).at(-1);
-  return at <= Math.max(order.endedAt, tappedAt ?? 0);
+  return at <= Math.max(order.endedAt, tappedAt);
 }
 
 /** Notes the change's id, and says whether it had been seen. A refusal rolls the note back. */
@@ -82,7 +82,7 @@ export const changeReport = (service, courierId, reportId, { changeId, at, delet
     if (!(await wasTappedInTime(tx.db, order, at))) {
       throw conflict('report_closed', { order: await viewIfVisible(tx, courier, order) });
     }
-    const time = clampTime(at, report.madeAt ?? order.createdAt, tx.now);
+    const time = clampTime(at, report.madeAt, tx.now);
     if (isDeleted && (at === undefined || time > report.deletedAt)) throw notFound('report');
     // A newer change got here first.
     if (isDeleted || (at !== undefined && time < report.editedAt)) return unchanged();
