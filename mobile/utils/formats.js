@@ -22,6 +22,8 @@ export function createFormats({ tag, timeZone, hour12, t }) {
     return (day) => format.format(new Date(`${day}T12:00:00Z`));
   }
 
+  const hours = (minutes) => t('units.hours', { hours: Math.floor(minutes / 60), minutes: minutes % 60 });
+
   return {
     money(amount, currency) {
       moneyFormats[currency] ??= new Intl.NumberFormat(tag, { style: 'currency', currency });
@@ -32,7 +34,12 @@ export function createFormats({ tag, timeZone, hour12, t }) {
       if (rounded < 1000) return t('units.meters', { value: rounded });
       return t('units.kilometers', { value: oneDecimal.format(meters / 1000) });
     },
-    hours: (minutes) => t('units.hours', { hours: Math.floor(minutes / 60), minutes: minutes % 60 }),
+    hours,
+    /** A span of whole minutes. From an hour on it reads in hours. */
+    duration(minutes) {
+      if (minutes < 60) return t('units.minutes', { minutes });
+      return minutes % 60 === 0 ? t('units.wholeHours', { hours: minutes / 60 }) : hours(minutes);
+    },
     // Rounded up, so that a heavy order never reads as 10 kg.
     weight: (grams) => t('units.kilograms', { value: upToOneDecimal.format(Math.ceil(grams / 100) / 10) }),
     unsent: (counts) =>

@@ -21,7 +21,7 @@ const inks = StyleSheet.create(Object.fromEntries(INKS.map((color) => [color, { 
 export function Text({ variant = 'body', tone, color, fill, centred, style, ...props }) {
   const most = Math.min(useContext(TextGrowth), GROWTH[variant] ?? Infinity);
   const ink = inks[color ?? tones[tone]?.color ?? colors.ink];
-  const look = [variants[variant], ink, fill && layout.fill, centred && { textAlign: 'center' }, style];
+  const look = [styles.text, variants[variant], ink, fill && layout.fill, centred && styles.centred, style];
   return <NativeText maxFontSizeMultiplier={most} style={look} {...props} />;
 }
 
@@ -37,3 +37,9 @@ export const Heading = (props) => <Text role="heading" variant="heading" {...pro
 export const Label = ({ onGrey, ...props }) => (
   <Heading variant="label" color={mutedColor(onGrey)} {...props} />
 );
+
+const styles = StyleSheet.create({
+  // A browser would otherwise widen a text to its longest word, which may be a link.
+  text: { minWidth: 0, maxWidth: '100%' },
+  centred: { textAlign: 'center' },
+});

@@ -15,6 +15,8 @@ export const common = {
     kilometers: '%{value} km',
     minutes: '%{minutes} min',
     hours: '%{hours} h %{minutes} min',
+    wholeHours: '%{hours} h',
+    perHour: '%{amount}/h',
     perKm: '%{amount}/km',
     items: { one: '1 artículo', other: '%{count} artículos' },
     kilograms: '%{value} kg',
