@@ -27,7 +27,7 @@ export function pairsAmong([courier, venue, guest, ...stops]) {
  * A ride from near where an `approach` was measured. The streets' difference from the estimate is taken to lie
  * evenly along the way, so it can't grow however far the courier has strayed.
  */
-function fromNearby(from, to, approach) {
+export function fromNearby(from, to, approach) {
   const left = metersBetween(from, to);
   const share = left / (left + metersBetween(approach.from, from));
   const difference = approach.meters - estimateRideMeters(approach.from, to);
@@ -38,9 +38,13 @@ function fromNearby(from, to, approach) {
 export function rideMetersAmong(orders) {
   // Equal coordinates get one and the same place.
   const places = [];
-  const placeAt = (lat, lon) =>
-    places.find((place) => place.lat === lat && place.lon === lon) ??
-    places[places.push({ lat, lon, onward: new Map(), approaches: [], isStop: false }) - 1];
+  function placeAt(lat, lon) {
+    const known = places.find((place) => place.lat === lat && place.lon === lon);
+    if (known) return known;
+    const place = { lat, lon, onward: new Map(), approaches: [], isStop: false };
+    places.push(place);
+    return place;
+  }
   const placeOf = ({ lat, lon }) => placeAt(lat, lon);
 
   for (const order of orders) {
@@ -64,7 +68,8 @@ export function rideMetersAmong(orders) {
   }
 
   return (start, end) => {
-    const [from, to] = [placeOf(start), placeOf(end)];
+    const from = placeOf(start);
+    const to = placeOf(end);
     if (!from.onward.has(to)) from.onward.set(to, workOut(from, to));
     return from.onward.get(to);
   };

@@ -10,7 +10,8 @@ const PART_EXPONENT = 0.8;
  */
 export function spreadOf({ stops }, stop, { now, pace }) {
   const { rideSpread, waitSpread } = withDefaults(pace);
-  let [soonerMs, laterMs] = [0, 0];
+  let soonerMs = 0;
+  let laterMs = 0;
   function add(sooner, later) {
     soonerMs = Math.hypot(soonerMs, sooner);
     laterMs = Math.hypot(laterMs, later);

@@ -1,14 +1,41 @@
-import { guestPoint } from './geo.js';
+import { guestPoint, metersBetween } from './geo.js';
 import { hasReached } from './statuses.js';
 
-/** An order's two stops, each `{order, kind, point, name, address}`. */
-export const stopsOf = (order) => [
-  { order, kind: 'pickup', point: order.venue, name: order.venue.name, address: order.venue.address },
-  { order, kind: 'handover', point: guestPoint(order), name: order.guestLabel, address: order.guestAddress },
-];
+const SAME_DOOR_METERS = 30;
+
+export const pickupStop = (order) => ({
+  order,
+  kind: 'pickup',
+  point: order.venue,
+  name: order.venue.name,
+  address: order.venue.address,
+});
+
+export const handoverStop = (order) => ({
+  order,
+  kind: 'handover',
+  point: guestPoint(order),
+  name: order.guestLabel,
+  address: order.guestAddress,
+});
+
+export const isPickedUp = (order) => hasReached(order.status, 'picked_up');
+
+export const stopsOf = (order) => [pickupStop(order), handoverStop(order)];
 
 /** The stops that an order still needs, in the order that they must be made. */
-export const remainingStops = (order) => stopsOf(order).slice(hasReached(order.status, 'picked_up') ? 1 : 0);
+export const remainingStops = (order) => (isPickedUp(order) ? [handoverStop(order)] : stopsOf(order));
+
+export const nextStopOf = (order) => (isPickedUp(order) ? handoverStop(order) : pickupStop(order));
+
+export const shareDoor = (a, b) =>
+  a.guestAddress === b.guestAddress && metersBetween(guestPoint(a), guestPoint(b)) <= SAME_DOOR_METERS;
+
+/** Whether two orders need the courier at the same counter, or at the same door. */
+export function shareNextStop(a, b) {
+  if (isPickedUp(a) !== isPickedUp(b)) return false;
+  return isPickedUp(a) ? shareDoor(a, b) : a.venue.id === b.venue.id;
+}
 
 /** When the order entered its present stage. */
 export const stageSince = (order) => Date.parse(order.events.at(-1).at);
@@ -20,9 +47,3 @@ export const dueAt = (order, now) =>
 export const takenAt = (order, now) => (order.acceptedAt ? Math.min(Date.parse(order.acceptedAt), now) : now);
 
 export const readyAt = (order) => (order.readyAt ? Date.parse(order.readyAt) : -Infinity);
-
-const HOLD_UPS = { at_venue: 'venue_delay', at_guest: 'guest_unreachable' };
-
-/** Whether a report stands that holds the order up at the stop where it is. */
-export const isHeldUp = ({ status, reports = [] }) =>
-  reports.some(({ reason }) => reason === HOLD_UPS[status]);

@@ -1,8 +1,12 @@
 import { rideSeconds } from './pace.js';
 import { isAtStop } from './statuses.js';
-import { dueAt, readyAt, stageSince, stopsOf, takenAt } from './stops.js';
+import { dueAt, handoverStop, pickupStop, readyAt, shareDoor, stageSince, takenAt } from './stops.js';
+import { lastServedAtCounter, standsAt } from './tripStart.js';
 
-const FURTHER_PICKUP_MS = 60_000;
+// A task is one order's pickup or hand-over. A site is a counter or a door, with the tasks to be done there.
+// A visit is one stay at a site, and its times.
+
+const FURTHER_BAG_MS = 60_000;
 /** A stop that isn't confirmed yet is taken to need this long still, which keeps estimates in the future. */
 const LEAST_MS_AT_STOP = 45_000;
 const OVERRUN_MS = { least: 3 * 60_000, most: 10 * 60_000 };
@@ -10,93 +14,128 @@ export const NO_RIDE = { rideMs: 0, legShare: 1 };
 
 const toMs = (seconds) => Math.round(seconds * 1000);
 
+/** Splits `items` into lists of those that `belongTogether`, keeping their order. */
+function groupBy(items, belongTogether) {
+  const groups = [];
+  for (const item of items) {
+    const group = groups.find(([first]) => belongTogether(first, item));
+    if (group) group.push(item);
+    else groups.push([item]);
+  }
+  return groups;
+}
+
+/** The sites of a trip. At a counter, the bags come in the order in which they are ready. */
+export function sitesFor({ toCollect, toHandOver }, { now, pace }) {
+  const pickups = toCollect.map((order) => ({
+    order,
+    stop: pickupStop(order),
+    takenAt: takenAt(order, now),
+    readyAt: readyAt(order),
+    dueAt: Infinity,
+    after: undefined,
+  }));
+  pickups.sort((a, b) => Math.max(a.readyAt, now) - Math.max(b.readyAt, now));
+  const handovers = toHandOver.map((order) => ({
+    order,
+    stop: handoverStop(order),
+    takenAt: takenAt(order, now),
+    readyAt: -Infinity,
+    dueAt: dueAt(order, now),
+    after: pickups.find((pickup) => pickup.order === order),
+  }));
+
+  const toSite = (tasks, usualSeconds) => ({
+    tasks,
+    point: tasks[0].stop.point,
+    usualMs: toMs(usualSeconds),
+    ridesFrom: new Map(),
+  });
+  const counters = groupBy(pickups, (a, b) => a.order.venue.id === b.order.venue.id);
+  const doors = groupBy(handovers, (a, b) => shareDoor(a.order, b.order));
+  return [
+    ...counters.map((tasks) => toSite(tasks, tasks[0].order.venueWaitSeconds ?? pace.waitSeconds)),
+    ...doors.map((tasks) => toSite(tasks, pace.handoverSeconds)),
+  ];
+}
+
+/** The ride under way takes its share of the whole leg's time. */
+function firstRide(site, { start, pace, rideMeters }) {
+  const meters = start.place ? rideMeters(start.place, site.point) : 0;
+  if (meters === 0) return NO_RIDE;
+  const wholeMeters = start.lastStop ? Math.max(meters, rideMeters(start.lastStop, site.point)) : meters;
+  return { rideMs: toMs(rideSeconds(meters, pace, wholeMeters)), legShare: meters / wholeMeters };
+}
+
+/** Many sequences share a ride, so each is worked out once. */
+function rideBetween(from, to, { pace, rideMeters }) {
+  if (!to.ridesFrom.has(from)) {
+    const rideMs = toMs(rideSeconds(rideMeters(from.point, to.point), pace));
+    to.ridesFrom.set(from, { rideMs, legShare: 1 });
+  }
+  return to.ridesFrom.get(from);
+}
+
+/** Where the courier stands, the stay runs from their arrival, or from the pickup that they have just made. */
+function presentStay(site, tasks, trip) {
+  const [{ order, stop }] = tasks;
+  const stay = { ride: NO_RIDE, isWaiting: stop.kind === 'pickup' };
+  if (stay.isWaiting && lastServedAtCounter(order, trip)?.status === 'picked_up') {
+    return { ...stay, arriveAt: Math.min(trip.now, trip.start.lastStop.at), firstStayMs: FURTHER_BAG_MS };
+  }
+  const arrived = tasks.map((task) => task.order).filter(({ status }) => isAtStop(status));
+  return { ...stay, arriveAt: Math.min(trip.now, ...arrived.map(stageSince)), firstStayMs: site.usualMs };
+}
+
+function reach(site, tasks, previous, trip) {
+  if (!previous && tasks.some(({ order }) => standsAt(order, trip))) return presentStay(site, tasks, trip);
+  const ride = previous ? rideBetween(previous.site, site, trip) : firstRide(site, trip);
+  const setOffAt = previous ? previous.doneAt : firstSetOffAt(tasks, trip);
+  return { ride, isWaiting: false, arriveAt: setOffAt + ride.rideMs, firstStayMs: site.usualMs };
+}
+
+/** With no news the ride counts down from the last that is known, but not from before it had a reason. */
+function firstSetOffAt(tasks, { start, arrivals, now }) {
+  const wantedSince = tasks.map((task) => arrivals[task.order.id]?.reopenedAt ?? task.takenAt);
+  return Math.min(now, Math.max(start.place?.at ?? now, Math.min(...wantedSince)));
+}
+
 /** A wait that overruns is given another spell, so that its end holds still and doesn't creep with the clock. */
 function endOfWait(usualEnd, usualMs, now) {
   const spell = Math.min(Math.max(usualMs, OVERRUN_MS.least), OVERRUN_MS.most);
-  return usualEnd + Math.max(0, Math.ceil((now - usualEnd) / spell)) * spell;
+  const spellsOver = Math.max(0, Math.ceil((now - usualEnd) / spell));
+  return usualEnd + spellsOver * spell;
 }
 
-/** The places to go to: each counter with all its pickups, and each door, which must come `after` its counter. */
-export function visitsFor(toCollect, toHandOver, { now, pace }) {
-  const toVisit = (orders, index, fields) => ({
-    stops: orders.map((order) => stopsOf(order)[index]),
-    takenAt: Math.min(...orders.map((order) => takenAt(order, now))),
-    ridesFrom: new Map(),
-    ...fields,
-  });
-  const counters = new Map();
-  for (const { venue, venueWaitSeconds } of toCollect) {
-    const orders = toCollect
-      .filter((order) => order.venue.id === venue.id)
-      .sort((a, b) => readyAt(a) - readyAt(b) || 0);
-    const usualMs = toMs(venueWaitSeconds ?? pace.waitSeconds);
-    counters.set(venue.id, toVisit(orders, 0, { usualMs, readyAts: orders.map(readyAt), dueAt: Infinity }));
+/** Times a visit that does `tasks` at `site`, after the visit `previous` or else first. */
+export function timeVisit(site, tasks, previous, trip) {
+  const { ride, isWaiting, arriveAt, firstStayMs } = reach(site, tasks, previous, trip);
+  const doneAts = [];
+  let doneAt = arriveAt;
+  let lateMsSoFar = previous?.lateMsSoFar ?? 0;
+  for (const task of tasks) {
+    const isFirst = task === tasks[0];
+    doneAt = Math.max(doneAt + (isFirst ? firstStayMs : FURTHER_BAG_MS), task.readyAt + site.usualMs);
+    if (isFirst && isWaiting) doneAt = endOfWait(doneAt, firstStayMs, trip.now);
+    doneAt = Math.max(doneAt, trip.now + LEAST_MS_AT_STOP);
+    doneAts.push(doneAt);
+    lateMsSoFar += Math.max(0, doneAt - task.dueAt);
   }
-  const doors = toHandOver.map((order) =>
-    toVisit([order], 1, {
-      usualMs: toMs(pace.handoverSeconds),
-      readyAts: [-Infinity],
-      dueAt: dueAt(order, now),
-      after: toCollect.includes(order) ? counters.get(order.venue.id) : undefined,
+  return { site, tasks, previous, ride, arriveAt, firstStayMs, doneAts, doneAt, lateMsSoFar };
+}
+
+/** The timed stops of a visit and of all those before it, numbered on from `firstStops`. */
+export function stopsUpTo(visit, firstStops) {
+  if (!visit) return firstStops;
+  const earlier = stopsUpTo(visit.previous, firstStops);
+  const number = (earlier.at(-1)?.number ?? 0) + 1;
+  const own = visit.tasks.map(({ stop }, index) =>
+    Object.assign(stop, index === 0 ? visit.ride : NO_RIDE, {
+      number,
+      arriveAt: visit.arriveAt,
+      doneAt: visit.doneAts[index],
+      stayMs: index === 0 ? visit.firstStayMs : FURTHER_BAG_MS,
     }),
   );
-  return [...counters.values(), ...doors];
-}
-
-/**
- * Gives `call(visit, previous)`, which times a visit that follows the call `previous`, or comes first. A call is
- * `{visit, previous, ride, arriveAt, firstStayMs, doneAts}`. A list of offers makes thousands, so they are lean.
- */
-export function createCaller({ now, pace, rideMeters }, { place, origin, standing }) {
-  function rideTo({ stops: [{ point }], ridesFrom }, previous) {
-    if (!ridesFrom.has(previous)) {
-      const start = previous?.stops[0].point ?? place;
-      const meters = start ? rideMeters(start, point) : 0;
-      const whole = !previous && origin ? Math.max(meters, rideMeters(origin, point)) : meters;
-      const legShare = meters ? meters / whole : 1;
-      ridesFrom.set(previous, { rideMs: toMs(rideSeconds(meters, pace, whole)), legShare });
-    }
-    return ridesFrom.get(previous);
-  }
-
-  /** Where the courier stands, the wait runs from their arrival, or from the pickup that they have just made. */
-  function presentWait({ stops, usualMs }) {
-    const [{ kind, order }] = stops;
-    const pickedUpAt = origin.order?.status === 'picked_up' && origin.order.venue.id;
-    if (kind === 'pickup' && pickedUpAt === order.venue.id) {
-      return { arriveAt: Math.min(now, origin.at), firstStayMs: FURTHER_PICKUP_MS };
-    }
-    const arrived = stops.map((stop) => stop.order).filter(({ status }) => isAtStop(status));
-    return { arriveAt: Math.min(now, ...arrived.map(stageSince)), firstStayMs: usualMs };
-  }
-
-  return function call(visit, previous) {
-    const here = standing && !previous ? presentWait(visit) : null;
-    const ride = here ? NO_RIDE : rideTo(visit, previous?.visit);
-    const setOffAt = previous ? previous.doneAts.at(-1) : Math.min(place?.at ?? now, now);
-    const arriveAt = here ? here.arriveAt : Math.max(setOffAt, visit.takenAt) + ride.rideMs;
-    const firstStayMs = here ? here.firstStayMs : visit.usualMs;
-
-    let time = arriveAt;
-    const doneAts = visit.readyAts.map((ready, index) => {
-      time = Math.max(time + (index > 0 ? FURTHER_PICKUP_MS : firstStayMs), ready + visit.usualMs);
-      if (here && index === 0 && standing.kind === 'pickup') time = endOfWait(time, firstStayMs, now);
-      return (time = Math.max(time, now + LEAST_MS_AT_STOP));
-    });
-    return { visit, previous, ride, arriveAt, firstStayMs, doneAts };
-  };
-}
-
-/** The timed stops of a call and of all those before it. */
-export function stopsUpTo(call) {
-  if (!call) return [];
-  const { visit, previous, ride, arriveAt, firstStayMs, doneAts } = call;
-  const own = visit.stops.map((stop, index) =>
-    Object.assign(stop, index > 0 ? NO_RIDE : ride, {
-      arriveAt,
-      doneAt: doneAts[index],
-      stayMs: index > 0 ? FURTHER_PICKUP_MS : firstStayMs,
-    }),
-  );
-  return [...stopsUpTo(previous), ...own];
+  return [...earlier, ...own];
 }

@@ -1,7 +1,5 @@
-import { sql } from 'kysely';
-import { handoverOf, isAtStop, planTrip, readyAt, spreadOf } from '../../rules/index.js';
-import { MINUTE, SECOND } from '../common/index.js';
-import { prepared } from '../db/prepared.js';
+import { handoverOf, isAtStop, NO_COURSE, planTrip, readyAt, spreadOf, steer } from '../../rules/index.js';
+import { MINUTE, SECOND, toIso } from '../common/index.js';
 import { findRow } from '../db/rows.js';
 import { readActiveOrders, readEvents, readReports } from '../orders/queries.js';
 import { advancesOf, toCourierOrder } from '../orders/views.js';
@@ -13,7 +11,7 @@ const SILENCE_MS = 5 * MINUTE;
 /** News from further ahead than this is from before the server's clock was set back. */
 const CLOCK_SLACK_MS = MINUTE;
 
-const lastDelivery = prepared((db, { courierId, latest }) =>
+const lastDelivery = (db, { courierId, latest }) =>
   db
     .selectFrom('orders')
     .select(['guestLat', 'guestLon', 'guestErasedAt', 'endedAt', 'statusChangedAt'])
@@ -21,13 +19,7 @@ const lastDelivery = prepared((db, { courierId, latest }) =>
     .where('endedAt', '<=', latest)
     .where('status', '!=', 'cancelled')
     .orderBy('endedAt', 'desc')
-    .limit(sql.lit(1)),
-);
-
-function tapPlaceOf(order, events) {
-  const { lat, lon } = advancesOf(order, events).at(-1);
-  return lat === null ? null : { lat, lon };
-}
+    .limit(1);
 
 /** Where the courier last set out, apart from the held orders' stops: a guest's door, or where the trip began. */
 function findSetOut(fix, events, delivery) {
@@ -77,11 +69,17 @@ export async function readProgress(service, order) {
   const position = setOut?.at > (from?.at ?? 0) ? setOut : from;
   const views = held.map((each) => ({
     ...toCourierOrder(each, rows),
-    tapPlace: tapPlaceOf(each, rows.events),
+    events: advancesOf(each, rows.events).map(({ status, at, lat, lon }) => ({
+      status,
+      at: toIso(at),
+      lat,
+      lon,
+    })),
   }));
   const orders = await withFigures(service, { position, inHand: views }, views);
   const trip = { from, setOut, orders, now: clock.now(), pace: learned.paceOf(courier.id) };
-  const plan = planTrip(trip);
+  const atLastStop = steer(NO_COURSE, { ...trip, from: setOut });
+  const plan = planTrip({ ...trip, ...steer({ ...atLastStop, setOut }, trip) });
   const door = handoverOf(plan, order.id);
 
   const heardAt = Math.max(from?.at ?? 0, ...[delivery, ...held].map((each) => each?.statusChangedAt ?? 0));
