@@ -1,0 +1,47 @@
+import { isActive, metersBetween } from '@courier-delivery/rules';
+import { selectPosition } from '../state/device.js';
+import { selectNeedsRefill } from '../state/offerSelectors.js';
+import { selectAssignedOrders } from '../state/orderSelectors.js';
+import { selectPresenceOn } from '../state/session.js';
+import { refreshOffers, refreshOwnOrders } from '../sync/refresh.js';
+import { every, runWhile, stopAll } from './jobs.js';
+
+const REFETCH_AFTER_METERS = 100;
+const REFILL_MS = 2000;
+
+/** On the screens of an order in hand no offer shows, so the list can wait until the courier leaves them. */
+function isChoosing(state) {
+  const shownOrder = state.orders.byId[state.device.shownOrderId];
+  return state.device.inFront && selectPresenceOn(state) && !isActive(shownOrder?.status);
+}
+
+const needsRefill = (state) => isChoosing(state) && !state.device.offline && selectNeedsRefill(state);
+
+function isWorthRefetching(fetchedFrom, position) {
+  if (!fetchedFrom) return true;
+  const hasBecomePrecise = fetchedFrom.coarse && !position.coarse;
+  return hasBecomePrecise || metersBetween(fetchedFrom, position) >= REFETCH_AFTER_METERS;
+}
+
+/** The list's call tells the server the position, from which it then measures the assigned orders too. */
+const measureAgain = () => async (dispatch, getState) => {
+  await dispatch(refreshOffers());
+  if (selectAssignedOrders(getState()).length > 0) await dispatch(refreshOwnOrders());
+};
+
+function refetchOnMoving(store) {
+  let fetchedFrom = null;
+  return runWhile(store, selectPosition, (position) => {
+    if (!isWorthRefetching(fetchedFrom, position)) return;
+    fetchedFrom = position;
+    store.dispatch(measureAgain());
+  });
+}
+
+/** Keeps the Available list full, and its figures true to where the courier is. */
+export function keepOffersCurrent(store) {
+  return stopAll([
+    runWhile(store, isChoosing, () => refetchOnMoving(store)),
+    runWhile(store, needsRefill, () => every(REFILL_MS, () => store.dispatch(refreshOffers()))),
+  ]);
+}
