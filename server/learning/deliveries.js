@@ -5,11 +5,18 @@ import { estimateRideMeters } from '../../rules/index.js';
 import { DAY } from '../common/index.js';
 import { timeDeliveries } from './timings.js';
 
-const MEMORY_MS = 35 * DAY;
+export const MEMORY_MS = 35 * DAY;
 const MOST_DELIVERIES = 50_000;
 const ROWS_PER_INSERT = 100;
 const ROWS_PER_READ = 5000;
-const UNTOLD = { rideMeters: null, rideMs: null, waitMs: null, handoverMs: null };
+
+/** The times of the last five weeks' deliveries, oldest first. */
+export async function readRecentDeliveries(service) {
+  const since = await startOfMemory(service);
+  await timeNewDeliveries(service, since);
+  await service.transact((tx) => tx.db.deleteFrom('deliveryTimes').where('endedAt', '<', since).execute());
+  return readDeliveryTimes(service.db);
+}
 
 /** The status is a literal, so that the partial index serves. */
 const selectDelivered = (db, since) =>
@@ -26,70 +33,92 @@ async function startOfMemory({ db, clock }) {
   return oldest?.endedAt ?? since;
 }
 
-const readStepsAtStops = (db, courierId, since) =>
-  db
-    .selectFrom('orders')
-    .innerJoin('statusEvents as step', 'step.orderId', 'orders.id')
-    .select(['orderId', 'step.status', 'at', 'tappedAt', 'clamped', 'byDispatch', 'endedAt', 'readyAt'])
-    .select(['venueId', 'venueLat', 'venueLon', 'guestLat', 'guestLon', 'guestErasedAt'])
-    .where('orders.id', 'in', (eb) => {
-      const own = eb.selectFrom('orders').select('id').where('courierId', '=', courierId);
-      return own.where('endedAt', '>=', since).unionAll(own.where('endedAt', 'is', null));
-    })
-    .where('outcome', '=', 'advance')
-    .where('step.status', '!=', 'accepted')
-    .orderBy('at')
-    .orderBy('receivedAt')
-    .orderBy('orderVersion')
-    .execute();
-
-async function storeTimings(service, timings) {
-  const rides = timings.filter(({ ends }) => ends);
-  const pairs = rides.map(({ ends }) => ends);
-  (await service.streets.measure(pairs, { caller: 'learning' })).forEach((ride, index) => {
-    rides[index].rideMeters = Math.round(ride?.rideMeters ?? estimateRideMeters(...pairs[index]));
-  });
-  const rows = timings.map(({ ends, tappedTogether, ...times }) => ({ ...UNTOLD, ...times }));
-  // Another process may be timing the same deliveries.
-  const unlessTimed = (twin) => twin.doNothing();
-  await service.transact(({ db }) =>
-    db.insertInto('deliveryTimes').values(rows).onConflict(unlessTimed).execute(),
-  );
-}
-
 /** Times each delivery once, since its ride takes a search of the map. */
 async function timeNewDeliveries(service, since) {
-  const { db } = service;
-  const untimed = await selectDelivered(db, since)
-    .select(['id as orderId', 'courierId', 'venueId', 'acceptedAt', 'endedAt'])
+  const untimed = await readUntimed(service.db, since);
+  const deliveries = [];
+  for (const [courierId, orders] of group(untimed, (order) => order.courierId)) {
+    const firstTakenAt = min(orders, (order) => order.acceptedAt);
+    const timings = timeDeliveries(await readCouriersSteps(service.db, courierId, firstTakenAt));
+    for (const order of orders) deliveries.push({ order, ...timings.get(order.id) });
+    await letOthersRun();
+  }
+  for (let first = 0; first < deliveries.length; first += ROWS_PER_INSERT) {
+    await storeTimes(service, deliveries.slice(first, first + ROWS_PER_INSERT));
+  }
+}
+
+const readUntimed = (db, since) =>
+  selectDelivered(db, since)
+    .select(['id', 'courierId', 'venueId', 'acceptedAt', 'endedAt'])
     .where(({ not, exists, selectFrom }) =>
       not(exists(selectFrom('deliveryTimes').select('orderId').whereRef('orderId', '=', 'orders.id'))),
     )
     .orderBy('endedAt')
     .orderBy('id')
     .execute();
-  const timings = [];
-  for (const [courierId, orders] of group(untimed, (order) => order.courierId)) {
-    const firstTaken = min(orders, (order) => order.acceptedAt);
-    const timed = timeDeliveries(await readStepsAtStops(db, courierId, firstTaken));
-    orders.forEach(({ acceptedAt, ...order }) => timings.push({ ...order, ...timed.get(order.orderId) }));
-    await letOthersRun();
-  }
-  while (timings.length > 0) await storeTimings(service, timings.splice(0, ROWS_PER_INSERT));
+
+/** Steps made at counters and doors, as timings.js needs them. */
+export const selectStepsAtStops = (db) =>
+  db
+    .selectFrom('orders')
+    .innerJoin('statusEvents as step', 'step.orderId', 'orders.id')
+    .select(['orderId', 'step.status', 'at', 'tappedAt', 'clamped', 'byDispatch', 'lat', 'lon'])
+    .select(['venueId', 'venueLat', 'venueLon', 'guestLat', 'guestLon', 'guestErasedAt'])
+    .select(['readyAt', 'endedAt'])
+    .where('outcome', '=', 'advance')
+    .where('step.status', '!=', 'accepted');
+
+const readCouriersSteps = (db, courierId, since) =>
+  selectStepsAtStops(db)
+    .where('orders.id', 'in', (eb) => {
+      const own = eb.selectFrom('orders').select('id').where('courierId', '=', courierId);
+      return own.where('endedAt', '>=', since).unionAll(own.where('endedAt', 'is', null));
+    })
+    .orderBy('at')
+    .orderBy('receivedAt')
+    .orderBy('orderVersion')
+    .execute();
+
+/** A Map from each ride to its ride metres. */
+async function measureRides(streets, rides) {
+  const ends = rides.map(({ from, to }) => [from, to]);
+  const byStreet = await streets.measure(ends, { caller: 'learning' });
+  const metersOf = (index) => Math.round(byStreet[index]?.rideMeters ?? estimateRideMeters(...ends[index]));
+  return new Map(rides.map((ride, index) => [ride, metersOf(index)]));
 }
 
-/** The times of the last five weeks' deliveries, oldest first. SQLite blocks, so they are read in pages. */
-export async function readRecentDeliveries(service) {
-  const { db } = service;
-  const since = await startOfMemory(service);
-  await timeNewDeliveries(service, since);
-  await service.transact((tx) => tx.db.deleteFrom('deliveryTimes').where('endedAt', '<', since).execute());
+async function storeTimes(service, deliveries) {
+  const rides = deliveries.map(({ ride }) => ride).filter(Boolean);
+  const rideMeters = await measureRides(service.streets, rides);
+  const rows = deliveries.map(({ order, ride, waitMs = null, handoverMs = null }) => ({
+    orderId: order.id,
+    courierId: order.courierId,
+    venueId: order.venueId,
+    endedAt: order.endedAt,
+    rideMeters: ride ? rideMeters.get(ride) : null,
+    rideMs: ride ? ride.ms : null,
+    waitMs,
+    handoverMs,
+  }));
+  // Another process may be timing the same deliveries.
+  await service.transact((tx) =>
+    tx.db
+      .insertInto('deliveryTimes')
+      .values(rows)
+      .onConflict((conflict) => conflict.doNothing())
+      .execute(),
+  );
+}
 
+/** SQLite blocks, so they are read in pages. */
+async function readDeliveryTimes(db) {
   const oldestFirst = db.selectFrom('deliveryTimes').selectAll().orderBy('endedAt').orderBy('orderId');
   const deliveries = [];
-  for (let page; page?.length !== 0; await letOthersRun()) {
-    page = await oldestFirst.limit(ROWS_PER_READ).offset(deliveries.length).execute();
+  while (true) {
+    const page = await oldestFirst.limit(ROWS_PER_READ).offset(deliveries.length).execute();
     deliveries.push(...page);
+    if (page.length < ROWS_PER_READ) return deliveries;
+    await letOthersRun();
   }
-  return deliveries;
 }
