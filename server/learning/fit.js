@@ -16,8 +16,8 @@ import {
 const TRIAL_SHARE = 0.25;
 /** With fewer, nothing says whose taps are the unusual ones. */
 const FEWEST_COURIERS_TO_COMPARE = 3;
-/** However steady the others are, forecasts that are a tenth out are nothing unusual. */
-const LEAST_USUAL_MISS = 0.1;
+/** However steady the others are, forecasts that are a fifth out are nothing unusual. */
+const LEAST_USUAL_MISS = 0.2;
 
 /** Learns `{fleet, couriers, venues}` from deliveries' times, oldest first. With none to learn from it is `{}`. */
 export async function fitFigures(deliveries) {

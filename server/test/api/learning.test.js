@@ -124,6 +124,29 @@ test('steps tapped together, clamped, or confirmed by dispatch teach nothing', a
   ]);
 });
 
+test('a time that starts or ends with a step tapped far from its stop is left out', async (t) => {
+  const { taken, tap, spot, timesOf } = await fleet(t);
+  /** The venue is at 0 and the door at -1000. */
+  async function tappedAt(arrival, pickup, door, handover) {
+    const order = await taken();
+    await tap(1, order, 'at_venue', spot(arrival));
+    await tap(9, order, 'picked_up', spot(pickup));
+    await tap(20, order, 'at_guest', spot(door));
+    await tap(4, order, 'delivered', spot(handover));
+    return order;
+  }
+  const nearEnough = await tappedAt(200, -200, -800, -1200);
+  const arrivedOnTheWay = await tappedAt(600, 0, -1000, -1000);
+  const pickedUpOnTheWay = await tappedAt(0, -400, -1000, -1000);
+  const finishedAtHome = await tappedAt(0, 0, -3000, -3000);
+  assert.deepEqual(await timesOf(nearEnough, arrivedOnTheWay, pickedUpOnTheWay, finishedAtHome), [
+    [9, 20, 4],
+    [null, 20, 4],
+    [null, null, 4],
+    [9, null, null],
+  ]);
+});
+
 test('a ride to or from an erased guest is left out', async (t) => {
   const { server, taken, deliver, timesOf } = await fleet(t);
   const order = await taken();
@@ -144,11 +167,10 @@ test('with a map, a ride is as long as its streets', async (t) => {
   assert.ok(Math.abs(rideSeconds(rideMeters) - route.seconds) < 1);
 });
 
-test('a start learns from steps stored in format 1, and five weeks later they are forgotten', async (t) => {
+test('a start learns from stored steps, and five weeks later they are forgotten', async (t) => {
   const settings = { ...(await lastingDatabase()), sessionDays: 60 };
   const { server, courier, taken, deliver } = await fleet(t, { settings });
   await deliver(await taken());
-  await server.service.db.updateTable('statusEvents').set({ clamped: null, byDispatch: null }).execute();
   await server.close();
 
   const restarted = await serverFor(t, { settings, clock: server.clock });

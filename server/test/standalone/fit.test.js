@@ -82,3 +82,33 @@ test('any few deliveries give finite figures', async () => {
     assert.ok(Object.values(figures).flat().every(Number.isFinite), JSON.stringify(figures));
   }
 });
+
+const withVariedWaits = fleet.map((each, index) => ({
+  ...each,
+  waitMs: each.waitMs * 3 ** (scatter(index, Math.E) - 0.5),
+}));
+
+test('three couriers of twenty who tap "Picked up" on arrival leave the fleet\'s figures alone', async () => {
+  const tapsEarly = ({ courierId }) => ['c3', 'c8', 'c15'].includes(courierId);
+  const tappedEarly = (each) => ({ ...each, waitMs: 4000, rideMs: each.rideMs + each.waitMs });
+  const honest = await fitFigures(withVariedWaits);
+  const mixed = await fitFigures(withVariedWaits.map((each) => (tapsEarly(each) ? tappedEarly(each) : each)));
+
+  for (const end of [0, 1]) {
+    assertNear(mixed.fleet.waitSpread[end], honest.fleet.waitSpread[end]);
+    assertNear(mixed.fleet.rideSpread[end], honest.fleet.rideSpread[end]);
+  }
+  assertNear(waitIn(mixed, 'usual'), waitIn(honest, 'usual'), 0.02);
+  assertNear(paceIn(mixed, 'c0').kmSeconds, paceIn(honest, 'c0').kmSeconds);
+  assert.ok(paceIn(mixed, 'c3').kmSeconds > 1.3 * paceIn(honest, 'c3').kmSeconds);
+});
+
+test('when every courier has wild waits, the spread says so', async () => {
+  const wild = fleet.map((each, index) => ({
+    ...each,
+    waitMs: 480_000 * 50 ** (scatter(index, Math.E) - 0.5),
+  }));
+  const { waitSpread } = (await fitFigures(wild)).fleet;
+  assertNear(waitSpread[0], 50 ** -0.4);
+  assertNear(waitSpread[1], 50 ** 0.4);
+});
