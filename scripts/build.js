@@ -1,6 +1,10 @@
-import { installIfMissing } from './support/install.js';
+import { buildSqliteIfMissing, installPackagesIfMissing } from './support/install.js';
 import { buildWebIfStale } from './support/webBuild.js';
 
-// As "prepare", this runs inside an install.
-if (process.env.npm_lifecycle_event !== 'prepare') installIfMissing();
-buildWebIfStale();
+const isInsideInstall = process.env.npm_lifecycle_event === 'prepare';
+if (isInsideInstall) {
+  await buildWebIfStale();
+} else {
+  await installPackagesIfMissing();
+  await Promise.all([buildSqliteIfMissing(), buildWebIfStale()]);
+}

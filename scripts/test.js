@@ -1,54 +1,72 @@
 import { readdirSync } from 'node:fs';
 import { join } from 'node:path';
-import { installIfMissing } from './support/install.js';
+import {
+  buildSqliteIfMissing,
+  installChromiumIfMissing,
+  installPackagesIfMissing,
+} from './support/install.js';
 import { ROOT, run, runExpo, runNode } from './support/run.js';
+import { runStages } from './support/stages.js';
 import { buildWebIfStale } from './support/webBuild.js';
 
-function runTestsIn(folders, flags = []) {
+const LOGIC_FOLDERS = ['rules/test', 'mobile/test/store', 'mobile/test/simulation', 'mobile/test/config'];
+
+function runTestsIn(folders, filesAtOnce, options) {
   const files = folders.flatMap((folder) =>
     readdirSync(join(ROOT, folder))
       .filter((name) => name.endsWith('.test.js'))
       .map((name) => join(folder, name)),
   );
-  run(process.execPath, ['--test', '--test-reporter=spec', ...flags, ...files]);
+  const flags = ['--test', '--test-reporter=spec', `--test-concurrency=${filesAtOnce}`];
+  return run(process.execPath, [...flags, ...files], options);
 }
 
-const STAGES = {
-  lint() {
-    runNode('node_modules/eslint/bin/eslint.js', ['--max-warnings=0', '.']);
-    runNode('node_modules/prettier/bin/prettier.cjs', ['--check', '.']);
+async function lint(options) {
+  await runNode('node_modules/eslint/bin/eslint.js', ['--max-warnings=0', '.'], options);
+  await runNode('node_modules/prettier/bin/prettier.cjs', ['--check', '.'], options);
+}
+
+function exportBundles(options) {
+  const output = `--output-dir=${join(ROOT, '.cache/bundles')}`;
+  return runExpo(
+    ['export', '--platform=android', '--platform=ios', '--no-bytecode', '--no-minify', output],
+    options,
+  );
+}
+
+const SET_UP = {
+  packages: { run: installPackagesIfMissing },
+  sqlite: { needs: ['packages'], run: buildSqliteIfMissing },
+  web: { needs: ['packages'], run: buildWebIfStale },
+  chromium: { needs: ['packages'], run: installChromiumIfMissing },
+};
+
+// The browser's tests often wait, so the other tests run beside them, in turn. Lint and the bundles have no
+// time limits, and fill the gaps.
+const CHECKS = {
+  lint: { needs: ['packages'], lowPriority: true, run: lint },
+  bundles: { needs: ['packages'], after: ['lint'], lowPriority: true, run: exportBundles },
+  browser: { needs: ['sqlite', 'web', 'chromium'], run: (options) => runTestsIn(['e2e'], 2, options) },
+  logic: { needs: ['sqlite'], run: (options) => runTestsIn(LOGIC_FOLDERS, 2, options) },
+  server: {
+    needs: ['sqlite', 'web'],
+    after: ['logic'],
+    run: (options) => runNode('server/test/run.js', [], options),
   },
-  logic: () =>
-    runTestsIn(['rules/test', 'mobile/test/store', 'mobile/test/simulation', 'mobile/test/config']),
-  server: () => runNode('server/test/run.js'),
-  // These tests and the browser's mostly wait, so more run at once than the cores suggest.
-  native: () => runNode('mobile/test/native/run.js', ['--maxWorkers=2']),
-  bundles: () =>
-    runExpo([
-      'export',
-      '--platform=android',
-      '--platform=ios',
-      '--no-bytecode',
-      '--no-minify',
-      `--output-dir=${join(ROOT, '.cache/bundles')}`,
-    ]),
-  async browser() {
-    // It imports Playwright, which may only just have been installed.
-    (await import('./support/chromium.js')).installChromiumIfMissing();
-    runTestsIn(['e2e'], ['--test-concurrency=3']);
+  native: {
+    needs: ['sqlite'],
+    after: ['server'],
+    run: (options) => runNode('mobile/test/native/run.js', ['--maxWorkers=2'], options),
   },
 };
 
-const wanted = process.argv.length > 2 ? process.argv.slice(2) : Object.keys(STAGES);
-const unknown = wanted.find((name) => !STAGES[name]);
+const wanted = process.argv.length > 2 ? process.argv.slice(2) : Object.keys(CHECKS);
+const unknown = wanted.find((name) => !CHECKS[name]);
 if (unknown) {
-  console.error(`There is no stage "${unknown}". The stages are: ${Object.keys(STAGES).join(', ')}.`);
+  console.error(`There is no stage "${unknown}". The stages are: ${Object.keys(CHECKS).join(', ')}.`);
   process.exit(2);
 }
 
-installIfMissing();
-buildWebIfStale();
-for (const name of wanted) {
-  console.log(`\n=== ${name} ===`);
-  await STAGES[name]();
-}
+console.log(`Running ${wanted.join(', ')}. Each stage's output is shown when it ends.`);
+const passed = await runStages({ ...SET_UP, ...CHECKS }, wanted);
+process.exitCode = passed ? 0 : 1;

@@ -21,10 +21,10 @@ function fingerprint() {
   return hash.digest('hex');
 }
 
-export function buildWebIfStale() {
+export async function buildWebIfStale(options) {
   const wanted = fingerprint();
   if (existsSync(STAMP) && readFileSync(STAMP, 'utf8') === wanted) return;
   console.log('Building the web app.');
-  runExpo(['export', '--platform', 'web', '--output-dir', WEB]);
+  await runExpo(['export', '--platform', 'web', '--output-dir', WEB], options);
   writeFileSync(STAMP, wanted);
 }
