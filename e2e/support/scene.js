@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { after } from 'node:test';
+import { SHORT_WAITS } from '../../mobile/test/support/shortWaits.js';
 import { launchChromium } from '../../scripts/support/chromium.js';
 import { startTestServer } from '../../server/test/support/testServer.js';
 import { onDuty } from './fleet.js';
@@ -7,6 +8,9 @@ import { openPhone } from './phone.js';
 
 const browser = await launchChromium();
 after(() => browser.close());
+
+/** Runs in the page. A session that was seeded has no profile until the server has given one. */
+const hasProfile = () => Object.keys(localStorage).some((key) => key.includes('/profile/'));
 
 /** A server of the test's own, and browsers on it. An uncaught error in any page fails the test. */
 export async function openScene(test, serverOptions) {
@@ -21,8 +25,10 @@ export async function openScene(test, serverOptions) {
     );
   });
 
-  async function newPhone(options) {
-    const phone = await openPhone(browser, server, options);
+  /** The app's long waits are short, unless the test asks for `realWaits`. It can set any of them in `waits`. */
+  async function newPhone({ realWaits = false, waits, ...options } = {}) {
+    const usualWaits = realWaits ? {} : SHORT_WAITS;
+    const phone = await openPhone(browser, server, { ...options, waits: { ...usualWaits, ...waits } });
     phones.push(phone);
     return phone;
   }
@@ -32,14 +38,14 @@ export async function openScene(test, serverOptions) {
     const worker = await onDuty(server);
     const orders = [];
     for (const status of holding) orders.push(await worker.hold(status));
-    const phone = await newPhone(options);
-    await phone.signIn(worker.courier);
+    const phone = await newPhone({ ...options, signedInAs: worker.courier });
+    await phone.page.waitForFunction(hasProfile);
+    await phone.byId('tab-orders').waitFor();
     return { ...worker, phone, orders, order: orders[0] };
   }
 
   async function guestOf(order) {
-    const { page } = await newPhone();
-    await page.goto(`${server.url}/t/${order.trackingToken}`);
+    const { page } = await newPhone({ path: `/t/${order.trackingToken}` });
     return { page, seesStage: (status) => page.locator(`body[data-status=${status}]`).waitFor() };
   }
 

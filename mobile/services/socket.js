@@ -1,9 +1,7 @@
+import { WAITS } from '../constants/waits.js';
 import { backoffMs } from '../utils/backoff.js';
 import { startStopwatch } from '../utils/stopwatch.js';
 
-const PING_MS = 4000;
-/** Added to the ping interval, this finds a dead link within 9 seconds. */
-const ANSWER_MS = 5000;
 const OPENING_MS = 9000;
 const SESSION_ENDED = 4401;
 
@@ -35,20 +33,23 @@ export function connectSocket({ url, token, clock, onReady, onEvent, onTime, onD
     stopExpecting();
     questions = [];
     if (!socket) return;
-    socket.onopen = socket.onmessage = socket.onclose = null;
+    socket.onopen = null;
+    socket.onmessage = null;
+    socket.onclose = null;
     socket.close();
     socket = null;
   }
 
   function lose(event) {
     close();
-    retryTimer = setTimeout(open, backoffMs(failures++));
+    retryTimer = setTimeout(open, backoffMs(failures));
+    failures += 1;
     onDown({ sessionEnded: event?.code === SESSION_ENDED });
   }
 
   function ask(message) {
     questions.push(startStopwatch(clock));
-    expectWord(ANSWER_MS);
+    expectWord(WAITS.pongMs);
     socket.send(JSON.stringify(message));
   }
 
@@ -63,7 +64,7 @@ export function connectSocket({ url, token, clock, onReady, onEvent, onTime, onD
     if (message.serverTime && roundTrip) onTime(message.serverTime, roundTrip());
     if (message.type === 'pong') return;
     failures = 0;
-    pingTimer = setInterval(ping, PING_MS);
+    pingTimer = setInterval(ping, WAITS.pingMs);
     onReady();
   }
 

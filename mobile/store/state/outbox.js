@@ -1,7 +1,8 @@
 import { createSlice } from '@reduxjs/toolkit';
+import { WAITS } from '../../constants/waits.js';
 
 /** How long a step that may be a slip stays on the phone. */
-export const UNDO_MS = 5000;
+export const UNDO_MS = WAITS.undoMs;
 
 /**
  * The changes that the server has not yet acknowledged, in tap order for each order. A step with a `dueAt` can
