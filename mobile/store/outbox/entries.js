@@ -41,3 +41,23 @@ export function nextToSend(entries, order, { skipReports }) {
     reportChanges.some((entry) => entry.kind === 'createReport' && entry.seq < step.seq);
   return awaitsReport || step.dueAt ? undefined : step;
 }
+
+const reportIn = (order, { reportId }) => order.reports.find(({ id }) => id === reportId);
+
+const IS_APPLIED = {
+  step(entry, order) {
+    // A cancelled order keeps the steps that it refused, for settling the pay.
+    const kept = order.status === 'cancelled' ? [...order.events, ...order.refusedEvents] : order.events;
+    return kept.some(({ status }) => status === entry.status);
+  },
+  createReport: (entry, order) => Boolean(reportIn(order, entry)),
+  editReport(entry, order) {
+    const report = reportIn(order, entry);
+    return report?.reason === entry.reason && report.comment === entry.comment;
+  },
+  deleteReport: (entry, order) => !reportIn(order, entry),
+};
+
+/** Whether the server's copy of one of the courier's own orders already shows the entry's change. */
+export const isApplied = (entry, order) =>
+  Boolean(order) && order.status !== 'available' && IS_APPLIED[entry.kind](entry, order);

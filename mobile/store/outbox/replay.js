@@ -1,33 +1,68 @@
+import { endEntries } from '../disk/load.js';
+import { tidyRecords } from '../disk/tidy.js';
 import { accountThunk } from '../runtime/accountThunk.js';
 import { isDue, selectEntries, selectWithheldSteps } from '../state/outbox.js';
-import { nextToSend } from './entries.js';
+import { isApplied, nextToSend } from './entries.js';
 import { sendEntry } from './send.js';
 import { releaseSteps } from './undo.js';
 
 /** A request that has hung this long is left to its timeout while a new one overtakes it. */
-const PATIENCE_MS = 5000;
+const OVERTAKE_AFTER_MS = 5000;
 /** After this many tries, steps wait only a moment for a report that they don't need. */
-const STUBBORN_AFTER_ATTEMPTS = 2;
-const STUBBORN_WAIT_MS = 2000;
+const FAILING_AFTER_ATTEMPTS = 2;
+const FAILING_REPORT_WAIT_MS = 2000;
+
+/**
+ * Ends an entry that was sent and that the order now shows. On a link slower than the timeout no reply ever
+ * comes, though the socket brings the order. Returns whether it did.
+ */
+function endIfApplied(scope, entry) {
+  const { account, dispatch, getState } = scope;
+  const order = getState().orders.byId[entry.orderId];
+  if (!account.attempts.has(entry.id) || !isApplied(entry, order)) return false;
+  account.attempts.delete(entry.id);
+  endEntries(scope, [entry]);
+  dispatch(tidyRecords());
+  return true;
+}
 
 /** Sends one order's entries, one at a time, until they run out, one fails or a newer lane takes over. */
 const runLane = (orderId, lane) =>
-  accountThunk(async ({ account, dispatch, getState, services: { clock } }) => {
+  accountThunk(async (scope) => {
+    const { account, dispatch, getState, services } = scope;
+    const isCurrent = () => account.lanes.get(orderId) === lane;
     let skipReports = false;
-    while (account.lanes.get(orderId) === lane) {
+    while (isCurrent()) {
       const state = getState();
       const entry = nextToSend(selectEntries(state, orderId), state.orders.byId[orderId], { skipReports });
       if (!entry) break;
+      if (endIfApplied(scope, entry)) continue;
 
-      lane.sentAt = clock.monotonic();
-      const stubborn = entry.kind !== 'step' && account.attempts.get(entry.id) >= STUBBORN_AFTER_ATTEMPTS;
-      const sending = dispatch(sendEntry(entry));
-      const settled = await (stubborn ? Promise.race([sending, clock.sleep(STUBBORN_WAIT_MS)]) : sending);
-      if (!settled && !stubborn) break;
-      skipReports ||= !settled;
+      const isFailingReport =
+        entry.kind !== 'step' && account.attempts.get(entry.id) >= FAILING_AFTER_ATTEMPTS;
+      lane.sentAt = services.clock.monotonic();
+      const waits = [dispatch(sendEntry(entry))];
+      if (isFailingReport) waits.push(services.clock.sleep(FAILING_REPORT_WAIT_MS));
+      const isAnswered = await Promise.race(waits);
+      if (isAnswered || endIfApplied(scope, entry)) continue;
+
+      if (!isFailingReport) break;
+      skipReports = true;
     }
-    if (account.lanes.get(orderId) === lane) account.lanes.delete(orderId);
+    if (isCurrent()) account.lanes.delete(orderId);
   });
+
+/** Resolves once the order's lane has stopped. */
+function openLane({ account, dispatch, services }, orderId, { afresh }) {
+  const running = account.lanes.get(orderId);
+  const isMoving = running && services.clock.monotonic() - running.sentAt < OVERTAKE_AFTER_MS;
+  if (isMoving && !afresh) return running.done;
+
+  const lane = { sentAt: -Infinity, done: null };
+  account.lanes.set(orderId, lane);
+  lane.done = dispatch(runLane(orderId, lane));
+  return lane.done;
+}
 
 /**
  * Sends what waits, each order in a lane of its own. Safe to call at any time, since the server knows a
@@ -36,19 +71,11 @@ const runLane = (orderId, lane) =>
  */
 export const replayOutbox = ({ afresh = false, atOnce = false } = {}) =>
   accountThunk(async (scope) => {
-    const { account, clock, dispatch, getState, inTurn, services } = scope;
+    const { clock, getState, inTurn, services } = scope;
     const mayGo = (step) => atOnce || isDue(step, clock.now());
     if (selectWithheldSteps(getState()).some(mayGo)) {
       await inTurn(() => releaseSteps(scope, mayGo).catch(services.crashReports.record));
     }
-    const lanes = Object.keys(getState().outbox.byOrder).map((orderId) => {
-      const running = account.lanes.get(orderId);
-      if (running && !afresh && services.clock.monotonic() - running.sentAt < PATIENCE_MS)
-        return running.done;
-      const lane = {};
-      account.lanes.set(orderId, lane);
-      lane.done = dispatch(runLane(orderId, lane));
-      return lane.done;
-    });
-    await Promise.all(lanes);
+    const orderIds = Object.keys(getState().outbox.byOrder);
+    await Promise.all(orderIds.map((orderId) => openLane(scope, orderId, { afresh })));
   });

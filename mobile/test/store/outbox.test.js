@@ -8,6 +8,7 @@ import { confirmStep, createReport, deleteReport, editReport } from '../../store
 import { replayInBackground } from '../../store/session/signIn.js';
 import { selectAtLimit, selectGate, selectUnseenCancellations } from '../../store/state/orderSelectors.js';
 import { selectAllEntries, selectWaitingCount } from '../../store/state/outbox.js';
+import { receiveOrder } from '../../store/sync/receive.js';
 import { lookUpOrder, refreshAll } from '../../store/sync/refresh.js';
 import { courierHolding, server, statusesOf } from '../support/sharedServer.js';
 import { storedKeys } from '../support/standInPhone.js';
@@ -306,4 +307,32 @@ test('a dismissed cancellation stays dismissed through a later report, a restart
     [world.shown(world.order).settledPay, selectUnseenCancellations(world.state())],
     ['2.00', []],
   );
+});
+
+test('on a link slower than the timeout, an entry that the socket has confirmed holds up nothing', async () => {
+  const world = await courierHolding('picked_up');
+  const { order } = world;
+  world.setNetwork('lostRequest');
+  await world.run(createReport(order.id, REPORT));
+  await world.run(createReport(order.id, REPORT));
+  const [kept, deleted] = world.shown(order).reports;
+  await world.run(editReport(order.id, kept.id, { ...REPORT, comment: 'No milk' }));
+  await world.run(deleteReport(order.id, deleted.id));
+  await world.confirm(order, 'at_guest', 'delivered');
+
+  world.setNetwork('lostReply');
+  for (let waiting = 6; waiting > 0; waiting--) {
+    await world.run(replayOutbox());
+    assert.ok(selectWaitingCount(world.state()) <= waiting);
+    await world.run(receiveOrder(await world.courier.get(`/orders/${order.id}`)));
+  }
+  await world.run(replayOutbox());
+
+  const stored = await world.onServer(order);
+  assert.deepEqual(statusesOf(stored.events), STAGES);
+  assert.deepEqual(
+    stored.reports.map(({ comment }) => comment),
+    ['No milk'],
+  );
+  assert.deepEqual(storedKeys(world.phone, 'entry'), []);
 });
