@@ -46,3 +46,65 @@ test("a typed comment is back after the session's end, and a waiting report is n
   await phone.button('Report problem').click();
   assert.equal(await phone.byId('comment').inputValue(), '');
 });
+
+const hasComment = (phone, comment) =>
+  eventually(async () => assert.equal(await phone.byId('comment').inputValue(), comment));
+
+const commentsOf = ({ reports }) => reports.map(({ comment }) => comment).sort();
+
+test('an edit is resumed only when asked for, and one that Delivered overtakes can go as a new report', async (t) => {
+  const { workingCourier, onServer } = await openScene(t);
+  const { phone, order, courier } = await workingCourier({ holding: ['at_guest'] });
+  await courier.report(order, { comment: 'Wet bag' });
+  await phone.open(order);
+  await phone.button('Report problem').click();
+  await phone.button('Edit').click();
+  await phone.page.getByRole('radio', { name: 'Missing item' }).click();
+  await phone.back();
+  await phone.button('Discard').click();
+  await phone.button('Report problem').click();
+  await phone.sees('Save report');
+  await hasComment(phone, '');
+
+  await phone.button('Edit').click();
+  await phone.byId('comment').fill('Wet bag, and torn');
+  await phone.page.reload();
+  await phone.open(order);
+  await phone.button('Report problem').click();
+  await phone.sees('You have unsaved changes. Tap Edit to go on.');
+  await hasComment(phone, '');
+  await phone.button('Edit').click();
+  await hasComment(phone, 'Wet bag, and torn');
+
+  await courier.step(order, 'delivered');
+  await phone.sees('This report can no longer be changed');
+  await phone.tap('save-report');
+  await eventually(async () =>
+    assert.deepEqual(commentsOf(await onServer(order)), ['Wet bag', 'Wet bag, and torn']),
+  );
+});
+
+test('each order keeps its own draft, and one whose order has ended is shown until it is dismissed', async (t) => {
+  const { workingCourier } = await openScene(t);
+  const { phone, orders, courier } = await workingCourier({ holding: ['at_guest', 'accepted'] });
+  const [first, second] = orders;
+  await phone.open(first);
+  await write(phone, 'No bell');
+  await phone.page.reload();
+  await phone.open(second);
+  await write(phone, 'A long queue');
+  await phone.page.reload();
+  await phone.open(first);
+  await phone.button('Report problem').click();
+  await hasComment(phone, 'No bell');
+
+  await courier.step(first, 'delivered');
+  await phone.page.reload();
+  await phone.sees('A report that you began was not saved');
+  await phone.sees('No bell');
+  await phone.button('Dismiss').click();
+  await phone.loses('No bell');
+  await phone.open(second);
+  await phone.button('Report problem').click();
+  await hasComment(phone, 'A long queue');
+});

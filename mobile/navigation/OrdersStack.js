@@ -17,7 +17,11 @@ export function OrdersStack() {
       <Stack.Screen name="OrderDetail" component={OrderDetailScreen} />
       <Stack.Screen name="PickupCheck" component={PickupCheckScreen} />
       <Stack.Screen name="RouteMap" component={RouteMapScreen} />
-      <Stack.Screen name="ProblemReport" component={ProblemReportScreen} />
+      <Stack.Screen
+        name="ProblemReport"
+        component={ProblemReportScreen}
+        getId={({ params }) => params.orderId}
+      />
     </Stack.Navigator>
   );
 }

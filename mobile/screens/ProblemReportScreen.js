@@ -1,6 +1,6 @@
 import { canChangeReports } from '@courier-delivery/rules';
 import { useRef } from 'react';
-import { BackBar, Button, Page } from '../components/common';
+import { BackBar, Banner, Button, Page } from '../components/common';
 import { CallButton } from '../components/delivery/CallButton';
 import { ReportCard } from '../components/reports/ReportCard';
 import { ReportForm } from '../components/reports/ReportForm';
@@ -13,8 +13,9 @@ export function ProblemReportScreen({ route }) {
   const page = useRef(null);
   // A report can still be finished and sent after its offer has gone.
   const { order } = useOpenOrder(orderId, { leaveWhenGone: false });
-  const form = useReportForm(orderId, { showTop: () => page.current?.scrollTo({ y: 0 }) });
-  const listed = order && !form.editingId ? order.reports : [];
+  const form = useReportForm(orderId, order, { showTop: () => page.current?.scrollTo({ y: 0 }) });
+  const listed = order && !form.isEditing ? order.reports : [];
+  const savesChanges = form.isEditing && !form.isTooLateToEdit;
 
   return (
     <Screen
@@ -23,7 +24,7 @@ export function ProblemReportScreen({ route }) {
         <Button
           testID="save-report"
           kind="primary"
-          label={t(form.editingId ? 'report.saveChanges' : 'report.save')}
+          label={t(savesChanges ? 'report.saveChanges' : 'report.save')}
           busy={form.saving}
           resting={form.justSaved}
           onPress={() => form.submit()}
@@ -34,13 +35,15 @@ export function ProblemReportScreen({ route }) {
         {listed.map((report) => (
           <ReportCard
             key={report.id}
+            orderId={orderId}
             report={report}
             changeable={canChangeReports(order.status)}
             onEdit={form.edit}
             onDelete={form.remove}
           />
         ))}
-        <ReportForm control={form.control} onCancel={form.editingId ? () => form.edit(null) : undefined} />
+        {form.isTooLateToEdit && <Banner title={t('report.tooLateToEdit')} lines={[t('report.saveAsNew')]} />}
+        <ReportForm control={form.control} onCancel={form.isEditing ? form.cancelEdit : undefined} />
         <CallButton whom="dispatch" />
       </Page>
     </Screen>

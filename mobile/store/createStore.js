@@ -3,6 +3,7 @@ import { keepDeadlineWarnings } from './live/deadlineWarnings.js';
 import { runWhile } from './live/jobs.js';
 import { createServerClock } from './runtime/serverClock.js';
 import { deviceSlice } from './state/device.js';
+import { draftsSlice } from './state/drafts.js';
 import { noticesSlice } from './state/notices.js';
 import { offersSlice } from './state/offers.js';
 import { ordersSlice } from './state/orders.js';
@@ -18,6 +19,7 @@ const combined = combineSlices(
   offersSlice,
   outboxSlice,
   noticesSlice,
+  draftsSlice,
   reads,
 );
 
@@ -48,6 +50,8 @@ export function createStore(services) {
     services,
     clock,
     deviceRecords,
+    // Resolves once what the phone stored has been opened.
+    restored: null,
     account: null,
     fix: null,
     answeredAt: -Infinity,

@@ -1,5 +1,6 @@
 import { accountThunk } from '../runtime/accountThunk.js';
-import { draftChanged, orderCorrected, reportRefused, unreadableEntriesNoted } from '../state/notices.js';
+import { draftChanged } from '../state/drafts.js';
+import { orderCorrected, reportRefused, unreadableEntriesNoted } from '../state/notices.js';
 import { choicesChanged } from '../state/offers.js';
 import { cancellationDismissed, checkChanged, isNews, orderReceived } from '../state/orders.js';
 import { entriesEnded, entriesQueued } from '../state/outbox.js';

@@ -1,14 +1,16 @@
+import { FORMAT, READABLE_FORMATS, upgradedId, upgradedValue } from './migrations.js';
 import { isSoundRecord } from './recordShapes.js';
 
-const FORMAT = 2;
-/** Format 2 only added fields and kinds of record. */
-const READABLE_FORMATS = [1, 2];
-const SET_ASIDE = 'unreadable';
+/** A record that can't be read is moved under this prefix, and not deleted. */
+const UNREADABLE = 'unreadable';
 
+/** Gives undefined for a record that can't be read. */
 function parse(kind, text) {
   try {
-    const { format, value } = JSON.parse(text);
-    return READABLE_FORMATS.includes(format) && isSoundRecord(kind, value) ? value : undefined;
+    const stored = JSON.parse(text);
+    if (!READABLE_FORMATS.includes(stored.format)) return undefined;
+    const value = upgradedValue(kind, stored.value, stored.format);
+    return isSoundRecord(kind, value) ? value : undefined;
   } catch {
     return undefined;
   }
@@ -47,7 +49,13 @@ export function openRecords(storage, owner) {
   /** Learns what another browser tab has done to the records whose `<kind>/<id>` begins with `start`. */
   async function relist(start) {
     const onDisk = await namesOnDisk(start);
-    known = new Set([...[...known].filter((name) => !name.startsWith(start)), ...onDisk]);
+    const others = [...known].filter((name) => !name.startsWith(start));
+    known = new Set([...others, ...onDisk]);
+  }
+
+  async function move(name, newKey, text) {
+    await storage.setItem(newKey, text);
+    await storage.removeItem(prefix + name);
   }
 
   async function read(name) {
@@ -58,11 +66,13 @@ export function openRecords(storage, owner) {
       if (text === null) return null;
       record.value = parse(kind, text);
       if (record.value === undefined) {
-        await storage.setItem(`${SET_ASIDE}/${prefix}${name}`, text);
-        await storage.removeItem(prefix + name);
+        await move(name, `${UNREADABLE}/${prefix}${name}`, text);
+      } else if (upgradedId(record) !== record.id) {
+        record.id = upgradedId(record);
+        await move(name, `${prefix}${kind}/${record.id}`, text);
       }
     } catch {
-      // It stays where it is, counts as unreadable for now, and is tried again at the next load.
+      // It stays where it is, and is tried again at the next load.
     }
     return record;
   }
@@ -72,8 +82,9 @@ export function openRecords(storage, owner) {
     const names = await namesOnDisk('');
     const found = (await Promise.all(names.map(read))).filter(Boolean);
     const records = found.filter(({ value }) => value !== undefined);
+    const unreadable = found.filter(({ value }) => value === undefined).map(({ kind }) => kind);
     known = new Set(records.map(({ kind, id }) => `${kind}/${id}`));
-    return { records, unreadable: found.filter(({ value }) => value === undefined).map(({ kind }) => kind) };
+    return { records, unreadable };
   }
 
   return { load, relist, get, put, remove, idsOf, namesOnDisk };

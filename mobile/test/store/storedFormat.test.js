@@ -73,7 +73,7 @@ test('format 2 opens whole', async () => {
   );
   assert.deepEqual([selectUnseenCancellations(state).length, selectReturns(state).length], [0, 1]);
   assert.deepEqual(
-    [state.notices.draft.comment, state.offers.choices.sort, state.device.unsentSignOuts],
+    [Object.values(state.drafts)[0].comment, state.offers.choices.sort, state.device.unsentSignOuts],
     ['Ten more min', 'payPerTime', true],
   );
 });
