@@ -1,9 +1,9 @@
 import { sql } from 'kysely';
 import { MAX_OFFERS_LISTED, metersBetween } from '../../rules/index.js';
-import { positionOf, reportPosition } from '../couriers/couriers.js';
+import { positionOf } from '../couriers/couriers.js';
 import { openPresenceOf } from '../couriers/presencePeriods.js';
 import { around, circleAround } from '../db/nearby.js';
-import { findRow, readWhere } from '../db/rows.js';
+import { readWhere } from '../db/rows.js';
 import { withFigures } from '../routing/figures.js';
 import { readOrdersInHand } from './queries.js';
 import { outlineOf, venuePoint, viewOrdersAsCourier } from './views.js';
@@ -60,16 +60,13 @@ async function availableOrders({ db, clock, settings }, courier, venueTypes) {
     .map(({ order }) => order);
 }
 
-export async function listOrders(service, courierId, { scope, position, venueTypes }) {
+export async function listOrders(service, courier, { scope, venueTypes }) {
   const { db } = service;
-  const courier = position
-    ? await reportPosition(service, courierId, position)
-    : await findRow(db, 'couriers', courierId);
-  const own = await readOrdersInHand(db, courierId);
+  const own = await readOrdersInHand(db, courier.id);
   const orders = scope === 'assigned' ? own : await availableOrders(service, courier, venueTypes);
   if (orders.length === 0) return [];
 
-  const views = await viewOrdersAsCourier(db, orders, courierId);
+  const views = await viewOrdersAsCourier(db, orders, courier.id);
   const inHand = own.map(outlineOf);
-  return withFigures(service, { position: positionOf(courier), inHand, caller: `list ${courierId}` }, views);
+  return withFigures(service, { position: positionOf(courier), inHand, caller: `list ${courier.id}` }, views);
 }

@@ -1,6 +1,8 @@
 import { z } from 'zod';
 import { STATUSES, VENUE_TYPES } from '../../rules/index.js';
 import { LIMITS, MINUTE } from '../common/index.js';
+import { reportPosition } from '../couriers/couriers.js';
+import { findRow } from '../db/rows.js';
 import { id, instant, numeric, oneOf, optional, Order, route, withPosition } from '../http/index.js';
 import { listOrders } from './lists.js';
 import { openOrder } from './open.js';
@@ -32,7 +34,12 @@ export async function orderRoutes(app, { service }) {
     querystring: withPosition({ scope: oneOf(['available', 'assigned']), venueTypes }, numeric),
     reply: z.array(Order),
     options: { preHandler },
-    handler: ({ session, query }) => listOrders(service, session.courierId, query),
+    async handler({ session, query }) {
+      const courier = query.position
+        ? await reportPosition(service, session.courierId, query.position)
+        : await findRow(service.db, 'couriers', session.courierId);
+      return listOrders(service, courier, query);
+    },
   });
 
   route(app, 'GET /orders/:id', 'One order', {

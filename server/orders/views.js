@@ -60,8 +60,10 @@ export const guestDetails = (order) => pick(order, GUEST_FIELDS);
 export const NO_GUEST = Object.fromEntries(GUEST_FIELDS.map((field) => [field, null]));
 
 /** An offer says only where the guest is, and an order that is over says nothing of them. */
-const guestForCourier = (order) =>
-  !isOver(order.status) && pick(order, order.status === 'available' ? GUEST_PLACE : GUEST_FIELDS);
+function guestForCourier(order) {
+  if (isOver(order.status)) return {};
+  return pick(order, order.status === 'available' ? GUEST_PLACE : GUEST_FIELDS);
+}
 
 const toOrder = (order, { events, reports }, toEvent) => ({
   id: order.id,
@@ -69,6 +71,8 @@ const toOrder = (order, { events, reports }, toEvent) => ({
   version: order.version,
   status: order.status,
   courierId: order.courierId,
+  replaces: order.replaces,
+  replacedBy: order.replacedBy,
   venueId: order.venueId,
   venue: {
     id: order.venueId,
@@ -110,8 +114,10 @@ export async function viewOrdersAsCourier(db, orders, courierId) {
   return orders.map((order) => toCourierOrder(order, rows));
 }
 
-export const viewOrderAsCourier = async (db, order, courierId) =>
-  (await viewOrdersAsCourier(db, [order], courierId))[0];
+export async function viewOrderAsCourier(db, order, courierId) {
+  const [view] = await viewOrdersAsCourier(db, [order], courierId);
+  return view;
+}
 
 const toStatusEvent = (event) => ({
   ...toStep(event),
@@ -140,12 +146,13 @@ export async function viewOrdersAsDispatch(db, orders) {
     ...toOrder(order, rows, toStatusEvent),
     ...(order.guestErasedAt === null ? guestDetails(order) : NO_GUEST),
     promisedAt: toIso(order.promisedAt),
-    replaces: null,
-    replacedBy: null,
     ...lineageOf(order),
     trackingToken: order.formerTrackingToken ?? order.trackingToken,
     pickupCheck: pickupCheckOf(order, rows.events),
   }));
 }
 
-export const viewOrderAsDispatch = async (db, order) => (await viewOrdersAsDispatch(db, [order]))[0];
+export async function viewOrderAsDispatch(db, order) {
+  const [view] = await viewOrdersAsDispatch(db, [order]);
+  return view;
+}
