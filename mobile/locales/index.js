@@ -1,6 +1,7 @@
 import { getCalendars, getLocales } from 'expo-localization';
 import { I18n } from 'i18n-js';
 import { createFormats } from '../utils/formats';
+import { isolateValues } from '../utils/userText';
 import { en } from './en';
 import { es } from './es';
 
@@ -24,7 +25,7 @@ export function textsFor(language, timeZone) {
   const hour12 = uses24hourClock === null ? undefined : !uses24hourClock;
   const key = `${tag} ${timeZone} ${phoneZone} ${hour12}`;
   if (!cache.has(key)) {
-    const t = (scope, values) => i18n.t(scope, { ...values, locale });
+    const t = (scope, values) => i18n.t(scope, { ...isolateValues(values), locale });
     cache.set(key, { locale, t, format: createFormats({ tag, timeZone, hour12, t }) });
   }
   return cache.get(key);
