@@ -11,6 +11,8 @@ export const deviceSlice = createSlice({
     offline: false,
     socketUp: false,
     position: null,
+    // When a fix last confirmed the position, to within a few seconds.
+    positionAt: null,
     // The position in steps that are worth a new route, so that all screens ask for the same one.
     routeStart: null,
     locationDenied: false,
@@ -30,7 +32,8 @@ export const deviceSlice = createSlice({
   },
   reducers: {
     deviceChanged(state, { payload }) {
-      const { position, routeStart } = Object.assign(state, payload);
+      Object.assign(state, payload);
+      const { position, routeStart } = state;
       if (position && (!routeStart || metersBetween(routeStart, position) >= REROUTE_AFTER_METERS)) {
         state.routeStart = position;
       }

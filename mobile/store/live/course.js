@@ -1,0 +1,30 @@
+import { NO_COURSE } from '@courier-delivery/rules';
+import { updateCourse } from '../device/course.js';
+import { accountThunk } from '../runtime/accountThunk.js';
+import { selectActiveOrders } from '../state/orderSelectors.js';
+import { selectSignedIn } from '../state/session.js';
+import { runWhile } from './jobs.js';
+
+const storeCourse = (course) =>
+  accountThunk(({ account: { records }, inTurn, services }) =>
+    inTurn(() => {
+      const isTripOver = course === NO_COURSE;
+      const writing = isTripOver ? records.remove('course', 'trip') : records.put('course', 'trip', course);
+      return writing.catch(services.crashReports.record);
+    }),
+  );
+
+/** Keeps the next stop true and on disk, for as long as the store lives: offline and out of sight too. */
+export function keepCourse(store) {
+  // Before the sign-in is complete, only some of the stored orders have been loaded.
+  const selectCauses = (state) =>
+    selectSignedIn(state) && [selectActiveOrders(state), state.device.position, state.device.positionAt];
+  runWhile(store, selectCauses, () => {
+    store.dispatch(updateCourse());
+  });
+
+  const selectCourseToStore = (state) => selectSignedIn(state) && state.trip.course;
+  runWhile(store, selectCourseToStore, (course) => {
+    store.dispatch(storeCourse(course));
+  });
+}

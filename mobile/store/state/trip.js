@@ -1,0 +1,65 @@
+import { NO_COURSE, planTrip } from '@courier-delivery/rules';
+import { createSelector, createSlice, lruMemoize } from '@reduxjs/toolkit';
+import { selectPosition } from './device.js';
+import { selectActiveOrders } from './orderSelectors.js';
+import { selectAllEntries } from './outbox.js';
+
+/** Where the courier is going next. rules/course.js says what a course holds and when it changes. */
+export const tripSlice = createSlice({
+  name: 'trip',
+  initialState: {
+    // Null until it has been restored or worked out.
+    course: null,
+    // Whether the server is known to have this next stop.
+    isReported: false,
+  },
+  reducers: {
+    courseRestored(state, { payload: course }) {
+      state.course ??= course;
+    },
+    courseChanged(state, { payload: course }) {
+      if (course.nextOrderId !== state.course?.nextOrderId) state.isReported = false;
+      state.course = course;
+    },
+    /** The server has answered a request that named this next stop. */
+    nextStopReported(state, { payload: nextOrderId }) {
+      state.isReported = nextOrderId === state.course?.nextOrderId;
+    },
+  },
+});
+
+export const { courseRestored, courseChanged, nextStopReported } = tripSlice.actions;
+
+export const selectCourse = (state) => state.trip.course ?? NO_COURSE;
+
+/** The order whose stop is next, or null. */
+export const selectNextOrderId = (state) => selectCourse(state).nextOrderId;
+
+export const selectPace = (state) => state.session.service?.pace;
+
+/** All that `planTrip` needs, except for the time. */
+export const selectTrip = createSelector(
+  [selectActiveOrders, selectCourse, selectPosition, (state) => state.device.positionAt, selectPace],
+  (orders, { nextOrderId, arrivals, setOut }, position, at, pace) => ({
+    orders,
+    nextOrderId,
+    arrivals,
+    setOut,
+    from: position && { ...position, at },
+    pace,
+  }),
+);
+
+/** The trip's remaining stops with their times. Several screens ask at once. */
+export const planOf = lruMemoize((trip, now) => planTrip({ ...trip, now }));
+
+/** Whether the next stop is the result of a step that hasn't been sent, and so must not go out before it. */
+export function selectAwaitsStep(state) {
+  const { nextOrderId, isChosen } = selectCourse(state);
+  const steps = selectAllEntries(state).filter((entry) => entry.movesNextStop);
+  return isChosen ? steps.some((step) => step.nextOrderId === nextOrderId) : steps.length > 0;
+}
+
+/** Whether the server should be told of the next stop now. */
+export const selectOwesReport = (state) =>
+  !state.trip.isReported && selectActiveOrders(state).length > 0 && !selectAwaitsStep(state);
