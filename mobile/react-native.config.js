@@ -1,3 +1,7 @@
+import { loadEnvFiles } from './plugins/loadEnvFiles.cjs';
+
+loadEnvFiles();
+
 const unlinked = { platforms: { android: null, ios: null } };
 
 // Without its service files, Firebase's native code would stop the app at launch.

@@ -11,6 +11,10 @@ export const duty = {
       title: 'Precise location needed',
       lost: 'Distances are only estimates, guests’ times ignore your position, and with the screen off news may come late.',
     },
+    gap: {
+      title: 'Location stopped for %{time}',
+      lost: 'You may have missed news. On duty, don’t close the app, and lift its battery limits in system settings.',
+    },
     failed: {
       title: 'Keep the app open',
       lost: 'Location can’t run in the background. Check that it is on. With the screen off you hear of no orders, unsent steps wait, and guests get no position.',

@@ -14,6 +14,10 @@ export const duty = {
       title: 'Se necesita la ubicación precisa',
       lost: 'Las distancias son solo estimaciones, las horas de los clientes no cuentan con tu posición y, con la pantalla apagada, los avisos pueden llegar tarde.',
     },
+    gap: {
+      title: 'La ubicación se detuvo %{time}',
+      lost: 'Puede que te hayas perdido avisos. En servicio, no cierres la app y quita sus límites de batería en los ajustes del sistema.',
+    },
     failed: {
       title: 'Mantén la app abierta',
       lost: 'La ubicación no puede funcionar en segundo plano. Comprueba que está activada. Con la pantalla apagada no te enteras de los pedidos, los pasos sin enviar esperan y los clientes no reciben tu posición.',

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { execFile } from 'node:child_process';
-import { cpSync, mkdtempSync, readFileSync, rmSync, symlinkSync, writeFileSync } from 'node:fs';
+import { cpSync, mkdtempSync, readdirSync, readFileSync, rmSync, symlinkSync, writeFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
@@ -16,10 +16,12 @@ const scratch = mkdtempSync(join(tmpdir(), 'courier-config-'));
 after(() => rmSync(scratch, { recursive: true }));
 
 /** Runs prebuild on a copy of the app's configuration. Resolves to what it wrote, and what a build would link. */
-async function prebuild(settings) {
+async function prebuild(settings, envFile = {}) {
   const cwd = mkdtempSync(join(scratch, 'app-'));
   for (const name of NEEDED) cpSync(join(APP, name), join(cwd, name), { recursive: true });
   symlinkSync(join(APP, '../node_modules'), join(cwd, 'node_modules'), 'junction');
+  const envLines = Object.entries(envFile).map(([name, value]) => `${name}=${value}\n`);
+  writeFileSync(join(cwd, '.env'), envLines.join(''));
   const env = { PATH: process.env.PATH, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', CI: '1', ...settings };
   const run = async (tool, ...args) =>
     (await promisify(execFile)(process.execPath, [resolve(`expo/bin/${tool}`), ...args], { cwd, env }))
@@ -32,7 +34,12 @@ async function prebuild(settings) {
   await run('cli', 'prebuild', '--no-install', '--template', resolve('expo/template.tgz'));
   const linking = JSON.parse(await run('autolinking', 'react-native-config', '--platform=ios', '--json'));
   return {
+    cwd,
+    run,
     read,
+    readPlist,
+    linking,
+    gradle: read('android/app/build.gradle'),
     extra: JSON.parse(await run('cli', 'config', '--json')).extra,
     linked: Object.keys(linking.dependencies),
     manifest: read('android/app/src/main/AndroidManifest.xml'),
@@ -42,7 +49,69 @@ async function prebuild(settings) {
   };
 }
 
-const plain = await prebuild({ API_URL: ' https://example.com/ ' });
+const firebaseFiles = {
+  GOOGLE_SERVICES_JSON: join(scratch, 'android.json'),
+  GOOGLE_SERVICE_INFO_PLIST: join(scratch, 'ios.plist'),
+};
+writeFileSync(firebaseFiles.GOOGLE_SERVICES_JSON, '{}');
+writeFileSync(
+  firebaseFiles.GOOGLE_SERVICE_INFO_PLIST,
+  '<?xml version="1.0"?><plist version="1.0"><dict></dict></plist>',
+);
+const SIGNING = {
+  ANDROID_KEYSTORE: '/keys/fleet.p12',
+  ANDROID_KEY_ALIAS: 'fleet',
+  ANDROID_KEYSTORE_PASSWORD: 'store-hunter2',
+  ANDROID_KEY_PASSWORD: 'key-hunter2',
+};
+
+const [plain, full] = await Promise.all([
+  prebuild({ API_URL: ' https://example.com/ ' }),
+  prebuild(SIGNING, {
+    ...firebaseFiles,
+    API_URL: 'https://example.com',
+    GOOGLE_MAPS_API_KEY: 'maps-key',
+    BUILD_NUMBER: '42',
+  }),
+]);
+
+const filesUnder = (folder) =>
+  readdirSync(folder, { recursive: true, withFileTypes: true })
+    .filter((entry) => entry.isFile())
+    .map((entry) => join(entry.parentPath, entry.name));
+
+/** Runs one step of a later native build, in its own environment. Resolves to its complaint, or null. */
+function complaintOf([program, ...args], cwd, settings) {
+  const env = { PATH: process.env.PATH, ...settings };
+  return promisify(execFile)(program, args, { cwd, env }).then(
+    () => null,
+    (error) => error.stderr,
+  );
+}
+
+function runXcodeCheck({ cwd, read }, settings) {
+  const project = read('ios/Courier.xcodeproj/project.pbxproj');
+  assert.match(project, /buildPhases = \([^)]*Check release settings/);
+  const [, script] = project.match(/shellScript = (".*checkReleaseSettings.*");/);
+  const xcode = { CONFIGURATION: 'Release', PROJECT_DIR: join(cwd, 'ios') };
+  return complaintOf(['sh', '-c', JSON.parse(script)], cwd, { ...xcode, ...settings });
+}
+
+function runGradleCheck({ cwd, gradle }, settings) {
+  const [, command] = gradle.match(/commandLine\((\[.*checkReleaseSettings.*\])\)/);
+  return complaintOf(JSON.parse(command), cwd, settings);
+}
+
+/** The source of every module that an iOS release links. */
+async function linkedIosSource({ run, linking }) {
+  const { modules } = JSON.parse(await run('autolinking', 'resolve', '--platform=apple', '--json'));
+  const folders = [
+    ...modules.filter(({ debugOnly }) => !debugOnly).flatMap(({ pods }) => pods.map((pod) => pod.podspecDir)),
+    ...Object.values(linking.dependencies).map(({ root }) => root),
+  ];
+  const sources = folders.flatMap(filesUnder).filter((file) => /\.(swift|mm?)$/.test(file));
+  return sources.map((file) => readFileSync(file, 'utf8')).join('\n');
+}
 
 test('with no keys, the build leaves Firebase and vendor push out', () => {
   const { extra, linked, entitlements, manifest } = plain;
@@ -97,26 +166,13 @@ test('iOS starts in a scene, and keeps location running with only the "while usi
   assert.match(appDelegate, /ExpoReactNativeFactoryProvider/);
   assert.ok(info.UIBackgroundModes.includes('location'));
   assert.deepEqual(
-    Object.keys(info).filter((key) => /Location|Microphone|Motion/.test(key)),
+    Object.keys(info).filter((key) => /Location|Microphone/.test(key)),
     ['NSLocationWhenInUseUsageDescription'],
   );
 });
 
-test('the Maps key and the Firebase files come from the environment, and work with scenes', async () => {
-  const files = {
-    GOOGLE_SERVICES_JSON: join(scratch, 'android.json'),
-    GOOGLE_SERVICE_INFO_PLIST: join(scratch, 'ios.plist'),
-  };
-  writeFileSync(files.GOOGLE_SERVICES_JSON, '{}');
-  writeFileSync(
-    files.GOOGLE_SERVICE_INFO_PLIST,
-    '<?xml version="1.0"?><plist version="1.0"><dict></dict></plist>',
-  );
-
-  const { extra, info, manifest, linked, appDelegate } = await prebuild({
-    ...files,
-    GOOGLE_MAPS_API_KEY: 'maps-key',
-  });
+test('the Maps key and the Firebase files come from the settings, and work with scenes', () => {
+  const { extra, info, manifest, linked, appDelegate } = full;
   assert.deepEqual([extra.hasMapsKey, extra.hasFirebase, info.GMSApiKey], [true, true, 'maps-key']);
   assert.match(manifest, /geo\.API_KEY" android:value="maps-key"/);
   assert.ok(linked.includes('@react-native-firebase/crashlytics'));
@@ -132,4 +188,84 @@ test('a debug build reports crashes too', () => {
 
 test('an address that is not one stops the build and is named', async () => {
   await assert.rejects(prebuild({ JOIN_URL: 'example.com/join' }), /JOIN_URL must start with http/);
+});
+
+test("Android's release is signed with the fleet's key, whose passwords stay out of the project", () => {
+  const [signingConfigs, buildTypes] = full.gradle.split('signingConfigs {')[1].split('buildTypes {');
+  assert.match(signingConfigs, /release \{\s+storeFile releaseKeystore\s+storePassword signingSetting/);
+  assert.deepEqual(buildTypes.match(/signingConfigs\.\w+/g), [
+    'signingConfigs.debug',
+    'signingConfigs.release',
+  ]);
+  for (const name of Object.keys(SIGNING)) assert.ok(full.gradle.includes(`signingSetting('${name}')`), name);
+  assert.match(plain.gradle, /throw new GradleException\("A release build is signed with your own key/);
+
+  const generated = ['android', 'ios'].flatMap((folder) => filesUnder(join(full.cwd, folder)));
+  assert.deepEqual(
+    generated.filter((file) => readFileSync(file).includes('hunter2')),
+    [],
+  );
+});
+
+test('BUILD_NUMBER numbers both builds, and one that a store would refuse is named', async () => {
+  assert.match(full.gradle, /versionCode 42\n/);
+  assert.equal(full.info.CFBundleVersion, '42');
+  assert.equal(plain.info.CFBundleVersion, '1');
+  for (const BUILD_NUMBER of ['0', '1.5', '2100000001']) {
+    assert.match(await runGradleCheck(plain, { BUILD_NUMBER }), /BUILD_NUMBER must be a whole number/);
+  }
+});
+
+for (const [tool, runCheck] of Object.entries({ Gradle: runGradleCheck, Xcode: runXcodeCheck })) {
+  test(`a later release build in ${tool} stops if its settings would break the app`, async () => {
+    const API_URL = 'https://example.com';
+    assert.match(await runCheck(plain, {}), /error: A release build needs API_URL/);
+    assert.match(await runCheck(plain, { API_URL: 'http://example.com' }), /can't use plain HTTP/);
+    assert.match(
+      await runCheck(plain, { API_URL, GOOGLE_MAPS_API_KEY: 'new' }),
+      /GOOGLE_MAPS_API_KEY is set, but wasn't/,
+    );
+    assert.equal(await runCheck(plain, { API_URL }), null);
+    assert.equal(await runCheck(full, {}), null);
+  });
+}
+
+test('a debug build may use plain HTTP', async () => {
+  assert.equal(await runXcodeCheck(plain, { CONFIGURATION: 'Debug', API_URL: 'http://example.com' }), null);
+});
+
+test('iOS has a text in both languages, or a reason, for each guarded API that a linked module calls', async () => {
+  const needTexts = {
+    NSLocationWhenInUseUsageDescription: /WhenInUseAuthorization/,
+    NSLocationAlwaysAndWhenInUseUsageDescription: /requestAlwaysAuthorization/,
+    NSMotionUsageDescription: /CMMotionActivityManager|CMPedometer/,
+    NSMicrophoneUsageDescription: /requestRecordPermission/,
+    NSCameraUsageDescription: /AVCaptureDevice/,
+    NSPhotoLibraryUsageDescription: /PHPhotoLibrary.requestAuthorization/,
+    NSContactsUsageDescription: /CNContactStore/,
+    NSBluetoothAlwaysUsageDescription: /CBCentralManager/,
+    NSUserTrackingUsageDescription: /ATTrackingManager/,
+  };
+  const needReasons = {
+    NSPrivacyAccessedAPICategoryFileTimestamp: /creationDate|[mM]odificationDate/,
+    NSPrivacyAccessedAPICategoryUserDefaults: /UserDefaults/,
+    NSPrivacyAccessedAPICategorySystemBootTime: /systemUptime|mach_absolute_time/,
+    NSPrivacyAccessedAPICategoryDiskSpace: /volumeAvailableCapacity|[sS]ystemFreeSize/,
+    NSPrivacyAccessedAPICategoryActiveKeyboards: /activeInputModes/,
+  };
+  const source = await linkedIosSource(full);
+  const needed = (table) => Object.keys(table).filter((key) => table[key].test(source));
+
+  const spanish = full.read('ios/Courier/Supporting/es.lproj/InfoPlist.strings');
+  assert.ok(needed(needTexts).includes('NSMotionUsageDescription'));
+  for (const key of needed(needTexts)) {
+    assert.match(full.info[key], /^(?!Allow).{40}/, key);
+    assert.match(spanish, new RegExp(`${key} = ".{40}`));
+  }
+
+  const privacy = full.readPlist('ios/Courier/PrivacyInfo.xcprivacy');
+  const declared = privacy.NSPrivacyAccessedAPITypes.map((api) => api.NSPrivacyAccessedAPIType);
+  for (const category of needed(needReasons)) assert.ok(declared.includes(category), category);
+  assert.match(JSON.stringify(privacy.NSPrivacyCollectedDataTypes), /PreciseLocation.*CrashData/);
+  assert.equal(privacy.NSPrivacyTracking, false);
 });
