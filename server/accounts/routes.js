@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { LIMITS } from '../common/index.js';
-import { reportPosition } from '../couriers/couriers.js';
-import { accuracy, Courier, instant, lat, lon, PresenceSession, record, route, text } from '../http/index.js';
+import { reportPosition } from '../couriers/phoneNews.js';
+import { Courier, id, instant, PresenceSession, record, route, text, withPosition } from '../http/index.js';
 import { readMe, updateMe } from './me.js';
 import { credentials } from './passwords.js';
 import { signIn, signOut } from './signIn.js';
@@ -20,6 +20,11 @@ const Me = record('Me', {
     demoArea: z.record(z.enum(['south', 'west', 'north', 'east']), z.number()).nullable(),
   }),
 });
+
+const positionReport = withPosition({ at: instant.nullish(), nextOrderId: id.nullish() }).refine(
+  ({ position, nextOrderId }) => position !== undefined || nextOrderId !== undefined,
+  { path: ['lat'], error: 'is required, unless nextOrderId is given' },
+);
 
 export async function signInRoutes(app, { service }) {
   const attemptOf = createSignInThrottle(app);
@@ -44,8 +49,8 @@ export async function accountRoutes(app, { service }) {
     reply: Me,
     handler: ({ session, body }) => updateMe(service, session, body),
   });
-  route(app, 'POST /me/position', 'Report a position. It is kept only on duty, and the newest wins', {
-    body: z.object({ lat, lon, accuracy: accuracy.nullish(), at: instant.nullish() }),
-    handler: ({ session, body }) => reportPosition(service, session.courierId, body),
+  route(app, 'POST /me/position', "Report a position or the next stop. The duty phone's newest wins", {
+    body: positionReport,
+    handler: ({ session, body }) => reportPosition(service, session, body),
   });
 }

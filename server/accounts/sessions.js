@@ -32,7 +32,8 @@ export async function requireSession(service, tokenHash) {
  * signed out gets no pushes.
  */
 export async function endSessions(tx, courier, { tokenHash, at = tx.now } = {}) {
-  await leaveDuty(tx, courier, at);
+  const isEnded = (someHash) => !tokenHash || someHash === tokenHash;
+  await leaveDuty(tx, courier, at, (dutyPhone) => isEnded(dutyPhone.tokenHash));
   await tx.db
     .updateTable('sessions')
     .set({ endedAt: at })
@@ -40,7 +41,7 @@ export async function endSessions(tx, courier, { tokenHash, at = tx.now } = {}) 
     .where('endedAt', 'is', null)
     .$if(Boolean(tokenHash), (query) => query.where('tokenHash', '=', tokenHash))
     .execute();
-  if (!tokenHash || (courier.pushTokenOwner ?? tokenHash) === tokenHash) {
+  if (isEnded(courier.pushTokenOwner)) {
     await updateRow(tx.db, 'couriers', courier.id, { pushToken: null, pushTokenOwner: null });
   }
   tx.emit({ type: 'sessionsEnded', courierId: courier.id, tokenHash });

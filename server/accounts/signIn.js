@@ -27,6 +27,6 @@ export async function signIn(service, { login, password }, attempt) {
 /** `at` is the time of the tap, which is kept between the sign-in and now. */
 export const signOut = (service, { courierId, tokenHash, createdAt }, at) =>
   service.transactFor(courierId, async (tx) => {
-    const time = Math.min(clampTime(at, createdAt ?? 0, tx.now), tx.now);
+    const time = Math.min(clampTime(at, createdAt, tx.now), tx.now);
     await endSessions(tx, await lockCourier(tx, courierId), { tokenHash, at: time });
   });

@@ -1,11 +1,9 @@
 import { MAX_PRESENCE_MINUTES, metersBetween } from '../../rules/index.js';
 import { MINUTE, toIso, wholeMinutes } from '../common/index.js';
 import { around, circleAround } from '../db/nearby.js';
-import { prepared } from '../db/prepared.js';
 import { selectWhere } from '../db/rows.js';
 
 export const MAX_PRESENCE_MS = MAX_PRESENCE_MINUTES * MINUTE;
-const OF_FIX = ['positionAt', 'positionAccuracy'];
 
 /**
  * The session on a courier's row, or null. One that has run past the limit reads as ended at the limit, so
@@ -42,21 +40,22 @@ export const toPresenceSession = ({ id, courierId, startedAt, endedAt }, now) =>
   minutes: wholeMinutes((endedAt ?? now) - startedAt),
 });
 
-const presentAround = prepared((db, { since, ...circle }, ...more) =>
-  db
+async function readPresentNear({ db, clock }, point, meters, columns) {
+  const inBox = await db
     .selectFrom('couriers')
-    .select(['id', 'lat', 'lon', ...more])
-    .where(around(circle, 'lat', 'lon').inBox)
-    .where('presenceStartedAt', '>', since),
-);
-
-/** The couriers who have presence on within `meters` of `point`, with the columns that positionOf reads. */
-export async function presentCouriersNear({ db, clock }, point, meters, more = OF_FIX) {
-  const values = { ...circleAround(point, meters), since: clock.now() - MAX_PRESENCE_MS };
-  const couriers = await presentAround(db, values, ...more).execute();
-  return couriers.filter((courier) => metersBetween(courier, point) <= meters);
+    .select(['id', 'lat', 'lon', ...columns])
+    .where(around(circleAround(point, meters), 'lat', 'lon').inBox)
+    .where('presenceStartedAt', '>', clock.now() - MAX_PRESENCE_MS)
+    .execute();
+  return inBox.filter((courier) => metersBetween(courier, point) <= meters);
 }
 
+/** The couriers who have presence on within `meters` of `point`, with the columns that positionOf reads. */
+export const presentCouriersNear = (service, point, meters) =>
+  readPresentNear(service, point, meters, ['positionAt', 'positionAccuracy']);
+
 /** Reads the index alone. */
-export const presentCourierIdsNear = async (service, point, meters) =>
-  (await presentCouriersNear(service, point, meters, [])).map(({ id }) => id);
+export async function presentCourierIdsNear(service, point, meters) {
+  const couriers = await readPresentNear(service, point, meters, []);
+  return couriers.map(({ id }) => id);
+}

@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { judgeStep, pickupGate } from '../../rules/index.js';
 import { clampTime, conflict, invalid, LIMITS, notFound, toIso } from '../common/index.js';
-import { moveCourier } from '../couriers/couriers.js';
-import { findRow, inserting, lockRow } from '../db/rows.js';
+import { lockCourier } from '../couriers/couriers.js';
+import { storeNews } from '../couriers/phoneNews.js';
+import { forgetPositionOffDuty } from '../couriers/position.js';
+import { findRow, lockRow } from '../db/rows.js';
 import { reviseOrder } from './changes.js';
 import { readEvents, readReports } from './queries.js';
 import { advancesOf, isHeldBy, isRefusal, itemsOf, toCourierOrder } from './views.js';
@@ -22,9 +24,13 @@ function applyOutcome(tx, order, { id, courierId, outcome, status, at, byDispatc
     const step = { id, status, at: toIso(at), refusal: outcome };
     return reviseOrder(tx, order, {}, { type: 'refused_step', at, step });
   }
-  const changes = { accepted: { courierId, acceptedAt: tx.now }, delivered: { endedAt: at } }[status];
+  const changes = {
+    status,
+    ...(status === 'accepted' && { courierId, acceptedAt: tx.now }),
+    ...(status === 'delivered' && { endedAt: at }),
+  };
   const logged = { type: 'status', at, ...(byDispatch && { byDispatch: true }) };
-  return reviseOrder(tx, order, { status, ...changes }, logged);
+  return reviseOrder(tx, order, changes, logged);
 }
 
 /** Applies a judged step, stores it, adds it to the order's `events`, and returns the order that it leaves. */
@@ -48,12 +54,16 @@ export async function storeStep(tx, order, events, { position, pickupCheck, ...s
   };
   const revised = await applyOutcome(tx, order, event);
   event.orderVersion = revised.version;
-  await tx.write(inserting(tx.db, event, 'statusEvents'));
+  await tx.db.insertInto('statusEvents').values(event).execute();
   events.push(event);
   return revised;
 }
 
-async function holdersStep(tx, order, rows, step) {
+async function holdersStep(tx, { courier, session }, order, { nextOrderId, ...step }) {
+  const rows = {
+    events: await readEvents(tx.db, [order]),
+    reports: await readReports(tx.db, [order], courier.id),
+  };
   const first = rows.events.find(({ id }) => id === step.id);
   if (first && first.courierId !== order.courierId) throw conflict('duplicate');
   if (first) return { outcome: first.outcome, order: toCourierOrder(order, rows) };
@@ -64,31 +74,29 @@ async function holdersStep(tx, order, rows, step) {
   }
   // An id that another order has used fails the insert, which answers `duplicate`.
   const revised = await storeStep(tx, order, rows.events, { ...step, outcome });
+  const news = { isTap: true, at: step.at, position: step.position, nextOrderId };
+  await storeNews(tx, courier, session, news);
+  if (revised.endedAt !== null) await forgetPositionOffDuty(tx, courier);
   return { outcome, order: toCourierOrder(revised, rows) };
 }
 
 /** Only the holder's steps are stored. */
-async function refuseStranger(tx, courierId, order, step) {
+async function refuseStranger(tx, courier, order, step) {
   const first = step.id && (await findRow(tx.db, 'statusEvents', step.id));
-  if (first && (first.orderId !== order?.id || first.courierId !== courierId)) throw conflict('duplicate');
-  const view = order && (await viewIfVisible(tx, await findRow(tx.db, 'couriers', courierId), order));
+  if (first && (first.orderId !== order?.id || first.courierId !== courier.id)) throw conflict('duplicate');
+  const view = order && (await viewIfVisible(tx, courier, order));
   if (!view) throw notFound('order');
   return { outcome: judgeStep(order.status, step.status), order: view };
 }
 
 /** Applies a step once, however often it is sent. */
-export async function confirmStep(service, courierId, orderId, step) {
-  const { outcome, order } = await service.transactFor(courierId, async (tx) => {
-    // One round trip. The database runs them in this order, so the reads are made under the lock.
-    const [, locked, events, reports] = await Promise.all([
-      step.position && moveCourier(tx, courierId, { ...step.position, at: step.at }),
-      lockRow(tx.db, 'orders', orderId),
-      readEvents(tx.db, [{ id: orderId }]),
-      readReports(tx.db, [{ id: orderId }], courierId),
-    ]);
-    return locked && isHeldBy(locked, courierId)
-      ? holdersStep(tx, locked, { events, reports }, step)
-      : refuseStranger(tx, courierId, locked, step);
+export async function confirmStep(service, session, orderId, step) {
+  const { outcome, order } = await service.transactFor(session.courierId, async (tx) => {
+    const courier = await lockCourier(tx, session.courierId);
+    const locked = await lockRow(tx.db, 'orders', orderId);
+    return locked && isHeldBy(locked, courier.id)
+      ? holdersStep(tx, { courier, session }, locked, step)
+      : refuseStranger(tx, courier, locked, step);
   });
   // Thrown only after the commit, because a refused step is stored too.
   if (isRefusal(outcome)) throw conflict(outcome, { order });

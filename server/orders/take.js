@@ -1,15 +1,17 @@
 import { isAtOrderLimit, isTakeable } from '../../rules/index.js';
 import { conflict, notFound } from '../common/index.js';
 import { lockCourier, positionOf } from '../couriers/couriers.js';
+import { placedByPhone, storeNews } from '../couriers/phoneNews.js';
 import { openPresenceOf } from '../couriers/presencePeriods.js';
 import { lockOrder } from './changes.js';
 import { withOwnFigures } from './open.js';
 import { countActiveOrders } from './queries.js';
 import { storeStep } from './steps.js';
 import { viewOrderAsCourier } from './views.js';
-import { isNear, viewIfVisible } from './visibility.js';
+import { isNear, isOffered, viewIfVisible } from './visibility.js';
 
 async function refusalOfTake(tx, courier, order) {
+  if (order.status === 'available' && !isOffered(order, tx.now)) throw notFound('order');
   if (order.status === 'cancelled') return 'cancelled';
   if (order.courierId !== null && order.courierId !== courier.id) return 'already_taken';
   // The winner is repeating a call whose reply was lost.
@@ -22,14 +24,19 @@ async function refusalOfTake(tx, courier, order) {
 }
 
 /** Takes an available order, or confirms an assigned one. */
-export async function takeOrder(service, courierId, orderId, position) {
+export async function takeOrder(service, session, orderId, { position, nextOrderId }) {
+  const { courierId } = session;
   const view = await service.transactFor(courierId, async (tx) => {
-    const courier = await lockCourier(tx, courierId, position);
+    const courier = await lockCourier(tx, courierId);
     const order = await lockOrder(tx, orderId);
-    const refusal = await refusalOfTake(tx, courier, order);
-    if (refusal) throw conflict(refusal, { order: await viewIfVisible(tx, courier, order) });
+    const caller = placedByPhone(tx, courier, session, position);
+    const refusal = await refusalOfTake(tx, caller, order);
+    if (refusal) throw conflict(refusal, { order: await viewIfVisible(tx, caller, order) });
+
+    const isRepeat = !isTakeable(order.status);
     const acceptance = { status: 'accepted', outcome: 'advance', courierId, position };
-    const held = isTakeable(order.status) ? await storeStep(tx, order, [], acceptance) : order;
+    const held = isRepeat ? order : await storeStep(tx, order, [], acceptance);
+    await storeNews(tx, courier, session, isRepeat ? { position } : { isTap: true, position, nextOrderId });
     return viewOrderAsCourier(tx.db, held, courierId);
   });
   return withOwnFigures(service, courierId, view);

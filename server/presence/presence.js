@@ -1,60 +1,68 @@
 import { randomUUID } from 'node:crypto';
 import { conflict } from '../common/index.js';
-import { forgetPositionOffDuty, lockCourier, moveCourier, notActive } from '../couriers/couriers.js';
+import { lockCourier, notActive } from '../couriers/couriers.js';
+import { hasActiveOrder } from '../couriers/ordersInHand.js';
+import { storeNews } from '../couriers/phoneNews.js';
+import { forgetPositionOffDuty } from '../couriers/position.js';
 import {
   currentPresenceOf,
   MAX_PRESENCE_MS,
   openPresenceOf,
   toPresenceSession,
 } from '../couriers/presencePeriods.js';
-import { selectWhere, updateRow } from '../db/rows.js';
-import { countActiveOrders } from '../orders/queries.js';
+import { findRow, selectWhere, updateRow } from '../db/rows.js';
 
-/** Closes the locked courier's session, if there is one, at the time `at`, and returns it. */
+const NO_PRESENCE = { presenceId: null, presenceStartedAt: null, dutySignedOutAt: null };
+
+/** Closes the locked courier's session, if there is one, at the time `at`. */
 export async function closePresence(tx, courier, at = tx.now) {
   const current = currentPresenceOf(courier, at);
-  if (!current) return null;
+  if (!current) return;
   const closed = { ...current, endedAt: current.endedAt ?? Math.max(at, current.startedAt) };
   await tx.db.insertInto('presenceSessions').values(closed).execute();
-  await updateRow(tx.db, 'couriers', courier.id, { presenceId: null, presenceStartedAt: null });
-  await forgetPositionOffDuty(tx, courier.id);
+  const absent = await updateRow(tx.db, 'couriers', courier.id, NO_PRESENCE);
+  await forgetPositionOffDuty(tx, absent);
   tx.emit({ type: 'presenceChanged', courierId: courier.id });
-  return closed;
 }
 
 async function openPresence(tx, courier) {
   await closePresence(tx, courier);
-  // The last duty may have ended with an order, and where that was says nothing about today.
-  await forgetPositionOffDuty(tx, courier.id);
   tx.emit({ type: 'presenceChanged', courierId: courier.id });
   const opened = { presenceId: randomUUID(), presenceStartedAt: tx.now, presenceRenewedAt: null };
   return updateRow(tx.db, 'couriers', courier.id, opened);
 }
 
-export const startPresence = (service, courierId, position) =>
-  service.transactFor(courierId, async (tx) => {
-    const courier = await lockCourier(tx, courierId);
+export const startPresence = (service, session, position) =>
+  service.transactFor(session.courierId, async (tx) => {
+    const courier = await lockCourier(tx, session.courierId);
     // Dispatch may have deactivated the courier since their token was checked.
     if (!courier.active) throw notActive();
     const present = openPresenceOf(courier, tx.now)
-      ? await updateRow(tx.db, 'couriers', courierId, { presenceRenewedAt: tx.now })
+      ? await updateRow(tx.db, 'couriers', courier.id, { presenceRenewedAt: tx.now })
       : await openPresence(tx, courier);
-    if (position) await moveCourier(tx, courierId, position);
+    await storeNews(tx, present, session, { isTap: true, position });
     return toPresenceSession(openPresenceOf(present, tx.now), tx.now);
   });
 
 const lastClosedPresence = (db, courierId) =>
   selectWhere(db, 'presenceSessions', { courierId }).orderBy('startedAt', 'desc').limit(1).executeTakeFirst();
 
-/** A repeat gives the last session again, and null if there has never been one. */
+/** The courier's newest session, open or closed, or null if there has never been one. */
+export async function describeLastPresence({ db, now }, courierId) {
+  const courier = await findRow(db, 'couriers', courierId);
+  const presence = currentPresenceOf(courier, now) ?? (await lastClosedPresence(db, courierId));
+  return presence ? toPresenceSession(presence, now) : null;
+}
+
+/** A repeat gives the last session again. */
 export const stopPresence = (service, courierId) =>
   service.transactFor(courierId, async (tx) => {
     const courier = await lockCourier(tx, courierId);
-    if (openPresenceOf(courier, tx.now) && (await countActiveOrders(tx.db, courierId)) > 0) {
+    if (openPresenceOf(courier, tx.now) && (await hasActiveOrder(tx.db, courierId))) {
       throw conflict('active_orders');
     }
-    const session = (await closePresence(tx, courier)) ?? (await lastClosedPresence(tx.db, courierId));
-    return session ? toPresenceSession(session, tx.now) : null;
+    await closePresence(tx, courier);
+    return describeLastPresence(tx, courierId);
   });
 
 export async function closeOverlongPresence(service) {

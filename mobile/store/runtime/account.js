@@ -1,4 +1,4 @@
-import { createQueue } from '../../utils/createQueue.js';
+import pLimit from 'p-limit';
 import { openRecords } from '../storage/records.js';
 
 /** Lets a reply tell that it has been overtaken: `enter()` gives a function that says whether it still counts. */
@@ -19,7 +19,7 @@ export function createAccount({ courierId, token }, storage) {
     token,
     records: openRecords(storage, `courier/${courierId}`),
     // Runs storage work one piece at a time, so that each sees the disk and the store agree.
-    inTurn: createQueue(),
+    inTurn: pLimit(1),
     nextSeq: () => ++lastSeq,
     noteSeq: (seq) => void (lastSeq = Math.max(lastSeq, seq)),
     // Entries that the server has answered and that are still on disk.
