@@ -27,11 +27,12 @@ const positionReport = withPosition({ at: instant.nullish(), nextOrderId: id.nul
 );
 
 export async function signInRoutes(app, { service }) {
-  const attemptOf = createSignInThrottle(app);
+  const startAttempt = createSignInThrottle(app);
   route(app, 'POST /auth/login', 'Sign in. An account that is not active gets no token', {
     body: z.object(credentials),
     reply: Me.partial({ presence: true, service: true }).extend({ token: z.string().nullable() }),
-    handler: (request) => signIn(service, request.body, attemptOf(request)),
+    handler: (request) =>
+      signIn(service, request.body, (passwordHash) => startAttempt(request, passwordHash)),
   });
 }
 

@@ -1,4 +1,4 @@
-import { DAY, hashToken, newToken, unauthorized } from '../common/index.js';
+import { ApiError, DAY, hashToken, newToken, unauthorized } from '../common/index.js';
 import { notActive } from '../couriers/couriers.js';
 import { findRow, findWhere, updateRow } from '../db/rows.js';
 import { leaveDuty } from '../presence/leaveDuty.js';
@@ -11,32 +11,38 @@ export async function openSession({ db, now, settings }, courierId) {
   return token;
 }
 
-/** An ended session is kept until its expiry, so that a deactivated courier can be told why. */
+/** An ended session is kept until its expiry, so that its phone can be told why it ended. */
 async function readSession({ db, clock }, tokenHash) {
   const session = await findWhere(db, 'sessions', { tokenHash });
   return session?.expiresAt > clock.now() ? session : undefined;
 }
 
-export const findSession = (service, tokenHash) =>
-  readSession(service, tokenHash).then((session) => (session?.endedAt === null ? session : undefined));
+export async function findSession(service, tokenHash) {
+  const session = await readSession(service, tokenHash);
+  return session?.endedAt === null ? session : undefined;
+}
 
 export async function requireSession(service, tokenHash) {
   const session = await readSession(service, tokenHash);
-  if (session?.endedAt === null) return session;
-  const owner = session && (await findRow(service.db, 'couriers', session.courierId));
-  throw owner?.active === 0 ? notActive() : unauthorized();
+  if (!session) throw unauthorized();
+  if (session.endedAt === null) return session;
+
+  const owner = await findRow(service.db, 'couriers', session.courierId);
+  if (!owner.active) throw notActive();
+  if (!session.endedBecause) throw unauthorized();
+  throw new ApiError(401, 'unauthorized', 'Sign in again', { reason: session.endedBecause });
 }
 
 /**
  * Ends the locked courier's session with `tokenHash`, or all of theirs, as of the time `at`. A phone that is
- * signed out gets no pushes.
+ * signed out gets no pushes, and its next call is told the `reason`.
  */
-export async function endSessions(tx, courier, { tokenHash, at = tx.now } = {}) {
+export async function endSessions(tx, courier, { tokenHash, at = tx.now, reason = null }) {
   const isEnded = (someHash) => !tokenHash || someHash === tokenHash;
   await leaveDuty(tx, courier, at, (dutyPhone) => isEnded(dutyPhone.tokenHash));
   await tx.db
     .updateTable('sessions')
-    .set({ endedAt: at })
+    .set({ endedAt: at, endedBecause: reason })
     .where('courierId', '=', courier.id)
     .where('endedAt', 'is', null)
     .$if(Boolean(tokenHash), (query) => query.where('tokenHash', '=', tokenHash))

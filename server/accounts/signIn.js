@@ -5,10 +5,11 @@ import { endSessions, openSession } from './sessions.js';
 
 const wrongCredentials = () => unauthorized('Login or password incorrect');
 
-/** `attempt` is the throttle's record of this try. It throws when there have been too many failures. */
-export async function signIn(service, { login, password }, attempt) {
-  await attempt.check();
+/** `startAttempt(passwordHash)` gives the throttle's record of this try, which throws after too many failures. */
+export async function signIn(service, { login, password }, startAttempt) {
   const found = await findCourierByLogin(service.db, login);
+  const attempt = startAttempt(found?.passwordHash);
+  await attempt.check();
   if (!(await service.passwords.matches(found?.passwordHash, password, attempt.check))) {
     await attempt.countFailure();
     throw wrongCredentials();

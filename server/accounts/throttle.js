@@ -1,19 +1,18 @@
 import { MINUTE, rateLimited, unauthorized } from '../common/index.js';
 import { loginKey } from '../couriers/couriers.js';
 
-const login = (request) => loginKey(request.body.login);
-
 /**
  * Only failures count, and always against a login, real or not. So a depot behind one address is never
  * locked out as a whole, and the answers say nothing about which logins exist.
  */
 const BUDGETS = [
-  { max: 10, timeWindow: 5 * MINUTE, keyGenerator: (request) => `${request.ip} ${login(request)}` },
-  { max: 100, timeWindow: 15 * MINUTE, keyGenerator: login },
+  { max: 10, timeWindow: 5 * MINUTE, keyGenerator: (request) => `${request.ip} ${request.signInTarget}` },
+  { max: 100, timeWindow: 15 * MINUTE, keyGenerator: (request) => request.signInTarget },
 ];
 
-/** Returns a function that gives the `attempt` that signIn needs for a request. */
+/** Returns a function that starts a request's attempt at the password whose hash is given, if there is one. */
 export function createSignInThrottle(app) {
+  app.decorateRequest('signInTarget', '');
   const limiters = BUDGETS.map((budget) => app.createRateLimit({ ...budget, cache: 50_000 }));
 
   async function consult(request, increment) {
@@ -23,14 +22,18 @@ export function createSignInThrottle(app) {
     }
   }
 
-  return (request) => ({
-    async check() {
-      // Nobody would get the answer, so it is worth neither a hash nor a session.
-      if (request.socket.destroyed) throw unauthorized();
-      await consult(request, false);
-    },
-    countFailure: () => consult(request, true),
-  });
+  return function startAttempt(request, passwordHash = '') {
+    // Guesses at an old password don't count against a new one, so a reset lifts a lockout in every process.
+    request.signInTarget = `${passwordHash} ${loginKey(request.body.login)}`;
+    return {
+      async check() {
+        // Nobody would get the answer, so it is worth neither a hash nor a session.
+        if (request.socket.destroyed) throw unauthorized();
+        await consult(request, false);
+      },
+      countFailure: () => consult(request, true),
+    };
+  };
 }
 
 export const WRONG_KEYS_PER_MINUTE = 100;

@@ -47,4 +47,6 @@ export const reportPosition = (service, session, news) =>
 
 /** The courier's row for a list of orders, which is made for where the calling phone is. */
 export const locateCaller = (service, session, position) =>
-  position ? reportPosition(service, session, { position }) : findRow(service.db, 'couriers', session.courierId);
+  position
+    ? reportPosition(service, session, { position })
+    : findRow(service.db, 'couriers', session.courierId);

@@ -1,4 +1,4 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
+import { setImmediate } from 'node:timers/promises';
 import { sum } from 'd3-array';
 import { daySpans } from '../common/calendar.js';
 import { DAY, invalid, LIMITS, toDecimal, wholeMinutes } from '../common/index.js';
@@ -14,31 +14,43 @@ function minutesWithin(span, { startedAt, endedAt }, now) {
 function rangeOf({ clock, settings }, { from, to }) {
   const count = (Date.parse(to) - Date.parse(from)) / DAY + 1;
   if (count < 1) throw invalid('to', 'must not be before from');
-  if (count > LIMITS.earningsDays)
+  if (count > LIMITS.earningsDays) {
     throw invalid('to', `the range must be at most ${LIMITS.earningsDays} days`);
+  }
   const days = daySpans(from, count, settings.timeZone);
   return { days, start: days[0].start, end: days.at(-1).end, now: clock.now() };
 }
 
+/** The courier's payments in `range` as `{at, amount}`, from the orders' columns of those names. */
+const selectPayments = (db, courier, range, columns) =>
+  db
+    .selectFrom('orders')
+    .select([`${columns.at} as at`, `${columns.amount} as amount`])
+    .where('courierId', '=', courier.id)
+    .where(columns.at, '>=', range.start)
+    .where(columns.at, '<', range.end);
+
+const totalOf = (payments) => sum(payments, ({ amount }) => amount);
+
 /** Reads a courier's work in `range`, and returns a function that totals any span within it. */
 async function readWork({ db, settings: { currency } }, courier, range) {
   const sessions = await presenceBetween(db, courier, range);
-  const orders = await db
-    .selectFrom('orders')
-    .select(['status', 'endedAt', 'payout', 'settledPay'])
-    .where('courierId', '=', courier.id)
-    .where('endedAt', '>=', range.start)
-    .where('endedAt', '<', range.end)
+  const deliveries = await selectPayments(db, courier, range, { at: 'endedAt', amount: 'payout' })
+    .where('status', '=', 'delivered')
     .execute();
+  const settlements = await selectPayments(db, courier, range, {
+    at: 'settledAt',
+    amount: 'settledPay',
+  }).execute();
 
   return (span) => {
-    const ended = orders.filter(({ endedAt }) => endedAt >= span.start && endedAt < span.end);
-    const delivered = ended.filter(({ status }) => status === 'delivered');
-    const settled = sum(ended, ({ settledPay }) => settledPay);
+    const isWithin = ({ at }) => at >= span.start && at < span.end;
+    const delivered = deliveries.filter(isWithin);
+    const settled = totalOf(settlements.filter(isWithin));
     return {
       deliveries: delivered.length,
       presenceMinutes: sum(sessions, (session) => minutesWithin(span, session, range.now)),
-      amount: toDecimal(sum(delivered, ({ payout }) => payout) + settled, currency),
+      amount: toDecimal(totalOf(delivered) + settled, currency),
       settled: toDecimal(settled, currency),
       currency,
     };
@@ -59,7 +71,7 @@ export async function listPayroll(service, dates) {
     const totalsOf = await readWork(service, courier, range);
     payroll.push({ courierId: courier.id, ...totalsOf(range) });
     // SQLite answers without yielding, and a large fleet's month must not hold up couriers' calls.
-    await nextTurn();
+    await setImmediate();
   }
   return payroll;
 }

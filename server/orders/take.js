@@ -1,5 +1,5 @@
 import { isAtOrderLimit, isTakeable } from '../../rules/index.js';
-import { conflict, notFound } from '../common/index.js';
+import { conflict, notFound, toMinorUnits } from '../common/index.js';
 import { lockCourier, positionOf } from '../couriers/couriers.js';
 import { placedByPhone, storeNews } from '../couriers/phoneNews.js';
 import { openPresenceOf } from '../couriers/presencePeriods.js';
@@ -10,7 +10,7 @@ import { storeStep } from './steps.js';
 import { viewOrderAsCourier } from './views.js';
 import { isNear, isOffered, viewIfVisible } from './visibility.js';
 
-async function refusalOfTake(tx, courier, order) {
+async function refusalOfTake(tx, courier, order, seenPayout) {
   if (order.status === 'available' && !isOffered(order, tx.now)) throw notFound('order');
   if (order.status === 'cancelled') return 'cancelled';
   if (order.courierId !== null && order.courierId !== courier.id) return 'already_taken';
@@ -20,17 +20,18 @@ async function refusalOfTake(tx, courier, order) {
   if (order.status === 'available' && positionOf(courier) && !isNear(tx.settings, courier, order)) {
     throw notFound('order');
   }
+  if (seenPayout && order.payout < toMinorUnits(seenPayout, order.currency, 'payout')) return 'pay_cut';
   return isAtOrderLimit(await countActiveOrders(tx.db, courier.id)) ? 'order_limit' : null;
 }
 
-/** Takes an available order, or confirms an assigned one. */
-export async function takeOrder(service, session, orderId, { position, nextOrderId }) {
+/** Takes an available order, or confirms an assigned one. `payout` is the pay that the courier saw. */
+export async function takeOrder(service, session, orderId, { position, nextOrderId, payout }) {
   const { courierId } = session;
   const view = await service.transactFor(courierId, async (tx) => {
     const courier = await lockCourier(tx, courierId);
     const order = await lockOrder(tx, orderId);
     const caller = placedByPhone(tx, courier, session, position);
-    const refusal = await refusalOfTake(tx, caller, order);
+    const refusal = await refusalOfTake(tx, caller, order, payout);
     if (refusal) throw conflict(refusal, { order: await viewIfVisible(tx, caller, order) });
 
     const isRepeat = !isTakeable(order.status);

@@ -14,6 +14,7 @@ const newColumns = {
     nextOrderAt: INTEGER,
     courseJson: TEXT,
   },
+  sessions: { endedBecause: TEXT },
 };
 
 const newTables = {
