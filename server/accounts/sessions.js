@@ -30,7 +30,7 @@ export async function requireSession(service, tokenHash) {
   const owner = await findRow(service.db, 'couriers', session.courierId);
   if (!owner.active) throw notActive();
   if (!session.endedBecause) throw unauthorized();
-  throw new ApiError(401, 'unauthorized', 'Sign in again', { reason: session.endedBecause });
+  throw new ApiError(401, 'unauthorized', 'Sign in again', { endedBecause: session.endedBecause });
 }
 
 /**
