@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { keepDraft } from '../../store/orders/dismiss.js';
+import { keepDraft } from '../../store/orders/drafts.js';
 import { replayOutbox } from '../../store/outbox/replay.js';
 import { stopPresence } from '../../store/session/presence.js';
 import { replayInBackground, signIn } from '../../store/session/signIn.js';
@@ -162,8 +162,8 @@ test('a typed comment outlives the session, and only its author gets it back', a
   await world.endSessions();
   await world.run(refreshAll());
   await world.signIn(await server.createCourier());
-  assert.equal(world.state().notices.draft, null);
+  assert.deepEqual(world.state().drafts, {});
   await world.run(signOut(() => true));
   await world.signIn();
-  assert.deepEqual(world.state().notices.draft, draft);
+  assert.deepEqual(world.state().drafts[world.order.id], draft);
 });
