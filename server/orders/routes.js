@@ -1,18 +1,20 @@
 import { z } from 'zod';
 import { STATUSES, VENUE_TYPES } from '../../rules/index.js';
 import { LIMITS, MINUTE } from '../common/index.js';
-import { reportPosition } from '../couriers/couriers.js';
-import { findRow } from '../db/rows.js';
-import { id, instant, numeric, oneOf, optional, Order, route, withPosition } from '../http/index.js';
+import { locateCaller } from '../couriers/phoneNews.js';
+import { amount, id, instant, numeric, oneOf, optional, Order, route, withPosition } from '../http/index.js';
 import { listOrders } from './lists.js';
 import { openOrder } from './open.js';
 import { confirmStep } from './steps.js';
 import { takeOrder } from './take.js';
 
+const take = withPosition({ nextOrderId: id.nullish(), payout: optional(amount) });
+
 const step = withPosition({
   id: id.nullish(),
   status: oneOf(STATUSES),
   at: instant.nullish(),
+  nextOrderId: id.nullish(),
   pickupCheck: z
     .object({ checkedItemIds: z.array(id).max(LIMITS.itemLines), packageIntact: z.boolean() })
     .nullish(),
@@ -35,9 +37,7 @@ export async function orderRoutes(app, { service }) {
     reply: z.array(Order),
     options: { preHandler },
     async handler({ session, query }) {
-      const courier = query.position
-        ? await reportPosition(service, session.courierId, query.position)
-        : await findRow(service.db, 'couriers', session.courierId);
+      const courier = await locateCaller(service, session, query.position);
       return listOrders(service, courier, query);
     },
   });
@@ -48,14 +48,14 @@ export async function orderRoutes(app, { service }) {
   });
 
   route(app, 'POST /orders/:id/take', 'Take an available order, or confirm an assigned one', {
-    body: withPosition(),
+    body: take,
     reply: Order,
-    handler: ({ session, params, body }) => takeOrder(service, session.courierId, params.id, body.position),
+    handler: ({ session, params, body }) => takeOrder(service, session, params.id, body),
   });
 
   route(app, 'POST /orders/:id/status', 'Confirm a step. A repeated id gets its first outcome', {
     body: step,
     reply: Order,
-    handler: ({ session, params, body }) => confirmStep(service, session.courierId, params.id, body),
+    handler: ({ session, params, body }) => confirmStep(service, session, params.id, body),
   });
 }
