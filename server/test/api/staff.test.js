@@ -34,16 +34,16 @@ test('the roster says who is on duty, where, and with which orders', async (t) =
   assert.deepEqual(await server.dispatch('GET', `/dispatch/couriers?after=${resting.id}`), []);
 });
 
-test("settled pay counts on the day of the cancellation, and payroll adds up each courier's days", async (t) => {
+test("settled pay counts on the day of its first settling, and payroll adds up each courier's days", async (t) => {
   const { server, courier, order } = await sceneAt(t, '2027-01-04T23:00:00+02:00');
   await cancel(server, await courier.bringTo(order, 'picked_up'));
   server.clock.advance(2 * HOUR);
   await courier.bringTo(await server.createOrder({ payout: '4.35' }), 'delivered');
   const colleague = await onDuty(server);
   await courier.call('POST', '/presence/stop');
-  server.clock.advance(DAY);
   for (const amount of ['6.50', '3.10']) {
     await server.dispatch('POST', `/dispatch/orders/${order.id}/settle`, { amount });
+    server.clock.advance(DAY);
   }
 
   const totals = (deliveries, presenceMinutes, amount, settled) => ({
@@ -53,16 +53,17 @@ test("settled pay counts on the day of the cancellation, and payroll adds up eac
     settled,
     currency: 'EUR',
   });
-  assert.deepEqual(await courier.get('/earnings?from=2027-01-04&to=2027-01-05'), [
-    { date: '2027-01-04', ...totals(0, 60, '3.10', '3.10') },
-    { date: '2027-01-05', ...totals(1, 60, '4.35', '0.00') },
+  assert.deepEqual(await courier.get('/earnings?from=2027-01-04&to=2027-01-06'), [
+    { date: '2027-01-04', ...totals(0, 60, '0.00', '0.00') },
+    { date: '2027-01-05', ...totals(1, 60, '7.45', '3.10') },
+    { date: '2027-01-06', ...totals(0, 0, '0.00', '0.00') },
   ]);
   assert.deepEqual(await server.dispatch('GET', '/dispatch/earnings?from=2027-01-01&to=2027-01-31'), [
     { courierId: courier.id, ...totals(1, 120, '7.45', '3.10') },
     { courierId: colleague.id, ...totals(0, 960, '0.00', '0.00') },
   ]);
   assert.deepEqual(await server.dispatch('GET', '/dispatch/earnings?from=2027-01-04&to=2027-01-04'), [
-    { courierId: courier.id, ...totals(0, 60, '3.10', '3.10') },
+    { courierId: courier.id, ...totals(0, 60, '0.00', '0.00') },
     { courierId: colleague.id, ...totals(0, 0, '0.00', '0.00') },
   ]);
 });
