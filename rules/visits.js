@@ -1,63 +1,17 @@
 import { rideSeconds } from './pace.js';
 import { isAtStop } from './statuses.js';
-import { dueAt, handoverStop, pickupStop, readyAt, shareDoor, stageSince, takenAt } from './stops.js';
+import { stageSince } from './stops.js';
 import { lastServedAtCounter, standsAt } from './tripStart.js';
 
-// A task is one order's pickup or hand-over. A site is a counter or a door, with the tasks to be done there.
-// A visit is one stay at a site, and its times.
+// A visit is one stay at a site (sites.js), with the ride that leads to it.
 
 const FURTHER_BAG_MS = 60_000;
 /** A stop that isn't confirmed yet is taken to need this long still, which keeps estimates in the future. */
 const LEAST_MS_AT_STOP = 45_000;
 const OVERRUN_MS = { least: 3 * 60_000, most: 10 * 60_000 };
-export const NO_RIDE = { rideMs: 0, legShare: 1 };
+const NO_RIDE = { rideMs: 0, legShare: 1 };
 
 const toMs = (seconds) => Math.round(seconds * 1000);
-
-/** Splits `items` into lists of those that `belongTogether`, keeping their order. */
-function groupBy(items, belongTogether) {
-  const groups = [];
-  for (const item of items) {
-    const group = groups.find(([first]) => belongTogether(first, item));
-    if (group) group.push(item);
-    else groups.push([item]);
-  }
-  return groups;
-}
-
-/** The sites of a trip. At a counter, the bags come in the order in which they are ready. */
-export function sitesFor({ toCollect, toHandOver }, { now, pace }) {
-  const pickups = toCollect.map((order) => ({
-    order,
-    stop: pickupStop(order),
-    takenAt: takenAt(order, now),
-    readyAt: readyAt(order),
-    dueAt: Infinity,
-    after: undefined,
-  }));
-  pickups.sort((a, b) => Math.max(a.readyAt, now) - Math.max(b.readyAt, now));
-  const handovers = toHandOver.map((order) => ({
-    order,
-    stop: handoverStop(order),
-    takenAt: takenAt(order, now),
-    readyAt: -Infinity,
-    dueAt: dueAt(order, now),
-    after: pickups.find((pickup) => pickup.order === order),
-  }));
-
-  const toSite = (tasks, usualSeconds) => ({
-    tasks,
-    point: tasks[0].stop.point,
-    usualMs: toMs(usualSeconds),
-    ridesFrom: new Map(),
-  });
-  const counters = groupBy(pickups, (a, b) => a.order.venue.id === b.order.venue.id);
-  const doors = groupBy(handovers, (a, b) => shareDoor(a.order, b.order));
-  return [
-    ...counters.map((tasks) => toSite(tasks, tasks[0].order.venueWaitSeconds ?? pace.waitSeconds)),
-    ...doors.map((tasks) => toSite(tasks, pace.handoverSeconds)),
-  ];
-}
 
 /** The ride under way takes its share of the whole leg's time. */
 function firstRide(site, { start, pace, rideMeters }) {
@@ -79,8 +33,8 @@ function rideBetween(from, to, { pace, rideMeters }) {
 /** Where the courier stands, the stay runs from their arrival, or from the pickup that they have just made. */
 function presentStay(site, tasks, trip) {
   const [{ order, stop }] = tasks;
-  const stay = { ride: NO_RIDE, isWaiting: stop.kind === 'pickup' };
-  if (stay.isWaiting && lastServedAtCounter(order, trip)?.status === 'picked_up') {
+  const stay = { ride: NO_RIDE, isReached: true };
+  if (stop.kind === 'pickup' && lastServedAtCounter(order, trip)?.status === 'picked_up') {
     return { ...stay, arriveAt: Math.min(trip.now, trip.start.lastStop.at), firstStayMs: FURTHER_BAG_MS };
   }
   const arrived = tasks.map((task) => task.order).filter(({ status }) => isAtStop(status));
@@ -91,7 +45,7 @@ function reach(site, tasks, previous, trip) {
   if (!previous && tasks.some(({ order }) => standsAt(order, trip))) return presentStay(site, tasks, trip);
   const ride = previous ? rideBetween(previous.site, site, trip) : firstRide(site, trip);
   const setOffAt = previous ? previous.doneAt : firstSetOffAt(tasks, trip);
-  return { ride, isWaiting: false, arriveAt: setOffAt + ride.rideMs, firstStayMs: site.usualMs };
+  return { ride, isReached: false, arriveAt: setOffAt + ride.rideMs, firstStayMs: site.usualMs };
 }
 
 /** With no news the ride counts down from the last that is known, but not from before it had a reason. */
@@ -109,7 +63,8 @@ function endOfWait(usualEnd, usualMs, now) {
 
 /** Times a visit that does `tasks` at `site`, after the visit `previous` or else first. */
 export function timeVisit(site, tasks, previous, trip) {
-  const { ride, isWaiting, arriveAt, firstStayMs } = reach(site, tasks, previous, trip);
+  const { ride, isReached, arriveAt, firstStayMs } = reach(site, tasks, previous, trip);
+  const isWaiting = isReached && tasks[0].stop.kind === 'pickup';
   const doneAts = [];
   let doneAt = arriveAt;
   let lateMsSoFar = previous?.lateMsSoFar ?? 0;
@@ -121,21 +76,23 @@ export function timeVisit(site, tasks, previous, trip) {
     doneAts.push(doneAt);
     lateMsSoFar += Math.max(0, doneAt - task.dueAt);
   }
-  return { site, tasks, previous, ride, arriveAt, firstStayMs, doneAts, doneAt, lateMsSoFar };
+  return { site, tasks, previous, ride, isReached, arriveAt, firstStayMs, doneAts, doneAt, lateMsSoFar };
 }
 
-/** The timed stops of a visit and of all those before it, numbered on from `firstStops`. */
-export function stopsUpTo(visit, firstStops) {
-  if (!visit) return firstStops;
-  const earlier = stopsUpTo(visit.previous, firstStops);
-  const number = (earlier.at(-1)?.number ?? 0) + 1;
-  const own = visit.tasks.map(({ stop }, index) =>
-    Object.assign(stop, index === 0 ? visit.ride : NO_RIDE, {
-      number,
-      arriveAt: visit.arriveAt,
-      doneAt: visit.doneAts[index],
-      stayMs: index === 0 ? visit.firstStayMs : FURTHER_BAG_MS,
-    }),
-  );
-  return [...earlier, ...own];
+/** A visit's stops with their times. The ride and the usual stay belong to the first. */
+export function timedStops(visit, number) {
+  return visit.tasks.map(({ stop }, index) => ({
+    ...stop,
+    ...(index === 0 ? visit.ride : NO_RIDE),
+    number,
+    isReached: visit.isReached,
+    arriveAt: visit.arriveAt,
+    doneAt: visit.doneAts[index],
+    stayMs: index === 0 ? visit.firstStayMs : FURTHER_BAG_MS,
+  }));
+}
+
+/** A stop that the courier has been to and gone from, which takes none of the trip's time. */
+export function passedStop(stop, now) {
+  return { ...stop, ...NO_RIDE, isReached: false, arriveAt: stageSince(stop.order), doneAt: now, stayMs: 0 };
 }
