@@ -15,10 +15,8 @@ export function Screen({ header, footer, children }) {
       <View style={[styles.header, { paddingTop: top }]}>
         <TextGrowth value={BAR_GROWTH}>{header}</TextGrowth>
       </View>
-      <Fill>
-        {children}
-        {focused && <UndoBar />}
-      </Fill>
+      {focused && <UndoBar />}
+      <Fill>{children}</Fill>
       {focused && <Notices />}
       {footer ? <View style={styles.footer}>{footer}</View> : null}
     </KeyboardAvoidingView>

@@ -1,4 +1,5 @@
 import { combineSlices, configureStore } from '@reduxjs/toolkit';
+import { keepCourse } from './live/course.js';
 import { keepDeadlineWarnings } from './live/deadlineWarnings.js';
 import { runWhile } from './live/jobs.js';
 import { createServerClock } from './runtime/serverClock.js';
@@ -9,6 +10,7 @@ import { offersSlice } from './state/offers.js';
 import { ordersSlice } from './state/orders.js';
 import { outboxSlice } from './state/outbox.js';
 import { accountClosed, accountOpened, sessionSlice } from './state/session.js';
+import { tripSlice } from './state/trip.js';
 import { openRecords } from './storage/records.js';
 import { reads } from './sync/reads.js';
 
@@ -20,6 +22,7 @@ const combined = combineSlices(
   outboxSlice,
   noticesSlice,
   draftsSlice,
+  tripSlice,
   reads,
 );
 
@@ -66,6 +69,7 @@ export function createStore(services) {
     ({ session }) => session.courier?.id,
     () => () => store.dispatch(reads.util.resetApiState()),
   );
+  keepCourse(store);
   keepDeadlineWarnings(store, runtime);
   return { ...store, serverNow: clock.now };
 }

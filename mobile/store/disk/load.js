@@ -5,6 +5,7 @@ import { choicesChanged } from '../state/offers.js';
 import { cancellationDismissed, checkChanged, isNews, orderReceived } from '../state/orders.js';
 import { entriesEnded, entriesQueued } from '../state/outbox.js';
 import { profileRestored } from '../state/session.js';
+import { courseRestored } from '../state/trip.js';
 
 const RESTORE = {
   profile: ({ value }) => profileRestored(value),
@@ -13,6 +14,7 @@ const RESTORE = {
   dismissed: ({ id }) => cancellationDismissed(id),
   correction: ({ value }) => orderCorrected(value),
   refusedReport: ({ value }) => reportRefused(value),
+  course: ({ value }) => courseRestored(value),
   draft: ({ value }) => draftChanged(value),
 };
 

@@ -2,10 +2,10 @@ import { judgeStep } from '@courier-delivery/rules';
 import { stepsInOrder } from '../state/overlay.js';
 
 const REQUESTS = {
-  step: ({ id, orderId, status, at, lat, lon, accuracy, pickupCheck }) => ({
+  step: ({ id, orderId, status, at, lat, lon, accuracy, positionAt, pickupCheck, nextOrderId }) => ({
     method: 'post',
     url: `/orders/${orderId}/status`,
-    data: { id, status, at, lat, lon, accuracy, pickupCheck },
+    data: { id, status, at, lat, lon, accuracy, positionAt, pickupCheck, nextOrderId },
   }),
   createReport: ({ orderId, reportId, reason, comment, at }) => ({
     method: 'post',

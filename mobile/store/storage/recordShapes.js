@@ -23,6 +23,7 @@ const SHAPES = {
   profile: (profile) => areText(profile.courier?.id),
   choices: (choices) => areLists(choices.venueTypes, choices.setAside),
   correction: (notice) => areText(notice.orderId, notice.code) && areLists(notice.fields),
+  course: (course) => course.arrivals && course.seen,
   draft: (draft) => areText(draft.orderId, draft.reason, draft.comment),
   clock: Number.isFinite,
 };
