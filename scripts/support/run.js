@@ -24,7 +24,8 @@ export const runExpo = (args, options) =>
   runNode('node_modules/expo/bin/cli', args, {
     ...options,
     cwd: join(ROOT, 'mobile'),
-    env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+    // mobile/.env holds a fleet's settings for its phones, which the demo and the tests must not take.
+    env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_NO_DOTENV: '1' },
   });
 
 /** The npm that started this script, which on Windows cannot be spawned by name. */
