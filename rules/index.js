@@ -7,6 +7,7 @@ export * from './elsewhere.js';
 export * from './geo.js';
 export * from './limits.js';
 export * from './offerFigures.js';
+export * from './offerSorts.js';
 export * from './pace.js';
 export * from './phoneNumbers.js';
 export * from './pickupGate.js';

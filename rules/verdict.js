@@ -1,4 +1,6 @@
+import { commitmentsOf, NO_COURSE } from './course.js';
 import { rideMetersAmong } from './distances.js';
+import { minutesOfPlan, rateOf } from './offerRate.js';
 import { withDefaults } from './pace.js';
 import { spreadOf } from './spread.js';
 import { dueAt } from './stops.js';
@@ -11,7 +13,9 @@ const LATE_FROM_MS = MINUTE / 2;
 /** The spread leaves one arrival in ten late, and the hand-over varies too. Green has to do better. */
 const CAUTION = 1.35;
 
-const toMinutes = (ms) => Math.round(ms / MINUTE);
+const toMinutes = (ms) => Math.max(1, Math.round(ms / MINUTE));
+
+const latenessMs = (plan, order, { now }) => handoverAt(plan, order.id) - dueAt(order, now);
 
 /** The margin that makes an order safe: 3 minutes, or more where this fleet's times are known to vary more. */
 function safeMarginMs(plan, order, trip) {
@@ -19,51 +23,74 @@ function safeMarginMs(plan, order, trip) {
   return Math.max(TIGHT_UNDER_MS, CAUTION * laterMs * withDefaults(trip.pace).learnedShare);
 }
 
-function verdictOn(offer, held, { withOffer, without, addedMs, trip }) {
-  const lateness = (plan, order) => handoverAt(plan, order.id) - dueAt(order, trip.now);
-  const ownLateness = lateness(withOffer, offer);
-  const ownMinutes = ownLateness >= LATE_FROM_MS ? toMinutes(ownLateness) : 0;
-  const lateHeld = held
-    .map((each) => ({ code: each.code, before: lateness(without, each), after: lateness(withOffer, each) }))
-    .filter(({ after }) => after >= LATE_FROM_MS)
-    .sort((a, b) => b.after - a.after);
-  const harmed = lateHeld.find(
-    ({ before, after }) => before < LATE_FROM_MS || after - before >= LATE_FROM_MS,
-  );
-
-  if (harmed) {
-    const harm = { code: harmed.code, minutes: toMinutes(harmed.after) };
-    return ownMinutes ? { kind: 'bothLate', ...harm, ownMinutes } : { kind: 'delays', ...harm };
+/** The orders that the offer makes late, or later, the latest first. */
+function delayedOrders(orders, { withOffer, without }, trip) {
+  const delayed = [];
+  for (const order of orders) {
+    const before = Math.max(0, latenessMs(without, order, trip));
+    const after = latenessMs(withOffer, order, trip);
+    if (after > before) delayed.push({ code: order.code, minutes: toMinutes(after) });
   }
-  if (ownMinutes) return { kind: 'late', minutes: ownMinutes };
-  const minutes = Math.max(1, toMinutes(addedMs));
-  if (lateHeld.length > 0) return { kind: 'alreadyLate', code: lateHeld[0].code, minutes };
-  const isTight = (order) => -lateness(withOffer, order) < safeMarginMs(withOffer, order, trip);
-  if ([offer, ...held].some(isTight)) return { kind: 'tight' };
-  if (held.length > 0) return { kind: 'fits', minutes };
-  return { kind: 'spare', minutes: Math.floor(-ownLateness / MINUTE) };
+  return delayed.sort((a, b) => b.minutes - a.minutes);
+}
+
+function outcomeOf({ offer, others, delayed }, plan, trip) {
+  const isLate = (order) => latenessMs(plan, order, trip) >= LATE_FROM_MS;
+  const isTight = (order) => -latenessMs(plan, order, trip) < safeMarginMs(plan, order, trip);
+  const ownLatenessMs = latenessMs(plan, offer, trip);
+
+  if (isLate(offer)) {
+    return { kind: delayed.length > 0 ? 'bothLate' : 'late', minutes: toMinutes(ownLatenessMs) };
+  }
+  if (delayed.length > 0) return { kind: 'delays' };
+  if (others.some(isLate))
+    return { kind: 'alreadyLate', codes: others.filter(isLate).map(({ code }) => code) };
+  if (isTight(offer) || others.some(isTight)) return { kind: 'tight' };
+  if (others.length > 0) return { kind: 'fits' };
+  return { kind: 'spare', minutes: Math.floor(-ownLatenessMs / MINUTE) };
 }
 
 /**
- * Can the courier make `offer` on top of the `held` orders? Null with no position. The other arguments are
- * planTrip's. Every verdict has `addedMs`, the time that the offer adds to the trip, waiting included.
+ * Can the courier make `offer` on top of the `held` orders, and is it worth it? Null with no position.
+ * `course` is the trip's (course.js), and the other arguments are planTrip's.
  *
- * | kind        | means                                                            |
- * | ----------- | ---------------------------------------------------------------- |
- * | spare       | alone, with `minutes` to spare                                   |
- * | fits        | adds `minutes` to the trip, and all are safely on time           |
- * | tight       | all are in time, but one only just                               |
- * | late        | the offer itself would be `minutes` late                         |
- * | delays      | the held order `code` would end up `minutes` late                |
- * | bothLate    | the same, and the offer itself would be `ownMinutes` late        |
- * | alreadyLate | adds `minutes`; the held order `code` is late either way         |
+ * | kind        | means                                                  |
+ * | ----------- | ------------------------------------------------------ |
+ * | spare       | alone, with `minutes` to spare                         |
+ * | fits        | all are safely on time                                 |
+ * | tight       | all are in time, but one only just                     |
+ * | late        | the offer itself would be `minutes` late               |
+ * | delays      | it makes held orders late, or later                    |
+ * | bothLate    | the same, and the offer itself would be `minutes` late |
+ * | alreadyLate | the held orders `codes` are as late either way         |
+ *
+ * Every verdict also has:
+ *
+ * - `delayed`, each order that it makes late or later, as `{code, minutes}` past its deadline;
+ * - the `addedMinutes`, `waitMinutes` and `payPerHour` of its rate, and the `visits` of the trip (offerRate.js).
  */
-export function judgeOffer({ offer, held, from, now, pace, rideMeters = rideMetersAmong([...held, offer]) }) {
+export function judgeOffer({ offer, held, from, now, pace, course = NO_COURSE, rideMeters }) {
   if (!from) return null;
-  // However old the fix is, the ride to an offer can't start before now.
-  const trip = { from: { ...from, at: undefined }, now, pace, rideMeters };
+  const trip = {
+    ...commitmentsOf(course),
+    // However old the fix is, the ride to an offer can't start before now.
+    from: { ...from, at: undefined },
+    now,
+    pace,
+    // Both plans must measure a ride alike, or the difference would be put down to the offer.
+    rideMeters: rideMeters ?? rideMetersAmong([...held, offer]),
+  };
   const withOffer = planTrip({ ...trip, orders: [...held, offer] });
   const without = planTrip({ ...trip, orders: held });
-  const addedMs = Math.max(0, withOffer.finishAt - without.finishAt);
-  return { ...verdictOn(offer, held, { withOffer, without, addedMs, trip }), addedMs };
+
+  // A door that the courier has left is no part of either plan.
+  const others = held.filter((order) => !handoverOf(without, order.id).left);
+  const delayed = delayedOrders(others, { withOffer, without }, trip);
+  const minutesWithOffer = minutesOfPlan(withOffer, now);
+  return {
+    ...outcomeOf({ offer, others, delayed }, withOffer, trip),
+    ...rateOf(offer, minutesWithOffer, minutesOfPlan(without, now)),
+    delayed,
+    visits: minutesWithOffer.visits,
+  };
 }

@@ -22,13 +22,16 @@ export function createFormats({ tag, timeZone, hour12, t }) {
     return (day) => format.format(new Date(`${day}T12:00:00Z`));
   }
 
+  function money(amount, currency) {
+    moneyFormats[currency] ??= new Intl.NumberFormat(tag, { style: 'currency', currency });
+    return moneyFormats[currency].format(Number(amount));
+  }
+
   const hours = (minutes) => t('units.hours', { hours: Math.floor(minutes / 60), minutes: minutes % 60 });
 
   return {
-    money(amount, currency) {
-      moneyFormats[currency] ??= new Intl.NumberFormat(tag, { style: 'currency', currency });
-      return moneyFormats[currency].format(Number(amount));
-    },
+    money,
+    perHour: (amount, currency) => t('units.perHour', { amount: money(amount, currency) }),
     distance(meters) {
       const rounded = Math.round(meters / 10) * 10;
       if (rounded < 1000) return t('units.meters', { value: rounded });
@@ -44,7 +47,8 @@ export function createFormats({ tag, timeZone, hour12, t }) {
     weight: (grams) => t('units.kilograms', { value: upToOneDecimal.format(Math.ceil(grams / 100) / 10) }),
     unsent: (counts) =>
       Object.entries(counts)
-        .flatMap(([kind, count]) => (count > 0 ? t(`units.${kind}`, { count }) : []))
+        .filter(([, count]) => count > 0)
+        .map(([kind, count]) => t(`units.${kind}`, { count }))
         .join(t('units.and')),
     time: timeFormat(),
     shiftTime: timeFormat({ timeZone }),

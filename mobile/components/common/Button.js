@@ -1,4 +1,4 @@
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { colors, layout, radii, shadows, sizes, tones } from '../../constants/theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -11,13 +11,34 @@ const KINDS = StyleSheet.create({
   quiet: {},
 });
 
-/** A `resting` button looks ready but ignores taps. With `grow`, it shares out a row's spare room. */
-export function Button({ label, icon, kind, large, grow, danger, busy, disabled, resting, style, ...props }) {
+function inkOf({ disabled, danger }) {
+  if (disabled) return colors.mutedOnGrey;
+  return danger ? tones.bad.color : colors.ink;
+}
+
+/**
+ * `detail` is a smaller line under the label. A `resting` button looks ready but ignores taps. With `grow`, it
+ * shares out a row's spare room.
+ */
+export function Button({
+  label,
+  detail,
+  icon,
+  kind,
+  large,
+  grow,
+  danger,
+  busy,
+  disabled,
+  resting,
+  style,
+  ...props
+}) {
   const look = [KINDS[kind ?? 'secondary'], large && styles.large, grow && styles.grow];
-  const color = disabled ? colors.mutedOnGrey : danger ? tones.bad.color : colors.ink;
+  const color = inkOf({ disabled, danger });
   return (
     <Touchable
-      aria-label={label}
+      aria-label={detail ? `${label}, ${detail}` : label}
       // Left to change with `disabled`, it makes a browser work out the page's styles in mid-redraw.
       tabIndex={0}
       disabled={Boolean(disabled || busy || resting)}
@@ -26,9 +47,16 @@ export function Button({ label, icon, kind, large, grow, danger, busy, disabled,
     >
       {busy && <ActivityIndicator aria-hidden color={color} />}
       {icon && !busy ? <Icon name={icon} color={color} size={large ? 22 : 18} /> : null}
-      <Text variant={large ? 'action' : 'strong'} color={color} style={styles.label}>
-        {label}
-      </Text>
+      <View style={styles.words}>
+        <Text centred variant={large ? 'action' : 'strong'} color={color}>
+          {label}
+        </Text>
+        {detail ? (
+          <Text centred variant="strong" color={color} numberOfLines={1}>
+            {detail}
+          </Text>
+        ) : null}
+      </View>
     </Touchable>
   );
 }
@@ -45,5 +73,5 @@ const styles = StyleSheet.create({
   large: { minHeight: sizes.stepButton },
   grow: { flexGrow: 1 },
   disabled: { backgroundColor: colors.line },
-  label: { flexShrink: 1, textAlign: 'center' },
+  words: { flexShrink: 1 },
 });

@@ -3,12 +3,13 @@ import { layout, radii, tones } from '../../constants/theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
-export function Chip({ label, icon, tone = 'neutral', large, lines }) {
+/** A `roomy` chip has a large one's shape and a small one's letters, for words that may need two lines. */
+export function Chip({ label, icon, tone = 'neutral', large, roomy }) {
   const { color, tint } = tones[tone];
   return (
-    <View style={[styles.chip, large && styles.large, { backgroundColor: tint }]}>
-      {icon ? <Icon name={icon} size={large ? 18 : 14} color={color} /> : null}
-      <Text variant={large ? 'strong' : 'caption'} color={color} numberOfLines={lines} style={styles.label}>
+    <View style={[styles.chip, large && styles.large, roomy && styles.roomy, { backgroundColor: tint }]}>
+      {icon ? <Icon name={icon} size={large || roomy ? 18 : 14} color={color} /> : null}
+      <Text variant={large ? 'strong' : 'caption'} color={color} style={styles.label}>
         {label}
       </Text>
     </View>
@@ -20,10 +21,12 @@ const styles = StyleSheet.create({
     ...layout.row,
     gap: 5,
     maxWidth: '100%',
-    borderRadius: radii.round,
+    // Fully round at one line, and still clear of the words at three.
+    borderRadius: radii.section,
     paddingHorizontal: 9,
     paddingVertical: 4,
   },
   large: { paddingHorizontal: 11, paddingVertical: 6 },
+  roomy: { minHeight: 30 },
   label: { flexShrink: 1 },
 });

@@ -14,9 +14,14 @@ export function Steady({ place, children, ...props }) {
   const resting = useJustChanged(place, REST_MS);
   const movedAt = useRef(0);
   const touchedAt = useRef(-Infinity);
-  useLayoutEffect(() => void (movedAt.current = performance.now()), [place]);
+  useLayoutEffect(() => {
+    movedAt.current = performance.now();
+  }, [place]);
 
-  const touch = () => void (touchedAt.current = performance.now());
+  function touch() {
+    touchedAt.current = performance.now();
+  }
+
   // A finger may come down during the rest and lift after it.
   const wasAimed = () =>
     touchedAt.current >= movedAt.current + REST_MS ||

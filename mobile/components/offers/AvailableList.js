@@ -1,14 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import {
-  useHasOfferList,
-  useLinks,
-  useOfferChoices,
-  useOffersState,
-  useRefresh,
-  useSetAsideCount,
-  useTexts,
-} from '../../hooks';
+import { useLinks, useOfferChoices, useOfferListState, useRefresh, useTexts } from '../../hooks';
 import { Page, PullToRefresh, StateMessage } from '../common';
 import { OfferChoicesSheet } from './OfferChoicesSheet';
 import { OfferRows } from './OfferRows';
@@ -18,8 +10,7 @@ import { OfferToolbar } from './OfferToolbar';
 function NoOffers({ onShowSetAside }) {
   const { t } = useTexts();
   const navigation = useNavigation();
-  const state = useOffersState();
-  const count = useSetAsideCount();
+  const { state, setAsideCount: count } = useOfferListState();
   const { clearFilters } = useOfferChoices();
   const { openSystemSettings } = useLinks();
   const { refresh } = useRefresh();
@@ -34,7 +25,7 @@ function NoOffers({ onShowSetAside }) {
 }
 
 export function AvailableList({ onOpen }) {
-  const hasList = useHasOfferList();
+  const { hasList } = useOfferListState();
   const { sort, venueTypes } = useOfferChoices();
   const [showingSetAside, showSetAside] = useState(false);
   const [choosing, setChoosing] = useState(false);

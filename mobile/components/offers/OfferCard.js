@@ -1,53 +1,86 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { colors, sizes } from '../../constants/theme';
-import { useGoneReason, useOfferAssessment, useReadiness, useTexts } from '../../hooks';
+import { colors, layout, sizes } from '../../constants/theme';
+import { assessOnce, useGoneReason, useReadiness, useTexts } from '../../hooks';
 import { Card, CardFooter, Chip, IconButton, Text, useLargeText } from '../common';
 import { LoadMarks } from '../orders/LoadMarks';
 import { StopLine } from '../orders/StopLine';
 import { VenueHeading } from '../orders/VenueHeading';
+import { SameVenueChip } from './SameVenueChip';
 import { VerdictChip } from './VerdictChip';
 
 function GoneChip({ orderId }) {
   const { t } = useTexts();
-  return <Chip large lines={1} icon="close-circle" label={t(`offers.gone.${useGoneReason(orderId)}`)} />;
+  const reason = useGoneReason(orderId);
+  return <Chip roomy icon="close-circle" label={t(`offers.gone.${reason}`)} />;
 }
 
-/** The lines that change while a card is up keep their height, so that the rows below stay put. */
-export const OfferCard = memo(function OfferCard({ offer, gone, outdated, isSetAside, onOpen, onSetAside }) {
+/** The time that the rate above it is for. */
+function AddedTime({ addedMinutes, waitMinutes, style }) {
   const { t, format } = useTexts();
-  const { toVenueMeters, toGuestMeters, estimated, payPerKm, verdict, sameVenue } = useOfferAssessment(offer);
+  return (
+    <View style={style}>
+      <Text variant="caption">{t('offers.adds', { time: format.duration(addedMinutes) })}</Text>
+      <Text variant="caption" color={colors.muted}>
+        {waitMinutes > 0 ? t('offers.wait', { time: format.duration(waitMinutes) }) : t('offers.noWait')}
+      </Text>
+    </View>
+  );
+}
+
+function VerdictRow({ orderId, gone, verdict }) {
+  const stacked = useLargeText();
+  return (
+    <View style={stacked ? styles.stackedVerdict : styles.verdict}>
+      <View style={[styles.chipRoom, !stacked && layout.fill]}>
+        {gone ? <GoneChip orderId={orderId} /> : <VerdictChip roomy verdict={verdict} />}
+      </View>
+      {verdict && (
+        <AddedTime
+          addedMinutes={verdict.addedMinutes}
+          waitMinutes={verdict.waitMinutes}
+          style={!stacked && styles.addedTime}
+        />
+      )}
+    </View>
+  );
+}
+
+function OfferStops({ offer, toVenueMeters, toGuestMeters }) {
+  const { t, format } = useTexts();
   const readiness = useReadiness(offer);
-  const verdictLines = useLargeText() ? 2 : 1;
+  const pickup =
+    toVenueMeters === null
+      ? offer.venue.address
+      : t('offers.toVenue', { distance: format.distance(toVenueMeters) });
+  return (
+    <StopLine
+      pickup={pickup}
+      pickupNote={readiness && t(`offers.${readiness.kind}`, readiness)}
+      handover={t('offers.toGuest', { distance: format.distance(toGuestMeters), street: offer.guestAddress })}
+    />
+  );
+}
+
+export const OfferCard = memo(function OfferCard(props) {
+  const { offer, trip, gone, outdated, isSetAside, onOpen, onSetAside } = props;
+  const { t, format } = useTexts();
+  const assessment = assessOnce(offer, trip);
+  const { toVenueMeters, toGuestMeters, estimated, verdict } = assessment;
   const live = !gone && !outdated;
   return (
     <View style={!live && styles.dimmed}>
       <Card testID={`order-${offer.id}`} disabled={!live} onPress={() => onOpen(offer.id)}>
         <VenueHeading venue={offer.venue}>
           <Text variant="figure">{format.money(offer.payout, offer.currency)}</Text>
-          <Text variant="caption" color={colors.muted}>
-            {payPerKm === null ? ' ' : t('units.perKm', { amount: format.money(payPerKm, offer.currency) })}
-          </Text>
+          {verdict && <Text variant="caption">{format.perHour(verdict.payPerHour, offer.currency)}</Text>}
         </VenueHeading>
-        <View style={styles.verdict}>
-          {gone ? <GoneChip orderId={offer.id} /> : <VerdictChip verdict={verdict} lines={verdictLines} />}
-        </View>
-        <StopLine
-          pickup={
-            toVenueMeters === null
-              ? offer.venue.address
-              : t('offers.toVenue', { distance: format.distance(toVenueMeters) })
-          }
-          aside={readiness && t(`offers.${readiness.kind}`, readiness)}
-          handover={t('offers.toGuest', {
-            distance: format.distance(toGuestMeters),
-            street: offer.guestAddress,
-          })}
-        />
+        <VerdictRow orderId={offer.id} gone={gone} verdict={verdict} />
+        <OfferStops offer={offer} toVenueMeters={toVenueMeters} toGuestMeters={toGuestMeters} />
         <CardFooter style={styles.marks}>
-          <Chip icon="timer-outline" label={t('units.minutes', { minutes: offer.allowanceMinutes })} />
-          <LoadMarks items={offer.items} />
-          {sameVenue && <Chip tone="good" icon="git-merge" label={t('offers.sameVenue')} />}
+          <Chip icon="timer-outline" label={format.duration(offer.allowanceMinutes)} />
+          <LoadMarks brief items={offer.items} />
+          <SameVenueChip assessment={assessment} />
           {estimated && <Chip icon="resize" label={t('offers.estimated')} />}
         </CardFooter>
       </Card>
@@ -58,7 +91,7 @@ export const OfferCard = memo(function OfferCard({ offer, gone, outdated, isSetA
           label={t(isSetAside ? 'offers.bringBackOne' : 'offers.setAsideOne', { venue: offer.venue.name })}
           color={colors.mutedOnGrey}
           onPress={() => onSetAside(offer.id, !isSetAside)}
-          style={styles.setAside}
+          style={styles.eye}
         />
       )}
     </View>
@@ -67,7 +100,11 @@ export const OfferCard = memo(function OfferCard({ offer, gone, outdated, isSetA
 
 const styles = StyleSheet.create({
   dimmed: { opacity: 0.5 },
-  verdict: { flexDirection: 'row' },
+  // It has room for two lines, so that the rows below stay put when the verdict changes.
+  verdict: { ...layout.row, gap: 8, minHeight: 40, marginVertical: -4 },
+  stackedVerdict: { gap: 6 },
+  chipRoom: { flexDirection: 'row' },
+  addedTime: { alignItems: 'flex-end' },
   marks: { paddingRight: sizes.touch - 12 },
-  setAside: { position: 'absolute', right: 6, bottom: 4 },
+  eye: { position: 'absolute', right: 6, bottom: 4 },
 });

@@ -1,5 +1,5 @@
-import { VENUE_TYPES } from '@courier-delivery/rules';
-import { SORTS, useOfferChoices, useTexts } from '../../hooks';
+import { OFFER_SORTS, VENUE_TYPES } from '@courier-delivery/rules';
+import { useOfferChoices, useTexts } from '../../hooks';
 import { Button, ChoiceRow, Label, RadioGroup, Sheet } from '../common';
 
 export function OfferChoicesSheet({ onClose }) {
@@ -14,7 +14,7 @@ export function OfferChoicesSheet({ onClose }) {
       <Label>{t('offers.sortBy')}</Label>
       <RadioGroup
         label={t('offers.sortBy')}
-        options={SORTS}
+        options={OFFER_SORTS}
         labelOf={(option) => t(`offers.sort.${option}`)}
         value={sort}
         onChange={chooseSort}

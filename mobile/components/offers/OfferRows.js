@@ -2,15 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { radii, shadows, sizes } from '../../constants/theme';
-import {
-  useListHold,
-  useListMoves,
-  useOffers,
-  useSetAside,
-  useSteadyRows,
-  useTexts,
-  useWhyOutdated,
-} from '../../hooks';
+import { useListHold, useListMoves, useOfferChoices, useOffers, useSteadyRows, useTexts } from '../../hooks';
 import { Banner, Button, Fill, PullToRefresh, Steady } from '../common';
 import { OfferCard } from './OfferCard';
 
@@ -27,15 +19,16 @@ export function OfferRows({ showingSetAside, header, empty, onOpen }) {
   const { t } = useTexts();
   const list = useRef(null);
   const focused = useIsFocused();
-  const setAside = useSetAside();
-  const whyOutdated = useWhyOutdated();
-  const { offers, movedOut } = useOffers(showingSetAside);
+  const { moveAside } = useOfferChoices();
+  const { offers, trip, movedOut, whyOutdated } = useOffers(showingSetAside);
   const { frozen, scrolled, touchHandlers, onScroll } = useListHold();
   const { moves, noteMove, onResize } = useListMoves();
-  const { rows, waitingCount, goneCount, startAfresh } = useSteadyRows(offers, {
+  const { rows, waitingCount, isBehind, startAfresh } = useSteadyRows(offers, {
     frozen: frozen || !focused || whyOutdated !== null,
     movedOut,
   });
+  // At the top, the list catches up by itself as soon as the thumb has gone.
+  const showsPill = !whyOutdated && (waitingCount > 0 || (scrolled && isBehind));
 
   function showLatest() {
     startAfresh();
@@ -50,11 +43,12 @@ export function OfferRows({ showingSetAside, header, empty, onOpen }) {
     >
       <OfferCard
         offer={item.order}
+        trip={trip}
         gone={item.gone}
         outdated={whyOutdated !== null}
         isSetAside={showingSetAside}
         onOpen={onOpen}
-        onSetAside={setAside}
+        onSetAside={moveAside}
       />
     </Steady>
   );
@@ -87,7 +81,7 @@ export function OfferRows({ showingSetAside, header, empty, onOpen }) {
           />
         </Floating>
       )}
-      {!whyOutdated && (waitingCount > 0 || (scrolled && goneCount > 0)) && (
+      {showsPill && (
         <Floating onGone={noteMove}>
           <Button
             testID="new-offers"

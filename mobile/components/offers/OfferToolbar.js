@@ -1,12 +1,12 @@
 import { VENUE_TYPES } from '@courier-delivery/rules';
 import { layout } from '../../constants/theme';
-import { useOfferChoices, useSetAsideCount, useTexts } from '../../hooks';
+import { useOfferChoices, useOfferListState, useTexts } from '../../hooks';
 import { Button, Row } from '../common';
 
 export function OfferToolbar({ showingSetAside, onShowSetAside, onChoose }) {
   const { t } = useTexts();
   const { sort, venueTypes } = useOfferChoices();
-  const count = useSetAsideCount();
+  const { setAsideCount: count } = useOfferListState();
   if (showingSetAside) {
     return <Button icon="arrow-back" label={t('offers.backToList')} onPress={() => onShowSetAside(false)} />;
   }

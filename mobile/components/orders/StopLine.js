@@ -6,26 +6,32 @@ import { StopDot } from './StopDot';
 const GAP = 6;
 const DOT_TOP = 4;
 
-/** An order's two stops, joined by a line. `aside` goes beside the pickup. */
-export function StopLine({ aside, ...stops }) {
+/** An order's two stops, joined by a line. */
+export function StopLine({ pickup, pickupNote, handover }) {
   return (
     <View style={styles.stops}>
-      {['pickup', 'handover'].map((kind) => (
-        <View key={kind} style={styles.stop}>
-          <View style={styles.rail}>
-            <StopDot kind={kind} />
-            {kind === 'pickup' && <View style={styles.line} />}
-          </View>
-          <Text variant="small" numberOfLines={2} fill>
-            {stops[kind]}
-          </Text>
-          {kind === 'pickup' && aside ? (
-            <Text variant="small" tone="warn">
-              {aside}
-            </Text>
-          ) : null}
+      <View style={styles.stop}>
+        <View style={styles.rail}>
+          <StopDot kind="pickup" />
+          <View style={styles.line} />
         </View>
-      ))}
+        <Text variant="small" numberOfLines={2} fill>
+          {pickup}
+        </Text>
+        {pickupNote ? (
+          <Text variant="small" tone="warn">
+            {pickupNote}
+          </Text>
+        ) : null}
+      </View>
+      <View style={styles.stop}>
+        <View style={styles.rail}>
+          <StopDot kind="handover" />
+        </View>
+        <Text variant="small" fill>
+          {handover}
+        </Text>
+      </View>
     </View>
   );
 }

@@ -1,51 +1,147 @@
 import { useEffect } from 'react';
 import { shallowEqual, useDispatch, useSelector } from 'react-redux';
-import { dismissCancellation, dismissCorrection, dismissRefusedReport } from '../../store/orders/dismiss';
+import { WAITS } from '../../constants/waits';
+import {
+  dismissCancellation,
+  dismissCorrection,
+  dismissRefusedReport,
+  dismissReissue,
+} from '../../store/orders/dismiss';
+import { dropDraft } from '../../store/orders/drafts';
 import { selectOffline } from '../../store/state/device';
-import { noticeEnded, ownershipSeen, unreadableEntriesNoted } from '../../store/state/notices';
-import { goodsOf, selectCorrections, selectUnseenCancellations } from '../../store/state/orderSelectors';
+import { draftKey, selectStrandedDrafts } from '../../store/state/drafts';
+import {
+  locationGapNoted,
+  noticeEnded,
+  ownershipSeen,
+  unreadableEntriesNoted,
+} from '../../store/state/notices';
+import {
+  selectCancellations,
+  selectCorrections,
+  selectPayCut,
+  selectReissues,
+} from '../../store/state/noticeSelectors';
+import { goodsOf } from '../../store/state/orderSelectors';
 import { selectUnsent } from '../../store/state/outbox';
 
-const PASSING_MS = 7000;
 /** Word of an assignment waits for the courier, who may not be looking. Word of a lost offer passes. */
 const LASTING_KINDS = ['assigned', 'reassigned'];
-const UNREADABLE = { id: 'unreadable', kind: 'unreadable' };
 const NOTHING_UNSENT = { steps: 0, reportChanges: 0 };
 
-/** What the courier must be told, on whichever screen is open. Each notice comes with its `dismiss`. */
-export function useNotices() {
+/** `{was, now, currency}` if dispatch has cut the pay of an order that is still to be taken, and else null. */
+export const usePayCut = (orderId) => useSelector((state) => selectPayCut(state, orderId));
+
+/** What dispatch has done to the courier's own orders. */
+function useDispatchNews() {
+  const cancellations = useSelector(selectCancellations);
+  const reissues = useSelector(selectReissues);
+  const corrections = useSelector(selectCorrections);
+  return [
+    ...cancellations.map((order) => ({
+      type: 'cancellation',
+      id: order.id,
+      details: { code: order.code, venue: order.venue.name, goods: goodsOf(order) },
+      dismissal: dismissCancellation(order.id),
+    })),
+    ...reissues.map((reissue) => ({
+      type: 'reissue',
+      id: reissue.orderId,
+      details: reissue,
+      dismissal: dismissReissue(reissue),
+    })),
+    ...corrections.map((correction) => ({
+      type: 'correction',
+      id: correction.id,
+      details: correction,
+      dismissal: dismissCorrection(correction.orderId),
+    })),
+  ];
+}
+
+/** The one-line messages. Most of them pass by themselves. */
+function useMessages() {
   const dispatch = useDispatch();
-  const { passing, ownership, unreadableEntries, refusedReports } = useSelector((state) => state.notices);
-  const offline = useSelector(selectOffline);
-  const owned = Object.values(ownership).map((notice) => ({ ...notice, id: notice.orderId }));
-  const cancelled = useSelector(selectUnseenCancellations).map((each) => ({ ...each, goods: goodsOf(each) }));
-  const dismissible = (all, ending) =>
-    all.map((each) => ({ ...each, dismiss: () => dispatch(ending(each)) }));
+  const { passing, ownership, unreadableEntries, locationGapMinutes } = useSelector((state) => state.notices);
+  const reissuedIds = useSelector(selectReissues).map(({ orderId }) => orderId);
 
   useEffect(() => {
-    const fleeting = Object.values(ownership).filter(({ kind }) => !LASTING_KINDS.includes(kind));
-    const endings = [
-      ...(passing ? [noticeEnded(passing.id)] : []),
-      ...fleeting.map(({ orderId }) => ownershipSeen(orderId)),
-    ];
-    const timer = setTimeout(() => endings.forEach((ending) => dispatch(ending)), PASSING_MS);
+    function endPassing() {
+      if (passing) dispatch(noticeEnded(passing.id));
+      for (const { kind, orderId } of Object.values(ownership)) {
+        if (!LASTING_KINDS.includes(kind)) dispatch(ownershipSeen(orderId));
+      }
+    }
+    const timer = setTimeout(endPassing, WAITS.passingNoticeMs);
     return () => clearTimeout(timer);
   }, [dispatch, passing, ownership]);
 
-  return {
-    offline,
-    // Online, a step is sent within a blink, and a banner for it would only flicker.
-    unsent: useSelector(
-      (state) => (offline || state.outbox.stalled ? selectUnsent(state) : NOTHING_UNSENT),
-      shallowEqual,
-    ),
-    messages: [
-      ...dismissible(passing ? [passing] : [], ({ id }) => noticeEnded(id)),
-      ...dismissible(owned, ({ id }) => ownershipSeen(id)),
-      ...dismissible(unreadableEntries ? [UNREADABLE] : [], () => unreadableEntriesNoted(false)),
-    ],
-    cancellations: dismissible(cancelled, ({ id }) => dismissCancellation(id)),
-    corrections: dismissible(useSelector(selectCorrections), ({ orderId }) => dismissCorrection(orderId)),
-    refusedReports: dismissible(Object.values(refusedReports), ({ id }) => dismissRefusedReport(id)),
-  };
+  const messages = [];
+  if (passing) {
+    messages.push({ type: 'message', id: passing.id, details: passing, dismissal: noticeEnded(passing.id) });
+  }
+  for (const details of Object.values(ownership)) {
+    const id = details.orderId;
+    if (!reissuedIds.includes(id))
+      messages.push({ type: 'message', id, details, dismissal: ownershipSeen(id) });
+  }
+  if (unreadableEntries) {
+    const details = { kind: 'unreadable' };
+    messages.push({ type: 'message', id: 'unreadable', details, dismissal: unreadableEntriesNoted(false) });
+  }
+  if (locationGapMinutes !== null) {
+    const details = { minutes: locationGapMinutes };
+    messages.push({ type: 'locationGap', id: 'gap', details, dismissal: locationGapNoted(null) });
+  }
+  return messages;
+}
+
+/** Text that the courier typed and that never reached dispatch. */
+function useLostReports() {
+  const refused = useSelector((state) => state.notices.refusedReports);
+  const drafts = useSelector(selectStrandedDrafts);
+  return [
+    ...Object.values(refused).map((report) => ({
+      type: 'refusedReport',
+      id: report.id,
+      details: report,
+      dismissal: dismissRefusedReport(report.id),
+    })),
+    ...drafts.map((draft) => ({
+      type: 'strandedDraft',
+      id: draftKey(draft),
+      details: draft,
+      dismissal: dropDraft(draft),
+    })),
+  ];
+}
+
+/** Online, a step is sent within a blink, and a banner for it would only flicker. */
+const selectStuck = (state) =>
+  selectOffline(state) || state.outbox.stalled ? selectUnsent(state) : NOTHING_UNSENT;
+
+/** States that can't be dismissed: a pay cut on the order that is open, and trouble with the link. */
+function useStandingNotices() {
+  const payCut = usePayCut(useSelector((state) => state.device.shownOrderId));
+  const offline = useSelector(selectOffline);
+  const unsent = useSelector(selectStuck, shallowEqual);
+  const count = unsent.steps + unsent.reportChanges;
+
+  const notices = [];
+  if (payCut) notices.push({ type: 'payCut', id: 'shown', details: payCut });
+  if (offline || count > 0)
+    notices.push({ type: 'connection', id: 'link', details: { offline, unsent, count } });
+  return notices;
+}
+
+/** What the courier must be told, on whichever screen is open, as `{key, type, details, dismiss?}`. */
+export function useNotices() {
+  const dispatch = useDispatch();
+  const notices = [...useDispatchNews(), ...useMessages(), ...useLostReports(), ...useStandingNotices()];
+  return notices.map(({ type, id, details, dismissal }) => ({
+    key: `${type} ${id}`,
+    type,
+    details,
+    dismiss: dismissal && (() => dispatch(dismissal)),
+  }));
 }

@@ -1,4 +1,4 @@
+export * from './useAssessment';
 export * from './useListHold';
-export * from './useOfferAssessment';
 export * from './useOffers';
 export * from './useSteadyRows';

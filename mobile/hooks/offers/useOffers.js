@@ -1,60 +1,83 @@
-import { VENUE_TYPES } from '@courier-delivery/rules';
+import { sortOffers, VENUE_TYPES } from '@courier-delivery/rules';
 import { useIsFocused } from '@react-navigation/native';
-import { shallowEqual, useSelector } from 'react-redux';
+import { useState } from 'react';
+import { shallowEqual, useDispatch, useSelector } from 'react-redux';
 import { changeChoices, setOfferAside } from '../../store/orders/offerChoices';
-import { selectChoices, selectOffersOutdated } from '../../store/state/offers';
+import { selectChoices, selectOffersOutdated, selectSort } from '../../store/state/offers';
 import {
   selectChosenOffers,
   selectKnownOffers,
   selectOffersState,
   selectSetAsideOffers,
+  selectVenueTypes,
 } from '../../store/state/offerSelectors';
 import { selectActiveOrders } from '../../store/state/orderSelectors';
 import { toggled } from '../../utils/toggled';
-import { useActions } from '../common/useActions';
-import { useSorted } from './useOfferAssessment';
+import { assessOnce, useTripForOffers } from './useAssessment';
 
-const WITHOUT_LIST = ['presenceOff', 'locationNeeded', 'locating'];
+const STATES_WITHOUT_LIST = ['presenceOff', 'locationNeeded', 'locating'];
+
 const idsOf = (orders) => orders.map((order) => order.id);
 
-export const useHasOfferList = () => useSelector((state) => !WITHOUT_LIST.includes(selectOffersState(state)));
-export const useOffersState = () => useSelector(selectOffersState);
-export const useSetAsideCount = () => useSelector((state) => selectSetAsideOffers(state).length);
+/** Whether there is a list, the `state` that says why it is missing or would be empty, and how many are set aside. */
+export function useOfferListState() {
+  const state = useSelector(selectOffersState);
+  const setAsideCount = useSelector((all) => selectSetAsideOffers(all).length);
+  return { state, hasList: !STATES_WITHOUT_LIST.includes(state), setAsideCount };
+}
 
-/** Why the offers on show may be wrong: offline or failed. Null while they are live. */
-export const useWhyOutdated = () =>
-  useSelector((state) => (selectOffersOutdated(state) ? state.offers.status : null));
+/** A covered list keeps the trip that it last showed, so that a tap on another screen judges no offers again. */
+function useTripWhileShown(focused) {
+  const latest = useTripForOffers();
+  const [lastShown, setLastShown] = useState(latest);
+  if (focused && lastShown !== latest) setLastShown(latest);
+  return focused ? latest : lastShown;
+}
 
-/** The chosen offers or those set aside, and the ids that the courier has moved out of that list. */
+/** The ids that the courier has moved out of the list on show. */
+function selectMovedOut(state, { showingSetAside, focused }) {
+  const moved = showingSetAside ? idsOf(selectKnownOffers(state)) : selectChoices(state).setAside;
+  // An offer that was just taken leaves while its own screen covers the list.
+  return focused ? moved : [...moved, ...idsOf(selectActiveOrders(state))];
+}
+
+/**
+ * The chosen `offers`, or those set aside, in the courier's sort, with the `trip` that they were judged against.
+ * `whyOutdated` is offline or failed while they may be wrong, and else null.
+ */
 export function useOffers(showingSetAside) {
-  const { sort, setAside } = useSelector(selectChoices);
   const focused = useIsFocused();
-  const offers = useSorted(useSelector(showingSetAside ? selectSetAsideOffers : selectChosenOffers), sort);
-  const movedOut = useSelector((state) => {
-    const moved = showingSetAside ? idsOf(selectKnownOffers(state)) : setAside;
-    // An offer that was just taken leaves while its own screen covers the list.
-    return focused ? moved : [...moved, ...idsOf(selectActiveOrders(state))];
-  }, shallowEqual);
-  return { offers, movedOut };
+  const trip = useTripWhileShown(focused);
+  const sort = useSelector(selectSort);
+  const unsorted = useSelector(showingSetAside ? selectSetAsideOffers : selectChosenOffers);
+  const movedOut = useSelector((state) => selectMovedOut(state, { showingSetAside, focused }), shallowEqual);
+  const whyOutdated = useSelector((state) => (selectOffersOutdated(state) ? state.offers.status : null));
+
+  const assessed = unsorted.map((offer) => assessOnce(offer, trip));
+  const offers = sortOffers(assessed, sort).map(({ offer }) => offer);
+  return { offers, trip, movedOut, whyOutdated };
 }
 
 /** Why an offer has left the list: taken, cancelled, yours or other. */
-export const useGoneReason = (orderId) =>
-  useSelector(({ orders: { byId, gone } }) => {
-    if (byId[orderId]?.courierId) return byId[orderId].status === 'cancelled' ? 'cancelled' : 'yours';
-    return ['taken', 'cancelled'].includes(gone[orderId]?.reason) ? gone[orderId].reason : 'other';
+export function useGoneReason(orderId) {
+  return useSelector(({ orders }) => {
+    const order = orders.byId[orderId];
+    if (order?.courierId) return order.status === 'cancelled' ? 'cancelled' : 'yours';
+    const reason = orders.gone[orderId]?.reason;
+    return reason === 'taken' || reason === 'cancelled' ? reason : 'other';
   });
-
-export const useSetAside = () => useActions(setOfferAside);
+}
 
 export function useOfferChoices() {
-  const change = useActions(changeChoices);
-  const { sort, venueTypes } = useSelector(selectChoices);
+  const dispatch = useDispatch();
+  const sort = useSelector(selectSort);
+  const venueTypes = useSelector(selectVenueTypes);
   return {
     sort,
     venueTypes,
-    chooseSort: (chosen) => change({ sort: chosen }),
-    toggleVenueType: (type) => change({ venueTypes: toggled(venueTypes, type) }),
-    clearFilters: () => change({ venueTypes: VENUE_TYPES }),
+    chooseSort: (chosen) => dispatch(changeChoices({ sort: chosen })),
+    toggleVenueType: (type) => dispatch(changeChoices({ venueTypes: toggled(venueTypes, type) })),
+    clearFilters: () => dispatch(changeChoices({ venueTypes: VENUE_TYPES })),
+    moveAside: (orderId, aside) => dispatch(setOfferAside(orderId, aside)),
   };
 }

@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { arrangeRows, sweepRows } from '../../utils/steadyRows';
+import { arrangeRows, isBehind, sweepRows } from '../../utils/steadyRows';
 
 const SWEEP_MS = 1000;
 
@@ -19,7 +19,7 @@ export function useSteadyRows(offers, { frozen, movedOut }) {
 
   return {
     rows,
-    goneCount,
+    isBehind: isBehind(rows, offers),
     waitingCount: offers.length - (rows.length - goneCount),
     startAfresh: () => setPrevious([]),
   };

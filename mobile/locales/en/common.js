@@ -17,7 +17,6 @@ export const common = {
     hours: '%{hours} h %{minutes} min',
     wholeHours: '%{hours} h',
     perHour: '%{amount}/h',
-    perKm: '%{amount}/km',
     items: { one: '1 item', other: '%{count} items' },
     kilograms: '%{value} kg',
     steps: { one: '1 step', other: '%{count} steps' },

@@ -1,13 +1,9 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { atMostEvery } from '../../utils/stopwatch.js';
 import { deviceChanged } from '../state/device.js';
+import { selectCancellations, selectCorrections, selectReissues } from '../state/noticeSelectors.js';
 import { selectChosenOffers } from '../state/offerSelectors.js';
-import {
-  selectAssignedOrders,
-  selectAtLimit,
-  selectCorrections,
-  selectUnseenCancellations,
-} from '../state/orderSelectors.js';
+import { selectAssignedOrders, selectAtLimit } from '../state/orderSelectors.js';
 import { selectSignedIn } from '../state/session.js';
 import { runWhile, stopAll } from './jobs.js';
 
@@ -17,26 +13,36 @@ const QUIET_OUT_OF_SIGHT_MS = 60_000;
 /** All offers share one notification. */
 const OFFER_NOTICE = 'offered';
 
-const noticesOf = (kind, things) =>
-  things.map(({ id, orderId = id, code }) => ({ id: `${kind}-${id}`, kind, orderId, code }));
+const noticeOf = (kind, { id, orderId = id, code }) => ({ id: `${kind}-${id}`, kind, orderId, code });
+
+/** A reissue is an assignment under other words, so dismissing its banner doesn't make it news again. */
+function assignmentNotice(order, reissues) {
+  const isReissue = reissues.some(({ orderId }) => orderId === order.id);
+  return { ...noticeOf('assigned', order), kind: isReissue ? 'reissued' : 'assigned' };
+}
 
 const selectOwnNews = createSelector(
-  [selectAssignedOrders, selectCorrections, selectUnseenCancellations],
-  (assigned, corrected, cancelled) => [
-    ...noticesOf('assigned', assigned),
-    ...noticesOf('corrected', corrected),
-    ...noticesOf('cancelled', cancelled),
+  [selectAssignedOrders, selectReissues, selectCorrections, selectCancellations],
+  (assigned, reissues, corrections, cancelled) => [
+    ...assigned.map((order) => assignmentNotice(order, reissues)),
+    ...corrections.map((correction) => noticeOf('corrected', correction)),
+    ...cancelled.map((order) => noticeOf('cancelled', order)),
   ],
 );
 
 /** Alerts once to each piece of news, whether by socket, poll or refetch, and withdraws it when it ends. */
 function watchOwnNews(store, { alert, withdraw }) {
-  const idsOf = (news) => news.map(({ id }) => id);
-  let known = idsOf(selectOwnNews(store.getState()));
+  let knownIds = selectOwnNews(store.getState()).map(({ id }) => id);
+
   function follow(news) {
-    known.filter((id) => !idsOf(news).includes(id)).forEach((id) => withdraw(id));
-    news.filter(({ id }) => !known.includes(id)).forEach(alert);
-    known = idsOf(news);
+    const ids = news.map(({ id }) => id);
+    for (const id of knownIds) {
+      if (!ids.includes(id)) withdraw(id);
+    }
+    for (const notice of news) {
+      if (!knownIds.includes(notice.id)) alert(notice);
+    }
+    knownIds = ids;
   }
   return stopAll([runWhile(store, selectOwnNews, follow), () => follow([])]);
 }
@@ -45,7 +51,7 @@ function watchOwnNews(store, { alert, withdraw }) {
 function watchFreshOffers(store, { alert, withdraw }, clock) {
   const mayRing = atMostEvery(QUIET_IN_FRONT_MS, clock);
   const mayNotify = atMostEvery(QUIET_OUT_OF_SIGHT_MS, clock);
-  const publishedAt = (offer) => Date.parse(offer.createdAt);
+  const openedAt = (offer) => Date.parse(offer.offerAt);
   let freshAfter = store.serverNow();
   let notifiedId;
 
@@ -56,10 +62,10 @@ function watchFreshOffers(store, { alert, withdraw }, clock) {
 
   function follow({ offers, inFront }) {
     if (inFront || !offers.some(({ id }) => id === notifiedId)) withdrawOffer();
-    const fresh = offers.filter((offer) => publishedAt(offer) > freshAfter);
+    const fresh = offers.filter((offer) => openedAt(offer) > freshAfter);
     // Out of sight the list isn't there to be seen, so an offer in the quiet time waits for a later beat.
     if (fresh.length === 0 || !(inFront || mayNotify())) return;
-    freshAfter = Math.max(...fresh.map(publishedAt));
+    freshAfter = Math.max(...fresh.map(openedAt));
     if (selectAtLimit(store.getState()) || (inFront && !mayRing())) return;
 
     const [{ id: orderId, venue }] = fresh;
@@ -76,7 +82,7 @@ function watchFreshOffers(store, { alert, withdraw }, clock) {
 
 /** A chime in front, and a notification out of sight. */
 export function announceNews(store, { clock, feedback, notifications }) {
-  const voice = {
+  const announcer = {
     withdraw: notifications.withdraw,
     alert(notice) {
       const { device } = store.getState();
@@ -87,11 +93,11 @@ export function announceNews(store, { clock, feedback, notifications }) {
   };
 
   return stopAll([
-    runWhile(store, selectSignedIn, () => watchOwnNews(store, voice)),
+    runWhile(store, selectSignedIn, () => watchOwnNews(store, announcer)),
     runWhile(
       store,
       (state) => state.offers.status !== 'loading',
-      () => watchFreshOffers(store, voice, clock),
+      () => watchFreshOffers(store, announcer, clock),
     ),
   ]);
 }

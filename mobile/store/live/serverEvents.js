@@ -1,19 +1,32 @@
+import pLimit from 'p-limit';
 import { deviceChanged } from '../state/device.js';
 import { selectSignedIn } from '../state/session.js';
 import { loseOrder, receiveOrder } from '../sync/receive.js';
-import { refreshAll } from '../sync/refresh.js';
+import { refreshAll, refreshOffers } from '../sync/refresh.js';
 import { catchUp } from './catchUp.js';
 import { runWhile, stopAll } from './jobs.js';
 
-const applyEvent = (event) => (dispatch) => {
-  if (event.type === 'resync') {
-    dispatch(refreshAll());
-  } else if (event.type === 'withdrawn') {
-    dispatch(loseOrder(event.orderId, event.version, event.reason));
-  } else if (event.order) {
-    dispatch(receiveOrder(event.order));
+/** Returns the function that takes in one socket's events. */
+function createEventHandler(dispatch) {
+  const queue = pLimit(1);
+
+  /** A flood asks again and again. On a slow link, one fetch after the one under way answers them all. */
+  function refetchOffers() {
+    if (queue.pendingCount === 0) queue(() => dispatch(refreshOffers()));
   }
-};
+
+  return (event) => {
+    if (event.type === 'resync' && event.scope === 'available') {
+      refetchOffers();
+    } else if (event.type === 'resync') {
+      dispatch(refreshAll());
+    } else if (event.type === 'withdrawn') {
+      dispatch(loseOrder(event.orderId, event.version, event.reason));
+    } else if (event.order) {
+      dispatch(receiveOrder(event.order));
+    }
+  };
+}
 
 const connect = (store) => (dispatch, getState, runtime) => {
   const socket = runtime.services.connectSocket({
@@ -25,7 +38,7 @@ const connect = (store) => (dispatch, getState, runtime) => {
       dispatch(deviceChanged({ socketUp: true }));
       dispatch(catchUp());
     },
-    onEvent: (event) => dispatch(applyEvent(event)),
+    onEvent: createEventHandler(dispatch),
     // The fetch tells a lost network from an ended session.
     onDown({ sessionEnded }) {
       if (!getState().device.socketUp && !sessionEnded) return;

@@ -1,6 +1,6 @@
 import { tidyRecords } from '../disk/tidy.js';
 import { accountThunk } from '../runtime/accountThunk.js';
-import { correctionDismissed, draftChanged, refusedReportDismissed } from '../state/notices.js';
+import { correctionDismissed, ownershipSeen, refusedReportDismissed } from '../state/notices.js';
 import { cancellationDismissed, returnKey } from '../state/orders.js';
 
 /** Changes the screen at once, and the disk in its turn. If that fails, a restart merely shows the old state. */
@@ -16,14 +16,14 @@ export const dismissCancellation = (key) =>
 
 export const dismissReturn = (orderId) => dismissCancellation(returnKey(orderId));
 
+/** That notice stands for two: the old orders' cancellation, and the new one's assignment. */
+export const dismissReissue = (reissue) => (dispatch) => {
+  dispatch(ownershipSeen(reissue.orderId));
+  return Promise.all(reissue.replacedIds.map((id) => dispatch(dismissCancellation(id))));
+};
+
 export const dismissCorrection = (orderId) =>
   remember(correctionDismissed(orderId), (records) => records.remove('correction', orderId));
 
 export const dismissRefusedReport = (id) =>
   remember(refusedReportDismissed(id), (records) => records.remove('refusedReport', id));
-
-/** Keeps what is typed in a report through a session's end or a restart. Null forgets it. */
-export const keepDraft = (draft) =>
-  remember(draftChanged(draft), (records) =>
-    draft ? records.put('draft', 'report', draft) : records.remove('draft', 'report'),
-  );

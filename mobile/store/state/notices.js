@@ -1,7 +1,12 @@
 import { createSlice, nanoid } from '@reduxjs/toolkit';
+import { orderWent, takingChanged } from './orders.js';
+import { profileChanged } from './session.js';
+
+const TAKE_REFUSALS = ['orderLimit', 'presenceOff', 'notTaken'];
 
 const withId = (notice) => ({ payload: { id: nanoid(), ...notice } });
 
+/** What the courier has been told. noticeSelectors.js says which of it is still true. */
 export const noticesSlice = createSlice({
   name: 'notices',
   initialState: {
@@ -9,30 +14,71 @@ export const noticesSlice = createSlice({
     passing: null,
     // By order, the last word on whose it is: `{id, orderId, code, kind}`.
     ownership: {},
-    // These stay until the courier dismisses them. A correction is `{id, orderId, code, fields}`.
+    // By order that is still to be taken, the pay that it had before dispatch cut it.
+    payBeforeCut: {},
+    // By order, what dispatch has changed: `{id, orderId, code, fields}`.
     corrections: {},
     unreadableEntries: false,
     refusedReports: {},
-    // The report that is being typed: `{orderId, reportId, reason, comment}`.
-    draft: null,
+    // How long the phone went without a position on duty, or null.
+    locationGapMinutes: null,
   },
   reducers: {
-    noticeShown: { prepare: withId, reducer: (state, { payload }) => void (state.passing = payload) },
-    noticeEnded: (state, { payload: id }) => void (state.passing?.id === id && (state.passing = null)),
-    ownershipNoted: {
+    noticeShown: {
       prepare: withId,
-      reducer(state, { payload }) {
-        state.ownership[payload.orderId] = { ...state.ownership[payload.orderId], ...payload };
+      reducer(state, { payload: notice }) {
+        state.passing = notice;
       },
     },
-    ownershipSeen: (state, { payload: orderId }) => void delete state.ownership[orderId],
-    orderCorrected: (state, { payload }) => void (state.corrections[payload.orderId] = payload),
-    correctionDismissed: (state, { payload: orderId }) => void delete state.corrections[orderId],
-    unreadableEntriesNoted: (state, { payload }) => void (state.unreadableEntries = payload),
-    reportRefused: (state, { payload }) => void (state.refusedReports[payload.id] = payload),
-    refusedReportDismissed: (state, { payload: id }) => void delete state.refusedReports[id],
-    draftChanged: (state, { payload }) => void (state.draft = payload),
+    noticeEnded(state, { payload: id }) {
+      if (state.passing?.id === id) state.passing = null;
+    },
+    ownershipNoted: {
+      prepare: withId,
+      reducer(state, { payload: notice }) {
+        state.ownership[notice.orderId] = { ...state.ownership[notice.orderId], ...notice };
+      },
+    },
+    ownershipSeen(state, { payload: orderId }) {
+      delete state.ownership[orderId];
+    },
+    payWasCut(state, { payload: { orderId, payout } }) {
+      state.payBeforeCut[orderId] = Math.max(Number(payout), state.payBeforeCut[orderId] ?? 0);
+    },
+    orderCorrected(state, { payload: correction }) {
+      state.corrections[correction.orderId] = correction;
+    },
+    correctionDismissed(state, { payload: orderId }) {
+      delete state.corrections[orderId];
+    },
+    unreadableEntriesNoted(state, { payload }) {
+      state.unreadableEntries = payload;
+    },
+    reportRefused(state, { payload: report }) {
+      state.refusedReports[report.id] = report;
+    },
+    refusedReportDismissed(state, { payload: id }) {
+      delete state.refusedReports[id];
+    },
+    locationGapNoted(state, { payload: minutes }) {
+      state.locationGapMinutes = minutes;
+    },
   },
+  extraReducers: (builder) =>
+    builder
+      .addCase(orderWent, (state, { payload: { orderId } }) => {
+        delete state.payBeforeCut[orderId];
+      })
+      .addCase(takingChanged, (state, { payload: { phase } }) => {
+        if (phase === 'sending' && TAKE_REFUSALS.includes(state.passing?.kind)) state.passing = null;
+      })
+      .addCase(profileChanged, (state, { payload: { presence } }) => {
+        if (!presence) return;
+        if (state.passing?.kind === 'presenceOff') state.passing = null;
+        for (const { orderId, kind } of Object.values(state.ownership)) {
+          if (kind === 'presenceOff') delete state.ownership[orderId];
+        }
+      }),
 });
 
 export const {
@@ -40,10 +86,11 @@ export const {
   noticeEnded,
   ownershipNoted,
   ownershipSeen,
+  payWasCut,
   orderCorrected,
   correctionDismissed,
   unreadableEntriesNoted,
   reportRefused,
   refusedReportDismissed,
-  draftChanged,
+  locationGapNoted,
 } = noticesSlice.actions;

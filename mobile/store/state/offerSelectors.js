@@ -3,7 +3,7 @@ import { selectPosition } from './device.js';
 import { listSelector } from './listSelector.js';
 import { selectChoices } from './offers.js';
 
-const selectVenueTypes = (state) => selectChoices(state).venueTypes;
+export const selectVenueTypes = (state) => selectChoices(state).venueTypes;
 const selectSetAsideIds = (state) => selectChoices(state).setAside;
 
 export const selectKnownOffers = listSelector([(state) => state.orders.byId], (byId) =>
@@ -33,7 +33,8 @@ export const selectSetAsideOffers = listSelector([selectKnownOffers, selectSetAs
 /** Offers beyond the listed ones can move up, and a flood of new ones is cut back to the nearest. */
 export function selectNeedsRefill(state) {
   const wanted = selectWantedOffers(state).length;
-  const flooded = Math.max(wanted, selectKnownOffers(state).length - wanted) > 2 * MAX_OFFERS_LISTED;
+  const hidden = selectKnownOffers(state).length - wanted;
+  const flooded = Math.max(wanted, hidden) > 2 * MAX_OFFERS_LISTED;
   return flooded || (state.offers.cutShort && wanted < MAX_OFFERS_LISTED);
 }
 

@@ -1,4 +1,4 @@
-import { MAX_OFFERS_LISTED, VENUE_TYPES } from '@courier-delivery/rules';
+import { DEFAULT_OFFER_SORT, MAX_OFFERS_LISTED, VENUE_TYPES } from '@courier-delivery/rules';
 import { createSlice } from '@reduxjs/toolkit';
 import { deviceChanged } from './device.js';
 import { offersListed } from './orders.js';
@@ -14,19 +14,24 @@ export const offersSlice = createSlice({
     cutShort: false,
     // The venue types that the last list was asked for.
     listedTypes: VENUE_TYPES,
-    choices: { sort: 'nearest', venueTypes: VENUE_TYPES, setAside: [] },
+    // The sort is null until the courier chooses one, so that the default is never stored as their choice.
+    choices: { sort: null, venueTypes: VENUE_TYPES, setAside: [] },
   },
   reducers: {
-    offersFailed: (state, { payload: why }) => void (state.status = why),
-    choicesChanged: (state, { payload }) => void Object.assign(state.choices, payload),
+    offersFailed(state, { payload: why }) {
+      state.status = why;
+    },
+    choicesChanged(state, { payload }) {
+      Object.assign(state.choices, payload);
+    },
   },
   extraReducers: (builder) =>
     builder
       .addCase(offersListed, (state, { payload: { offers, venueTypes } }) => {
+        const wanted = offers.filter(({ venue }) => venueTypes.includes(venue.type));
         state.status = 'ready';
         state.listedTypes = venueTypes;
-        state.cutShort =
-          offers.filter(({ venue }) => venueTypes.includes(venue.type)).length >= MAX_OFFERS_LISTED;
+        state.cutShort = wanted.length >= MAX_OFFERS_LISTED;
       })
       .addCase(deviceChanged, (state, { payload }) => {
         if (payload.offline) state.status = 'offline';
@@ -38,4 +43,5 @@ export const offersSlice = createSlice({
 
 export const { offersFailed, choicesChanged } = offersSlice.actions;
 export const selectChoices = (state) => state.offers.choices;
+export const selectSort = (state) => selectChoices(state).sort ?? DEFAULT_OFFER_SORT;
 export const selectOffersOutdated = ({ offers }) => ['offline', 'failed'].includes(offers.status);

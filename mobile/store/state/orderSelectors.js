@@ -19,7 +19,7 @@ export const selectOwnCopies = listSelector([(state) => state.orders.byId], (byI
   Object.values(byId).filter((order) => order.status !== 'available'),
 );
 
-const selectOwnOrders = listSelector([selectOwnCopies, (state) => state.outbox], (copies, outbox) =>
+export const selectOwnOrders = listSelector([selectOwnCopies, (state) => state.outbox], (copies, outbox) =>
   copies.map((order) => shown(order, selectEntries({ outbox }, order.id))),
 );
 
@@ -31,9 +31,16 @@ export const selectAssignedOrders = listSelector([selectOwnOrders], (orders) =>
   orders.filter((order) => order.status === 'assigned'),
 );
 
+const selectDismissed = (state) => state.orders.dismissed;
+
+const selectCancelledOrders = listSelector([selectOwnOrders], (orders) =>
+  orders.filter((order) => order.status === 'cancelled'),
+);
+
+/** Whoever has returned an order's goods has seen that it is cancelled. */
 export const selectUnseenCancellations = listSelector(
-  [selectOwnOrders, (state) => state.orders.dismissed],
-  (orders, dismissed) => orders.filter((order) => order.status === 'cancelled' && !dismissed[order.id]),
+  [selectCancelledOrders, selectDismissed],
+  (orders, dismissed) => orders.filter(({ id }) => !dismissed[id] && !dismissed[returnKey(id)]),
 );
 
 /** Where a cancelled order's goods are, as far as the courier has said. */
@@ -43,17 +50,22 @@ export function goodsOf({ tapped }) {
   return tapped.includes('at_venue') ? 'atCounter' : null;
 }
 
-/** The cancelled orders whose goods have to go back to the venue. */
-export const selectReturns = listSelector(
-  [selectOwnOrders, (state) => state.orders.dismissed],
-  (orders, dismissed) =>
-    orders.filter(
-      (order) =>
-        order.status === 'cancelled' && goodsOf(order) === 'inHand' && !dismissed[returnKey(order.id)],
-    ),
+/** By its code, since the phone may have missed the orders in between when one is reissued more than once. */
+export const isReissueOf = (order, cancelled) =>
+  Boolean(order.replaces) && order.code === cancelled.code && order.status !== 'cancelled';
+
+export const inheritsGoods = (order, cancelled) =>
+  isReissueOf(order, cancelled) && order.venue.id === cancelled.venue.id;
+
+/** The cancelled orders whose goods the courier still has. */
+export const selectGoodsInHand = listSelector([selectCancelledOrders, selectDismissed], (orders, dismissed) =>
+  orders.filter((order) => goodsOf(order) === 'inHand' && !dismissed[returnKey(order.id)]),
 );
 
-export const selectCorrections = listSelector([(state) => state.notices.corrections], Object.values);
+/** The cancelled orders whose goods have to go back to the venue, since no reissue needs them. */
+export const selectReturns = listSelector([selectGoodsInHand, selectOwnOrders], (withGoods, orders) =>
+  withGoods.filter((cancelled) => !orders.some((order) => inheritsGoods(order, cancelled))),
+);
 
 /** What has to be on disk before a copy of the order is. */
 export const selectCompanions = (state, orderId) => ({

@@ -1,7 +1,16 @@
+import { isTakeable } from '@courier-delivery/rules';
 import { tidyRecords } from '../disk/tidy.js';
 import { accountThunk } from '../runtime/accountThunk.js';
-import { orderCorrected, ownershipNoted, ownershipSeen } from '../state/notices.js';
 import {
+  correctionDismissed,
+  orderCorrected,
+  ownershipNoted,
+  ownershipSeen,
+  payWasCut,
+} from '../state/notices.js';
+import { selectSupersededKeys } from '../state/noticeSelectors.js';
+import {
+  cancellationDismissed,
   goneReasonOf,
   isNews,
   orderReceived,
@@ -23,21 +32,55 @@ export const loseOrder = (orderId, version, cause) =>
     dispatch(orderWent({ orderId, version, reason, at: services.clock.monotonic() }));
     if (status === 'available' || getState().orders.byId[orderId]) return;
     dispatch(ownershipNoted({ orderId, code, kind: reason }));
+    dispatch(correctionDismissed(orderId));
     await dispatch(tidyRecords());
   });
 
-async function keepOwnCopy({ account, dispatch, getState, services }, copy) {
+/** Notes a cut in the pay of an order that is still to be taken. Call it before the copy is taken in. */
+export const notePayCut = (copy) => (dispatch, getState) => {
+  const { orders } = getState();
+  const known = orders.byId[copy.id];
+  if (!known || !isTakeable(copy.status) || !isNews(orders, copy)) return;
+  if (Number(copy.payout) < Number(known.payout)) {
+    dispatch(payWasCut({ orderId: copy.id, payout: known.payout }));
+  }
+};
+
+/** Stored, so that later news of a replaced order, such as its settled pay, brings no notice back. */
+async function dismissSuperseded({ account, clock, dispatch, getState, services }) {
+  for (const key of selectSupersededKeys(getState())) {
+    dispatch(cancellationDismissed(key));
+    await account.records.put('dismissed', key, clock.now()).catch(services.crashReports.record);
+  }
+}
+
+async function keepOwnCopy(scope, copy) {
+  const { account, dispatch, getState, services } = scope;
   const known = getState().orders.byId[copy.id];
   const order = withKnownFigures(copy, known);
   const { entries, correction: standing } = selectCompanions(getState(), order.id);
   const correction = known && correctionBetween(known, order, standing);
-  const companions = { entries, correction: correction ?? standing };
-  await storeOrder(account.records, order, companions).catch(services.crashReports.record);
+  const storedFirst = { entries, correction: correction ?? standing };
+  await storeOrder(account.records, order, storedFirst).catch(services.crashReports.record);
+
   dispatch(orderReceived(order));
   if (correction) dispatch(orderCorrected(correction));
-  if (order.status !== 'assigned') dispatch(ownershipSeen(order.id));
-  else if (known?.status !== 'assigned')
+  if (order.status !== 'assigned') {
+    dispatch(ownershipSeen(order.id));
+  } else if (known?.status !== 'assigned') {
     dispatch(ownershipNoted({ orderId: order.id, code: order.code, kind: 'assigned' }));
+  }
+  await dismissSuperseded(scope);
+}
+
+function receiveOffer({ dispatch, getState }, offer) {
+  if (!selectPresenceOn(getState())) return;
+  dispatch(orderReceived(offer));
+  // An offer that has opened again is no longer "no longer available".
+  const { orders, notices } = getState();
+  if (orders.byId[offer.id]?.status === 'available' && notices.ownership[offer.id]?.kind === 'unavailable') {
+    dispatch(ownershipSeen(offer.id));
+  }
 }
 
 /** Takes in a copy from any source. The courier's own orders go to disk first; offers never do. */
@@ -45,8 +88,9 @@ export const receiveOrder = (order) =>
   accountThunk(async (scope) => {
     const { account, dispatch, getState, inTurn } = scope;
     const isNew = () => isNews(getState().orders, order);
+    dispatch(notePayCut(order));
     if (order.status === 'available') {
-      if (selectPresenceOn(getState())) dispatch(orderReceived(order));
+      receiveOffer(scope, order);
     } else if (order.courierId !== account.courierId) {
       await dispatch(loseOrder(order.id, order.version, order.status));
     } else if (isNew()) {
@@ -62,9 +106,9 @@ export const receiveOrder = (order) =>
 export const rewindOrder = (order) =>
   accountThunk(({ account, dispatch, getState, inTurn, services }) =>
     inTurn(async () => {
-      const companions = selectCompanions(getState(), order.id);
+      const storedFirst = selectCompanions(getState(), order.id);
       await removeOrder(account.records, order.id)
-        .then(() => storeOrder(account.records, order, companions))
+        .then(() => storeOrder(account.records, order, storedFirst))
         .catch(services.crashReports.record);
       dispatch(orderRewound(order));
     }),

@@ -1,4 +1,5 @@
 import { isOver, VENUE_TYPES } from '@courier-delivery/rules';
+import { backoffMs } from '../../utils/backoff.js';
 import { recentCoordinates } from '../device/position.js';
 import { accountThunk } from '../runtime/accountThunk.js';
 import { selectPosition } from '../state/device.js';
@@ -8,32 +9,55 @@ import { offersListed, syncStatusChanged } from '../state/orders.js';
 import { selectOwnCopies } from '../state/orderSelectors.js';
 import { selectPresenceOn } from '../state/session.js';
 import { refreshProfile } from './profile.js';
-import { loseOrder, receiveOrder } from './receive.js';
+import { loseOrder, notePayCut, receiveOrder } from './receive.js';
+
+const BUSY_RETRIES = 2;
+/** The server asks for two seconds. */
+const BUSY_WAIT_MS = 2000;
+const NO_OFFERS = { kind: 'ok', data: [] };
+
+/** The server makes only so many lists at once. Being turned away says nothing against the list on show. */
+async function callForList({ call, services }, paramsNow) {
+  for (let attempt = 0; ; attempt += 1) {
+    const reply = await call({ url: '/orders', params: paramsNow() });
+    if (reply.code !== 'rate_limited' || attempt === BUSY_RETRIES) return reply;
+    await services.clock.sleep(BUSY_WAIT_MS + backoffMs(attempt));
+  }
+}
+
+function listOffers(scope, venueTypes) {
+  if (venueTypes.length === 0) return NO_OFFERS;
+  return callForList(scope, () => ({
+    scope: 'available',
+    venueTypes: venueTypes.join(),
+    ...scope.dispatch(recentCoordinates()),
+  }));
+}
 
 export const refreshOffers = () =>
-  accountThunk(async ({ account, call, dispatch, getState }) => {
+  accountThunk(async (scope) => {
+    const { account, dispatch, getState } = scope;
     if (!selectPosition(getState()) || !selectPresenceOn(getState())) return;
 
     const stillCounts = account.raceForOffers();
     const knownBefore = selectKnownOffers(getState()).map((offer) => offer.id);
     const { venueTypes, setAside } = selectChoices(getState());
     const hiddenTypes = VENUE_TYPES.filter((type) => !venueTypes.includes(type));
-    const list = async (types) =>
-      types.length === 0
-        ? { kind: 'ok', data: [] }
-        : call({
-            url: '/orders',
-            params: { scope: 'available', venueTypes: types.join(), ...dispatch(recentCoordinates()) },
-          });
 
-    const wanted = await list(venueTypes);
+    const wanted = await listOffers(scope, venueTypes);
     // What the filter hides matters only to explain an empty list, and for offers that were set aside.
     const needsHidden = wanted.kind === 'ok' && (wanted.data.length === 0 || setAside.length > 0);
-    const hidden = await list(needsHidden ? hiddenTypes : []);
+    const hidden = needsHidden ? await listOffers(scope, hiddenTypes) : NO_OFFERS;
     if (!selectPresenceOn(getState()) || !stillCounts()) return;
+
     const failure = [wanted, hidden].find(({ kind }) => kind !== 'ok');
-    if (failure) dispatch(offersFailed(failure.kind === 'unreachable' ? 'offline' : 'failed'));
-    else dispatch(offersListed({ offers: [...wanted.data, ...hidden.data], knownBefore, venueTypes }));
+    if (failure) {
+      dispatch(offersFailed(failure.kind === 'unreachable' ? 'offline' : 'failed'));
+      return;
+    }
+    const offers = [...wanted.data, ...hidden.data];
+    for (const offer of offers) dispatch(notePayCut(offer));
+    dispatch(offersListed({ offers, knownBefore, venueTypes }));
   });
 
 /** Asks what became of one order. Resolves to whether the server answered. */
@@ -49,8 +73,9 @@ export const lookUpOrder = (orderId) =>
 
 /** Resolves to whether the server answered everything. A held order that isn't listed is looked up. */
 export const refreshOwnOrders = () =>
-  accountThunk(async ({ call, dispatch, getState }) => {
-    const reply = await call({ url: '/orders', params: { scope: 'assigned' } });
+  accountThunk(async (scope) => {
+    const { dispatch, getState } = scope;
+    const reply = await callForList(scope, () => ({ scope: 'assigned' }));
     if (reply.kind !== 'ok') return false;
     await Promise.all(reply.data.map((order) => dispatch(receiveOrder(order))));
 
