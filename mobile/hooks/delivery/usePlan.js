@@ -1,9 +1,9 @@
-import { isHeldUp, planTrip } from '@courier-delivery/rules';
-import { lruMemoize } from '@reduxjs/toolkit';
+import { isHeldUp, visitsOf } from '@courier-delivery/rules';
 import { useDeferredValue } from 'react';
 import { useSelector } from 'react-redux';
 import { selectPosition } from '../../store/state/device';
 import { selectActiveOrders } from '../../store/state/orderSelectors';
+import { planOf, selectNextOrderId, selectPace, selectTrip } from '../../store/state/trip';
 import { useCoarseNow } from '../common/useServerTime';
 
 /** `[held, from, now, pace]`: all that the estimator needs besides an offer. */
@@ -11,17 +11,22 @@ export const useTripSoFar = () => [
   useSelector(selectActiveOrders),
   useSelector(selectPosition),
   useCoarseNow(),
-  useSelector((state) => state.session.service?.pace),
+  useSelector(selectPace),
 ];
 
-// Several screens and cards ask at once.
-const stopsAhead = lruMemoize((orders, from, now, pace) => planTrip({ orders, from, now, pace }).stops);
+/** The order whose stop is next, or null. */
+export const useNextOrderId = () => useSelector(selectNextOrderId);
 
-/** The trip's remaining stops, in the planned sequence. A tap's new stage is drawn before they change. */
-export function useStopsAhead() {
-  const [orders, ...rest] = useTripSoFar();
-  return stopsAhead(useDeferredValue(orders), ...rest);
+/** The trip from the next stop on. A tap's new stage is drawn before it changes. */
+export function usePlan() {
+  const trip = useDeferredValue(useSelector(selectTrip));
+  return planOf(trip, useCoarseNow());
 }
+
+/** The trip's numbered stops. */
+export const useVisits = () => visitsOf(usePlan());
+
+export const useStopsAhead = () => usePlan().stops;
 
 /** The active orders, by when their next stop comes. */
 export const useOrdersInSequence = () => [...new Set(useStopsAhead().map((stop) => stop.order))];

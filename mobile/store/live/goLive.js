@@ -1,28 +1,34 @@
 import { restoreSession } from '../session/signIn.js';
 import { announceNews, followTaps } from './announcements.js';
-import { followDevice, retryWhatFailed } from './catchUp.js';
+import { followDevice } from './device.js';
 import { followDuty } from './duty.js';
 import { stopAll } from './jobs.js';
+import { keepOffersCurrent } from './offers.js';
 import { keepUpOutOfSight } from './outOfSight.js';
 import { followPermissions } from './permissions.js';
-import { followPosition } from './position.js';
+import { followPosition, reportNewStops } from './position.js';
 import { receivePushes } from './push.js';
+import { retryWhatFailed } from './retries.js';
 import { followServerEvents } from './serverEvents.js';
+import { refreshOnNewStops } from './stopsInHand.js';
 
-const JOBS = [
+const JOBS_WITH_SCREENS = [
   followDevice,
+  refreshOnNewStops,
   followServerEvents,
   retryWhatFailed,
   followPermissions,
   followPosition,
+  keepOffersCurrent,
   followTaps,
   receivePushes,
 ];
+const JOBS_WITHOUT_SCREENS = [followDuty, keepUpOutOfSight, reportNewStops, announceNews];
 
 /** Starts everything that runs by itself while the screens are mounted. Returns the function that stops it. */
 export const goLive = (store) => (dispatch, _getState, runtime) => {
   dispatch(restoreSession());
-  return stopAll(JOBS.map((job) => job(store, runtime.services)));
+  return stopAll(JOBS_WITH_SCREENS.map((job) => job(store, runtime.services)));
 };
 
 /**
@@ -30,4 +36,4 @@ export const goLive = (store) => (dispatch, _getState, runtime) => {
  * away, and may be all that the system starts. Returns the function that stops it.
  */
 export const standBy = (store) => (_dispatch, _getState, runtime) =>
-  stopAll([followDuty, keepUpOutOfSight, announceNews].map((job) => job(store, runtime.services)));
+  stopAll(JOBS_WITHOUT_SCREENS.map((job) => job(store, runtime.services)));

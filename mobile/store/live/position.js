@@ -1,31 +1,34 @@
-import { isActive, metersBetween } from '@courier-delivery/rules';
-import { recentFix, takeFix } from '../device/position.js';
+import { WAITS } from '../../constants/waits.js';
+import { recentCoordinates, recentFix, takeFix } from '../device/position.js';
 import { accountThunk } from '../runtime/accountThunk.js';
-import { deviceChanged, selectMayLocate, selectPosition } from '../state/device.js';
-import { selectNeedsRefill } from '../state/offerSelectors.js';
+import { deviceChanged, selectMayLocate } from '../state/device.js';
 import { selectDelivering, selectOnDuty } from '../state/orderSelectors.js';
-import { selectPresenceOn } from '../state/session.js';
-import { refreshOffers } from '../sync/refresh.js';
+import { selectSignedIn } from '../state/session.js';
+import { nextStopReported, selectAwaitsStep, selectNextOrderId, selectOwesReport } from '../state/trip.js';
 import { every, runWhile, stopAll } from './jobs.js';
 
-const REPORT_MS = 15_000;
-const REFETCH_AFTER_METERS = 100;
-const REFILL_MS = 2000;
+const isDeliveringInFront = (state) => state.device.inFront && selectDelivering(state);
 
-const isDelivering = (state) => state.device.inFront && selectDelivering(state);
-// On the screens of an order in hand no offer shows, so the list can wait until the courier leaves them.
-const isChoosing = (state) =>
-  state.device.inFront &&
-  selectPresenceOn(state) &&
-  !isActive(state.orders.byId[state.device.shownOrderId]?.status);
-
+/** Tells the server where the courier is and where they are going, as far as either can be said. */
 export const reportPosition = () =>
-  accountThunk(async ({ call, dispatch }) => {
-    const fix = dispatch(recentFix());
-    if (!fix) return;
-    const data = { lat: fix.lat, lon: fix.lon, accuracy: fix.accuracy, at: new Date(fix.at).toISOString() };
-    await call({ method: 'post', url: '/me/position', data });
+  accountThunk(async ({ call, clock, dispatch, getState }) => {
+    if (!dispatch(recentFix()) && !selectOwesReport(getState())) return;
+    const mayNameStop = selectDelivering(getState()) && !selectAwaitsStep(getState());
+    const nextOrderId = mayNameStop ? selectNextOrderId(getState()) : undefined;
+    const data = { ...dispatch(recentCoordinates()), at: new Date(clock.now()).toISOString(), nextOrderId };
+
+    const reply = await call({ method: 'post', url: '/me/position', data });
+    if (mayNameStop && reply.kind === 'ok') dispatch(nextStopReported(nextOrderId));
   });
+
+/** Reports a new next stop at once. One that fails goes again when the link is back, or with the next position. */
+export function reportNewStops(store) {
+  const selectUnreported = (state) =>
+    selectSignedIn(state) && selectOwesReport(state) && [selectNextOrderId(state), state.device.offline];
+  return runWhile(store, selectUnreported, () => {
+    store.dispatch(reportPosition());
+  });
+}
 
 function watchLocation(store, location) {
   // Android's offer to switch location on pauses the app, and so restarts the watch. Once is enough.
@@ -45,26 +48,8 @@ function watchLocation(store, location) {
   );
 }
 
-function refetchOffersOnMoving(store) {
-  let fetchedAt;
-  return runWhile(store, selectPosition, (position) => {
-    if (fetchedAt && metersBetween(fetchedAt, position) < REFETCH_AFTER_METERS) return;
-    fetchedAt = position;
-    store.dispatch(refreshOffers());
-  });
-}
-
 /** The position in front. For the rest of the duty, see outOfSight.js. */
 export function followPosition(store, { location }) {
-  const { dispatch } = store;
-  return stopAll([
-    watchLocation(store, location),
-    runWhile(store, isDelivering, () => every(REPORT_MS, () => dispatch(reportPosition()))),
-    runWhile(store, isChoosing, () => refetchOffersOnMoving(store)),
-    runWhile(
-      store,
-      (state) => isChoosing(state) && !state.device.offline && selectNeedsRefill(state),
-      () => every(REFILL_MS, () => dispatch(refreshOffers())),
-    ),
-  ]);
+  const keepReporting = () => every(WAITS.positionReportMs, () => store.dispatch(reportPosition()));
+  return stopAll([watchLocation(store, location), runWhile(store, isDeliveringInFront, keepReporting)]);
 }

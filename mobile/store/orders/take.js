@@ -1,15 +1,19 @@
 import { isActive } from '@courier-delivery/rules';
+import { WAITS } from '../../constants/waits.js';
 import { backoffMs } from '../../utils/backoff.js';
+import { nextOrderIdAfterTake } from '../device/course.js';
 import { recentCoordinates } from '../device/position.js';
 import { accountThunk } from '../runtime/accountThunk.js';
 import { noticeShown, ownershipNoted } from '../state/notices.js';
 import { takingChanged } from '../state/orders.js';
+import { nextStopReported, selectAwaitsStep } from '../state/trip.js';
 import { refreshProfile } from '../sync/profile.js';
 import { loseOrder, receiveOrder } from '../sync/receive.js';
 import { lookUpOrder, refreshOwnOrders } from '../sync/refresh.js';
 
-const REPEAT_FOR_MS = 30_000;
 const ATTEMPT_TIMEOUT_MS = 5000;
+/** After these refusals, the order's new state tells the courier why. */
+const SELF_EXPLAINING = ['already_taken', 'cancelled', 'not_found', 'pay_cut'];
 
 const explainRefusal = (orderId, { code, order }) =>
   accountThunk(async ({ dispatch, getState }) => {
@@ -20,43 +24,65 @@ const explainRefusal = (orderId, { code, order }) =>
     } else if (code === 'presence_off') {
       dispatch(noticeShown({ kind: 'presenceOff' }));
       await dispatch(refreshProfile());
-    } else if (!['already_taken', 'cancelled', 'not_found'].includes(code)) {
+    } else if (!SELF_EXPLAINING.includes(code)) {
       dispatch(noticeShown({ kind: 'notTaken' }));
     } else if (!order) {
       await dispatch(loseOrder(orderId, getState().orders.byId[orderId]?.version ?? -1, code));
     }
   });
 
+const isHeld = (state, orderId) => isActive(state.orders.byId[orderId]?.status);
+
+/** `payout` is the pay that the courier saw. Resolves to whether the server said yes or no. */
+const askForOrder = (orderId, payout) =>
+  accountThunk(async ({ call, dispatch, getState }) => {
+    const nextOrderId = selectAwaitsStep(getState()) ? undefined : dispatch(nextOrderIdAfterTake(orderId));
+    const reply = await call({
+      method: 'post',
+      url: `/orders/${orderId}/take`,
+      data: { ...dispatch(recentCoordinates()), nextOrderId, payout },
+      timeout: ATTEMPT_TIMEOUT_MS,
+    });
+    if (reply.kind === 'refused') {
+      await dispatch(explainRefusal(orderId, reply));
+      return true;
+    }
+    if (reply.kind !== 'ok') return false;
+    await dispatch(receiveOrder(reply.data));
+    if (nextOrderId !== undefined) dispatch(nextStopReported(nextOrderId));
+    return true;
+  });
+
+/** Only reads what became of a take. Resolves to whether the server answered. */
+const checkOutcome = (orderId) =>
+  accountThunk(async ({ dispatch, getState }) => {
+    if (!(await dispatch(lookUpOrder(orderId)))) return false;
+    const isStillOpen = getState().orders.byId[orderId] && !isHeld(getState(), orderId);
+    if (isStillOpen) dispatch(noticeShown({ kind: 'notTaken' }));
+    return true;
+  });
+
 /** Never queued and never stored: an order must not be taken long after the tap, or by a restart. */
 export const takeOrder = (orderId) =>
-  accountThunk(async ({ call, clock, dispatch, getState, services }) => {
+  accountThunk(async ({ clock, dispatch, getState, services }) => {
     if (getState().orders.taking[orderId]) return;
     const setPhase = (phase) => dispatch(takingChanged({ orderId, phase }));
-    const isMine = () => isActive(getState().orders.byId[orderId]?.status);
     // The server's clock, unlike the monotonic one, also runs while the phone sleeps.
-    const repeatUntil = clock.now() + REPEAT_FOR_MS;
-    const { code } = getState().orders.byId[orderId] ?? {};
+    const repeatUntil = clock.now() + WAITS.takeRepeatMs;
+    const { code, payout } = getState().orders.byId[orderId] ?? {};
     setPhase('sending');
 
-    for (let attempt = 0; !isMine(); attempt += 1) {
-      if (clock.now() < repeatUntil) {
-        const [url, data] = [`/orders/${orderId}/take`, dispatch(recentCoordinates())];
-        const reply = await call({ method: 'post', url, data, timeout: ATTEMPT_TIMEOUT_MS });
-        if (reply.kind === 'ok' || reply.kind === 'refused') {
-          await dispatch(reply.kind === 'ok' ? receiveOrder(reply.data) : explainRefusal(orderId, reply));
-          break;
-        }
-      } else if (await dispatch(lookUpOrder(orderId))) {
-        if (getState().orders.byId[orderId] && !isMine()) dispatch(noticeShown({ kind: 'notTaken' }));
-        break;
-      }
+    for (let attempt = 0; !isHeld(getState(), orderId); attempt += 1) {
+      const mayAsk = clock.now() < repeatUntil;
+      const isSettled = await dispatch(mayAsk ? askForOrder(orderId, payout) : checkOutcome(orderId));
+      if (isSettled) break;
       setPhase('checking');
       await services.clock.sleep(backoffMs(attempt));
     }
 
     setPhase(null);
     const gone = getState().orders.gone[orderId];
-    if (isMine()) services.feedback.confirm();
+    if (isHeld(getState(), orderId)) services.feedback.confirm();
     // The courier may have left the order's screen by now.
     else if (gone) dispatch(ownershipNoted({ orderId, code, kind: gone.reason }));
   });

@@ -4,6 +4,7 @@ import { tidyRecords } from '../disk/tidy.js';
 import { accountThunk } from '../runtime/accountThunk.js';
 import { noticeShown, reportRefused } from '../state/notices.js';
 import { entriesQueued, selectEntries, sendingStalled } from '../state/outbox.js';
+import { nextStopReported } from '../state/trip.js';
 import { receiveOrder, rewindOrder } from '../sync/receive.js';
 import { lookUpOrder } from '../sync/refresh.js';
 import { requestFor } from './entries.js';
@@ -55,6 +56,7 @@ export const sendEntry = (entry) =>
     if (!isWaiting()) return true;
 
     if (reply.kind === 'refused') dispatch(showRefusal(entry, reply));
+    if (entry.nextOrderId !== undefined && reply.kind === 'ok') dispatch(nextStopReported(entry.nextOrderId));
     account.attempts.delete(entry.id);
     endEntries(scope, [entry]);
     dispatch(tidyRecords());

@@ -1,11 +1,6 @@
-import {
-  canChangeReports,
-  hasReached,
-  isCoarse,
-  metersBetween,
-  nextStatus,
-  remainingStops,
-} from '@courier-delivery/rules';
+import { canChangeReports, hasReached, isAtStop, nextStatus, shareNextStop } from '@courier-delivery/rules';
+import { WAITS } from '../../constants/waits.js';
+import { nextOrderIdAfterSteps } from '../device/course.js';
 import { recentCoordinates, recentFix } from '../device/position.js';
 import { isSaved } from '../disk/tidy.js';
 import { accountThunk } from '../runtime/accountThunk.js';
@@ -16,13 +11,12 @@ import {
   selectGate,
   selectOrder,
 } from '../state/orderSelectors.js';
-import { entriesQueued, selectEntries, UNDO_MS } from '../state/outbox.js';
+import { entriesQueued, selectEntries } from '../state/outbox.js';
+import { selectCourse, selectNextOrderId } from '../state/trip.js';
 import { storeOrder } from '../storage/orderCopies.js';
 import { replayOutbox } from './replay.js';
+import { metersAstray } from './slips.js';
 import { releaseSteps } from './undo.js';
-
-const FAR_METERS = 250;
-const FRESH_FIX_MS = 15_000;
 
 /** The tap's time, kept in its place among the order's other changes even if the clock has jumped. */
 function timeOf(change, now, state) {
@@ -42,6 +36,14 @@ async function writeEntry({ records, courierId }, state, entry) {
   await records.put('entry', entry.id, entry);
 }
 
+/** A step tells the server which stop comes after it. */
+function withNextStop(entries, { dispatch, getState }) {
+  if (entries[0]?.kind !== 'step') return entries;
+  const nextOrderId = dispatch(nextOrderIdAfterSteps(entries));
+  const movesNextStop = nextOrderId !== selectNextOrderId(getState());
+  return entries.map((step) => ({ ...step, nextOrderId, movesNextStop }));
+}
+
 /**
  * Queues the changes that `describe(state, newId)` lists. They are on disk before the screen advances.
  * Resolves to whether any was queued.
@@ -53,13 +55,19 @@ const queue = (describe) =>
     const changes = () => describe(getState(), services.newId);
     const written = [];
 
+    const toEntry = (change) => ({
+      ...change,
+      id: services.newId(),
+      seq: account.nextSeq(),
+      at: new Date(timeOf(change, now, getState())).toISOString(),
+      pendingSync: true,
+    });
+
     async function write() {
       // An order's next step makes the one before it due.
-      const stepped = changes().flatMap(({ kind, orderId }) => (kind === 'step' ? orderId : []));
-      await releaseSteps(scope, ({ orderId }) => stepped.includes(orderId));
-      for (const change of changes()) {
-        const at = new Date(timeOf(change, now, getState())).toISOString();
-        const entry = { ...change, id: services.newId(), seq: account.nextSeq(), at, pendingSync: true };
+      const steps = changes().filter(({ kind }) => kind === 'step');
+      await releaseSteps(scope, (waiting) => steps.some((step) => step.orderId === waiting.orderId));
+      for (const entry of withNextStop(changes().map(toEntry), scope)) {
         await writeEntry(account, getState(), entry);
         written.push(entry);
       }
@@ -74,55 +82,55 @@ const queue = (describe) =>
     return written.length > 0;
   });
 
-/** How far a fix puts the courier from the order's stop, if that is far and the fix can be trusted. */
-function strayMeters(order, fix, now) {
-  if (!fix || fix.placed || now - fix.at >= FRESH_FIX_MS || isCoarse(fix.accuracy ?? Infinity))
-    return undefined;
-  const meters = metersBetween(fix, remainingStops(order)[0].point);
-  return meters > FAR_METERS ? Math.round(meters) : undefined;
-}
-
-/** One arrival serves every order that is held for the venue. */
+/** One arrival serves every order that is on its way to that counter or door. */
 function stepsFor(state, order, status) {
-  if (status === 'at_venue') {
+  if (isAtStop(status)) {
     const sharing = selectActiveOrders(state).filter(
-      (other) => other.status === 'accepted' && other.venue.id === order.venue.id && other.id !== order.id,
+      (other) => other.id !== order.id && other.status === order.status && shareNextStop(other, order),
     );
     return [order, ...sharing].map(({ id }) => ({ orderId: id }));
   }
-  if (status !== 'picked_up') return [{ orderId: order.id }];
-  const { open, complete } = selectGate(state, order.id);
-  return open
-    ? [{ orderId: order.id, pickupCheck: selectCheck(state, order.id), reliesOnReport: !complete }]
-    : [];
+  if (status === 'picked_up') {
+    const { open, complete } = selectGate(state, order.id);
+    if (!open) return [];
+    return [{ orderId: order.id, pickupCheck: selectCheck(state, order.id), reliesOnReport: !complete }];
+  }
+  return [{ orderId: order.id }];
 }
 
 /** `status` is the step that the button showed, so a second tap on that button does nothing. */
-export const confirmStep =
-  (orderId, status) =>
-  async (dispatch, _getState, { clock, services }) => {
-    const [now, fix, coordinates] = [clock.now(), dispatch(recentFix()), dispatch(recentCoordinates())];
-    const queued = await dispatch(
-      queue((state) => {
-        const order = selectOrder(state, orderId);
-        if (nextStatus(order?.status) !== status) return [];
-        // A step that is redone was made at the stop, wherever the courier is now.
-        const farMeters = order.missesStep ? undefined : strayMeters(order, fix, now);
-        const mayBeSlip = farMeters || status === 'delivered';
-        const steps = stepsFor(state, order, status);
-        const wait = mayBeSlip && {
-          undoId: services.newId(),
-          dueAt: now + UNDO_MS,
-          farMeters,
-          stepCount: steps.length,
-        };
-        const shared = { kind: 'step', status, ...coordinates, ...wait };
-        return steps.map((step) => ({ ...shared, ...step }));
-      }),
-    );
-    if (queued) services.feedback.confirm();
-    return queued;
-  };
+export const confirmStep = (orderId, status) => async (dispatch, _getState, runtime) => {
+  const now = runtime.clock.now();
+  const fix = dispatch(recentFix());
+  const coordinates = dispatch(recentCoordinates());
+
+  function describeSteps(state, newId) {
+    const order = selectOrder(state, orderId);
+    if (nextStatus(order?.status) !== status) return [];
+    const steps = stepsFor(state, order, status).map((step) => ({
+      kind: 'step',
+      status,
+      ...coordinates,
+      ...step,
+    }));
+
+    const farMeters = metersAstray({ order, held: selectActiveOrders(state), fix, now });
+    const mayBeSlip = farMeters !== undefined || status === 'delivered';
+    if (!mayBeSlip) return steps;
+    const wait = {
+      undoId: newId(),
+      dueAt: now + WAITS.undoMs,
+      farMeters,
+      stepCount: steps.length,
+      courseBefore: selectCourse(state),
+    };
+    return steps.map((step) => ({ ...step, ...wait }));
+  }
+
+  const queued = await dispatch(queue(describeSteps));
+  if (queued) runtime.services.feedback.confirm();
+  return queued;
+};
 
 export const createReport = (orderId, { reason, comment }) =>
   queue((_state, newId) => [{ kind: 'createReport', orderId, reportId: newId(), reason, comment }]);

@@ -4,6 +4,7 @@ import { accountThunk } from '../runtime/accountThunk.js';
 import { noticeShown } from '../state/notices.js';
 import { selectUndoable } from '../state/orderSelectors.js';
 import { entriesReleased, isDue, selectWithheldSteps } from '../state/outbox.js';
+import { courseChanged } from '../state/trip.js';
 
 // Another copy of the app may hold the same step. So a release and an undo each write their own mark first, and
 // only then look for the other's. Whichever way they interleave, a step is never both sent and undone.
@@ -12,7 +13,7 @@ async function releaseTap(scope, steps) {
   const { account, clock, dispatch } = scope;
   const [{ undoId }] = steps;
   try {
-    for (const { dueAt, ...step } of steps) await account.records.put('entry', step.id, step);
+    for (const { dueAt, courseBefore, ...step } of steps) await account.records.put('entry', step.id, step);
   } catch (error) {
     // A full disk must not keep a step back for good. Once it is due, no copy can undo it anyway.
     if (!isDue(steps[0], clock.now())) throw error;
@@ -36,6 +37,7 @@ async function isStillWithheld({ account, clock }, steps) {
 }
 
 async function takeBack(scope, steps) {
+  if (steps.length === 0) return false;
   const { account, clock } = scope;
   const [{ undoId }] = steps;
   if (!(await isStillWithheld(scope, steps))) return false;
@@ -45,17 +47,25 @@ async function takeBack(scope, steps) {
   return false;
 }
 
-/** Takes back the tap `undoId`. Resolves to whether it did, and tells the courier if not. */
+function forgetTap(scope, steps) {
+  const [{ courseBefore }] = steps;
+  // First, so that the steps' going is no change to the trip, and the plan has nothing to choose.
+  if (courseBefore) scope.dispatch(courseChanged(courseBefore));
+  endEntries(scope, steps);
+}
+
+/** Takes back the tap `undoId`, and restores the next stop. Resolves to whether it did, and says so if not. */
 export const undoTap = (undoId) =>
   accountThunk(async (scope) => {
     const { dispatch, getState, inTurn } = scope;
     const undone = await inTurn(async () => {
       const steps = selectUndoable(getState()).filter((step) => step.undoId === undoId);
-      const takingBack = steps.length > 0 ? takeBack(scope, steps) : Promise.resolve(false);
+      const takingBack = takeBack(scope, steps);
       if (!(await isSaved(takingBack, scope))) return false;
-      if (await takingBack) endEntries(scope, steps);
+      const wasInTime = await takingBack;
+      if (wasInTime) forgetTap(scope, steps);
       else dispatch(noticeShown({ kind: 'tooLateToUndo' }));
-      return takingBack;
+      return wasInTime;
     });
     dispatch(tidyRecords());
     return undone;
