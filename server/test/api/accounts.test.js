@@ -112,6 +112,27 @@ test('a new password signs the courier out, and the old one stops working', asyn
   assert.equal((await logIn(server, { ...courier, password: 'a new one' })).status, 200);
 });
 
+test('a session that dispatch has ended is told why', async (t) => {
+  const { server, courier } = await scene(t);
+  const whyEnded = async (phone) => (await phone.call('GET', '/me')).body.endedBecause;
+  await server.dispatch('DELETE', `/dispatch/couriers/${courier.id}/sessions`);
+  const second = await server.signIn(courier);
+  await server.dispatch('PATCH', `/dispatch/couriers/${courier.id}`, { password: 'a new one' });
+  assert.deepEqual(
+    [await whyEnded(courier), await whyEnded(second)],
+    ['ended_by_dispatch', 'password_changed'],
+  );
+});
+
+test('a new password lifts a lockout', async (t) => {
+  const server = await serverFor(t);
+  const courier = await server.createCourier();
+  await guess(server, courier.login, 11);
+  assertRefused(await logIn(server, courier), 429, 'rate_limited');
+  await server.dispatch('PATCH', `/dispatch/couriers/${courier.id}`, { password: 'a new one' });
+  assert.equal((await logIn(server, { ...courier, password: 'a new one' })).status, 200);
+});
+
 test('guessing is throttled alike for real and unknown logins, and the rest of the depot gets in', async (t) => {
   const server = await serverFor(t);
   const [target, colleague] = await times(2, () => server.createCourier());

@@ -5,7 +5,7 @@ import { HOUR, SECOND } from '../../common/time.js';
 import { findRow } from '../../db/rows.js';
 import { CENTRE, succeeding } from '../support/client.js';
 import { offDuty, onDuty } from '../support/courier.js';
-import { ids, iso, scene, serverFor } from '../support/setup.js';
+import { cancel, ids, iso, scene, serverFor } from '../support/setup.js';
 
 const north = (meters) => offset(CENTRE, meters, 0);
 const report = (courier, body) => succeeding(courier.call('POST', '/me/position', body));
@@ -74,5 +74,39 @@ test('the newest position wins, but a precise one outranks a coarse one for 30 s
       expected,
       `fix ${index}`,
     );
+  }
+});
+
+const ENDINGS = {
+  delivered: ({ courier, order }) => courier.step(order, 'delivered', CENTRE),
+  cancelled: ({ server, order }) => cancel(server, order),
+};
+for (const [ending, end] of Object.entries(ENDINGS)) {
+  test(`no position is kept once the last order is ${ending}, after presence has ended`, async (t) => {
+    const story = await scene(t, 'at_guest');
+    const { server, courier } = story;
+    server.clock.advance(17 * HOUR);
+    await courier.call('POST', '/presence/stop');
+    await end(story);
+    const { lat, fixLat, courseJson } = await findRow(server.service.db, 'couriers', courier.id);
+    assert.deepEqual([lat, fixLat, courseJson], [null, null, null]);
+  });
+}
+
+test('a position keeps its own time, whichever call brings it', async (t) => {
+  const { server, courier, order } = await scene(t);
+  const calls = [
+    (fix) => courier.call('GET', `/orders?scope=available&${new URLSearchParams(fix)}`),
+    (fix) => courier.call('POST', '/presence/start', fix),
+    (fix) => courier.take(order, fix),
+    (fix) => courier.step(order, 'at_venue', fix),
+    (fix) => courier.call('POST', '/me/position', fix),
+  ];
+  for (const send of calls) {
+    server.clock.advance(HOUR);
+    const takenAt = server.clock.now() - 100 * SECOND;
+    await succeeding(send({ ...north(10), positionAt: iso(takenAt) }));
+    await succeeding(send({ ...north(20), positionAt: iso(takenAt - SECOND) }));
+    assert.deepEqual((await listed(server)).position, { ...north(10), at: iso(takenAt) });
   }
 });

@@ -1,38 +1,11 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { HOUR, MINUTE } from '../../common/time.js';
-import { succeeding } from '../support/client.js';
-import { actAs } from '../support/courier.js';
+import { CENTRE, succeeding } from '../support/client.js';
 import { connect } from '../support/listeners.js';
-import { assertRefused, cancel, iso, scene } from '../support/setup.js';
+import { assertRefused, cancel, confirmFor, reissue } from '../support/setup.js';
+import { after, minute, twoPhones } from '../support/twoPhones.js';
 import { eventually } from '../support/waiting.js';
-
-const START = Date.parse('2027-01-04T06:00:00Z');
-const after = (minutes) => ({ at: iso(START + minutes * MINUTE) });
-
-/** A courier with two phones and presence on since START, on a clock that moves only when it is told to. */
-async function twoPhones(t, stage) {
-  let now = START;
-  const clock = { now: () => now, advance: (ms) => (now += ms) };
-  const { server, courier, order } = await scene(t, stage, { clock });
-  const other = actAs(courier, await server.signIn(courier));
-  return {
-    server,
-    clock,
-    courier,
-    other,
-    order,
-    signOut: (body) => succeeding(courier.call('POST', '/auth/logout', body)),
-    async duty() {
-      const [row] = await server.dispatch('GET', '/dispatch/couriers');
-      const [{ presenceMinutes }] = await server.dispatch(
-        'GET',
-        '/dispatch/earnings?from=2027-01-04&to=2027-01-06',
-      );
-      return [row.presence ? 'on' : 'off', presenceMinutes];
-    },
-  };
-}
 
 /** Waits for the housekeeping that stores the close at 16 hours. */
 const stored16Hours = ({ service: { db } }) =>
@@ -162,6 +135,94 @@ for (const [cause, end] of Object.entries(ENDINGS)) {
     }
   });
 }
+
+const ORDER_ENDINGS = {
+  cancels: cancel,
+  reissues: reissue,
+  delivers: (server, order) => confirmFor(server, order, 'delivered'),
+};
+for (const [does, endOrder] of Object.entries(ORDER_ENDINGS)) {
+  test(`after any sign-out, presence ends when dispatch ${does} the last order`, async (t) => {
+    for (const end of Object.values(ENDINGS)) {
+      const story = await twoPhones(t, 'at_guest');
+      const { server, clock, courier, order, duty } = story;
+      const last = await courier.bringTo(await server.createOrder(), 'at_guest');
+      await end(story);
+      for (const each of [order, last]) {
+        clock.advance(10 * MINUTE);
+        await endOrder(server, each);
+      }
+      assert.deepEqual(await duty(), ['off', 20]);
+    }
+  });
+}
+
+test('a late sign-out with an order in hand gives the hours that a prompt one would', async (t) => {
+  const { server, clock, order, signOut, duty } = await twoPhones(t, 'picked_up');
+  clock.advance(30 * MINUTE);
+  await cancel(server, order);
+  clock.advance(20 * HOUR);
+  await stored16Hours(server);
+  await signOut(after(20));
+  assert.deepEqual(await duty(), ['off', 30]);
+});
+
+for (const arrives of ['at once', 'late']) {
+  test(`presence outlasts the order if another phone took over after a sign-out sent ${arrives}`, async (t) => {
+    const { server, clock, order, signIn, signOut, duty } = await twoPhones(t, 'picked_up');
+    if (arrives === 'at once') await signOut();
+    clock.advance(10 * MINUTE);
+    const next = await signIn();
+    await next.call('POST', '/me/position', CENTRE);
+    if (arrives === 'late') await signOut(after(0));
+    await cancel(server, order);
+    assert.deepEqual(await duty(), ['on', 10]);
+  });
+}
+
+const passOn = (phone, body) => succeeding(phone.call('POST', '/presence/stop', body));
+
+for (const hours of [5, 20]) {
+  test(`the next session passes on a sign-out whose token has expired, ${hours} h on`, async (t) => {
+    const { clock, courier, order, signIn, duty } = await twoPhones(t, 'at_guest', { sessionDays: 0.1 });
+    clock.advance(hours * HOUR);
+    assertRefused(await courier.call('POST', '/auth/logout', after(60)), 401, 'unauthorized');
+
+    const next = await signIn();
+    await succeeding(next.step(order, 'delivered', after(55)));
+    await next.call('POST', '/me/position', CENTRE);
+    const ended = await passOn(next, { signedOutAt: minute(60) });
+    assert.equal(ended.endedAt, minute(60));
+    assert.deepEqual(await passOn(next, { signedOutAt: minute(60) }), ended);
+    assert.deepEqual(await duty(), ['off', 60]);
+  });
+}
+
+test('a sign-out that is passed on waits for an active order, and yields to later work', async (t) => {
+  const { server, clock, other, order, duty } = await twoPhones(t, 'accepted');
+  clock.advance(HOUR);
+  assert.equal((await passOn(other, { signedOutAt: minute(20) })).endedAt, null);
+  await cancel(server, order);
+  assert.deepEqual(await duty(), ['off', 60]);
+
+  await other.call('POST', '/presence/start');
+  clock.advance(HOUR);
+  await other.bringTo(await server.createOrder(), 'delivered');
+  await passOn(other, { signedOutAt: minute(90) });
+  assert.deepEqual(await duty(), ['on', 120]);
+});
+
+test("a spare phone's sign-out changes nothing when it is passed on", async (t) => {
+  const { clock, courier, other, signIn, duty } = await twoPhones(t);
+  clock.advance(HOUR);
+  const next = await signIn();
+  await passOn(next, { signedOutAt: minute(20), signedOutToken: other.token });
+  assert.deepEqual(await duty(), ['on', 60]);
+
+  await courier.call('POST', '/me/position', CENTRE);
+  await passOn(next, { signedOutAt: minute(20) });
+  assert.deepEqual(await duty(), ['on', 60]);
+});
 
 test('another phone hears at once of each change of presence', async (t) => {
   const { server, courier, other } = await twoPhones(t);

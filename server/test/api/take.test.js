@@ -7,6 +7,7 @@ import { offDuty, onDuty } from '../support/courier.js';
 import {
   assertRefused,
   cancel,
+  correct,
   lookUp,
   outcome,
   scene,
@@ -91,4 +92,15 @@ test('a take racing with turning presence off never leaves an active order with 
     const replies = await Promise.all([courier.take(order), courier.call('POST', '/presence/stop')]);
     assert.equal(count(replies, 'ok'), 1);
   });
+});
+
+test('a take at a pay that has since been cut is refused, and a rise is no obstacle', async (t) => {
+  const { server, courier, order } = await scene(t);
+  await correct(server, order, { payout: '3.00' });
+  const refused = await courier.take(order, { payout: '9.00' });
+  assertRefused(refused, 409, 'pay_cut');
+  assert.deepEqual([refused.body.order.status, refused.body.order.payout], ['available', '3.00']);
+
+  assert.equal(outcome(await courier.take(order, { payout: '2.50' })), 'ok');
+  assert.equal(outcome(await courier.take(order, { payout: '9.00' })), 'ok', "the winner's repeat");
 });
