@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { judgeStep, pickupGate } from '../../rules/index.js';
 import { clampTime, conflict, invalid, LIMITS, notFound, toIso } from '../common/index.js';
 import { lockCourier } from '../couriers/couriers.js';
-import { storeNews } from '../couriers/phoneNews.js';
+import { storeNews } from './phoneNews.js';
 import { forgetPositionOffDuty } from '../couriers/position.js';
 import { findRow, lockRow } from '../db/rows.js';
 import { reviseOrder } from './changes.js';

@@ -1,7 +1,7 @@
 import { isAtOrderLimit, isTakeable } from '../../rules/index.js';
 import { conflict, notFound, toMinorUnits } from '../common/index.js';
 import { lockCourier, positionOf } from '../couriers/couriers.js';
-import { placedByPhone, storeNews } from '../couriers/phoneNews.js';
+import { placedByPhone, storeNews } from './phoneNews.js';
 import { openPresenceOf } from '../couriers/presencePeriods.js';
 import { lockOrder } from './changes.js';
 import { withOwnFigures } from './open.js';

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { conflict } from '../common/index.js';
 import { lockCourier, notActive } from '../couriers/couriers.js';
 import { hasActiveOrder } from '../couriers/ordersInHand.js';
-import { storeNews } from '../couriers/phoneNews.js';
+import { storeNews } from '../orders/phoneNews.js';
 import { forgetPositionOffDuty } from '../couriers/position.js';
 import {
   currentPresenceOf,

@@ -1,8 +1,9 @@
+import { lockCourier } from '../couriers/couriers.js';
+import { dutyPhoneChanges, isDutyPhone } from '../couriers/dutyPhone.js';
+import { nextStopChanges } from '../couriers/nextStop.js';
+import { isOnDuty, outranksStored, positionColumns } from '../couriers/position.js';
 import { findRow, updateRow } from '../db/rows.js';
-import { lockCourier } from './couriers.js';
-import { dutyPhoneChanges, isDutyPhone } from './dutyPhone.js';
-import { nextStopChanges } from './nextStop.js';
-import { isOnDuty, outranksStored, positionColumns } from './position.js';
+import { keepCourse } from './course.js';
 
 /** A position competes only with those of the same phone: another phone may be somewhere else. */
 function positionChanges(tx, courier, session, position) {
@@ -35,7 +36,9 @@ export async function storeNews(tx, courier, session, news) {
   const moved = positionChanges(tx, courier, session, position);
   const headed = await nextStopChanges(tx, courier, { nextOrderId, at });
   if ('lat' in moved || 'nextOrderId' in headed) tx.emit({ type: 'courierMoved', courierId: courier.id });
-  return updateRow(tx.db, 'couriers', courier.id, { ...duty, ...moved, ...headed });
+  const updated = await updateRow(tx.db, 'couriers', courier.id, { ...duty, ...moved, ...headed });
+  await keepCourse(tx, updated, at);
+  return updated;
 }
 
 export const reportPosition = (service, session, news) =>
