@@ -6,6 +6,15 @@ import { fingerOn, interceptSocket } from './support/faults.js';
 import { north, onDuty, orderAt } from './support/fleet.js';
 import { cardOf, choosing, listShows, publishAtDistances } from './support/offerList.js';
 
+const MINUTE = 60_000;
+const GREEN = 'rgb(4, 120, 87)';
+
+const correct = (server, order, fields) => server.dispatch('PATCH', `/dispatch/orders/${order.id}`, fields);
+const sameVenueColour = (phone, order) =>
+  cardOf(phone, order)
+    .getByText('Same venue')
+    .evaluate((chip) => getComputedStyle(chip).color);
+
 test('a new order appears by itself, with what a courier needs to choose', async (t) => {
   const { server, phone } = await choosing(t);
   await phone.sees('No orders right now');
@@ -21,7 +30,9 @@ test('a new order appears by itself, with what a courier needs to choose', async
     'Swift',
     'Dark store',
     '€8.40',
-    '€4.00/km',
+    '€38.77/h',
+    '+13 min',
+    '3 min wait',
     '17 min to spare',
     '700 m to the venue',
     '1.4 km on to Garden Street',
@@ -40,9 +51,22 @@ test('with an order in hand, cards say what they do to it, and a warning blocks 
   const { server, phone, order: inHand } = await choosing(t, { holding: ['accepted'] });
   const alongside = await server.createOrder({ venueId: inHand.venueId });
   const farAway = await orderAt(server, 3000, 4500);
-  assert.match(await cardOf(phone, alongside).innerText(), /\+3 min, all on time[^]*Same venue/);
-  assert.match(await cardOf(phone, farAway).innerText(), /About \d+ min late/);
+  assert.match(
+    await cardOf(phone, alongside).innerText(),
+    /€130.00\/h[^]*All on time\s+\+3 min\s+1 min wait[^]*Same venue/,
+  );
+  assert.match(await cardOf(phone, farAway).innerText(), /€[\d.]+\/h[^]*About \d+ min late\s+\+\d+ min/);
+  assert.equal(await sameVenueColour(phone, alongside), GREEN);
+
   await cardOf(phone, farAway).click();
+  const sum = await phone.byId('rate').innerText();
+  const [added, without, ...stops] = sum
+    .match(/(?<=^−?)\d+(?= min$)/gm)
+    .map(Number)
+    .reverse();
+  assert.equal(stops.length, 4);
+  assert.equal(stops.reduce((total, minutes) => total + minutes) - without, added);
+  assert.ok(sum.includes(`€6.50 for ${added} min is €${((6.5 * 60) / added).toFixed(2)}/h`), sum);
   await phone.confirm(farAway, 'accepted');
 });
 
@@ -57,6 +81,8 @@ test('sorting, filtering and setting aside work, and are remembered', async (t) 
     await phone.button('Done').click();
   }
 
+  await listShows(phone, [quick, near, rich]);
+  await choose('radio', 'Nearest');
   await listShows(phone, [near, quick, rich]);
   await choose('radio', 'Best pay per km');
   await listShows(phone, [quick, near, rich]);
@@ -224,23 +250,96 @@ test("on streets, a card's figures are the route's from its first frame, and Ord
 
   await cardOf(phone, order).click();
   await phone.sees('Maria');
-  for (const figure of [/€[\d.]+\/km/, /\d+ min (to spare|late)|Tight/])
+  for (const figure of [/€[\d.]+\/h/, /\d+ min (to spare|late)|Tight/])
     await phone.sees(new RegExp(card.match(figure)[0]));
 });
 
-test('the sort by pay for the time counts waiting, and brings up what fits the trip', async (t) => {
-  const { server, phone, order: inHand } = await choosing(t, { holding: ['accepted'] });
-  const notReady = await server.createOrder({
-    venueId: inHand.venueId,
-    payout: '9.00',
-    readyAt: new Date(server.clock.now() + 50 * 60_000),
+test('the default sort counts waiting, and puts last an offer that makes orders late, naming each', async (t) => {
+  const { server, phone, hold } = await choosing(t);
+  const first = await hold('accepted');
+  const { venueId } = first;
+  const second = await hold('accepted', { venueId, guestAddress: 'Garden Street 9' });
+  const harmful = await server.createOrder({ venueId, payout: '30.00', guestAddress: 'Garden Street 11' });
+  const ready = await orderAt(server, 1500, 2000, { payout: '5.00' });
+  await phone.sees('Best pay for the time');
+  await listShows(phone, [harmful, ready]);
+
+  // By now both orders in hand will be late, and a third bag at their counter makes them later.
+  server.clock.advance(70 * MINUTE);
+  await phone.page.reload();
+  await phone.tap('tab-available');
+  await listShows(phone, [ready, harmful]);
+  const card = await cardOf(phone, harmful).innerText();
+  for (const { code } of [first, second])
+    assert.match(card, new RegExp(`Makes .*${code} 1 h \\d+ min.* late`));
+  assert.match(card, /Waiting 1 h 10 min/);
+  assert.notEqual(await sameVenueColour(phone, harmful), GREEN);
+});
+
+test('an order that is held back appears by itself when it opens, and its wait lowers its rate', async (t) => {
+  const { server, phone } = await choosing(t);
+  const ready = await orderAt(server, 500, 1500);
+  await listShows(phone, [ready]);
+  const readyAt = new Date(server.clock.now() + 10 * MINUTE + 1000);
+  const cooking = await orderAt(server, 400, 1500, { readyAt });
+  assert.ok(cooking.offerAt > cooking.createdAt);
+  await listShows(phone, [ready, cooking]);
+  assert.match(await cardOf(phone, cooking).innerText(), /\+21 min\s+11 min wait[^]*Ready in 10 min/);
+});
+
+test('a pay cut on the open offer is announced, and a tap just after it takes nothing', async (t) => {
+  const { server, phone, onServer } = await choosing(t);
+  const order = await server.createOrder({ payout: '9.00' });
+  await phone.open(order, 'available');
+  await phone.byId('step-button').click({ trial: true });
+  const tapAtTheCut = phone.page.waitForFunction(() => {
+    if (!document.body.innerText.includes('Pay cut from €9.00 to €3.00')) return false;
+    document.querySelector('[data-testid=step-button]').click();
+    return true;
   });
-  const elsewhere = await orderAt(server, 100, 1500, { payout: '8.00' });
-  const alongside = await server.createOrder({ venueId: inHand.venueId, payout: '5.00' });
-  await phone.tap('sort-and-filter');
-  await phone.page.getByRole('radio', { name: 'Best pay for the time' }).click();
-  await phone.button('Done').click();
-  await listShows(phone, [alongside, elsewhere, notReady]);
+  await correct(server, order, { payout: '3.00' });
+  await tapAtTheCut;
+
+  await phone.byId('step-button').click({ trial: true });
+  assert.equal((await onServer(order)).status, 'available');
+  await phone.sees('Pay cut from €9.00 to €3.00');
+  await phone.confirm(order, 'accepted');
+  await phone.loses('Pay cut from €9.00 to €3.00');
+});
+
+test("an assigned order's figures follow the courier, and with presence off promise no position", async (t) => {
+  const { server, phone, courier, call } = await choosing(t, {}, { streets: true });
+  await call('POST', '/presence/stop', {});
+  await phone.sees('Turn on presence to see orders');
+  const order = await orderAt(server, 1000, 1500, { courierId: courier.id });
+  await phone.open(order);
+  await phone.sees('Turn on presence to see times');
+  assert.equal(await phone.byText(/Finding your position|\/h|to the venue/).count(), 0);
+
+  await phone.turnPresenceOn();
+  await phone.sees(/^1\.\d km to the venue/);
+  const rate = phone.byText(/^€[\d.]+\/h$/);
+  const fromAfar = await rate.innerText();
+  await phone.moveTo(north(960));
+  await phone.sees(/^\d+ m to the venue/);
+  assert.ok(parseFloat((await rate.innerText()).slice(1)) > parseFloat(fromAfar.slice(1)));
+});
+
+test('a scrolled list that a ride has put out of order holds still, and offers the pill', async (t) => {
+  const { server, phone } = await choosing(t);
+  const orders = [];
+  for (let meters = 0; meters <= 2500; meters += 500)
+    orders.push(await orderAt(server, meters, meters + 500));
+  await cardOf(phone, orders[3]).scrollIntoViewIfNeeded();
+  await cardOf(phone, orders[3]).click({ trial: true });
+  const place = await cardOf(phone, orders[3]).boundingBox();
+
+  await phone.moveTo(north(2500));
+  await phone.sees('Update list');
+  await cardOf(phone, orders[3]).getByText('1.4 km to the venue').waitFor();
+  assert.deepEqual(await cardOf(phone, orders[3]).boundingBox(), place);
+  await phone.tap('new-offers');
+  await listShows(phone, orders.reverse());
 });
 
 test('a filter reaches past a hundred nearer offers, and neither it nor presence makes an offer "gone"', async (t) => {

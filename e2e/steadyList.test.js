@@ -69,69 +69,105 @@ function watchPoints(points) {
     frames.push({ at: performance.now(), cards: points.map(cardAt) });
     requestAnimationFrame(look);
   })();
-  addEventListener(
-    'touchstart',
-    ({ timeStamp }) => (window.seenBefore = frames.findLast(({ at }) => at <= timeStamp - 500)?.cards),
-    true,
-  );
+  function noteTouch({ timeStamp }) {
+    const before = frames.findLast(({ at }) => at <= timeStamp - 500);
+    window.lastTouch = { aimedAt: before.cards, met: points.map(cardAt) };
+  }
+  addEventListener('touchstart', noteTouch, true);
 }
 
-test('no tap opens an order that was not under the finger half a second before', async (t) => {
-  const { server, phone, courier } = await choosing(t);
-  const rival = await onDuty(server);
-  const offers = await publishAtDistances(server, 4);
-  const codes = new Map(offers.map(({ id, code }) => [`order-${id}`, code]));
-  const points = [300, 420, 540, 660].map((y) => ({ x: 150, y }));
-  await phone.page.evaluate(watchPoints, points);
-  const touch = await phone.context.newCDPSession(phone.page);
+const POINTS = [300, 420, 540, 660].map((y) => ({ x: 150, y }));
+const ROUND = fc.record({
+  event: fc.nat(6),
+  number: fc.nat(99),
+  point: fc.nat(POINTS.length - 1),
+  delayMs: fc.nat(900),
+  pressMs: fc.nat(250),
+});
+const LEAST_ROUNDS = 10;
+const MOST_ROUNDS = 30;
 
-  async function publish(number) {
-    const order = await orderAt(server, 100 + number * 6, 1500);
-    offers.push(order);
-    codes.set(`order-${order.id}`, order.code);
-  }
-  const onAnOffer = (act) => (number) =>
-    offers.length > 2 && act(offers.splice(number % offers.length, 1)[0]);
-  const EVENTS = [
-    publish,
-    publish,
-    publish,
-    onAnOffer((order) => cancel(server, order)),
-    onAnOffer((order) => rival.take(order).then(() => cancel(server, order))),
-    onAnOffer((order) => assign(server, order, courier)),
-    () =>
-      phone.context
-        .setOffline(true)
-        .then(() => sleep(200))
-        .then(() => phone.context.setOffline(false)),
-  ];
+/** Touches a point. Resolves to the cards that were there half a second before, and at the touch. */
+async function touchPoint({ page }, session, { point, pressMs }) {
+  await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [POINTS[point]] });
+  await sleep(pressMs);
+  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+  await sleep(150);
+  await page.evaluate(() => new Promise(requestAnimationFrame));
+  const { aimedAt, met } = await page.evaluate(() => window.lastTouch);
+  return { aimedAt: aimedAt[point], met: met[point] };
+}
 
-  const rounds = fc.sample(fc.tuple(fc.nat(6), fc.nat(99), fc.nat(3), fc.nat(900), fc.nat(250)), {
-    seed: Number(process.env.SEED ?? 13),
-    numRuns: 24,
-    unbiased: true,
-  });
+/**
+ * Taps the list just after random `events`. A list that takes no taps would never open a wrong order, nor would
+ * one that never moves, so it goes on until several taps have opened an order and several have met a moved card.
+ */
+async function tapAmid(phone, events, codes) {
+  const seed = Number(process.env.SEED ?? 13);
+  const session = await phone.context.newCDPSession(phone.page);
   const heading = phone.page.getByRole('heading', { name: /^Order \w{4}$/ });
-  let opened = 0;
-  for (const [round, [event, number, point, delayMs, pressMs]] of rounds.entries()) {
-    if (round === rounds.length / 2) {
-      for (const offer of offers.splice(2)) await assign(server, offer, courier);
-      await phone.tap('tab-assigned');
-      EVENTS.fill(async (meters) => publish(meters).then(() => assign(server, offers.pop(), courier)), 0, 3);
-    }
+  const count = { taps: 0, opened: 0, onMovedCard: 0 };
+  const isEnough = () => count.taps >= LEAST_ROUNDS && count.opened >= 5 && count.onMovedCard >= 2;
+  await phone.page.evaluate(watchPoints, POINTS);
+
+  for (const round of fc.sample(ROUND, { seed, numRuns: MOST_ROUNDS, unbiased: true })) {
     // The list holds still for a while after each touch, and the moves that matter come once it lets go.
     await sleep(850);
-    await EVENTS[event](number);
-    await sleep(delayMs);
-    await touch.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [points[point]] });
-    await sleep(pressMs);
-    await touch.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
-    await sleep(150);
-    if (!(await heading.isVisible())) continue;
-    opened += 1;
-    const seenBefore = await phone.page.evaluate(() => window.seenBefore);
-    assert.equal(await heading.innerText(), codes.get(seenBefore[point]), `round ${round}`);
-    await phone.back();
+    await events[round.event](round.number);
+    await sleep(round.delayMs);
+    const { aimedAt, met } = await touchPoint(phone, session, round);
+
+    count.taps += 1;
+    if (met && met !== aimedAt) count.onMovedCard += 1;
+    if (await heading.isVisible()) {
+      count.opened += 1;
+      assert.equal(await heading.innerText(), codes.get(aimedAt), `tap ${count.taps}`);
+      await phone.back();
+    }
+    if (isEnough()) break;
   }
-  assert.ok(opened > 0, 'some taps opened an order');
-});
+  console.log(count);
+  assert.ok(isEnough(), `too few taps put the list to the test: ${JSON.stringify(count)}`);
+}
+
+for (const tab of ['available', 'assigned']) {
+  test(`no tap opens an ${tab} order that was not under the finger half a second before`, async (t) => {
+    const { server, phone, courier } = await choosing(t);
+    const rival = await onDuty(server);
+    const isOwn = tab === 'assigned';
+    const listed = [];
+    const codes = new Map();
+
+    async function publish(number) {
+      const overrides = { payout: (4 + number / 10).toFixed(2), courierId: isOwn ? courier.id : undefined };
+      const order = await orderAt(server, 500, 1500, overrides);
+      listed.push(order);
+      codes.set(`order-${order.id}`, order.code);
+    }
+    const onAnOrder = (act) => (number) => {
+      if (listed.length <= 2) return publish(number);
+      const [order] = listed.splice(number % listed.length, 1);
+      return act(order);
+    };
+    async function loseToRival(order) {
+      if (isOwn) await assign(server, order, rival.courier);
+      await rival.take(order);
+      await cancel(server, order);
+    }
+    async function dropLink() {
+      await phone.context.setOffline(true);
+      await sleep(200);
+      await phone.context.setOffline(false);
+    }
+    const cancelOne = onAnOrder((order) => cancel(server, order));
+    const assignOne = onAnOrder((order) => assign(server, order, isOwn ? rival.courier : courier));
+
+    for (const number of [10, 20, 30, 40]) await publish(number);
+    await phone.tap(`tab-${tab}`);
+    await tapAmid(
+      phone,
+      [publish, publish, publish, cancelOne, onAnOrder(loseToRival), assignOne, dropLink],
+      codes,
+    );
+  });
+}

@@ -1,4 +1,5 @@
 import { isActive, metersBetween } from '@courier-delivery/rules';
+import { recentCoordinates } from '../device/position.js';
 import { selectPosition } from '../state/device.js';
 import { selectNeedsRefill } from '../state/offerSelectors.js';
 import { selectAssignedOrders } from '../state/orderSelectors.js';
@@ -23,10 +24,11 @@ function isWorthRefetching(fetchedFrom, position) {
   return hasBecomePrecise || metersBetween(fetchedFrom, position) >= REFETCH_AFTER_METERS;
 }
 
-/** The list's call tells the server the position, from which it then measures the assigned orders too. */
-const measureAgain = () => async (dispatch, getState) => {
-  await dispatch(refreshOffers());
-  if (selectAssignedOrders(getState()).length > 0) await dispatch(refreshOwnOrders());
+const measureAgain = () => (dispatch, getState) => {
+  dispatch(refreshOffers());
+  if (selectAssignedOrders(getState()).length === 0) return;
+  const coordinates = dispatch(recentCoordinates());
+  dispatch(refreshOwnOrders(coordinates));
 };
 
 function refetchOnMoving(store) {

@@ -1,11 +1,10 @@
-import { draftKey } from '../state/drafts.js';
-
 export const FORMAT = 3;
 export const READABLE_FORMATS = [1, 2, 3];
 
 /** By kind, what format 3 changes in a record's value. Format 2 only added fields and kinds of record. */
 const TO_FORMAT_3 = {
   draft: (draft) => ({ ...draft, code: null }),
+  order: (order) => ({ ...order, offerAt: order.createdAt, replaces: null }),
 };
 
 /** A record's value as today's format has it. */
@@ -15,4 +14,7 @@ export function upgradedValue(kind, value, format) {
 }
 
 /** A record's id as today's format has it. Format 2 kept one draft for all orders. */
-export const upgradedId = ({ kind, id, value }) => (kind === 'draft' ? draftKey(value) : id);
+export function upgradedId({ kind, id, value }) {
+  if (kind !== 'draft') return id;
+  return value.reportId ?? value.orderId;
+}

@@ -3,11 +3,17 @@ import { test } from 'node:test';
 import { onDuty } from '../../../e2e/support/fleet.js';
 import { CENTRE } from '../../../server/test/support/testServer.js';
 import { takeFix } from '../../store/device/position.js';
-import { dismissCancellation, dismissCorrection, dismissReturn } from '../../store/orders/dismiss.js';
+import {
+  dismissCancellation,
+  dismissCorrection,
+  dismissReissue,
+  dismissReturn,
+} from '../../store/orders/dismiss.js';
 import { takeOrder } from '../../store/orders/take.js';
 import { replayOutbox } from '../../store/outbox/replay.js';
-import { selectCorrections, selectReturns } from '../../store/state/orderSelectors.js';
-import { refreshAll } from '../../store/sync/refresh.js';
+import { selectCancellations, selectCorrections, selectReissues } from '../../store/state/noticeSelectors.js';
+import { selectReturns } from '../../store/state/orderSelectors.js';
+import { lookUpOrder, refreshAll } from '../../store/sync/refresh.js';
 import { courierHolding, server } from '../support/sharedServer.js';
 import { storedKeys } from '../support/standInPhone.js';
 
@@ -17,6 +23,23 @@ const assign = (order, { id }) =>
 const corrected = (world) => selectCorrections(world.state()).map(({ fields }) => fields);
 const ownership = (world) =>
   Object.values(world.state().notices.ownership).map(({ code, kind }) => `${code} ${kind}`);
+
+/** What the courier is told of cancelled orders. */
+const told = (world) => ({
+  cancelled: selectCancellations(world.state()).length,
+  toReturn: selectReturns(world.state()).length,
+  reissued: selectReissues(world.state()).length,
+});
+const NOTHING = { cancelled: 0, toReturn: 0, reissued: 0 };
+
+async function reissueToHolder(world, order, overrides) {
+  const successor = await world.dispatch('POST', order, '/reissue', {
+    courierId: world.courier.id,
+    ...overrides,
+  });
+  await world.run(refreshAll());
+  return successor;
+}
 
 test('corrections found on reconnecting add up in one notice, which stays until it is dismissed', async () => {
   const world = await courierHolding('picked_up');
@@ -32,6 +55,99 @@ test('corrections found on reconnecting add up in one notice, which stays until 
   await world.restart();
   await world.confirm(world.order, 'delivered');
   assert.deepEqual(corrected(world), []);
+});
+
+test('a moved pin is named, a ready time goes at the pickup, and the rest with the order', async () => {
+  const world = await courierHolding('at_venue');
+  const { lat, lon } = CENTRE;
+  await correct(world.order, { guestLat: lat, guestLon: lon, readyAt: new Date(server.clock.now()) });
+  await world.run(refreshAll());
+  assert.deepEqual(corrected(world), [['pin', 'readyAt']]);
+  await world.confirm(world.order, 'picked_up');
+  assert.deepEqual(corrected(world), [['pin']]);
+
+  world.setNetwork('lostRequest');
+  await world.confirm(world.order, 'at_guest', 'delivered');
+  assert.deepEqual(corrected(world), []);
+  world.setNetwork('fine');
+  await world.run(replayOutbox());
+  await world.restart();
+  assert.deepEqual(corrected(world), []);
+  assert.deepEqual(storedKeys(world.phone, 'correction'), []);
+});
+
+test('a correction goes when its order is cancelled or given away, and does not come back with it', async () => {
+  const world = await courierHolding('accepted');
+  const assigned = await server.createOrder({ courierId: world.courier.id });
+  await world.run(refreshAll());
+  for (const order of [world.order, assigned]) await correct(order, { guestNote: 'Ring twice, please' });
+  await world.run(refreshAll());
+  assert.deepEqual(corrected(world), [['note'], ['note']]);
+
+  await world.cancel(world.order);
+  await assign(assigned, await server.createCourier());
+  await world.run(refreshAll());
+  assert.deepEqual(corrected(world), []);
+  await assign(assigned, world.courier);
+  await world.run(refreshAll());
+  await world.restart();
+  assert.deepEqual(corrected(world), []);
+});
+
+test('returning the goods ends the cancellation that asked for it', async () => {
+  const world = await courierHolding('picked_up');
+  await world.cancel(world.order);
+  await world.run(refreshAll());
+  assert.deepEqual(told(world), { ...NOTHING, cancelled: 1, toReturn: 1 });
+  await world.run(dismissReturn(world.order.id));
+  assert.deepEqual(told(world), NOTHING);
+});
+
+test('a reissue to the same courier is a change to confirm, and never reads as a cancellation', async () => {
+  const world = await courierHolding('picked_up');
+  const missed = await world.dispatch('POST', world.order, '/reissue', { courierId: world.courier.id });
+  const successor = await reissueToHolder(world, missed);
+  await world.restart();
+  assert.deepEqual(told(world), { ...NOTHING, reissued: 1 });
+  assert.equal(selectReissues(world.state())[0].keepsGoods, true);
+
+  await world.run(takeOrder(successor.id));
+  assert.deepEqual(told(world), NOTHING);
+  await world.confirm(successor, 'at_venue', 'picked_up', 'at_guest', 'delivered');
+  await world.restart();
+  await world.run(lookUpOrder(world.order.id));
+  assert.deepEqual(told(world), NOTHING);
+});
+
+test('if the reissued order goes to someone else after all, the goods have to go back', async () => {
+  const world = await courierHolding('picked_up');
+  const successor = await reissueToHolder(world, world.order);
+  await world.run(dismissReissue(selectReissues(world.state())[0]));
+  assert.deepEqual([told(world), ownership(world)], [NOTHING, []]);
+
+  await world.restart();
+  await assign(successor, await server.createCourier());
+  await world.run(refreshAll());
+  assert.deepEqual(told(world), { ...NOTHING, toReturn: 1 });
+  assert.deepEqual(ownership(world), [`${successor.code} reassigned`]);
+});
+
+test('goods go back to their venue if the reissue is from another', async () => {
+  const world = await courierHolding('picked_up');
+  const venue = await server.createVenue();
+  await reissueToHolder(world, world.order, { venueId: venue.id });
+  assert.deepEqual(told(world), { cancelled: 0, toReturn: 1, reissued: 1 });
+  assert.equal(selectReissues(world.state())[0].keepsGoods, false);
+});
+
+test('a reissue as an offer is a cancellation, until the same courier takes it', async () => {
+  const world = await courierHolding('at_venue');
+  const successor = await world.dispatch('POST', world.order, '/reissue', {});
+  await world.run(takeFix(CENTRE));
+  await world.run(refreshAll());
+  assert.deepEqual(told(world), { ...NOTHING, cancelled: 1 });
+  await world.run(takeOrder(successor.id));
+  assert.deepEqual(told(world), NOTHING);
 });
 
 test('every change of assignment is said once, by code', async () => {

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { arrangeRows, sweepRows } from '../../utils/steadyRows.js';
+import { arrangeRows, isBehind, sweepRows } from '../../utils/steadyRows.js';
 
 const orders = (ids) => [...ids].map((id) => ({ id }));
 const arrange = (rows, ids, frozen, movedOut = []) => arrangeRows(rows, orders(ids), { frozen, movedOut });
@@ -25,4 +25,9 @@ test('arranging again changes nothing, so the list settles in one pass', () => {
   const latest = orders('xay');
   const rows = arrangeRows(start, latest, { frozen: false, movedOut: [] });
   assert.equal(arrangeRows(rows, latest, { frozen: false, movedOut: [] }), rows);
+});
+
+test('frozen rows are behind once an order has come, gone or changed place', () => {
+  const behind = (ids) => isBehind(arrange(start, ids, true), orders(ids));
+  assert.deepEqual(['abc', 'acb', 'ab', 'abcd', 'abd'].filter(behind), ['acb', 'ab', 'abcd', 'abd']);
 });

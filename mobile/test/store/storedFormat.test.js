@@ -3,10 +3,11 @@ import { readFileSync } from 'node:fs';
 import { test } from 'node:test';
 import { requestFor } from '../../store/outbox/entries.js';
 import { restoreSession } from '../../store/session/signIn.js';
+import { selectCorrections } from '../../store/state/noticeSelectors.js';
+import { selectSort } from '../../store/state/offers.js';
 import {
   selectActiveOrders,
   selectCheck,
-  selectCorrections,
   selectReturns,
   selectUnseenCancellations,
 } from '../../store/state/orderSelectors.js';
@@ -14,12 +15,13 @@ import { selectAllEntries } from '../../store/state/outbox.js';
 import { createStandInPhone } from '../support/standInPhone.js';
 
 /** Starts the app on what a release wrote. A fixture is never edited: every later release must open it whole. */
-async function openFormat(format) {
+async function openFormat(format, rewrite = (text) => text) {
   const stored = JSON.parse(
     readFileSync(new URL(`../fixtures/phone-format-${format}.json`, import.meta.url), 'utf8'),
   );
   const phone = createStandInPhone({ adapter: () => Promise.reject(new Error('offline')) });
-  Object.assign(phone, stored, { disk: new Map(Object.entries(stored.disk)) });
+  const records = Object.entries(stored.disk).map(([key, text]) => [key, rewrite(text)]);
+  Object.assign(phone, stored, { disk: new Map(records) });
   const app = phone.start();
   await app.dispatch(restoreSession());
   assert.deepEqual(phone.reportedErrors, []);
@@ -29,7 +31,7 @@ async function openFormat(format) {
 test("the first release's storage opens whole", async () => {
   const { app, state } = await openFormat(1);
   assert.deepEqual(
-    [state.session.courier.displayName, state.device.language, state.offers.choices.sort],
+    [state.session.courier.displayName, state.device.language, selectSort(state)],
     ['Alex Rider', 'es', 'pay'],
   );
   assert.equal(Math.round((app.serverNow() - Date.now()) / 3_600_000), 2);
@@ -57,6 +59,7 @@ test('format 2 opens whole', async () => {
   const { state } = await openFormat(2);
   const [order] = selectActiveOrders(state);
   assert.deepEqual([order.status, order.guestAddress, order.estimated], ['at_venue', 'Mill Lane 3', false]);
+  assert.equal(order.offerAt, order.createdAt);
   assert.deepEqual(
     selectAllEntries(state)
       .sort((a, b) => a.seq - b.seq)
@@ -73,7 +76,14 @@ test('format 2 opens whole', async () => {
   );
   assert.deepEqual([selectUnseenCancellations(state).length, selectReturns(state).length], [0, 1]);
   assert.deepEqual(
-    [Object.values(state.drafts)[0].comment, state.offers.choices.sort, state.device.unsentSignOuts],
+    [Object.values(state.drafts)[0].comment, selectSort(state), state.device.unsentSignOuts],
     ['Ten more min', 'payPerTime', true],
   );
+});
+
+test('Nearest stays the sort of a phone that has stored it, though it is no longer the default', async () => {
+  for (const format of [1, 2]) {
+    const { state } = await openFormat(format, (text) => text.replace(/"sort":"\w+"/, '"sort":"nearest"'));
+    assert.equal(selectSort(state), 'nearest');
+  }
 });
