@@ -17,6 +17,7 @@ const ICONS = {
   allSetAside: 'eye-off',
   noneSetAside: 'eye-off',
   noEarnings: 'wallet',
+  noEarlierEarnings: 'wallet',
   crashed: 'warning',
 };
 

@@ -50,6 +50,7 @@ export const common = {
     noneSetAside: { title: 'Nothing is set aside', hint: 'Orders that you set aside wait here.' },
     noShifts: { title: 'No shifts scheduled', hint: 'Dispatch has published none for %{month}.' },
     noEarnings: { title: 'Nothing this week', hint: 'Your deliveries and hours add up here.' },
+    noEarlierEarnings: { title: 'Nothing that week', hint: 'You had no deliveries or hours.' },
     crashed: { title: 'Something went wrong', hint: 'Your saved steps are safe.' },
   },
 };

@@ -59,6 +59,7 @@ export const common = {
       hint: 'La central no ha publicado ninguno para %{month}.',
     },
     noEarnings: { title: 'Nada esta semana', hint: 'Aquí se suman tus entregas y tus horas.' },
+    noEarlierEarnings: { title: 'Nada esa semana', hint: 'No tuviste entregas ni horas.' },
     crashed: { title: 'Algo ha fallado', hint: 'Tus pasos guardados están a salvo.' },
   },
 };

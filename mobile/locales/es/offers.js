@@ -39,7 +39,7 @@ export const offers = {
       nearest: 'Más cercano',
       pay: 'Mejor pago',
       payPerKm: 'Mejor pago por km',
-      payPerTime: 'Mejor pago por tiempo',
+      payPerTime: 'Mejor pago por hora',
     },
     gone: {
       taken: 'Recién tomado',
@@ -60,8 +60,8 @@ export const offers = {
     tight: 'Muy justo',
     late: 'Unos %{time} tarde',
     fits: 'Todo a tiempo',
-    delays: 'Retrasa %{delayed}',
-    bothLate: '%{time} tarde. Retrasa %{delayed}',
+    delays: 'Deja %{delayed} tarde',
+    bothLate: '%{time} tarde. Deja %{delayed} tarde',
     alreadyLate: 'Ya con retraso: %{codes}',
     atLimit: 'Termina antes un pedido',
     noPosition: 'Buscando tu posición',
@@ -69,7 +69,7 @@ export const offers = {
     presenceOff: 'Activa tu presencia para ver tiempos',
   },
   rate: {
-    title: 'Pago por tiempo',
+    title: 'Pago por hora',
     thisOrder: 'este pedido',
     ride: '%{time} de camino',
     stay: { pickup: '%{time} de espera', handover: '%{time} en la puerta' },
