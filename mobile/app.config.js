@@ -43,7 +43,7 @@ export default {
   name: 'Courier',
   slug: 'courier-delivery',
   scheme: 'courier-delivery',
-  version: '0.2.1',
+  version: '0.3.0',
   orientation: 'portrait',
   userInterfaceStyle: 'light',
   icon: './assets/icon.png',
