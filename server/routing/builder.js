@@ -15,9 +15,12 @@ async function build() {
   if (!graph) throw new SetupError(`The map ${mapFile} has no streets to cycle on.`);
   const bytes = encodeGraph(graph, fingerprint);
   // A file that is half written, or being written, fails its seal and is built again.
-  await mkdir(dirname(graphFile), { recursive: true, mode: 0o700 })
-    .then(() => writeFile(graphFile, bytes, { mode: 0o600 }))
-    .catch(() => process.stdout.write(bytes));
+  try {
+    await mkdir(dirname(graphFile), { recursive: true, mode: 0o700 });
+    await writeFile(graphFile, bytes, { mode: 0o600 });
+  } catch {
+    process.stdout.write(bytes);
+  }
 }
 
 await build().catch((error) => {

@@ -1,7 +1,9 @@
-import { INWARD, MODES, OUTWARD } from './graph.js';
+import { INWARD, MODES, NO_ARC, OUTWARD } from './graph.js';
 
 /** A part this large is a town or an island of its own. A smaller one is a yard or a slip of the mapper's. */
 const LEAST_JUNCTIONS = 1000;
+const NO_PART = 0;
+const REACHABLE = -1;
 
 /**
  * Numbers the parts of the graph within which every junction can reach every other. Gives each junction's
@@ -16,7 +18,7 @@ export function findParts({ firstArc, nextArc, arcTo, arcMode }) {
     const reached = [root];
     part[root] = name;
     for (const junction of reached) {
-      for (let arc = firstArc[junction]; arc >= 0; arc = nextArc[arc]) {
+      for (let arc = firstArc[junction]; arc !== NO_ARC; arc = nextArc[arc]) {
         if (part[arcTo[arc]] !== old || arcMode[arc ^ direction] === MODES.closed) continue;
         part[arcTo[arc]] = name;
         reached.push(arcTo[arc]);
@@ -25,12 +27,17 @@ export function findParts({ firstArc, nextArc, arcTo, arcMode }) {
     return reached;
   }
 
+  // A root's part is what it can reach and be reached from.
   for (let root = 0; root < part.length; root++) {
-    if (part[root] !== 0) continue;
-    const ahead = flood(root, OUTWARD, 0, -1);
-    sizes.push(flood(root, INWARD, -1, sizes.length).length);
-    for (const junction of ahead) if (part[junction] === -1) part[junction] = 0;
+    if (part[root] !== NO_PART) continue;
+    const reachable = flood(root, OUTWARD, NO_PART, REACHABLE);
+    const members = flood(root, INWARD, REACHABLE, sizes.length);
+    sizes.push(members.length);
+    for (const junction of reachable) {
+      if (part[junction] === REACHABLE) part[junction] = NO_PART;
+    }
   }
   const largest = sizes.reduce((most, size) => Math.max(most, size));
-  return part.map((number) => (sizes[number] >= Math.min(largest, LEAST_JUNCTIONS) ? number : 0));
+  const leastSize = Math.min(largest, LEAST_JUNCTIONS);
+  return part.map((number) => (sizes[number] >= leastSize ? number : NO_PART));
 }

@@ -14,7 +14,12 @@ import { metersBetween } from '../../rules/index.js';
 export const UNITS_PER_DEGREE = 1e7;
 export const MODES = { closed: 0, ride: 1, push: 2 };
 /** `arc ^ direction` is the arc that a courier takes, for a search from their start or from their end. */
-export const [OUTWARD, INWARD] = [0, 1];
+export const OUTWARD = 0;
+export const INWARD = 1;
+export const NO_ARC = -1;
+
+export const reverseOf = (arc) => arc ^ 1;
+export const edgeOf = (arc) => arc >> 1;
 
 export const toPoint = (lat, lon) => ({ lat: lat / UNITS_PER_DEGREE, lon: lon / UNITS_PER_DEGREE });
 export const cmBetween = (from, to) => Math.ceil(metersBetween(from, to) * 100);
@@ -34,6 +39,7 @@ export const costOf = (mode, cm) => (cm === 0 ? 0 : CM_COST_BY_MODE[mode] * cm);
 export function toRide(cost = Infinity) {
   if (cost === Infinity) return null;
   const riding = Math.floor(cost / RIDDEN_CM);
-  const length = riding - (RIDDEN_PER_PUSHED - 1) * (cost - riding * RIDDEN_CM);
+  const pushed = cost - riding * RIDDEN_CM;
+  const length = riding - (RIDDEN_PER_PUSHED - 1) * pushed;
   return { meters: Math.round(length / 100), rideMeters: Math.round(riding / 100) };
 }

@@ -25,7 +25,8 @@ export function encodeGraph(graph, fingerprint) {
   });
   const start = aligned(OUTLINE_AT + outline.length);
   const file = Buffer.alloc(start + size);
-  file.writeUInt32LE(file.write(outline, OUTLINE_AT), SEAL_BYTES);
+  const outlineBytes = file.write(outline, OUTLINE_AT);
+  file.writeUInt32LE(outlineBytes, SEAL_BYTES);
   for (const [{ buffer }, at] of arrays) file.set(new Uint8Array(buffer), start + at);
   file.set(sealOf(fingerprint, file));
   return file;
@@ -34,10 +35,10 @@ export function encodeGraph(graph, fingerprint) {
 /** Null unless `file` is whole and has this fingerprint. */
 export function decodeGraph(file, fingerprint) {
   if (!file || !sealOf(fingerprint, file).equals(file.subarray(0, SEAL_BYTES))) return null;
-  const end = OUTLINE_AT + file.readUInt32LE(SEAL_BYTES);
-  return JSON.parse(file.subarray(OUTLINE_AT, end), (key, value) =>
-    value.type
-      ? new ARRAYS[value.type](file.buffer, file.byteOffset + aligned(end) + value.at, value.length)
-      : value,
-  );
+  const outlineEnd = OUTLINE_AT + file.readUInt32LE(SEAL_BYTES);
+  const arraysAt = file.byteOffset + aligned(outlineEnd);
+  return JSON.parse(file.subarray(OUTLINE_AT, outlineEnd), (key, value) => {
+    const TypedArray = ARRAYS[value.type];
+    return TypedArray ? new TypedArray(file.buffer, arraysAt + value.at, value.length) : value;
+  });
 }

@@ -16,29 +16,40 @@ export function createJoiner({ lat, lon, along, arcEnd, arcTo, part, doors }) {
   const index = openIndex(doors.index);
 
   function nearestOn(arc, x, y, scale) {
-    let [least, at, share] = [Infinity, 0, 0];
+    let nearest = { squared: Infinity, point: 0, share: 0 };
     for (let point = arcEnd[arc + 1]; point < arcEnd[arc]; point++) {
-      const [east, north] = [(x - lon[point]) * scale, y - lat[point]];
-      const [dx, dy] = [(lon[point + 1] - lon[point]) * scale, lat[point + 1] - lat[point]];
-      const foot = Math.max(0, Math.min(1, (east * dx + north * dy) / (dx * dx + dy * dy) || 0));
-      const squared = (east - foot * dx) ** 2 + (north - foot * dy) ** 2;
-      if (squared < least) [least, at, share] = [squared, point, foot];
+      const east = (x - lon[point]) * scale;
+      const north = y - lat[point];
+      const dx = (lon[point + 1] - lon[point]) * scale;
+      const dy = lat[point + 1] - lat[point];
+      // How far towards the next point the nearest spot lies. Two points may be at one place.
+      const projected = (east * dx + north * dy) / (dx * dx + dy * dy) || 0;
+      const share = Math.max(0, Math.min(1, projected));
+      const squared = (east - share * dx) ** 2 + (north - share * dy) ** 2;
+      if (squared < nearest.squared) nearest = { squared, point, share };
     }
-    const there = (values) => Math.round(values[at] + share * (values[at + 1] - values[at]));
-    const gap = Math.round(Math.sqrt(least) * METERS_PER_UNIT * 100);
-    return { arc, part: part[arcTo[arc]], x: there(lon), y: there(lat), along: there(along), gap };
+    const { squared, point, share } = nearest;
+    const atSpot = (values) => Math.round(values[point] + share * (values[point + 1] - values[point]));
+    const gap = Math.round(Math.sqrt(squared) * METERS_PER_UNIT * 100);
+    return { arc, part: part[arcTo[arc]], x: atSpot(lon), y: atSpot(lat), along: atSpot(along), gap };
   }
 
-  return (point) => {
-    const [x, y, scale] = [point.lon * UNITS_PER_DEGREE, point.lat * UNITS_PER_DEGREE, longitudeScale(point)];
+  function joinsWithin(meters, point) {
+    const x = point.lon * UNITS_PER_DEGREE;
+    const y = point.lat * UNITS_PER_DEGREE;
+    const scale = longitudeScale(point);
+    const reach = meters / METERS_PER_UNIT;
+    return index
+      .search(x - reach / scale, y - reach, x + reach / scale, y + reach)
+      .map((item) => nearestOn(doors.arcs[item], x, y, scale))
+      .sort((a, b) => a.gap - b.gap);
+  }
+
+  return function joinsOf(point) {
     for (const meters of SEARCH_METERS) {
-      const reach = (meters + SLACK_METERS) / METERS_PER_UNIT;
-      const joins = index
-        .search(x - reach / scale, y - reach, x + reach / scale, y + reach)
-        .map((item) => nearestOn(doors.arcs[item], x, y, scale))
-        .sort((a, b) => a.gap - b.gap);
+      const joins = joinsWithin(meters + SLACK_METERS, point);
       const [nearest] = joins;
-      if (!(nearest?.gap <= meters * 100)) continue;
+      if (!nearest || nearest.gap > meters * 100) continue;
       const isClose = (join) => join.gap <= nearest.gap + SLACK_METERS * 100 && join.part === nearest.part;
       return joins.filter(isClose).slice(0, MOST_JOINS);
     }

@@ -2,46 +2,59 @@ import { group } from 'd3-array';
 import { INWARD, OUTWARD } from './graph.js';
 import { createRideCache } from './rideCache.js';
 
+/** Groups rides into `{hub, direction, rides}`. Each goes with the end that it shares with more others. */
+function groupByHub(rides) {
+  const leaving = group(rides, (ride) => ride.from);
+  const arriving = group(rides, (ride) => ride.to);
+  const isOutward = ({ from, to }) => leaving.get(from).length >= arriving.get(to).length;
+  const isInward = (ride) => !isOutward(ride);
+
+  const groups = [];
+  for (const [hub, all] of leaving) groups.push({ hub, direction: OUTWARD, rides: all.filter(isOutward) });
+  for (const [hub, all] of arriving) groups.push({ hub, direction: INWARD, rides: all.filter(isInward) });
+  return groups.filter((each) => each.rides.length > 0);
+}
+
 /**
- * Returns `plan(ends)`, where `ends` has each ride's two latitudes and longitudes. It gives the `costs` that are already
- * known, and the `searches` to call for the rest. A ride is searched from the end that it shares with more others.
+ * Returns `plan(ends)`, where `ends` has each ride's two latitudes and longitudes. It gives the `costs` that are
+ * already known, and the `searches` to call for the rest.
  */
 export function createPlanner({ placeAt, areJoined, findWays }) {
-  const remembered = createRideCache();
+  const cache = createRideCache();
 
-  return (ends) => {
-    // Most points come many times.
+  /** Most points of one call come many times, and this finds them again faster than `placeAt` does. */
+  function createPlaceFinder() {
     const byLat = new Map();
-    function placeOf(at) {
-      const known = byLat.get(ends[at]);
-      if (known?.lon === ends[at + 1]) return known;
-      return byLat.set(ends[at], placeAt({ lat: ends[at], lon: ends[at + 1] })).get(ends[at]);
-    }
+    return (lat, lon) => {
+      const known = byLat.get(lat);
+      if (known?.lon === lon) return known;
+      const place = placeAt({ lat, lon });
+      byLat.set(lat, place);
+      return place;
+    };
+  }
+
+  function search({ hub, direction, rides }, costs) {
+    const others = rides.map(({ from, to }) => (direction === OUTWARD ? to : from));
+    findWays(hub, others, direction).forEach(({ cost }, at) => {
+      const { from, to, index } = rides[at];
+      cache.set(from.id, to.id, cost);
+      costs[index] = cost;
+    });
+  }
+
+  return function plan(ends) {
+    const placeOf = createPlaceFinder();
     const costs = new Float64Array(ends.length / 4);
-    const missing = [];
+    const unknown = [];
     for (let index = 0; index < costs.length; index++) {
-      const [from, to] = [placeOf(4 * index), placeOf(4 * index + 2)];
-      const cost = areJoined(from, to) ? remembered(from.id, to.id) : Infinity;
-      if (cost === undefined) missing.push({ from, to, index });
+      const from = placeOf(ends[4 * index], ends[4 * index + 1]);
+      const to = placeOf(ends[4 * index + 2], ends[4 * index + 3]);
+      const cost = areJoined(from, to) ? cache.get(from.id, to.id) : Infinity;
+      if (cost === undefined) unknown.push({ from, to, index });
       else costs[index] = cost;
     }
-
-    function search(hub, rides, direction) {
-      const others = rides.map(({ from, to }) => (direction === OUTWARD ? to : from));
-      findWays(hub, others, direction).forEach(({ cost }, at) => {
-        const { from, to, index } = rides[at];
-        costs[index] = remembered(from.id, to.id, cost);
-      });
-    }
-
-    const [leaving, arriving] = ['from', 'to'].map((end) => group(missing, (ride) => ride[end]));
-    const directionOf = ({ from, to }) =>
-      leaving.get(from).length >= arriving.get(to).length ? OUTWARD : INWARD;
-    const searchesFrom = (hubs, direction) =>
-      [...hubs].flatMap(([hub, all]) => {
-        const rides = all.filter((ride) => directionOf(ride) === direction);
-        return rides.length > 0 ? () => search(hub, rides, direction) : [];
-      });
-    return { costs, searches: [...searchesFrom(leaving, OUTWARD), ...searchesFrom(arriving, INWARD)] };
+    const searches = groupByHub(unknown).map((rides) => () => search(rides, costs));
+    return { costs, searches };
   };
 }

@@ -1,12 +1,13 @@
 import { range } from 'd3-array';
 import { LruMap } from 'toad-cache';
-import { cmBetween, costOf, MODES, OUTWARD, toPoint } from './graph.js';
+import { cmBetween, costOf, edgeOf, INWARD, MODES, NO_ARC, OUTWARD, reverseOf, toPoint } from './graph.js';
 import { createJoiner } from './joins.js';
 import { createSearch } from './search.js';
 
 const PLACES_KEPT = 10_000;
 
 const walking = (cm) => costOf(MODES.push, cm);
+const pointOf = (join) => toPoint(join.y, join.x);
 
 /** Finds the quickest ways between places, which `placeAt` makes from points. */
 export function createRouter(graph) {
@@ -18,26 +19,35 @@ export function createRouter(graph) {
 
   function placeAt({ lat, lon }) {
     const key = `${lat},${lon}`;
-    if (!places.get(key)) places.set(key, { id: ++placeCount, lat, lon, joins: joinsOf({ lat, lon }) });
-    return places.get(key);
+    const known = places.get(key);
+    if (known) return known;
+    placeCount += 1;
+    const place = { id: placeCount, lat, lon, joins: joinsOf({ lat, lon }) };
+    places.set(key, place);
+    return place;
   }
+
+  /** How far along its way an arc ends. */
+  const endOf = (arc) => along[arcEnd[arc]];
 
   const areJoined = (start, end) => start.joins.length > 0 && start.joins[0].part === end.joins[0]?.part;
 
   /** The cost of going from a join to another spot on its edge or, if INWARD, the other way. */
-  const costAlong = (join, end, direction) =>
-    costOf(arcMode[(end > join.along ? join.arc : join.arc + 1) ^ direction], Math.abs(end - join.along));
+  function costAlong(join, end, direction) {
+    const arc = end > join.along ? join.arc : reverseOf(join.arc);
+    return costOf(arcMode[arc ^ direction], Math.abs(end - join.along));
+  }
 
   /** The junctions by which a place is left or, if INWARD, entered. */
-  function gatesOf({ joins }, direction) {
-    const gates = [];
+  function entrancesOf({ joins }, direction) {
+    const entrances = [];
     for (const join of joins) {
       for (let arc = join.arc; arc <= join.arc + 1; arc++) {
-        const cost = walking(join.gap) + costAlong(join, along[arcEnd[arc]], direction);
-        if (cost < Infinity) gates.push({ join, arc, junction: arcTo[arc], cost });
+        const cost = walking(join.gap) + costAlong(join, endOf(arc), direction);
+        if (cost < Infinity) entrances.push({ join, arc, junction: arcTo[arc], cost });
       }
     }
-    return gates;
+    return entrances;
   }
 
   /** The best way that passes no junction: straight across if that is nearer than the streets, or along one. */
@@ -57,36 +67,49 @@ export function createRouter(graph) {
 
   /** In one search, the best way from `hub` to each of the `others` or, if INWARD, from each of them. */
   function findWays(hub, others, direction) {
-    const gates = others.map((other) => gatesOf(other, direction ^ 1));
-    search.run(gatesOf(hub, direction), gates, direction);
-    function better(best, gate) {
-      const cost = search.costs[gate.junction] + gate.cost;
-      return cost < best.cost ? { cost, gate } : best;
+    const opposite = direction === OUTWARD ? INWARD : OUTWARD;
+    const entrances = others.map((other) => entrancesOf(other, opposite));
+    search.run(entrancesOf(hub, direction), entrances, direction);
+    function better(best, entrance) {
+      const cost = search.costs[entrance.junction] + entrance.cost;
+      return cost < best.cost ? { cost, entrance } : best;
     }
-    return others.map((other, index) => gates[index].reduce(better, nearWay(hub, other, direction)));
+    return others.map((other, index) => entrances[index].reduce(better, nearWay(hub, other, direction)));
   }
 
   /** The points that lie on an arc's edge, past `start` and up to `end`, as the edge is walked that way. */
   function pointsOn(arc, start, end) {
-    const points = range(arcEnd[arc | 1], arcEnd[arc & ~1] + 1)
-      .filter((at) => along[at] !== start && (along[at] - start) * (along[at] - end) <= 0)
+    const forward = 2 * edgeOf(arc);
+    const isPassed = (cm) => cm !== start && cm >= Math.min(start, end) && cm <= Math.max(start, end);
+    const points = range(arcEnd[reverseOf(forward)], arcEnd[forward] + 1)
+      .filter((at) => isPassed(along[at]))
       .map((at) => toPoint(graph.lat[at], graph.lon[at]));
     return start < end ? points : points.reverse();
   }
 
-  /** The line of a way that the last search found outwards from `place`. It is traced from its end. */
-  function lineOf({ start, end, gate }, place) {
-    const spot = ({ y, x }) => toPoint(y, x);
-    if (!gate) return start ? [spot(start), ...pointsOn(start.arc, start.along, end.along), spot(end)] : [];
-    const endOf = (arc) => along[arcEnd[arc]];
-    const stretches = [[spot(gate.join)], pointsOn(gate.arc, endOf(gate.arc), gate.join.along)];
-    let { junction } = gate;
-    for (let arc; (arc = search.arrivals[junction]) >= 0; junction = arcTo[arc ^ 1]) {
-      stretches.push(pointsOn(arc, endOf(arc ^ 1), endOf(arc)));
+  function lineOfNearWay({ start, end }) {
+    if (!start) return [];
+    return [pointOf(start), ...pointsOn(start.arc, start.along, end.along), pointOf(end)];
+  }
+
+  /** The line that the last search found outwards from `place`. It is traced back from its `last` entrance. */
+  function lineThroughJunctions(place, last) {
+    const arcs = [];
+    let { junction } = last;
+    while (search.arrivals[junction] !== NO_ARC) {
+      const arc = search.arrivals[junction];
+      arcs.push(arc);
+      junction = arcTo[reverseOf(arc)];
     }
-    const isTaken = (each) => each.junction === junction && each.cost === search.costs[junction];
-    const { join, arc } = gatesOf(place, OUTWARD).find(isTaken);
-    return [spot(join), ...pointsOn(arc, join.along, endOf(arc)), ...stretches.reverse().flat()];
+    const wasTaken = (entrance) => entrance.junction === junction && entrance.cost === search.costs[junction];
+    const first = entrancesOf(place, OUTWARD).find(wasTaken);
+    return [
+      pointOf(first.join),
+      ...pointsOn(first.arc, first.join.along, endOf(first.arc)),
+      ...arcs.reverse().flatMap((arc) => pointsOn(arc, endOf(reverseOf(arc)), endOf(arc))),
+      ...pointsOn(last.arc, endOf(last.arc), last.join.along),
+      pointOf(last.join),
+    ];
   }
 
   /** `{cost, line}` between two points, or null where the map doesn't cover the ride. */
@@ -94,7 +117,8 @@ export function createRouter(graph) {
     const [start, end] = [placeAt(from), placeAt(to)];
     if (!areJoined(start, end)) return null;
     const [way] = findWays(start, [end], OUTWARD);
-    return { cost: way.cost, line: [from, ...lineOf(way, start), to] };
+    const line = way.entrance ? lineThroughJunctions(start, way.entrance) : lineOfNearWay(way);
+    return { cost: way.cost, line: [from, ...line, to] };
   }
 
   return { placeAt, areJoined, findWays, findRoute };

@@ -2,6 +2,7 @@ import { Piscina } from 'piscina';
 import { createTurns, SetupError } from '../common/index.js';
 import { IN_MEMORY } from '../db/sqlite.js';
 import { toRide } from './graph.js';
+import { fingerprintOf } from './keptGraph.js';
 
 const THREAD = {
   filename: new URL('worker.js', import.meta.url).href,
@@ -17,9 +18,28 @@ const THREAD = {
 /** Numbers cross to the thread far faster than objects do. */
 function packEnds(pairs) {
   const ends = new Float64Array(4 * pairs.length);
-  let at = 0;
-  for (const pair of pairs) for (const { lat, lon } of pair) [ends[at++], ends[at++]] = [lat, lon];
+  pairs.forEach(([from, to], index) => {
+    ends[4 * index] = from.lat;
+    ends[4 * index + 1] = from.lon;
+    ends[4 * index + 2] = to.lat;
+    ends[4 * index + 3] = to.lon;
+  });
   return ends;
+}
+
+/** Resolves to `{thread, warning}` once routes work. With no map there is no thread. */
+async function startThread({ mapFile, dataDir }, elements) {
+  if (!elements && !mapFile) return {};
+  const folder = dataDir === IN_MEMORY ? undefined : dataDir;
+  // Taken here, so that a thread that is restarted finds the kept graph whatever has become of the map.
+  const fingerprint = elements ? undefined : await fingerprintOf(mapFile);
+  const thread = new Piscina({ ...THREAD, workerData: { elements, mapFile, fingerprint, folder } });
+  const { problem, warning } = await thread.run(null, { name: 'status' });
+  if (problem) {
+    await thread.destroy();
+    throw new SetupError(problem);
+  }
+  return { thread, warning };
 }
 
 /**
@@ -30,26 +50,29 @@ function packEnds(pairs) {
  * turn, so that nobody's searches starve anyone else's.
  */
 export async function openStreets({ mapFile, dataDir }, elements, onError) {
-  const workerData = { elements, mapFile, folder: dataDir === IN_MEMORY ? undefined : dataDir };
-  let thread = (elements || mapFile) && new Piscina({ ...THREAD, workerData });
+  const { thread, warning } = await startThread({ mapFile, dataDir }, elements);
   const inTurn = createTurns();
+  let isOpen = Boolean(thread);
+  // A thread that fails between tasks is replaced, but an error that nobody hears would end the server.
+  thread?.on('error', (error) => onError(error));
 
-  /** With no map, or once it is closed, every task gives null. */
+  /** Gives null with no map, or if the thread fails: a courier is better served by an estimate than an error. */
   function run(name, task, { caller, isAbandoned } = {}) {
-    const send = async () => (thread && !isAbandoned?.() ? thread.run(task, { name }) : null);
+    async function send() {
+      if (!isOpen || isAbandoned?.()) return null;
+      try {
+        return await thread.run(task, { name });
+      } catch (error) {
+        if (isOpen) onError(error);
+        return null;
+      }
+    }
     return caller ? inTurn(caller, send) : send();
   }
 
   async function close() {
-    const closing = thread?.destroy();
-    thread = undefined;
-    await closing;
-  }
-
-  const { problem, warning } = (await run('status')) ?? {};
-  if (problem) {
-    await close();
-    throw new SetupError(problem);
+    isOpen = false;
+    await thread?.destroy();
   }
 
   return {
@@ -64,14 +87,10 @@ export async function openStreets({ mapFile, dataDir }, elements, onError) {
       return route && { ...toRide(route.cost), line: route.line };
     },
 
-    /**
-     * `{meters, rideMeters}` or null for each `[from, to]`. An `urgent` call needn't wait for other callers. It
-     * never fails: an order that has been taken must be answered, if only with figures marked as estimates.
-     */
+    /** `{meters, rideMeters}` or null for each `[from, to]`. An `urgent` call needn't wait for other callers. */
     async measure(pairs, options = {}) {
       const name = options.urgent ? 'measureUrgently' : 'measure';
-      const costs =
-        thread && (await run(name, packEnds(pairs), options).catch((err) => thread && onError(err)));
+      const costs = isOpen ? await run(name, packEnds(pairs), options) : null;
       return pairs.map((pair, index) => toRide(costs?.[index]));
     },
   };

@@ -1,12 +1,13 @@
 import assert from 'node:assert/strict';
-import { readdirSync, readFileSync, statSync, truncateSync, writeFileSync } from 'node:fs';
+import { once } from 'node:events';
+import { readdirSync, readFileSync, rmSync, statSync, truncateSync, writeFileSync } from 'node:fs';
 import { totalmem } from 'node:os';
 import { join } from 'node:path';
 import { test } from 'node:test';
 import { readMap } from '../../routing/readMap.js';
 import { openStreets } from '../../routing/streets.js';
 import { generateCity } from '../support/generatedCity.js';
-import { encodeOsmPbf } from '../support/osmPbf.js';
+import { blockCompressedAs, encodeOsmPbf } from '../support/osmPbf.js';
 import { launch } from '../support/program.js';
 import { temporaryFolder } from '../support/setup.js';
 import { CORNERS, SMALL_MAP, street, writeMapFile } from '../support/smallMap.js';
@@ -63,6 +64,43 @@ test('a map that is cut short, damaged, empty, of another kind or without street
   }
   const mapFile = writeMapFile(encodeOsmPbf({ ...SMALL_MAP, ways: [] }));
   await assert.rejects(openStreets({ mapFile }), /has no streets to cycle on/);
+});
+
+test('a compression that cannot be read is named, and so is the step that drops untagged nodes', async () => {
+  const open = (content) => openStreets({ mapFile: writeMapFile(content) });
+  await assert.rejects(open(blockCompressedAs(6)), /compressed with lz4.*osmium cat/);
+  await assert.rejects(open(blockCompressedAs(7)), /compressed with zstd/);
+  const nodes = SMALL_MAP.nodes.slice(0, 2);
+  await assert.rejects(open(encodeOsmPbf({ ...SMALL_MAP, nodes })), /only 2 of .*add-locations-to-ways/);
+});
+
+test('a thread that restarts with the map gone uses the kept graph, and without that says why it has none', async (t) => {
+  const settings = { mapFile: writeMapFile(), dataDir: temporaryFolder() };
+  const errors = [];
+  let started = once(process, 'worker');
+  const streets = await openStreets(settings, undefined, (error) => errors.push(error.message));
+  t.after(streets.close);
+  // An idle thread keeps no process alive, and there is no server here to do so.
+  const keepAlive = setInterval(() => {}, 1000);
+  t.after(() => clearInterval(keepAlive));
+
+  async function crash() {
+    const [thread] = await started;
+    started = once(process, 'worker');
+    const underWay = streets.findRoute(CORNERS[1], CORNERS[3]);
+    thread.emit('error', new Error('out of memory'));
+    assert.equal(await underWay, null);
+  }
+
+  rmSync(settings.mapFile);
+  await crash();
+  assert.equal((await streets.findRoute(CORNERS[1], CORNERS[3])).meters, 800);
+
+  rmSync(join(settings.dataDir, 'streets.graph'));
+  await crash();
+  assert.equal(await streets.findRoute(CORNERS[1], CORNERS[3]), null);
+  assert.deepEqual(await streets.streetsIn({ south: 60, west: 24, north: 61, east: 25 }), []);
+  assert.match(errors.at(-1), /Can't read the map .*ENOENT/);
 });
 
 test("a map that won't fit is refused in one line, and the server never says that it is serving", async () => {

@@ -11,12 +11,22 @@ function encode(type, message) {
   return pbf.finish();
 }
 
-function block(type, content) {
-  const blob = encode(fileFormat.Blob, { raw_size: content.length, zlib_data: deflateSync(content) });
+function frame(type, blob) {
   const header = encode(fileFormat.BlobHeader, { type, datasize: blob.length });
   const length = Buffer.alloc(4);
   length.writeInt32BE(header.length);
   return Buffer.concat([length, header, blob]);
+}
+
+function block(type, content) {
+  return frame(type, encode(fileFormat.Blob, { raw_size: content.length, zlib_data: deflateSync(content) }));
+}
+
+/** A block that says that it is compressed in another way, by the number of its field. */
+export function blockCompressedAs(field) {
+  const pbf = new Pbf();
+  pbf.writeBytesField(field, Buffer.from('compressed'));
+  return frame('OSMHeader', pbf.finish());
 }
 
 const deltas = (numbers) => numbers.map((number, at) => number - (numbers[at - 1] ?? 0));
