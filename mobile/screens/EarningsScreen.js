@@ -5,7 +5,9 @@ import { useEarnings, useTexts } from '../hooks';
 
 export function EarningsScreen() {
   const { t, format } = useTexts();
-  const { from, to, isThisYear, status, outdated, reload, days, week, earlier, later } = useEarnings();
+  const { from, to, isThisYear, isThisWeek, status, outdated, reload, days, week, earlier, later } =
+    useEarnings();
+  const empty = isThisWeek ? 'noEarnings' : 'noEarlierEarnings';
   const header = (
     <>
       <TitleBar title={t('tabs.earnings')} subtitle={t('earnings.subtitle')} />
@@ -20,7 +22,7 @@ export function EarningsScreen() {
     <Screen header={header}>
       <HistoryPage outdated={outdated} reload={reload}>
         {week.deliveries + week.presenceMinutes + week.amount === 0 ? (
-          <StateMessage state={status === 'ready' ? 'noEarnings' : status} onRetry={reload} />
+          <StateMessage state={status === 'ready' ? empty : status} onRetry={reload} />
         ) : (
           <>
             <WeekTotals week={week} />

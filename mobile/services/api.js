@@ -10,7 +10,7 @@ function classify(response) {
 
   const { status } = response;
   if (status < 300) return { kind: 'ok', serverTime, data: body };
-  if (status === 401) return { kind: 'unauthorized', serverTime, reason: body.reason };
+  if (status === 401) return { kind: 'unauthorized', serverTime, reason: body.reason ?? body.endedBecause };
   const passing = status === 408 || status === 429 || status >= 500 || !body.code;
   return { kind: passing ? 'failing' : 'refused', serverTime, code: body.code, order: body.order };
 }

@@ -19,7 +19,10 @@ export const keychain = {
   write: ({ courierId, token }) => setGenericPassword(courierId, token, { service: SESSION, accessible }),
   clear: () => resetGenericPassword({ service: SESSION }),
 
-  readSignOuts: async () => JSON.parse((await getGenericPassword({ service: SIGN_OUTS })).password ?? '[]'),
+  async readSignOuts() {
+    const stored = await getGenericPassword({ service: SIGN_OUTS });
+    return stored ? JSON.parse(stored.password) : [];
+  },
   writeSignOuts: (signOuts) =>
     setGenericPassword('unsent', JSON.stringify(signOuts), { service: SIGN_OUTS, accessible }),
 };

@@ -37,7 +37,7 @@ export async function requireSession(service, tokenHash) {
  * Ends the locked courier's session with `tokenHash`, or all of theirs, as of the time `at`. A phone that is
  * signed out gets no pushes, and its next call is told the `reason`.
  */
-export async function endSessions(tx, courier, { tokenHash, at = tx.now, reason = null }) {
+export async function endSessions(tx, courier, { tokenHash, at = tx.now, reason = null } = {}) {
   const isEnded = (someHash) => !tokenHash || someHash === tokenHash;
   await leaveDuty(tx, courier, at, (dutyPhone) => isEnded(dutyPhone.tokenHash));
   await tx.db

@@ -50,7 +50,7 @@ export async function createCourier(service, fields) {
 
 async function endAllSessions(tx, id) {
   const courier = orNotFound(await lockCourier(tx, id), 'courier');
-  await endSessions(tx, courier, { reason: 'ended_by_dispatch' });
+  await endSessions(tx, courier);
 }
 
 /** Even an order in hand doesn't keep a deactivated courier's presence on. */

@@ -2,6 +2,7 @@ import { MAX_LOGIN_LENGTH, MAX_PASSWORD_LENGTH } from '@courier-delivery/rules';
 import { useState } from 'react';
 import { useSignIn, useTexts } from '../../hooks';
 import { Banner, Button, IconButton, TextField } from '../common';
+import { UnsentWork } from './UnsentWork';
 
 const VERBATIM = { autoCapitalize: 'none', autoCorrect: false };
 
@@ -15,6 +16,7 @@ export function SignInForm() {
     <>
       {offline && <Banner icon="cloud-offline" title={t('signIn.offline')} />}
       {endedBecause && !problem && <Banner title={t(`signIn.${endedBecause}`)} />}
+      <UnsentWork />
       <TextField
         {...VERBATIM}
         control={control}

@@ -10,11 +10,13 @@ export function useAccount() {
   const { t, format } = useTexts();
   const [signingOut, run] = useBusy();
 
-  function confirm({ steps, reportChanges, active, presenceOn }) {
+  function confirm({ steps, reportChanges, active, assigned, returns, presenceOn }) {
+    const unsent = steps + reportChanges;
     const warnings = [
-      steps + reportChanges &&
-        t('settings.unsent', { count: steps + reportChanges, what: format.unsent({ steps, reportChanges }) }),
+      unsent && t('settings.unsent', { count: unsent, what: format.unsent({ steps, reportChanges }) }),
       active && t('settings.active', { count: active }),
+      assigned && t('settings.assigned', { count: assigned }),
+      returns && t('settings.returns', { count: returns }),
       presenceOn && t(active ? 'settings.presenceStaysOn' : 'settings.presenceEndsLater'),
     ];
     return ask({

@@ -1,7 +1,9 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useDispatch, useSelector } from 'react-redux';
+import { reportError } from '../../store/device/links';
 import { signIn } from '../../store/session/signIn';
+import { readUnsentWork } from '../../store/session/unsentWork';
 import { selectOffline } from '../../store/state/device';
 import { selectSignedIn } from '../../store/state/session';
 
@@ -23,6 +25,23 @@ export function useSignIn() {
   const submitting = formState.isSubmitting;
   const shown = problem === 'unanswered' && offline ? null : problem;
   return { control, submit, setFocus, submitting, problem: shown, offline, endedBecause };
+}
+
+/** What signed-out couriers have left in their outboxes. A sign-out that goes out takes its steps along. */
+export function useUnsentWork() {
+  const dispatch = useDispatch();
+  const unsentSignOuts = useSelector((state) => state.device.unsentSignOuts);
+  const [work, setWork] = useState([]);
+  useEffect(() => {
+    let isNewest = true;
+    dispatch(readUnsentWork())
+      .then((found) => isNewest && setWork(found))
+      .catch((error) => dispatch(reportError(error)));
+    return () => {
+      isNewest = false;
+    };
+  }, [dispatch, unsentSignOuts]);
+  return work;
 }
 
 export const useSignedIn = () => useSelector(selectSignedIn);

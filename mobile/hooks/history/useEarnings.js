@@ -1,16 +1,32 @@
-import { useState } from 'react';
-import { useEarningsQuery } from '../../store/sync/reads';
+import { useEffect, useState } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
+import { selectOwnCopies } from '../../store/state/orderSelectors';
+import { refreshReads, useEarningsQuery } from '../../store/sync/reads';
 import { mondayOf, plusDays } from '../../utils/days';
-import { standingOf, useToday, useWhileOpen } from './useHistory';
+import { useStanding, useToday, useWhileOpen } from './useHistory';
 
 const TOTALS = ['deliveries', 'presenceMinutes', 'amount', 'settled'];
 
+/** Changes whenever the server says that an order was delivered or its pay settled. */
+const selectPaidVersions = (state) =>
+  selectOwnCopies(state)
+    .filter(({ status, settledPay }) => status === 'delivered' || settledPay)
+    .map(({ id, version }) => `${id} ${version}`)
+    .join();
+
 export function useEarnings() {
+  const dispatch = useDispatch();
   const { today } = useToday();
   const [weeksBack, setWeeksBack] = useState(0);
   const from = plusDays(mondayOf(today), -7 * weeksBack);
   const to = plusDays(from, 6);
   const earnings = useEarningsQuery({ from, to }, useWhileOpen());
+  const standing = useStanding(earnings);
+  const paidVersions = useSelector(selectPaidVersions);
+  useEffect(() => {
+    if (paidVersions) dispatch(refreshReads());
+  }, [dispatch, paidVersions]);
+
   const data = earnings.currentData ?? [];
   const sum = (field) => data.reduce((total, day) => total + Number(day[field]), 0);
 
@@ -18,7 +34,8 @@ export function useEarnings() {
     from,
     to,
     isThisYear: [from, to].every((day) => day.slice(0, 4) === today.slice(0, 4)),
-    ...standingOf(earnings),
+    isThisWeek: weeksBack === 0,
+    ...standing,
     days: data.filter(({ date }) => date <= today),
     week: { ...Object.fromEntries(TOTALS.map((field) => [field, sum(field)])), currency: data[0]?.currency },
     earlier: () => setWeeksBack(weeksBack + 1),

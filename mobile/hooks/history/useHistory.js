@@ -1,15 +1,35 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useSelector } from 'react-redux';
+import { useEffect } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
+import { WAITS } from '../../constants/waits';
+import { withBackoff } from '../../store/live/jobs';
+import { refreshReads } from '../../store/sync/reads';
 import { dayAt } from '../../utils/days';
-import { useServerTime } from '../common/useServerTime';
+import { useInSight, useServerTime } from '../common';
 
-/** Options under which a query is read again each time that its screen is opened. */
-export const useWhileOpen = () => ({ skip: !useIsFocused(), refetchOnMountOrArgChange: true });
+/** Options under which a query is read each time that its screen is opened, and now and then while it shows. */
+export function useWhileOpen() {
+  const isOpen = useIsFocused();
+  const inSight = useInSight();
+  return { skip: !isOpen, refetchOnMountOrArgChange: true, pollingInterval: inSight ? WAITS.pollMs : 0 };
+}
 
-/** How a screen's queries stand. `outdated` is why the figures on show could not be refreshed. */
-export function standingOf(...queries) {
+/**
+ * How a screen's queries stand. `outdated` is why the figures on show could not be refreshed. One that got no
+ * answer is tried again, since a single dropped request brings no change of network to wait for.
+ */
+export function useStanding(...queries) {
+  const dispatch = useDispatch();
+  const inSight = useInSight();
   const error = queries.find((query) => query.error)?.error;
   const ready = queries.every((query) => query.currentData);
+
+  const shouldRetry = inSight && error === 'offline';
+  useEffect(() => {
+    if (!shouldRetry) return undefined;
+    return withBackoff(() => dispatch(refreshReads()));
+  }, [dispatch, shouldRetry]);
+
   return {
     status: ready ? 'ready' : (error ?? 'loading'),
     outdated: ready && error,

@@ -1,19 +1,25 @@
 import { useState } from 'react';
 import { useEarningsQuery, useShiftsQuery } from '../../store/sync/reads';
 import { daysOfShift, lastOfMonth, monthOf, plusMonths } from '../../utils/days';
-import { standingOf, useToday, useWhileOpen } from './useHistory';
+import { useStanding, useToday, useWhileOpen } from './useHistory';
 
 export function useSchedule() {
   const { today, timeZone } = useToday();
-  const [day, selectDay] = useState(today);
+  // A choice lasts until midnight, and then the calendar is back at today.
+  const [choice, setChoice] = useState(null);
+  const day = choice?.madeOn === today ? choice.day : today;
+  const selectDay = (chosen) => setChoice({ day: chosen, madeOn: today });
+
   const month = monthOf(day);
   const shifts = useShiftsQuery(month, useWhileOpen());
   const hours = useEarningsQuery({ from: `${month}-01`, to: lastOfMonth(day) }, useWhileOpen());
+  const standing = useStanding(shifts, hours);
 
   const shiftsByDay = {};
   for (const shift of shifts.currentData ?? []) {
-    for (const touched of daysOfShift(shift, timeZone))
+    for (const touched of daysOfShift(shift, timeZone)) {
       shiftsByDay[touched] = [...(shiftsByDay[touched] ?? []), shift];
+    }
   }
 
   return {
@@ -22,7 +28,7 @@ export function useSchedule() {
     day,
     selectDay,
     moveMonth: (count) => selectDay(plusMonths(day, count)),
-    ...standingOf(shifts, hours),
+    ...standing,
     shiftsByDay,
     minutesLogged: hours.currentData?.find(({ date }) => date === day)?.presenceMinutes ?? 0,
   };

@@ -18,7 +18,12 @@ export const account = {
     offline: 'You are offline. Connect to sign in.',
     throttled: 'Too many attempts. Wait a few minutes, then try again.',
     failing: 'The server has a problem. Try again shortly.',
-    expired: 'Your session has expired. Sign in again, and any saved steps will be sent.',
+    expired: 'Your session has expired or was ended by dispatch. Sign in again.',
+    password_changed: 'Your password was changed. Sign in with the new one.',
+    unsent: '%{name} has %{what} waiting to be sent',
+    unsentNeedsSignIn: 'Sending starts once %{name} signs in on this phone.',
+    unsentNeedsNetwork: 'Sending starts once this phone reaches the server.',
+    someCourier: 'A courier',
     unanswered: 'The server did not answer. Try again.',
   },
   settings: {
@@ -40,11 +45,20 @@ export const account = {
     signOutTitle: 'Sign out now?',
     signOutAnyway: 'Sign out anyway',
     unsent: {
-      one: '%{what} is not sent yet. It goes out once this phone reaches the server.',
-      other: '%{what} are not sent yet. They go out once this phone reaches the server.',
+      one: '%{what} is not sent yet. It goes out once this phone reaches the server, or at your next sign-in here.',
+      other:
+        '%{what} are not sent yet. They go out once this phone reaches the server, or at your next sign-in here.',
     },
     active: { one: 'You still hold 1 active order.', other: 'You still hold %{count} active orders.' },
-    presenceStaysOn: 'Presence cannot be turned off now, so it stays on.',
+    assigned: {
+      one: 'You have not confirmed 1 order assigned to you.',
+      other: 'You have not confirmed %{count} orders assigned to you.',
+    },
+    returns: {
+      one: 'You still have 1 cancelled order to return.',
+      other: 'You still have %{count} cancelled orders to return.',
+    },
+    presenceStaysOn: 'Presence stays on until your last active order ends.',
     presenceEndsLater: 'Presence ends as of now, once this phone reaches the server.',
   },
   schedule: {

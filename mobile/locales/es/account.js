@@ -18,7 +18,12 @@ export const account = {
     offline: 'Sin conexión. Conéctate para iniciar sesión.',
     throttled: 'Demasiados intentos. Espera unos minutos y vuelve a probar.',
     failing: 'El servidor tiene un problema. Prueba de nuevo en un momento.',
-    expired: 'Tu sesión ha caducado. Vuelve a entrar y se enviarán los pasos guardados.',
+    expired: 'Tu sesión ha caducado o la central la ha cerrado. Vuelve a entrar.',
+    password_changed: 'Tu contraseña ha cambiado. Entra con la nueva.',
+    unsent: '%{name} tiene %{what} por enviar',
+    unsentNeedsSignIn: 'El envío empezará cuando %{name} inicie sesión en este teléfono.',
+    unsentNeedsNetwork: 'El envío empezará cuando este teléfono conecte con el servidor.',
+    someCourier: 'Alguien',
     unanswered: 'El servidor no ha respondido. Inténtalo de nuevo.',
   },
   settings: {
@@ -40,11 +45,20 @@ export const account = {
     signOutTitle: '¿Cerrar sesión ahora?',
     signOutAnyway: 'Cerrar de todos modos',
     unsent: {
-      one: 'Falta %{what} por enviar. Saldrá cuando este teléfono conecte con el servidor.',
-      other: 'Faltan %{what} por enviar. Saldrán cuando este teléfono conecte con el servidor.',
+      one: 'Falta %{what} por enviar. Saldrá cuando este teléfono conecte con el servidor, o cuando vuelvas a entrar aquí.',
+      other:
+        'Faltan %{what} por enviar. Saldrán cuando este teléfono conecte con el servidor, o cuando vuelvas a entrar aquí.',
     },
     active: { one: 'Aún llevas 1 pedido activo.', other: 'Aún llevas %{count} pedidos activos.' },
-    presenceStaysOn: 'La presencia no se puede desactivar ahora, así que sigue activa.',
+    assigned: {
+      one: 'Tienes 1 pedido asignado sin confirmar.',
+      other: 'Tienes %{count} pedidos asignados sin confirmar.',
+    },
+    returns: {
+      one: 'Aún tienes que devolver 1 pedido cancelado.',
+      other: 'Aún tienes que devolver %{count} pedidos cancelados.',
+    },
+    presenceStaysOn: 'La presencia sigue activa hasta que termine tu último pedido.',
     presenceEndsLater: 'Tu presencia contará hasta ahora en cuanto este teléfono conecte con el servidor.',
   },
   schedule: {

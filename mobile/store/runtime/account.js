@@ -1,13 +1,17 @@
 import pLimit from 'p-limit';
 import { openRecords } from '../storage/records.js';
 
-/** Lets a reply tell that it has been overtaken: `enter()` gives a function that says whether it still counts. */
+/** Lets a reply tell that it has been overtaken: `finish()` says whether no later entrant has finished. */
 function createRace() {
   let entered = 0;
   let finished = 0;
   return function enter() {
-    const place = ++entered;
-    return () => (finished = Math.max(finished, place)) === place;
+    entered += 1;
+    const place = entered;
+    return function finish() {
+      finished = Math.max(finished, place);
+      return finished === place;
+    };
   };
 }
 
@@ -21,7 +25,9 @@ export function createAccount({ courierId, token }, storage) {
     // Runs storage work one piece at a time, so that each sees the disk and the store agree.
     inTurn: pLimit(1),
     nextSeq: () => ++lastSeq,
-    noteSeq: (seq) => void (lastSeq = Math.max(lastSeq, seq)),
+    noteSeq(seq) {
+      lastSeq = Math.max(lastSeq, seq);
+    },
     // Entries that the server has answered and that are still on disk.
     settled: new Map(),
     // Each order's running replay, and how often each entry has been sent.

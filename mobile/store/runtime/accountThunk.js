@@ -12,18 +12,22 @@ export const accountThunk = (work) => async (storeDispatch, storeGetState, runti
   const { account, services, clock } = runtime;
   if (!account) return undefined;
 
-  const guarded =
-    (action) =>
-    (...args) => {
-      if (runtime.account !== account) throw new AccountChanged();
+  function checkSameAccount() {
+    if (runtime.account !== account) throw new AccountChanged();
+  }
+  function guarded(action) {
+    return (...args) => {
+      checkSameAccount();
       return action(...args);
     };
+  }
   const dispatch = guarded(storeDispatch);
 
   async function call(request) {
     const reply = await dispatch(callServer({ ...request, token: account.token }));
     if (reply.kind === 'unauthorized') await dispatch(closeAccount(reply.reason ?? 'expired'));
-    return guarded(() => reply)();
+    checkSameAccount();
+    return reply;
   }
 
   const inTurn = (piece) => account.inTurn(guarded(piece));

@@ -5,20 +5,22 @@ import { callServer } from '../runtime/callServer.js';
 import { selectWaitingCount, selectWithheldSteps, UNDO_MS } from '../state/outbox.js';
 import { accountClosed } from '../state/session.js';
 import { openAccount } from './openAccount.js';
-import { noteSignOut, sendSignOuts } from './signOut.js';
+import { queueSignOut, sendSignOuts } from './unsentSignOuts.js';
+
+const openStored = () => async (dispatch, _getState, runtime) => {
+  const { keychain, crashReports } = runtime.services;
+  await dispatch(restoreDevice()).catch(crashReports.record);
+  const credentials = await keychain.read().catch(crashReports.record);
+  const signOuts = await keychain.readSignOuts().catch(crashReports.record);
+  signOuts?.forEach((signOut) => dispatch(queueSignOut(signOut)));
+  // The app may have died between storing a sign-out and forgetting its session.
+  const isOpen = credentials && !runtime.signOuts.has(credentials.token);
+  await dispatch(isOpen ? openAccount(credentials) : accountClosed());
+};
 
 /** Opens what the phone stored, once, whether the screens or the background task ask first. */
 export const restoreSession = () => (dispatch, _getState, runtime) => {
-  const { keychain, crashReports } = runtime.services;
-  runtime.restored ??= (async () => {
-    await dispatch(restoreDevice()).catch(crashReports.record);
-    const credentials = await keychain.read().catch(crashReports.record);
-    const signOuts = await keychain.readSignOuts().catch(crashReports.record);
-    signOuts?.forEach((signOut) => dispatch(noteSignOut(signOut)));
-    // The app may have died between noting a sign-out and forgetting its session.
-    const isOpen = credentials && !runtime.signOuts.has(credentials.token);
-    await dispatch(isOpen ? openAccount(credentials) : accountClosed());
-  })();
+  runtime.restored ??= dispatch(openStored());
   return runtime.restored;
 };
 
@@ -52,5 +54,5 @@ export const replayInBackground = () => async (dispatch, getState, runtime) => {
   if (selectWithheldSteps(getState()).length > 0) await runtime.services.clock.sleep(UNDO_MS);
   await Promise.all([dispatch(replayOutbox({ afresh: true })), dispatch(sendSignOuts())]);
   await dispatch(tidyRecords());
-  return selectWaitingCount(getState()) + runtime.signOuts.size === 0;
+  return selectWaitingCount(getState()) === 0 && !getState().device.unsentSignOuts;
 };

@@ -9,14 +9,21 @@ export const sessionSlice = createSlice({
       state.status = from;
       state.courier = { id: courierId };
     },
-    accountReady: (state) => void (state.status = 'signedIn'),
-    /** The reason is expired or inactive when it was the server that ended the session. */
+    accountReady(state) {
+      state.status = 'signedIn';
+    },
+    /** The reason is expired, inactive or password_changed when it was the server that ended the session. */
     accountClosed(state, { payload: reason = null }) {
       state.status = 'signedOut';
       state.endedBecause = reason;
     },
-    profileRestored: (state, { payload }) => void (state.service || Object.assign(state, payload)),
-    profileChanged: (state, { payload }) => void Object.assign(state, payload),
+    /** The stored profile is older than any that the server has given in this session. */
+    profileRestored(state, { payload }) {
+      if (!state.service) Object.assign(state, payload);
+    },
+    profileChanged(state, { payload }) {
+      Object.assign(state, payload);
+    },
   },
 });
 

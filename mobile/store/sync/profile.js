@@ -1,24 +1,31 @@
 import { accountThunk } from '../runtime/accountThunk.js';
 import { profileChanged } from '../state/session.js';
 
-/** `stillCounts` is the race that a slow reply entered when it was asked for. A change made here wins at once. */
-export const changeProfile = (change, stillCounts) =>
-  accountThunk(async ({ account, dispatch, getState, services }) => {
-    if (!(stillCounts ?? account.raceForProfile())()) return;
-    dispatch(profileChanged(change));
-    const { courier, presence, service } = getState().session;
-    await account.records
-      .put('profile', 'me', { courier, presence, service })
-      .catch(services.crashReports.record);
+async function keepProfile({ account, dispatch, getState, services }, change) {
+  dispatch(profileChanged(change));
+  const { courier, presence, service } = getState().session;
+  await account.records
+    .put('profile', 'me', { courier, presence, service })
+    .catch(services.crashReports.record);
+}
+
+/** A change made on this phone overtakes any reply that is still on its way. */
+export const changeProfile = (change) =>
+  accountThunk((scope) => {
+    const finish = scope.account.raceForProfile();
+    finish();
+    return keepProfile(scope, change);
   });
 
 /** Resolves to whether the server answered. */
 export const refreshProfile = () =>
-  accountThunk(async ({ account, call, dispatch }) => {
-    const stillCounts = account.raceForProfile();
-    const reply = await call({ url: '/me' });
-    if (reply.kind === 'ok') await dispatch(changeProfile(reply.data, stillCounts));
-    return reply.kind === 'ok';
+  accountThunk(async (scope) => {
+    const finish = scope.account.raceForProfile();
+    const reply = await scope.call({ url: '/me' });
+    if (reply.kind !== 'ok') return false;
+    const isNewest = finish();
+    if (isNewest) await keepProfile(scope, reply.data);
+    return true;
   });
 
 export const sendPushToken = (pushToken) =>

@@ -4,7 +4,9 @@ import { keepDraft } from '../../store/orders/drafts.js';
 import { replayOutbox } from '../../store/outbox/replay.js';
 import { stopPresence } from '../../store/session/presence.js';
 import { replayInBackground, signIn } from '../../store/session/signIn.js';
-import { sendSignOuts, signOut } from '../../store/session/signOut.js';
+import { signOut } from '../../store/session/signOut.js';
+import { sendSignOuts } from '../../store/session/unsentSignOuts.js';
+import { readUnsentWork } from '../../store/session/unsentWork.js';
 import { selectWaitingCount } from '../../store/state/outbox.js';
 import { sendPushToken } from '../../store/sync/profile.js';
 import { refreshAll } from '../../store/sync/refresh.js';
@@ -59,7 +61,14 @@ test("the next courier neither sees nor sends the previous one's stops", async (
   await world.confirm(world.order, 'at_venue');
   let warning;
   await world.run(signOut((leftBehind) => (warning = leftBehind)));
-  assert.deepEqual(warning, { steps: 1, reportChanges: 0, active: 1, presenceOn: true });
+  assert.deepEqual(warning, {
+    steps: 1,
+    reportChanges: 0,
+    active: 1,
+    assigned: 0,
+    returns: 0,
+    presenceOn: true,
+  });
 
   world.setNetwork('fine');
   world.network.requests.length = 0;
@@ -124,6 +133,48 @@ test('a sign-out made offline follows the outbox when the network returns, with 
   assert.deepEqual([ended.startedAt, ended.minutes, world.phone.signOuts], [startedAt, 10, []]);
 });
 
+test("a sign-out whose session has ended waits, with its steps, for that courier's next one", async () => {
+  const world = await courierHolding('at_guest');
+  const { id: courierId, displayName: name } = world.courier;
+  world.passTime(60 * 60_000);
+  world.setNetwork('lostRequest');
+  await world.confirm(world.order, 'delivered');
+  await world.run(signOut(() => true));
+  const waiting = { courierId, name, counts: { steps: 1, reportChanges: 0 } };
+  assert.deepEqual(await world.run(readUnsentWork()), [{ ...waiting, needsSignIn: false }]);
+
+  world.passTime(4 * 3_600_000);
+  await world.endSessions();
+  world.setNetwork('fine');
+  await world.run(sendSignOuts());
+  assert.deepEqual(await world.run(readUnsentWork()), [{ ...waiting, needsSignIn: true }]);
+  assert.equal(world.state().device.unsentSignOuts, false, 'there is nothing to retry meanwhile');
+
+  await world.signIn(await server.createCourier());
+  await world.run(sendSignOuts());
+  assert.ok(world.network.requests.every(({ url }) => url !== '/presence/stop'));
+  await world.run(signOut(() => true));
+
+  await world.restart();
+  await world.signIn();
+  await world.run(sendSignOuts());
+  const { status, presence } = world.state().session;
+  assert.deepEqual([status, presence, world.phone.signOuts], ['signedIn', null, []]);
+  assert.deepEqual(await world.run(readUnsentWork()), []);
+  const ended = await server.callWith(world.phone.credentials.token)('POST', '/presence/stop');
+  assert.equal(ended.body.minutes, 60);
+});
+
+test('sign-out warns of an unconfirmed assignment and of goods to return', async () => {
+  const world = await courierHolding('picked_up');
+  await server.createOrder({ courierId: world.courier.id });
+  await world.cancel(world.order);
+  await world.run(refreshAll());
+  let warning;
+  await world.run(signOut((leftBehind) => (warning = leftBehind)));
+  assert.deepEqual([warning.active, warning.assigned, warning.returns], [0, 1, 1]);
+});
+
 test('a hung server holds a sign-out up only for a moment', async () => {
   const world = await courierHolding();
   world.setNetwork('hang');
@@ -153,6 +204,13 @@ test('a deactivated courier is told so, and not that their session expired', asy
   await server.dispatch('PATCH', `/dispatch/couriers/${world.courier.id}`, { active: false });
   await world.run(refreshAll());
   assert.equal(world.state().session.endedBecause, 'inactive');
+});
+
+test('a courier whose password was changed is told so', async () => {
+  const world = await courierHolding();
+  await server.dispatch('PATCH', `/dispatch/couriers/${world.courier.id}`, { password: 'a new one' });
+  await world.run(refreshAll());
+  assert.equal(world.state().session.endedBecause, 'password_changed');
 });
 
 test('a typed comment outlives the session, and only its author gets it back', async () => {

@@ -112,16 +112,13 @@ test('a new password signs the courier out, and the old one stops working', asyn
   assert.equal((await logIn(server, { ...courier, password: 'a new one' })).status, 200);
 });
 
-test('a session that dispatch has ended is told why', async (t) => {
+test('only a session that a new password ended is told so', async (t) => {
   const { server, courier } = await scene(t);
   const whyEnded = async (phone) => (await phone.call('GET', '/me')).body.endedBecause;
   await server.dispatch('DELETE', `/dispatch/couriers/${courier.id}/sessions`);
   const second = await server.signIn(courier);
   await server.dispatch('PATCH', `/dispatch/couriers/${courier.id}`, { password: 'a new one' });
-  assert.deepEqual(
-    [await whyEnded(courier), await whyEnded(second)],
-    ['ended_by_dispatch', 'password_changed'],
-  );
+  assert.deepEqual([await whyEnded(courier), await whyEnded(second)], [undefined, 'password_changed']);
 });
 
 test('a new password lifts a lockout', async (t) => {

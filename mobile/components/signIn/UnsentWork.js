@@ -1,0 +1,19 @@
+import { useTexts, useUnsentWork } from '../../hooks';
+import { Banner } from '../common';
+
+/** Says whose steps are still on this phone, and what they wait for. */
+export function UnsentWork() {
+  const { t, format } = useTexts();
+  const work = useUnsentWork();
+  return work.map(({ courierId, name, counts, needsSignIn }) => {
+    const values = { name: name ?? t('signIn.someCourier'), what: format.unsent(counts) };
+    return (
+      <Banner
+        key={courierId}
+        icon="cloud-upload"
+        title={t('signIn.unsent', values)}
+        lines={[t(needsSignIn ? 'signIn.unsentNeedsSignIn' : 'signIn.unsentNeedsNetwork', values)]}
+      />
+    );
+  });
+}
