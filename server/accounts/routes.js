@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { LIMITS } from '../common/index.js';
-import { reportPosition } from '../orders/phoneNews.js';
 import { Courier, id, instant, PresenceSession, record, route, text, withPosition } from '../http/index.js';
+import { reportPosition } from '../orders/phoneNews.js';
 import { readMe, updateMe } from './me.js';
 import { credentials } from './passwords.js';
 import { signIn, signOut } from './signIn.js';

@@ -9,7 +9,7 @@ const SILENCE_MS = 5 * MINUTE;
 
 export const isDutyPhone = (courier, session) => courier.dutyTokenHash === session.tokenHash;
 
-/** The duty phone at the time `at`, as `{tokenHash, heardAt, replacedAt}`. All are null if there has been none. */
+/** The duty phone at the time `at`, as `{tokenHash, heardAt, replacedAt}`. Its `tokenHash` is null if unknown. */
 export async function findDutyPhoneAt(db, courier, at) {
   const former = await selectWhere(db, 'formerDutyPhones', { courierId: courier.id })
     .where('replacedAt', '>', at)
@@ -27,16 +27,17 @@ async function isReplacedBy({ db, now }, courier, session) {
 }
 
 async function takeOver({ db }, courier, session, at) {
+  const addFormer = (phone) =>
+    db
+      .insertInto('formerDutyPhones')
+      .values({ courierId: courier.id, ...phone })
+      .execute();
   if (courier.dutyTokenHash !== null) {
-    const former = {
-      courierId: courier.id,
-      tokenHash: courier.dutyTokenHash,
-      heardAt: courier.dutyHeardAt,
-      // A new session also sends the taps that an earlier one left in the outbox.
-      replacedAt: Math.max(at, session.createdAt),
-    };
-    await db.insertInto('formerDutyPhones').values(former).execute();
+    await addFormer({ tokenHash: courier.dutyTokenHash, heardAt: courier.dutyHeardAt, replacedAt: at });
   }
+  // A tap from before this sign-in was left in the outbox by some earlier session, which had the duty meanwhile.
+  if (at < session.createdAt)
+    await addFormer({ tokenHash: null, heardAt: at, replacedAt: session.createdAt });
   return { dutyTokenHash: session.tokenHash, dutyClaimedAt: at, dutyHeardAt: at, dutySignedOutAt: null };
 }
 

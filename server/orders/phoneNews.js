@@ -29,9 +29,12 @@ export async function storeNews(tx, courier, session, news) {
   const at = Math.min(news.at ?? tx.now, tx.now);
   const position = news.position && { ...news.position, at: news.position.at ?? at };
 
-  if (!(await isOnDuty(tx, courier))) return courier;
+  // A late tap still says which phone had the duty then.
+  const onDuty = await isOnDuty(tx, courier);
+  if (!onDuty && !isTap) return courier;
   const duty = await dutyPhoneChanges(tx, courier, session, { isTap, at });
   if (!duty) return courier;
+  if (!onDuty) return updateRow(tx.db, 'couriers', courier.id, duty);
 
   const moved = positionChanges(tx, courier, session, position);
   const headed = await nextStopChanges(tx, courier, { nextOrderId, at });

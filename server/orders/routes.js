@@ -1,10 +1,10 @@
 import { z } from 'zod';
 import { STATUSES, VENUE_TYPES } from '../../rules/index.js';
 import { LIMITS, MINUTE } from '../common/index.js';
-import { locateCaller } from './phoneNews.js';
 import { amount, id, instant, numeric, oneOf, optional, Order, route, withPosition } from '../http/index.js';
 import { listOrders } from './lists.js';
 import { openOrder } from './open.js';
+import { locateCaller } from './phoneNews.js';
 import { confirmStep } from './steps.js';
 import { takeOrder } from './take.js';
 

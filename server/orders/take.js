@@ -1,10 +1,10 @@
 import { isAtOrderLimit, isTakeable } from '../../rules/index.js';
 import { conflict, notFound, toMinorUnits } from '../common/index.js';
 import { lockCourier, positionOf } from '../couriers/couriers.js';
-import { placedByPhone, storeNews } from './phoneNews.js';
 import { openPresenceOf } from '../couriers/presencePeriods.js';
 import { lockOrder } from './changes.js';
 import { withOwnFigures } from './open.js';
+import { placedByPhone, storeNews } from './phoneNews.js';
 import { countActiveOrders } from './queries.js';
 import { storeStep } from './steps.js';
 import { viewOrderAsCourier } from './views.js';

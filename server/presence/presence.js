@@ -2,7 +2,6 @@ import { randomUUID } from 'node:crypto';
 import { conflict } from '../common/index.js';
 import { lockCourier, notActive } from '../couriers/couriers.js';
 import { hasActiveOrder } from '../couriers/ordersInHand.js';
-import { storeNews } from '../orders/phoneNews.js';
 import { forgetPositionOffDuty } from '../couriers/position.js';
 import {
   currentPresenceOf,
@@ -11,6 +10,7 @@ import {
   toPresenceSession,
 } from '../couriers/presencePeriods.js';
 import { findRow, selectWhere, updateRow } from '../db/rows.js';
+import { storeNews } from '../orders/phoneNews.js';
 
 const NO_PRESENCE = { presenceId: null, presenceStartedAt: null, dutySignedOutAt: null };
 

@@ -1,6 +1,6 @@
 import { WAITS } from '../../constants/waits.js';
 import { replayOutbox } from '../outbox/replay.js';
-import { sendSignOuts } from '../session/signOut.js';
+import { sendSignOuts } from '../session/unsentSignOuts.js';
 import { selectOffersOutdated } from '../state/offers.js';
 import { isDue, selectWaitingCount, selectWithheldSteps } from '../state/outbox.js';
 import { selectSignedIn } from '../state/session.js';

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { keepDraft } from '../../store/orders/drafts.js';
 import { replayOutbox } from '../../store/outbox/replay.js';
-import { stopPresence } from '../../store/session/presence.js';
+import { startPresence, stopPresence } from '../../store/session/presence.js';
 import { replayInBackground, signIn } from '../../store/session/signIn.js';
 import { signOut } from '../../store/session/signOut.js';
 import { sendSignOuts } from '../../store/session/unsentSignOuts.js';
@@ -96,6 +96,7 @@ test('declining the warning keeps the courier signed in', async () => {
 test('signing out with nothing in hand asks nothing, and ends presence, push and the session', async () => {
   const world = await courierHolding();
   const { token } = world.phone.credentials;
+  await world.run(startPresence());
   await world.run(sendPushToken('local-1'));
   await world.run(signOut(() => assert.fail('there is nothing to warn of')));
   const { courier, presence } = (await world.call('GET', '/me')).body;

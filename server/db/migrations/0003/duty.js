@@ -20,7 +20,7 @@ const newColumns = {
 const newTables = {
   formerDutyPhones: {
     courierId: required(TEXT),
-    tokenHash: required(TEXT),
+    tokenHash: TEXT,
     heardAt: required(INTEGER),
     replacedAt: required(INTEGER),
   },
