@@ -1,8 +1,9 @@
+import { WAITS } from '../../constants/waits.js';
 import { restoreDevice } from '../device/preferences.js';
 import { tidyRecords } from '../disk/tidy.js';
 import { replayOutbox } from '../outbox/replay.js';
 import { callServer } from '../runtime/callServer.js';
-import { selectWaitingCount, selectWithheldSteps, UNDO_MS } from '../state/outbox.js';
+import { selectWaitingCount, selectWithheldSteps } from '../state/outbox.js';
 import { accountClosed } from '../state/session.js';
 import { openAccount } from './openAccount.js';
 import { queueSignOut, sendSignOuts } from './unsentSignOuts.js';
@@ -51,7 +52,7 @@ export const signIn = (form) => async (dispatch, _getState, runtime) => {
 /** For the background task, which may be all that runs. Resolves to whether all is sent. */
 export const replayInBackground = () => async (dispatch, getState, runtime) => {
   await dispatch(restoreSession());
-  if (selectWithheldSteps(getState()).length > 0) await runtime.services.clock.sleep(UNDO_MS);
+  if (selectWithheldSteps(getState()).length > 0) await runtime.services.clock.sleep(WAITS.undoMs);
   await Promise.all([dispatch(replayOutbox({ afresh: true })), dispatch(sendSignOuts())]);
   await dispatch(tidyRecords());
   return selectWaitingCount(getState()) === 0 && !getState().device.unsentSignOuts;

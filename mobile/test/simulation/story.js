@@ -1,11 +1,12 @@
 import assert from 'node:assert/strict';
 import { hasReached, isActive, STAGES } from '@courier-delivery/rules';
-import { loadRecords } from '../../store/disk/load.js';
 import { sql } from 'kysely';
+import { WAITS } from '../../constants/waits.js';
+import { loadRecords } from '../../store/disk/load.js';
 import { replayOutbox } from '../../store/outbox/replay.js';
 import { signOut } from '../../store/session/signOut.js';
 import { sendSignOuts } from '../../store/session/unsentSignOuts.js';
-import { selectWaitingCount, UNDO_MS } from '../../store/state/outbox.js';
+import { selectWaitingCount } from '../../store/state/outbox.js';
 import { selectSignedIn } from '../../store/state/session.js';
 import { refreshAll } from '../../store/sync/refresh.js';
 import { createDeliveryWorld } from '../support/deliveryWorld.js';
@@ -16,7 +17,7 @@ import { createWitness } from './witness.js';
 async function heal(world) {
   Object.assign(world.phone, { storageFull: false, writesUntilKill: Infinity });
   world.setNetwork('fine');
-  world.passTime(UNDO_MS);
+  world.passTime(WAITS.undoMs);
   await world.network.release();
   await world.run(refreshAll());
   if (world.state().session.courier?.id !== world.courier.id) await world.run(signOut(() => true));
