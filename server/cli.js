@@ -25,6 +25,9 @@ async function serve() {
   if (!settings.dispatchKey) {
     throw new SetupError('Set DISPATCH_KEY to a long random secret, such as one from: openssl rand -hex 24');
   }
+  if (!process.env.TIME_ZONE?.trim()) {
+    throw new SetupError("Set TIME_ZONE to the fleet's zone, such as Europe/Helsinki. Pay days end at its midnight.");
+  }
   const server = await startServer({ settings });
   closeOnSignal(server);
   console.log(`Serving at ${server.url}`);
@@ -55,7 +58,7 @@ program
   .description('run with demo couriers and a stream of made-up orders, apart from real data')
   .option('--map <file>', 'an OpenStreetMap .osm.pbf extract to use in place of the made-up town')
   .action(demo);
-program.command('serve').description('run the real server; needs DISPATCH_KEY').action(serve);
+program.command('serve').description('run the real server; needs DISPATCH_KEY and TIME_ZONE').action(serve);
 program
   .command('backup')
   .description('copy the SQLite database in DATA_DIR, even while the server runs')

@@ -15,7 +15,7 @@ import { describeApi } from '../http/openapi.js';
 import { addCommonHeaders, sendError, shapeReplies } from '../http/replies.js';
 import { readRequests } from '../http/requests.js';
 import { webApp } from '../http/webApp.js';
-import { socketRoutes } from '../live/routes.js';
+import { acceptSockets, socketRoutes } from '../live/routes.js';
 import { orderRoutes } from '../orders/routes.js';
 import { closeOverlongPresence } from '../presence/presence.js';
 import { presenceRoutes } from '../presence/routes.js';
@@ -33,9 +33,9 @@ const CORS = {
   strictPreflight: false,
 };
 
-export function buildApp(service, logStream) {
-  const { settings, clock } = service;
-  const app = Fastify({
+/** The HTTP server, with no routes yet. It comes first, because the service writes to its log. */
+export function createApp({ settings, clock, logStream }) {
+  return Fastify({
     ...loggingOptions(settings.logLevel, logStream),
     bodyLimit: LIMITS.bodyBytes,
     requestTimeout: 30_000,
@@ -51,7 +51,10 @@ export function buildApp(service, logStream) {
       sendError(error, request, reply);
     },
   });
+}
 
+export function addRoutes(app, service) {
+  const { settings, clock } = service;
   app.decorateRequest('session', null);
   readRequests(app);
   shapeReplies(app, clock);
@@ -62,6 +65,7 @@ export function buildApp(service, logStream) {
     errorResponseBuilder: (request, { ttl }) => rateLimited(Math.ceil(ttl / 1000)),
   });
   app.register(compress, { threshold: 8192, encodings: ['gzip'], globalDecompression: false });
+  acceptSockets(app);
   describeApi(app);
   reportHealth(app, service);
 

@@ -19,6 +19,9 @@ const numberBetween = (least, most) => {
   return z.coerce.number({ error }).min(least, error).max(most, error);
 };
 
+/** The Standard Webhooks specification asks for 24 bytes or more. */
+const isLongSecret = (secret) => Buffer.from(secret.replace('whsec_', ''), 'base64').length >= 24;
+
 const LOG_LEVELS = ['debug', 'info', 'warn', 'error', 'silent'];
 
 const environment = z.object({
@@ -46,6 +49,7 @@ const environment = z.object({
   WEBHOOK_URL: z.url({ protocol: /^https?$/, error: 'must be an http:// or https:// address' }).optional(),
   WEBHOOK_SECRET: z
     .templateLiteral(['whsec_', z.base64().min(1)], 'must be whsec_ and then base64')
+    .refine(isLongSecret, 'must hold at least 24 bytes. After whsec_, put the output of: openssl rand -base64 24')
     .optional(),
   SESSION_DAYS: numberBetween(0.00001, 365).default(30),
   TRUST_PROXY: z

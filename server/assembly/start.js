@@ -1,9 +1,7 @@
 import { createPasswords } from '../accounts/passwords.js';
 import { SetupError, systemClock } from '../common/index.js';
-import { openDatabase } from '../db/database.js';
-import { openLearned } from '../learning/learned.js';
-import { openStreets } from '../routing/streets.js';
-import { createService } from './service.js';
+import { addRoutes, createApp } from './app.js';
+import { openService } from './service.js';
 
 const LISTEN_PROBLEMS = {
   EADDRINUSE: 'the port is taken. Set PORT to a free one',
@@ -29,25 +27,18 @@ async function listen(app, { host, port }) {
  */
 export async function startServer({ settings, map, demo, prepare, logStream, ...standIns }) {
   const { clock = systemClock, passwords = createPasswords() } = standIns;
-  const database = await openDatabase(settings);
-  const service = createService({ database, clock, settings, passwords, demo });
-  // Loading the routes' code takes about as long as a kept map does, so the two go side by side.
-  const opening = openStreets(settings, map, (err) => app.log.error({ err }, 'rides could not be measured'));
-  const [{ buildApp }] = await Promise.all([import('./app.js'), opening.catch(() => {})]);
-  const app = buildApp(service, logStream);
+  const app = createApp({ settings, clock, logStream });
+  const service = await openService({ settings, clock, passwords, map, demo, log: app.log });
 
   async function close() {
     const cutOff = setTimeout(() => app.server.closeAllConnections(), settings.drainMs);
     await app.close();
     clearTimeout(cutOff);
-    await service.learned?.close();
-    await Promise.all([service.streets?.close(), database.close()]);
+    await service.close();
   }
 
   try {
-    service.streets = await opening;
-    if (service.streets.warning) app.log.warn(service.streets.warning);
-    service.learned = await openLearned(service, app.log);
+    addRoutes(app, service);
     await prepare?.({ app, service });
     return { url: await listen(app, settings), app, service, close };
   } catch (error) {

@@ -19,6 +19,7 @@ const CONFLICTS = {
   active_orders: 'Finish active deliveries first',
   report_closed: "Reports can't be changed once the order is delivered",
   replaced: 'The order has been reissued. Use its replacedBy',
+  stale: 'The order has changed since that version. Read it again',
   duplicate: 'That id is already in use',
 };
 

@@ -12,6 +12,7 @@ export const LIMITS = {
   itemKilograms: 1000,
   stepsPerOrder: 200,
   reportsPerOrder: 50,
+  editsPerReport: 50,
   openedOffers: 30,
   openedOffersMs: 10 * MINUTE,
   earningsDays: 366,
@@ -21,15 +22,23 @@ export const LIMITS = {
   socketMessageBytes: 1024,
   socketMessagesPerSecond: 100,
   unreadBytes: 1024 * 1024,
+  offersComposing: 2,
+  offersWaiting: 50,
+  listsPerCourier: 4,
+  listsComposing: 8,
+  listsWaiting: 10_000,
   mapCallsPerMinute: 300,
   streetPoints: 40_000,
 };
 
 export const TIMINGS = {
   housekeepingMs: SECOND,
+  offerCheckMs: 200,
   guestRefreshMs: 20 * SECOND,
   socketGreetingMs: 5 * SECOND,
   socketSilenceMs: MINUTE,
+  floodResyncMs: 3 * SECOND,
   listCallsPerMinute: 120,
+  databaseSilenceMs: 15 * SECOND,
   drainMs: 5 * SECOND,
 };

@@ -1,10 +1,8 @@
 import { EventEmitter } from 'node:events';
 import { SetupError } from '../common/index.js';
-import { migrate } from './migrate.js';
+import { openPostgres } from './postgres.js';
 import { openSqlite } from './sqlite.js';
-
-// Its driver takes a tenth of the start to load.
-const openPostgres = async (...call) => (await import('./postgres.js')).openPostgres(...call);
+import { createTransactions } from './transactions.js';
 
 /** Earnings add up stored amounts, which only makes sense in one currency. */
 async function checkCurrency(db, currency) {
@@ -15,24 +13,24 @@ async function checkCurrency(db, currency) {
 }
 
 /**
- * Opens and migrates the database that the settings name.
- *
- * `transact((trx, events) => …)` runs a transaction. Whatever it pushes onto `events` is emitted by
- * `committed`, under its `type`, in every server process once the transaction has committed.
+ * Opens and migrates the database that the settings name. `committed` emits each transaction's events, under
+ * their `type`, in every server process once the transaction has committed.
  */
-export async function openDatabase({ databaseUrl, dataDir, currency }) {
+export async function openDatabase(settings) {
+  const { databaseUrl, dataDir, currency } = settings;
   const committed = new EventEmitter();
   const deliver = (event) => committed.emit(event.type, event);
-  let database;
+  let engine;
   try {
-    database = databaseUrl ? await openPostgres(databaseUrl, deliver) : openSqlite(dataDir, deliver);
-    await migrate(database.db);
-    await checkCurrency(database.db, currency);
-    return { ...database, committed };
+    engine = databaseUrl ? await openPostgres(settings, deliver) : openSqlite(dataDir, deliver);
+    await engine.migrate();
+    await checkCurrency(engine.db, currency);
   } catch (error) {
-    await database?.close();
+    await engine?.close();
     if (error instanceof SetupError) throw error;
     const place = databaseUrl ? 'at DATABASE_URL' : `in ${dataDir}`;
     throw new SetupError(`Can't open the database ${place}: ${error.message || error.code}`);
   }
+  const { db, transact } = createTransactions(engine);
+  return { db, transact, committed, purgeErased: engine.purgeErased, close: engine.close };
 }

@@ -1,11 +1,21 @@
 import { Socket } from 'node:net';
-import { Kysely, PostgresDialect } from 'kysely';
+import { Kysely, PostgresDialect, sql } from 'kysely';
 import pg from 'pg';
-import { BatchingClient } from './postgresClient.js';
-import { listenForEvents } from './postgresListener.js';
-import { runTransaction } from './postgresTransaction.js';
+import { migrate } from './migrate.js';
+import { announce, listenForEvents } from './postgresEvents.js';
 
 const DEADLOCK = '40P01';
+const LOG_LOCK = 0x636f7572;
+const POOL_SIZE = 10;
+
+/** Frees the locks of a server that has vanished. PgBouncer would refuse it as a startup parameter. */
+const limitIdleTransactions = (client) => client.query("set idle_in_transaction_session_timeout = '10s'");
+
+const types = {
+  // Every stored integer fits a JavaScript number.
+  getTypeParser: (type) => (type === pg.types.builtins.INT8 ? Number : pg.types.getTypeParser(type)),
+};
+
 // A lost connection also fails the query that needs it, and that is where it is handled.
 const ignore = () => {};
 
@@ -13,30 +23,60 @@ const ignore = () => {};
  * A connection that falls silent is destroyed. The driver's own query timeout would put it back in the pool,
  * possibly in the middle of a transaction. The pool closes idle connections sooner than this.
  */
-function impatientSocket() {
+function socketWithSilenceLimit(silenceMs) {
   const socket = new Socket();
-  return socket.setTimeout(15_000, () => socket.destroy());
+  return socket.setTimeout(silenceMs, () => socket.destroy());
 }
 
-export async function openPostgres(connectionString, deliver) {
-  const connection = { connectionString, connectionTimeoutMillis: 3000, keepAlive: true };
+function connect(poolOptions) {
+  const pool = new pg.Pool({ ...poolOptions, types });
+  pool.on('error', ignore);
+  pool.on('connect', (client) => client.on('error', ignore));
+  return new Kysely({ dialect: new PostgresDialect({ pool }) });
+}
+
+export async function openPostgres({ databaseUrl, databaseSilenceMs }, deliver) {
+  const connection = { connectionString: databaseUrl, connectionTimeoutMillis: 3000, keepAlive: true };
   const listener = await listenForEvents(connection, deliver);
-  const pool = new pg.Pool({
+  const db = connect({
     ...connection,
-    Client: BatchingClient,
-    max: 10,
-    stream: impatientSocket,
-    idle_in_transaction_session_timeout: 10_000,
+    max: POOL_SIZE,
+    stream: () => socketWithSilenceLimit(databaseSilenceMs),
+    onConnect: limitIdleTransactions,
   });
-  pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));
-  const db = new Kysely({ dialect: new PostgresDialect({ pool }) });
-  const attempt = async (work) => runTransaction(await pool.connect(), work);
+
+  const attempt = (work) =>
+    db.transaction().execute(async (trx) => {
+      const events = [];
+      const result = await work(trx, events);
+      await announce(trx, events);
+      return result;
+    });
 
   return {
     db,
-    // Changing a row's unique column can deadlock despite the order of locks. The loser has changed nothing.
-    transact: (work) =>
-      attempt(work).catch((error) => (error.code === DEADLOCK ? attempt(work) : Promise.reject(error))),
+
+    // On a connection with no time limits, since building an index says nothing until it is done.
+    async migrate() {
+      const unlimited = connect(connection);
+      await migrate(unlimited).finally(() => unlimited.destroy());
+    },
+
+    async transact(work) {
+      try {
+        return await attempt(work);
+      } catch (error) {
+        // Changing a row's unique column can deadlock despite the order of locks. The loser has changed nothing.
+        if (error.code === DEADLOCK) return attempt(work);
+        throw error;
+      }
+    },
+
+    lockLog: (trx) => sql`select pg_advisory_xact_lock(${LOG_LOCK})`.execute(trx),
+
+    // Old versions of rows stay until PostgreSQL vacuums them.
+    async purgeErased() {},
+
     async close() {
       await listener.close();
       await db.destroy();

@@ -1,19 +1,27 @@
 import { appendFileSync, chmodSync, mkdirSync, statSync } from 'node:fs';
 import { join } from 'node:path';
 import Sqlite from 'better-sqlite3';
-import { SqliteAdapter, SqliteDialect } from 'kysely';
+import { Kysely, sql, SqliteAdapter, SqliteDialect } from 'kysely';
 import { Lru } from 'toad-cache';
-import { SetupError } from '../common/index.js';
+import { SetupError, unavailable } from '../common/index.js';
 import { createGroupCommit } from './groupCommit.js';
-import { kyselyOver } from './kyselyOver.js';
+import { migrate } from './migrate.js';
 
 export const IN_MEMORY = ':memory:';
 export const databaseFile = (dataDir) => join(dataDir, 'courier.sqlite');
 const lockFile = (dataDir) => join(dataDir, 'server.lock');
 
 /** SQLite can roll a schema change back, though Kysely assumes that it can't. */
+class Adapter extends SqliteAdapter {
+  get supportsTransactionalDdl() {
+    return true;
+  }
+}
+
 class Dialect extends SqliteDialect {
-  createAdapter = () => Object.create(new SqliteAdapter(), { supportsTransactionalDdl: { value: true } });
+  createAdapter() {
+    return new Adapter();
+  }
 }
 
 /** The lock is the operating system's, so a killed server leaves none behind. */
@@ -40,50 +48,67 @@ function makePrivate(dataDir) {
   }
 }
 
-/** Preparing a statement costs more than running it, and so does the driver's way of making rows. */
-function createRunner(connection) {
-  const runners = new Lru(500);
-  function prepare(text) {
-    const statement = connection.prepare(text);
-    if (!statement.reader)
-      return (values) => ({ rows: [], numAffectedRows: BigInt(statement.run(values).changes) });
-    // A literal makes objects of one shape, which are quick to read as well. The names are the schema's own.
-    const fields = statement
-      .raw()
-      .columns()
-      .map(({ name }, at) => `${JSON.stringify(name)}: values[${at}]`);
-    const toRow = new Function('values', `return { ${fields} };`);
-    return (values) => ({ rows: statement.all(values).map(toRow) });
-  }
-  return ({ sql, parameters }) => {
-    if (!runners.get(sql)) runners.set(sql, prepare(sql));
-    return runners.get(sql)(parameters);
+function connect(file) {
+  // A wait for a lock would block the event loop, so it is kept short.
+  const connection = new Sqlite(file, { timeout: 250 });
+  connection.pragma('journal_mode = WAL');
+  // A WAL file reopens with NORMAL, which would answer before the commit is on disk.
+  connection.pragma('synchronous = FULL');
+  // On macOS an ordinary sync stops at the drive's cache.
+  connection.pragma('fullfsync = ON');
+  connection.pragma('temp_store = MEMORY');
+  // An erased guest must not linger in the file's free pages. FAST would leave whole pages as they were.
+  connection.pragma('secure_delete = ON');
+  return connection;
+}
+
+/** Kysely prepares a statement at every call, which costs more than running it. */
+function withStatementCache(connection) {
+  const statements = new Lru(500);
+  return {
+    prepare(text) {
+      const statement = statements.get(text) ?? connection.prepare(text);
+      statements.set(text, statement);
+      return statement;
+    },
+    close: () => connection.close(),
+    get inTransaction() {
+      return connection.inTransaction;
+    },
   };
 }
 
 export function openSqlite(dataDir, deliver) {
-  const lock = dataDir === IN_MEMORY ? null : lockFolder(dataDir);
-  if (lock) makePrivate(dataDir);
-  // A wait for a lock would block the event loop, so it is kept short.
-  const connection = new Sqlite(lock ? databaseFile(dataDir) : IN_MEMORY, { timeout: 250 });
-  connection.pragma('journal_mode = WAL');
-  // A WAL file reopens with NORMAL, which would answer before the commit is on disk.
-  connection.pragma('synchronous = FULL');
-  connection.pragma('temp_store = MEMORY');
-  // An erased guest must not linger in the file's free pages. FAST would leave whole pages as they were.
-  connection.pragma('secure_delete = ON');
-  const run = createRunner(connection);
-  const batches = createGroupCommit(connection);
-  const inBatch = kyselyOver(new Dialect(), run);
+  const isOnDisk = dataDir !== IN_MEMORY;
+  const lock = isOnDisk ? lockFolder(dataDir) : null;
+  if (isOnDisk) makePrivate(dataDir);
+  const connection = withStatementCache(connect(isOnDisk ? databaseFile(dataDir) : IN_MEMORY));
+  const db = new Kysely({ dialect: new Dialect({ database: connection }) });
+  const commit = createGroupCommit(db, connection);
 
   return {
-    db: kyselyOver(new Dialect(), (query) => batches.between(() => run(query))),
-    async transact(work, { expendable } = {}) {
+    db,
+    migrate: () => migrate(db),
+
+    async transact(work) {
       const events = [];
-      const result = await batches.transact(() => work(inBatch, events), expendable);
+      const result = await commit((trx) => work(trx, events));
       events.forEach(deliver);
       return result;
     },
-    close: () => batches.between(() => [connection, lock].forEach((file) => file?.close())),
+
+    // With one writer, transactions already commit in the order in which they write.
+    async lockLog() {},
+
+    async purgeErased() {
+      const { rows } = await sql`pragma wal_checkpoint(truncate)`.execute(db);
+      // A backup in progress is still reading the old pages.
+      if (rows[0].busy) throw unavailable();
+    },
+
+    async close() {
+      await db.destroy();
+      lock?.close();
+    },
   };
 }

@@ -1,29 +1,31 @@
-import { CLOSE_CODES } from './closeCodes.js';
-import { createConnections, RESYNC } from './connections.js';
+import websocket from '@fastify/websocket';
+import { LIMITS } from '../common/index.js';
+import { CLOSE_CODES, createConnections } from './connections.js';
 import { fanOut } from './fanOut.js';
+import { followSessions } from './sessions.js';
+import { serveSocket } from './socketSession.js';
 
-const SOCKET_ADDRESS = /^\/ws\/?(\?|$)/;
+/** Registered on the root, since the plugin's hooks must also turn away upgrades to other routes. */
+export const acceptSockets = (app) =>
+  app.register(websocket, {
+    options: { maxPayload: LIMITS.socketMessageBytes, closeTimeout: 2000 },
+    // A broken frame or a lost peer is the client's trouble, and not worth a log line.
+    errorHandler: (error, socket) => socket.terminate(),
+    async preClose() {
+      this.websocketServer.clients.forEach((socket) => socket.close(CLOSE_CODES.goingAway));
+      this.websocketServer.close();
+    },
+  });
 
 export async function socketRoutes(app, { service }) {
-  const connections = createConnections(service, app.log);
-  fanOut(service, connections, app.log);
-  service.committed.on('presenceChanged', ({ courierId }) => connections.tell([courierId], RESYNC));
-
-  const expiry = setInterval(() => {
-    const now = service.clock.now();
-    const expired = connections.all().filter(({ session }) => session.expiresAt <= now);
-    connections.close(expired, CLOSE_CODES.sessionEnded);
-  }, service.settings.housekeepingMs);
-
-  function upgrade(request, link) {
-    link.on('error', () => {});
-    if (SOCKET_ADDRESS.test(request.url)) connections.open(request, link).catch(() => link.destroy());
-    else link.end('HTTP/1.1 404 Not Found\r\nConnection: close\r\n\r\n', () => link.destroy());
-  }
-  app.server.on('upgrade', upgrade);
-  app.addHook('preClose', async () => {
-    app.server.off('upgrade', upgrade);
-    clearInterval(expiry);
-    connections.stop();
+  const connections = createConnections();
+  const stopPassingOn = fanOut(service, connections);
+  const stopFollowing = followSessions(service, connections);
+  app.addHook('onClose', async () => {
+    stopPassingOn();
+    stopFollowing();
   });
+
+  const options = { websocket: true, compress: false, schema: { hide: true } };
+  app.get('/ws', options, (socket) => serveSocket(service, connections, socket));
 }

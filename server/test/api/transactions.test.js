@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { EventEmitter, once } from 'node:events';
 import { test } from 'node:test';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { readWhere } from '../../db/rows.js';
@@ -37,13 +38,13 @@ test('of transactions that run together, one that fails loses its writes and eve
   await eventually(() => assert.deepEqual(heard.sort(), sound));
 });
 
-test('a statement that fails, even on its first use, undoes those sent with it and harms no later one', async (t) => {
+test('a statement that fails undoes those before it, and harms no later transaction', async (t) => {
   const server = await serverFor(t);
   const { id } = await server.createVenue({ name: 'First' });
   const renameAndMove = (name, address) =>
-    server.service.transact(async ({ db, write }) => {
-      await write(db.updateTable('venues').set({ name }).where('id', '=', id));
-      await write(db.updateTable('venues').set({ address }).where('id', '=', id));
+    server.service.transact(async ({ db }) => {
+      await db.updateTable('venues').set({ name }).where('id', '=', id).execute();
+      await db.updateTable('venues').set({ address }).where('id', '=', id).execute();
       return db.selectFrom('venues').select(['name', 'address', 'phone']).executeTakeFirst();
     });
 
@@ -65,7 +66,7 @@ test('a query with a very long list is answered each time', async (t) => {
   assert.deepEqual(found, Array(3).fill([{ id, lat }]));
 });
 
-test("a prepared query binds each call's own values, whatever their nulls and lengths", async (t) => {
+test('rows are matched by a value, a list or null', async (t) => {
   const server = await serverFor(t);
   const venues = [
     await server.createVenue({ name: 'A' }),
@@ -93,13 +94,26 @@ test("a prepared query binds each call's own values, whatever their nulls and le
 
 test('a read never sees the writes of a transaction that is still open', async (t) => {
   const { service } = await serverFor(t);
-  let reading;
+  const progress = new EventEmitter();
+  const reading = once(progress, 'written').then(() => readWhere(service.db, 'venues', {}));
   const failing = service.transact(async (tx) => {
     await createVenue(tx, { type: 'shop', name: 'Unfinished', address: 'Quay 1', ...CENTRE });
-    reading = readWhere(service.db, 'venues', {});
+    progress.emit('written');
     await sleep(20);
     throw new Error('Undone');
   });
   await assert.rejects(failing, /Undone/);
   assert.deepEqual(await reading, []);
+});
+
+test('from inside a transaction, a read outside it or a second transaction throws', async (t) => {
+  const { service } = await serverFor(t);
+  const read = ({ db }) => readWhere(db, 'venues', {});
+  const mistakes = [() => read(service), () => service.transact(read), () => service.transactFor('ana', read)];
+
+  for (const mistake of mistakes) {
+    const mistaken = service.transactFor('ana', (tx) => read(tx).then(mistake));
+    await assert.rejects(mistaken, /inside a transaction/i);
+  }
+  assert.deepEqual(await service.transactFor('ana', read), []);
 });

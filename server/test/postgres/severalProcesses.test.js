@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import pg from 'pg';
 import { offset } from '../../common/geo.js';
-import { CHANNEL } from '../../db/postgresListener.js';
+import { CHANNEL } from '../../db/postgresEvents.js';
 import { CENTRE } from '../support/client.js';
 import { onDuty, through } from '../support/courier.js';
 import { connect, watch } from '../support/listeners.js';

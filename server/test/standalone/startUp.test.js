@@ -36,7 +36,7 @@ test('a bad setting is named', () => {
     MAX_TRIP_KM: ['0'],
     DISPATCH_PHONE: ['ask Maria'],
     WEBHOOK_URL: ['ftp://127.0.0.1/hook'],
-    WEBHOOK_SECRET: ['secret'],
+    WEBHOOK_SECRET: ['secret', `whsec_${Buffer.alloc(23).toString('base64')}`],
     TRUST_PROXY: ['true', '10.0.0.0/99'],
     LOG_LEVEL: ['loud'],
   };
@@ -55,6 +55,7 @@ test('whatever stops the program from starting is told in one line', async (t) =
   const cases = [
     ['serve', { DISPATCH_KEY: '' }, /Set DISPATCH_KEY/],
     ['serve', { DISPATCH_KEY: 'a' }, /DISPATCH_KEY must have at least 24 characters/],
+    ['serve', { TIME_ZONE: undefined }, /Set TIME_ZONE/],
     ['serve', { TIME_ZONE: 'Nowhere' }, /TIME_ZONE must be/],
     ['serve', { PORT: takenPort }, /the port is taken/],
     ['demo', { PORT: takenPort }, /the port is taken/],

@@ -6,10 +6,10 @@ import { DISPATCH_KEY } from './testServer.js';
 
 export const CLI = fileURLToPath(new URL('../../cli.js', import.meta.url));
 
-/** Starts a program with no settings but `env`. `ended` resolves to `{code, stdout, stderr}`. */
+/** Starts a program with no settings but a time zone and `env`. `ended` resolves to `{code, stdout, stderr}`. */
 export function launch(args, env, command = [process.execPath, CLI]) {
   const child = spawn(command[0], [...command.slice(1), ...args], {
-    env: { PATH: process.env.PATH, ...env },
+    env: { PATH: process.env.PATH, TIME_ZONE: 'UTC', ...env },
   });
   const output = { stdout: '', stderr: '' };
   for (const name of Object.keys(output)) child[name].on('data', (chunk) => (output[name] += chunk));

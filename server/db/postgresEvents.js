@@ -1,8 +1,19 @@
+import { sql } from 'kysely';
 import pg from 'pg';
 
 export const CHANNEL = 'courier_delivery';
 const RETRY_MS = 500;
 const PROBE_MS = 5000;
+/** A notification holds under 8,000 bytes. */
+const EVENTS_PER_NOTIFICATION = 12;
+
+/** PostgreSQL holds notifications until the commit, and hands them to every process in commit order. */
+export async function announce(trx, events) {
+  for (let first = 0; first < events.length; first += EVENTS_PER_NOTIFICATION) {
+    const payload = JSON.stringify(events.slice(first, first + EVENTS_PER_NOTIFICATION));
+    await sql`select pg_notify(${CHANNEL}, ${payload})`.execute(trx);
+  }
+}
 
 /** Delivers every process's committed events, and an `eventsMissed` once it is back from a break. */
 export async function listenForEvents(connection, deliver) {
