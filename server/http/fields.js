@@ -69,17 +69,23 @@ export function commaSeparated(shape) {
     .pipe(z.object(shape));
 }
 
-/** `shape` plus an optional `lat`, `lon` and `accuracy`, which come out as `position`: a point, or undefined. */
+/** `shape` plus an optional `lat`, `lon`, `accuracy` and `positionAt`, which come out as `position`, or undefined. */
 export const withPosition = (shape = {}, coordinate = (schema) => schema.nullish()) =>
   z
-    .object({ ...shape, lat: coordinate(lat), lon: coordinate(lon), accuracy: coordinate(accuracy) })
+    .object({
+      ...shape,
+      lat: coordinate(lat),
+      lon: coordinate(lon),
+      accuracy: coordinate(accuracy),
+      positionAt: optional(instant),
+    })
     .refine((given) => (given.lat == null) === (given.lon == null), {
       path: ['lat'],
       error: 'lat and lon go together',
     })
-    .transform(({ lat, lon, accuracy, ...rest }) => ({
+    .transform(({ lat, lon, accuracy, positionAt, ...rest }) => ({
       ...rest,
-      position: lat == null ? undefined : { lat, lon, accuracy },
+      position: lat == null ? undefined : { lat, lon, accuracy, at: positionAt },
     }));
 
 const whenBlank = (meaning, schema) =>
