@@ -26,7 +26,9 @@ async function serve() {
     throw new SetupError('Set DISPATCH_KEY to a long random secret, such as one from: openssl rand -hex 24');
   }
   if (!process.env.TIME_ZONE?.trim()) {
-    throw new SetupError("Set TIME_ZONE to the fleet's zone, such as Europe/Helsinki. Pay days end at its midnight.");
+    throw new SetupError(
+      "Set TIME_ZONE to the fleet's zone, such as Europe/Helsinki. Pay days end at its midnight.",
+    );
   }
   const server = await startServer({ settings });
   closeOnSignal(server);

@@ -3,7 +3,9 @@ import { openLearned } from '../learning/learned.js';
 import { openStreets } from '../routing/streets.js';
 
 async function openMap(settings, map, log) {
-  const streets = await openStreets(settings, map, (err) => log.error({ err }, 'rides could not be measured'));
+  const streets = await openStreets(settings, map, (err) =>
+    log.error({ err }, 'rides could not be measured'),
+  );
   if (streets.warning) log.warn(streets.warning);
   return streets;
 }

@@ -49,7 +49,10 @@ const environment = z.object({
   WEBHOOK_URL: z.url({ protocol: /^https?$/, error: 'must be an http:// or https:// address' }).optional(),
   WEBHOOK_SECRET: z
     .templateLiteral(['whsec_', z.base64().min(1)], 'must be whsec_ and then base64')
-    .refine(isLongSecret, 'must hold at least 24 bytes. After whsec_, put the output of: openssl rand -base64 24')
+    .refine(
+      isLongSecret,
+      'must hold at least 24 bytes. After whsec_, put the output of: openssl rand -base64 24',
+    )
     .optional(),
   SESSION_DAYS: numberBetween(0.00001, 365).default(30),
   TRUST_PROXY: z

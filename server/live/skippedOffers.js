@@ -1,5 +1,4 @@
 import { setImmediate } from 'node:timers/promises';
-import { RESYNC } from './connections.js';
 import { couriersShowing } from './offerNews.js';
 
 /** Makes up for offer messages that were never sent: a little later, those near them get one `resync`. */
@@ -22,7 +21,7 @@ export function createSkippedOffers(service, connections) {
     const places = [...venues.values()];
     venues.clear();
     const audience = await findAudience(places).catch(() => connections.courierIds());
-    connections.tell(audience, RESYNC);
+    connections.tell(audience, { type: 'resync', scope: 'available' });
   }
 
   return {

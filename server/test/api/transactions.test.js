@@ -109,7 +109,11 @@ test('a read never sees the writes of a transaction that is still open', async (
 test('from inside a transaction, a read outside it or a second transaction throws', async (t) => {
   const { service } = await serverFor(t);
   const read = ({ db }) => readWhere(db, 'venues', {});
-  const mistakes = [() => read(service), () => service.transact(read), () => service.transactFor('ana', read)];
+  const mistakes = [
+    () => read(service),
+    () => service.transact(read),
+    () => service.transactFor('ana', read),
+  ];
 
   for (const mistake of mistakes) {
     const mistaken = service.transactFor('ana', (tx) => read(tx).then(mistake));
