@@ -17,6 +17,7 @@ import { readRequests } from '../http/requests.js';
 import { webApp } from '../http/webApp.js';
 import { acceptSockets, socketRoutes } from '../live/routes.js';
 import { orderRoutes } from '../orders/routes.js';
+import { endFinishedDuties } from '../presence/leaveDuty.js';
 import { closeOverlongPresence } from '../presence/presence.js';
 import { presenceRoutes } from '../presence/routes.js';
 import { reportRoutes } from '../reports/routes.js';
@@ -78,7 +79,11 @@ export function addRoutes(app, service) {
   let stopHousekeeping;
   app.addHook('onReady', async () => {
     // Every process may do this: a second attempt finds nothing to do.
-    const keepHouse = () => closeOverlongPresence(service).then(() => deleteExpiredSessions(service));
+    async function keepHouse() {
+      await endFinishedDuties(service);
+      await closeOverlongPresence(service);
+      await deleteExpiredSessions(service);
+    }
     const onError = (err) => app.log.warn({ err }, 'housekeeping failed');
     stopHousekeeping = repeat(keepHouse, settings.housekeepingMs, onError);
   });

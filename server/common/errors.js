@@ -12,6 +12,7 @@ export class SetupError extends Error {}
 const CONFLICTS = {
   already_taken: 'Order already taken',
   order_limit: 'The courier already holds the most orders allowed',
+  pay_cut: 'The order now pays less than the courier saw',
   presence_off: 'Presence is off',
   cancelled: 'Order cancelled by dispatch',
   wrong_step: "That step doesn't follow the order's present status",
