@@ -24,10 +24,6 @@ export function readWhere(db, table, match, ...sortColumns) {
 export const findWhere = (db, table, match) => selectWhere(db, table, match).executeTakeFirst();
 export const findRow = (db, table, id) => findWhere(db, table, { id: id ?? null });
 
-export const inserting = (db, row, table) => db.insertInto(table).values(row);
-export const updating = (db, { id, ...changes }, table) =>
-  db.updateTable(table).set(changes).where('id', '=', id);
-
 export const updateRow = (db, table, id, changes) =>
   db.updateTable(table).set(changes).where('id', '=', id).returningAll().executeTakeFirst();
 

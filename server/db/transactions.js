@@ -50,7 +50,7 @@ export function createTransactions(engine) {
       emit(event);
     }
 
-    const result = await runMarked(() => work({ db, emit, append, write: (query) => query.execute() }));
+    const result = await runMarked(() => work({ db, emit, append }));
     if (appends.length > 0) await engine.lockLog(db);
     for (const query of appends) await query.execute();
     return result;

@@ -2,7 +2,8 @@
 // that has been acknowledged already counts, whichever process took it.
 import { isDeepStrictEqual } from 'node:util';
 import { group } from 'd3-array';
-import { positionOf, readOrdersInHandOf } from '../couriers/couriers.js';
+import { positionOf } from '../couriers/couriers.js';
+import { readOrdersInHandOf } from '../couriers/ordersInHand.js';
 import { presentCourierIdsNear, presentCouriersNear } from '../couriers/presencePeriods.js';
 import { findRow } from '../db/rows.js';
 import { readReports } from '../orders/queries.js';

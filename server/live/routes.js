@@ -1,12 +1,14 @@
 import websocket from '@fastify/websocket';
-import { LIMITS } from '../common/index.js';
+import { LIMITS, notFound } from '../common/index.js';
 import { CLOSE_CODES, createConnections } from './connections.js';
 import { fanOut } from './fanOut.js';
 import { followSessions } from './sessions.js';
 import { serveSocket } from './socketSession.js';
 
-/** Registered on the root, since the plugin's hooks must also turn away upgrades to other routes. */
-export const acceptSockets = (app) =>
+const SOCKET_PATH = '/ws';
+
+/** Called on the root, since upgrades to any other route must be turned away. */
+export function acceptSockets(app) {
   app.register(websocket, {
     options: { maxPayload: LIMITS.socketMessageBytes, closeTimeout: 2000 },
     // A broken frame or a lost peer is the client's trouble, and not worth a log line.
@@ -16,6 +18,11 @@ export const acceptSockets = (app) =>
       this.websocketServer.close();
     },
   });
+  app.addHook('onRequest', (request, reply, done) => {
+    const isMisdirected = request.ws && request.routeOptions.url !== SOCKET_PATH;
+    done(isMisdirected ? notFound('address') : undefined);
+  });
+}
 
 export async function socketRoutes(app, { service }) {
   const connections = createConnections();
@@ -26,6 +33,6 @@ export async function socketRoutes(app, { service }) {
     stopFollowing();
   });
 
-  const options = { websocket: true, compress: false, schema: { hide: true } };
-  app.get('/ws', options, (socket) => serveSocket(service, connections, socket));
+  const options = { websocket: true, compress: false };
+  app.get(SOCKET_PATH, options, (socket) => serveSocket(service, connections, socket));
 }

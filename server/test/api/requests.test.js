@@ -189,7 +189,7 @@ test('the OpenAPI description covers every call, with its request and reply', as
   const { calls, make } = await everyRoute(t);
   const { body } = await make({ method: 'GET', url: '/openapi.json' });
 
-  for (const { name } of calls.filter(({ url }) => !/openapi|\*/.test(url))) {
+  for (const { name } of calls.filter(({ url }) => !/openapi|\*|\/ws$/.test(url))) {
     const [method, path] = name.split(' ');
     assert.ok(body.paths[path.replace(/:(\w+)/, '{$1}')][method.toLowerCase()].summary, name);
   }
