@@ -18,18 +18,3 @@ export const STAGE_ICONS = {
   at_guest: 'location',
   delivered: 'flag',
 };
-
-const GOOD = { tone: 'good', icon: 'checkmark-circle' };
-const RISKY = { tone: 'warn', icon: 'hourglass' };
-const BAD = { tone: 'bad', icon: 'alert-circle' };
-export const VERDICT_LOOKS = {
-  spare: GOOD,
-  fits: GOOD,
-  tight: RISKY,
-  alreadyLate: RISKY,
-  late: BAD,
-  delays: BAD,
-  bothLate: BAD,
-  atLimit: { icon: 'layers' },
-  noPosition: { icon: 'locate' },
-};

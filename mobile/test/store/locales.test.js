@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { I18n } from 'i18n-js';
 import { en } from '../../locales/en.js';
 import { es } from '../../locales/es.js';
 import { dayAt, daysOfShift, mondayOf } from '../../utils/days.js';
@@ -24,6 +25,12 @@ test('money follows the language and the currency', () => {
     [money('en', '6.50', 'EUR'), money('es', '6.50', 'EUR'), money('en', '650', 'JPY')],
     ['€6.50', '6,50 €', '¥650'],
   );
+});
+
+test('a span of an hour or more reads in hours', () => {
+  const i18n = new I18n({ en });
+  const { duration } = createFormats({ tag: 'en', t: (scope, values) => i18n.t(scope, values) });
+  assert.deepEqual([59, 60, 65, 1500].map(duration), ['59 min', '1 h', '1 h 5 min', '25 h']);
 });
 
 test("days and shifts follow the service's zone", () => {

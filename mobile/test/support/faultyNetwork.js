@@ -30,10 +30,10 @@ export function createFaultyNetwork(app) {
     return { status: reply.statusCode, headers: reply.headers, data: reply.body };
   }
   const deliverLater = (request) => void later().then(() => deliver(request));
-  const breakDown = (status) => ({
+  const breakDown = (status, code = 'unavailable') => ({
     status,
     headers: { 'x-server-time': String(network.serverNow()) },
-    data: '{"code":"unavailable"}',
+    data: JSON.stringify({ code }),
   });
 
   const FATES = {
@@ -47,7 +47,7 @@ export function createFaultyNetwork(app) {
     doubled: (request) => deliver(request).finally(() => deliverLater(request)),
     serverError: () => breakDown(503),
     errorAfterCommit: (request) => deliver(request).then(() => breakDown(500)),
-    throttled: () => breakDown(429),
+    throttled: () => breakDown(429, 'rate_limited'),
     portal: () => PORTAL,
     portalSignIn: () => ({ ...PORTAL, status: 401 }),
   };
