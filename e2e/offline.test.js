@@ -51,6 +51,7 @@ test('three orders are delivered offline across a reload, and replay needs no ev
     await phone.confirm(order, ...STEPS);
   }
   await phone.sees('Offline. 12 steps wait to be sent.');
+  await phone.sees(/offline/i);
 
   await phone.tap('tab-earnings');
   await heal();

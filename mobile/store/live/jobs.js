@@ -20,14 +20,18 @@ export function runWhile(store, selectKey, start) {
     }
   }
 
+  const readKey = () => attempt(() => selectKey(store.getState()));
+
   function follow() {
     // Starting or stopping may dispatch, and Redux may call a listener once more after it has unsubscribed.
     if (busy || ended) return;
     busy = true;
-    for (let next; !dequal((next = attempt(() => selectKey(store.getState()))), key);) {
-      key = next;
+    let nextKey = readKey();
+    while (!dequal(nextKey, key)) {
+      key = nextKey;
       if (stop) attempt(stop);
       stop = key ? attempt(() => start(key)) : undefined;
+      nextKey = readKey();
     }
     busy = false;
   }
