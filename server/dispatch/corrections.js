@@ -2,39 +2,55 @@ import { isDeepStrictEqual } from 'node:util';
 import { isOver, isTakeable, judgeStep } from '../../rules/index.js';
 import { invalid, toMinorUnits } from '../common/index.js';
 import { differences } from '../db/rows.js';
-import { lockOrder, reviseOrder } from '../orders/changes.js';
+import { lockOrder, openIfDue, reviseOrder } from '../orders/changes.js';
 import { readEvents } from '../orders/queries.js';
 import { storeStep } from '../orders/steps.js';
-import { GUEST_FIELDS, NO_GUEST, viewOrderAsDispatch } from '../orders/views.js';
-import { publishedHashOf } from './publish.js';
-import { checkReadyAt, checkTrip, refusal, refusalAsOver } from './refusals.js';
+import { viewOrderAsDispatch } from '../orders/views.js';
+import { publishedHashOf } from './digests.js';
+import { reviewHolder } from './holder.js';
+import { retimeOffer } from './offerTimes.js';
+import { checkTimes, checkTrip, refusal, refusalAsOver } from './refusals.js';
 
 /** A use case that locks an order, and shows dispatch the one that `change(tx, order, input)` returns. */
-const onOrder = (change) => (service, orderId, input) =>
-  service.transact(async (tx) =>
-    viewOrderAsDispatch(tx.db, await change(tx, await lockOrder(tx, orderId), input)),
-  );
+const onOrder = (change) => async (service, orderId, input) => {
+  const view = await service.transact(async (tx) => {
+    const order = await lockOrder(tx, orderId);
+    const changed = await change(tx, order, input);
+    return viewOrderAsDispatch(tx.db, changed);
+  });
+  await reviewHolder(service, view);
+  return view;
+};
 
-/** A patch may carry a copy of read-only fields, even from another version, but not a wish to change them. */
-function checkCarried(view, { version = view.version, ...carried }) {
+/** A patch may carry a copy of the order's read-only fields, but not a wish to change them. */
+function checkCarried(view, carried) {
   const field = Object.keys(carried).find((key) => !isDeepStrictEqual(carried[key], view[key]));
-  if (field && version === view.version)
-    throw invalid(field, "can't be patched. See assign, cancel, reissue and settle");
+  if (field) throw invalid(field, "can't be patched. See assign, cancel, reissue and settle");
+}
+
+function checkChanges(tx, order, changes) {
+  if (changes.payout < order.payout && !isTakeable(order.status)) {
+    throw invalid('payout', 'can only rise once the order is taken');
+  }
+  if ('guestLat' in changes || 'guestLon' in changes) checkTrip(tx.settings, { ...order, ...changes });
+  checkTimes(changes, tx.now);
 }
 
 export const correctOrder = onOrder(async (tx, order, { fields, carried }) => {
   if (isOver(order.status)) throw await refusalAsOver(tx, order, 'corrected');
-  checkCarried(await viewOrderAsDispatch(tx.db, order), carried);
-  const payout = fields.payout ? toMinorUnits(fields.payout, order.currency, 'payout') : order.payout;
-  if (payout < order.payout && !isTakeable(order.status)) {
-    throw invalid('payout', 'can only rise once the order is taken');
-  }
-  const changes = differences(order, { ...fields, payout });
+  const { version = order.version, ...wanted } = fields;
+  if (wanted.payout) wanted.payout = toMinorUnits(wanted.payout, order.currency, 'payout');
+  const changes = differences(order, wanted);
+
+  if (version === order.version) checkCarried(await viewOrderAsDispatch(tx.db, order), carried);
+  else if (changes) throw await refusal(tx, order, 'stale');
   if (!changes) return order;
-  if ('guestLat' in changes || 'guestLon' in changes) checkTrip(tx.settings, { ...order, ...changes });
-  checkReadyAt(tx, changes);
-  const event = { type: 'changed', fields: Object.keys(changes) };
-  return reviseOrder(tx, order, { ...changes, publishedHash: publishedHashOf(order) }, event);
+  checkChanges(tx, order, changes);
+
+  const timing = 'readyAt' in changes ? retimeOffer(tx, order, changes.readyAt) : {};
+  const columns = { ...changes, ...timing, publishedHash: publishedHashOf(order) };
+  const corrected = await reviseOrder(tx, order, columns, { type: 'changed', fields: Object.keys(changes) });
+  return openIfDue(tx, corrected);
 });
 
 /** Cancels an order at any point before it is delivered. A repeat changes nothing. */
@@ -60,20 +76,3 @@ export const settleOrder = onOrder(async (tx, order, { amount }) => {
   const changes = { settledPay, settledAt: order.settledAt ?? tx.now };
   return reviseOrder(tx, order, changes, { type: 'changed', fields: ['settledPay'] });
 });
-
-/** Four of these columns can't be null. */
-const ERASED = { ...NO_GUEST, guestLabel: '', guestAddress: '', guestLat: 0, guestLon: 0 };
-
-async function erase(tx, order) {
-  if (!isOver(order.status)) throw await refusal(tx, order, 'wrong_step', "The order isn't over yet");
-  if (order.replaces) await erase(tx, await lockOrder(tx, order.replaces));
-  if (order.guestErasedAt !== null) return order;
-  // Steps at the door were made where the guest lives.
-  const steps = tx.db.updateTable('statusEvents').where('orderId', '=', order.id);
-  await steps.where('status', 'in', ['at_guest', 'delivered']).set({ lat: null, lon: null }).execute();
-  const changes = { ...ERASED, guestErasedAt: tx.now, publishedHash: publishedHashOf(order) };
-  return reviseOrder(tx, order, changes, { type: 'changed', fields: GUEST_FIELDS });
-}
-
-/** Erases the guest from an order that is over, and from those that it replaced. */
-export const eraseGuest = onOrder(erase);

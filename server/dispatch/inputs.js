@@ -7,8 +7,15 @@ import { DispatchOrder, Venue } from '../http/index.js';
 
 const { address, amount, clearable, id, instant, lat, lon, name, oneOf, only, optional, phone } = field;
 
-// `spare` says what a blank means in a field that a record can do without: `optional` or `clearable`.
-const venueFields = (spare) => ({ type: oneOf(VENUE_TYPES), name, address, lat, lon, phone: spare(phone) });
+// `whenBlank` says what a blank means in a field that a record can do without: `optional` or `clearable`.
+const venueFields = (whenBlank) => ({
+  type: oneOf(VENUE_TYPES),
+  name,
+  address,
+  lat,
+  lon,
+  phone: whenBlank(phone),
+});
 
 export const newVenue = z.object(venueFields(optional));
 export const venuePatch = field.patchOf(venueFields(clearable), Venue);
@@ -20,20 +27,21 @@ const item = z.object({
   fragile: optional(z.boolean()),
 });
 
-const correctable = (spare) => ({
+const correctable = (whenBlank) => ({
   guestLabel: name,
   guestAddress: address,
   guestLat: lat,
   guestLon: lon,
-  guestNote: spare(field.storable.trim().max(LIMITS.noteLength)),
-  guestPhone: spare(phone),
-  readyAt: spare(instant),
+  guestNote: whenBlank(field.storable.trim().max(LIMITS.noteLength)),
+  guestPhone: whenBlank(phone),
+  readyAt: whenBlank(instant),
+  promisedAt: whenBlank(instant),
   payout: amount,
 });
 
-const orderFields = (spare) => ({
+const orderFields = (whenBlank) => ({
   venueId: id,
-  ...correctable(spare),
+  ...correctable(whenBlank),
   items: z.array(item).min(1).max(LIMITS.itemLines),
   courierId: optional(id),
 });
@@ -42,7 +50,10 @@ const externalId = optional(z.union([name, z.int().transform(String)], 'must be 
 
 export const newOrder = z.object({ ...orderFields(optional), externalId });
 export const overrides = only(orderFields(clearable)).partial();
-export const patch = field.patchParts(correctable(clearable), DispatchOrder);
+export const patch = field.patchParts(
+  { ...correctable(clearable), version: optional(z.int()) },
+  DispatchOrder,
+);
 export const assignee = z.object({ courierId: id });
 export const settlement = z.object({ amount });
 export const step = z.object({ status: oneOf(STATUSES), at: optional(instant) });

@@ -1,12 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import { allowanceMinutes, toGrams } from '../../rules/index.js';
-import { conflict, hashToken, newToken, toMinorUnits } from '../common/index.js';
-import { findWhere } from '../db/rows.js';
+import { conflict, newToken, toMinorUnits } from '../common/index.js';
+import { findRow, findWhere, orNotFound } from '../db/rows.js';
 import { logEvent } from '../orders/changes.js';
 import { newOrderCode } from '../orders/codes.js';
 import { guestDetails, viewOrderAsDispatch } from '../orders/views.js';
+import { forecastUntaken } from '../tracking/untaken.js';
 import { lockAssignee } from './assign.js';
-import { checkReadyAt, checkTrip } from './refusals.js';
+import { ERASED_HASH, publishedHashOf } from './digests.js';
+import { timeOffer } from './offerTimes.js';
+import { checkTimes, checkTrip } from './refusals.js';
 import { lockVenue, venueColumns } from './venues.js';
 
 const toStoredItem = ({ name, quantity, weightKg, fragile = false }) => ({
@@ -18,23 +21,41 @@ const toStoredItem = ({ name, quantity, weightKg, fragile = false }) => ({
 });
 
 /** The columns that come straight from publishing's fields. */
-const contentOf = ({ currency }, { venueId, items, payout, readyAt, ...guest }) => ({
-  ...guestDetails(guest),
-  venueId,
-  readyAt,
-  itemsJson: JSON.stringify(items.map(toStoredItem)),
-  allowanceMinutes: allowanceMinutes(items),
-  payout: toMinorUnits(payout, currency, 'payout'),
-  currency,
+export const contentOf = (settings, fields) => ({
+  ...guestDetails(fields),
+  venueId: fields.venueId,
+  courierId: fields.courierId ?? null,
+  readyAt: fields.readyAt ?? null,
+  promisedAt: fields.promisedAt ?? null,
+  itemsJson: JSON.stringify(fields.items.map(toStoredItem)),
+  allowanceMinutes: allowanceMinutes(fields.items) + settings.extraAllowanceMinutes,
+  payout: toMinorUnits(fields.payout, settings.currency, 'payout'),
+  currency: settings.currency,
 });
 
-/** A digest of the venue, guest, items and pay as first published. Store it before changing any of them. */
-export function publishedHashOf(order) {
-  if (order.publishedHash) return order.publishedHash;
-  const items = JSON.parse(order.itemsJson).map(({ id, ...item }) => JSON.stringify(item));
-  return hashToken(
-    JSON.stringify([order.venueId, Object.values(guestDetails(order)), items.sort(), order.payout]),
-  );
+/** The row of an order published at `now`, but for its identity. Refuses one that must be a mistake. */
+function draftOrder(settings, venue, content, now) {
+  const timing = timeOffer(settings, content.readyAt, now);
+  const draft = {
+    ...content,
+    ...venueColumns(venue),
+    ...timing,
+    status: content.courierId ? 'assigned' : 'available',
+    wasOffered: Number(!content.courierId && !timing.heldBack),
+    createdAt: now,
+    statusChangedAt: now,
+  };
+  checkTrip(settings, draft);
+  checkTimes(draft, now);
+  return draft;
+}
+
+/** The end of the guest's first window. It waits for the map, so it is never called in a transaction. */
+export async function workOutPromise(service, content) {
+  const venue = orNotFound(await findRow(service.db, 'venues', content.venueId), 'venue');
+  const draft = draftOrder(service.settings, venue, content, service.clock.now());
+  const { etaTo } = await forecastUntaken(service, draft);
+  return etaTo;
 }
 
 /** Locks what a new order depends on, and returns its venue. */
@@ -43,17 +64,11 @@ export async function lockParties(tx, { courierId, venueId }) {
   return lockVenue(tx, venueId);
 }
 
-/** `identity` holds its code, token and version. Gives nothing if its `externalId` has just been used. */
-export async function insertOrder(tx, venue, { courierId, ...fields }, identity) {
-  const { db, now, settings } = tx;
-  const content = { ...contentOf(settings, fields), ...venueColumns(venue) };
-  checkTrip(settings, content);
-  checkReadyAt(tx, content);
-  const state = { status: courierId ? 'assigned' : 'available', courierId, wasOffered: Number(!courierId) };
-  const row = { id: randomUUID(), ...identity, ...content, ...state, createdAt: now, statusChangedAt: now };
-  const order = await db
+/** `identity` holds its id, code, token and version. Gives nothing if its `externalId` has just been used. */
+export async function insertOrder(tx, venue, content, identity) {
+  const order = await tx.db
     .insertInto('orders')
-    .values({ ...row, offerAt: now })
+    .values({ ...identity, ...draftOrder(tx.settings, venue, content, tx.now) })
     .onConflict((twin) => twin.column('externalId').doNothing())
     .returningAll()
     .executeTakeFirst();
@@ -61,24 +76,28 @@ export async function insertOrder(tx, venue, { courierId, ...fields }, identity)
   return order;
 }
 
-async function findRepeated(tx, { externalId, ...fields }) {
-  const order = externalId && (await findWhere(tx.db, 'orders', { externalId }));
-  if (order && publishedHashOf(order) !== publishedHashOf(contentOf(tx.settings, fields))) {
-    throw conflict('duplicate', { message: 'externalId: was used with another venue, guest, items or pay' });
-  }
-  return order;
-}
-
-async function publishNew(tx, { externalId, ...fields }) {
-  const identity = { externalId, code: await newOrderCode(tx.db), trackingToken: newToken(), version: 1 };
-  return insertOrder(tx, await lockParties(tx, fields), fields, identity);
+async function findRepeated(db, externalId, content) {
+  const order = externalId && (await findWhere(db, 'orders', { externalId }));
+  if (!order) return undefined;
+  const isRepeat = order.publishedHash === ERASED_HASH || publishedHashOf(order) === publishedHashOf(content);
+  if (isRepeat) return order;
+  throw conflict('duplicate', { message: 'externalId: was used with another venue, guest, items or pay' });
 }
 
 /** Publishes an order as an offer, or straight to `courierId`. A true repeat gives its newest order. */
-export const publishOrder = (service, fields) =>
-  service.transactFor(fields.courierId, async (tx) => {
-    // The second look finds an order that another call published at the same moment.
-    const order =
-      (await findRepeated(tx, fields)) || (await publishNew(tx, fields)) || (await findRepeated(tx, fields));
+export async function publishOrder(service, { externalId, ...fields }) {
+  const content = contentOf(service.settings, fields);
+  const repeated = await findRepeated(service.db, externalId, content);
+  if (repeated) return viewOrderAsDispatch(service.db, repeated);
+
+  const promisedAt = content.promisedAt ?? (await workOutPromise(service, content));
+  return service.transactFor(content.courierId, async (tx) => {
+    const code = await newOrderCode(tx.db);
+    const identity = { id: randomUUID(), externalId, code, trackingToken: newToken(), version: 1 };
+    const venue = await lockParties(tx, content);
+    const inserted = await insertOrder(tx, venue, { ...content, promisedAt }, identity);
+    // Another call may have published it at the same moment.
+    const order = inserted ?? (await findRepeated(tx.db, externalId, content));
     return viewOrderAsDispatch(tx.db, order);
   });
+}

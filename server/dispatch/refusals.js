@@ -1,4 +1,4 @@
-import { metersBetween } from '../../rules/index.js';
+import { guestPoint, metersBetween } from '../../rules/index.js';
 import { conflict, DAY, invalid } from '../common/index.js';
 import { venuePoint, viewOrderAsDispatch } from '../orders/views.js';
 
@@ -12,16 +12,19 @@ export function refusalAsOver(tx, order, done) {
   return refusal(tx, order, 'wrong_step', `A delivered order can't be ${done}`);
 }
 
+const isAtZero = ({ lat, lon }) => lat === 0 && lon === 0;
+
 function likelyCause(venue, guest, isNear) {
-  const [lost] = Object.entries({ guest, venue }).find(([, { lat, lon }]) => lat === 0 && lon === 0) ?? [];
-  if (lost) return `the ${lost} is at 0,0, which usually means a failed address look-up`;
+  if (isAtZero(guest)) return 'the guest is at 0,0, which usually means a failed address look-up';
+  if (isAtZero(venue)) return 'the venue is at 0,0, which usually means a failed address look-up';
   if (isNear({ lat: guest.lon, lon: guest.lat })) return 'latitude and longitude look swapped';
   return "check the guest's and the venue's coordinates";
 }
 
 /** Refuses a trip so long that it must be a mistake, blaming `field`. */
 export function checkTrip({ maxTripKm }, order, field = 'guestLat') {
-  const [venue, guest] = [venuePoint(order), { lat: order.guestLat, lon: order.guestLon }];
+  const venue = venuePoint(order);
+  const guest = guestPoint(order);
   const kilometresTo = (point) => metersBetween(venue, point) / 1000;
   const isNear = (point) => kilometresTo(point) <= maxTripKm;
   if (isNear(guest)) return;
@@ -30,7 +33,9 @@ export function checkTrip({ maxTripKm }, order, field = 'guestLat') {
   throw invalid(field, `${distance}, and MAX_TRIP_KM is ${maxTripKm}: ${likelyCause(venue, guest, isNear)}`);
 }
 
-export function checkReadyAt({ now }, { readyAt }) {
-  if (readyAt > now + DAY)
+export function checkTimes({ readyAt, promisedAt }, now) {
+  if (readyAt > now + DAY) {
     throw invalid('readyAt', 'is over a day away. Check its date, or publish the order later');
+  }
+  if (promisedAt > now + 2 * DAY) throw invalid('promisedAt', 'is over two days away. Check its date');
 }

@@ -4,14 +4,19 @@ import { lockRow, orNotFound } from '../db/rows.js';
 import { lineageOf, venuePoint } from './views.js';
 import { isOffered } from './visibility.js';
 
+const LOG_IDS_PER_MS = 1000;
+
 /**
  * Ids rise in commit order, so a reader that follows them misses nothing. They start from the clock, so that
  * a database restored from a backup doesn't use an id again.
  */
 function nextLogId(now) {
-  const least = now * 1000;
+  const least = now * LOG_IDS_PER_MS;
   return sql`(select coalesce(max(id) + 1, ${least}) from "orderLog" where id >= ${least})`;
 }
+
+/** When an event was logged. Its `at` may be a tap made long before. */
+export const loggedAt = (event) => Number(event.id) / LOG_IDS_PER_MS;
 
 /** What sockets need to know of a version of an order, even once a later one has replaced it. */
 const summaryOf = (order) => ({

@@ -20,6 +20,9 @@ function logReport(tx, order, row) {
   return reviseOrder(tx, order, {}, { type: 'report', at: row.updatedAt, report });
 }
 
+/** A comment that arrives after the guest was erased may name them too. */
+const commentToStore = (order, comment) => (order.guestErasedAt === null ? comment : '');
+
 export const createReport = (service, courierId, orderId, { id, reason, comment, at }) =>
   service.transactFor(courierId, async (tx) => {
     const courier = await lockCourier(tx, courierId);
@@ -38,7 +41,7 @@ export const createReport = (service, courierId, orderId, { id, reason, comment,
       orderId,
       courierId,
       reason,
-      comment: comment ?? '',
+      comment: commentToStore(order, comment ?? ''),
       orderVersion: order.version + 1,
       createdAt: tx.now,
       madeAt,
@@ -64,6 +67,15 @@ async function isRepeat(db, change) {
   return Boolean(seen);
 }
 
+/** Each edit adds an event to a log that is never trimmed. */
+async function checkEditLimit(db, reportId) {
+  const events = await db.selectFrom('orderLog').select('id').where('reportId', '=', reportId).execute();
+  const edits = events.length - 1;
+  if (edits >= LIMITS.editsPerReport) {
+    throw invalid('id', `a report can be edited at most ${LIMITS.editsPerReport} times`);
+  }
+}
+
 /**
  * Edits a report, or deletes it. A deleted one keeps its row, so that a late repeat can't revive it and the
  * pickup gate still counts it.
@@ -76,8 +88,9 @@ export const changeReport = (service, courierId, reportId, { changeId, at, delet
     const order = await lockOrder(tx, report.orderId);
     const unchanged = () => reportWithOrder(tx, courier, report, order);
     const isDeleted = report.deletedAt !== null;
-    if (deleting ? isDeleted : changeId && (await isRepeat(tx.db, { reportId, changeId })))
-      return unchanged();
+    if (deleting && isDeleted) return unchanged();
+    if (changeId && (await isRepeat(tx.db, { reportId, changeId }))) return unchanged();
+    if (!deleting) await checkEditLimit(tx.db, reportId);
 
     if (!(await wasTappedInTime(tx.db, order, at))) {
       throw conflict('report_closed', { order: await viewIfVisible(tx, courier, order) });
@@ -87,7 +100,8 @@ export const changeReport = (service, courierId, reportId, { changeId, at, delet
     // A newer change got here first.
     if (isDeleted || (at !== undefined && time < report.editedAt)) return unchanged();
 
-    const changes = deleting ? { deletedAt: time } : { ...fields, editedAt: time };
+    const comment = commentToStore(order, fields.comment ?? report.comment);
+    const changes = deleting ? { deletedAt: time } : { ...fields, comment, editedAt: time };
     const changed = await updateRow(tx.db, 'reports', reportId, { ...changes, updatedAt: time });
     return reportWithOrder(tx, courier, changed, await logReport(tx, order, changed));
   });

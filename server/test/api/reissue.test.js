@@ -7,6 +7,7 @@ import { connect, watch } from '../support/listeners.js';
 import {
   assertRefused,
   cancel,
+  correct,
   ids,
   lookUp,
   readLog,
@@ -67,10 +68,36 @@ test('repeats give one successor, and its externalId gives the newest order', as
   successors.forEach((each) => assert.deepEqual(each, successors[0]));
   const newest = await reissue(server, successors[0]);
 
-  assert.equal((await reissue(server, order)).id, successors[0].id);
+  assert.equal((await reissue(server, order, { payout: '9.00' })).id, successors[0].id);
   assert.deepEqual(await server.createOrder(fields), newest);
   assert.deepEqual(await server.dispatch('GET', '/dispatch/orders?externalId=shop-1'), [newest]);
   await assert.rejects(cancel(server, order), /409.*"replaced"/);
+});
+
+test('only a true repeat succeeds, whatever has become of the successor', async (t) => {
+  const { server, courier, order } = await scene(t);
+  const overrides = { payout: '9.00' };
+  const successor = await reissue(server, order, overrides);
+  await courier.take(successor);
+  const corrected = await correct(server, successor, { payout: '10.00', guestNote: 'Side door' });
+
+  assert.deepEqual(await reissue(server, order, overrides), corrected);
+  for (const other of [
+    {},
+    { payout: '10.00' },
+    { ...overrides, courierId: courier.id },
+    { ...overrides, readyAt: order.createdAt },
+    { ...overrides, promisedAt: order.createdAt },
+  ]) {
+    await assert.rejects(reissue(server, order, other), new RegExp(`409.*"replaced".*${successor.id}`));
+  }
+  assert.deepEqual(await lookUp(server, successor), corrected);
+});
+
+test('of different reissues at the same moment, one succeeds', async (t) => {
+  const { server, order } = await scene(t);
+  const results = await Promise.allSettled([7, 8, 9].map((payout) => reissue(server, order, { payout })));
+  assert.deepEqual(statuses(results).sort(), ['fulfilled', 'rejected', 'rejected']);
 });
 
 test('a reissue takes overrides, and one that is refused changes nothing', async (t) => {

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
+import { LIMITS } from '../../common/limits.js';
 import { MINUTE } from '../../common/time.js';
 import { succeeding } from '../support/client.js';
 import { onDuty } from '../support/courier.js';
@@ -43,6 +44,19 @@ test('a late repeat neither undoes a newer edit nor revives a deleted report', a
   await Promise.all([create(), edit('third'), remove()]);
   assert.deepEqual(await commentsOn(courier, order), []);
   assert.equal((await lookUp(server, order)).version, version);
+});
+
+test("a report's edits are bounded, and past that it can still be repeated and deleted", async (t) => {
+  const { courier, order } = await scene(t, 'accepted');
+  const { id } = await succeeding(courier.report(order));
+  const edit = (comment, changeId) => courier.call('PATCH', `/reports/${id}`, { comment, changeId });
+  await times(LIMITS.editsPerReport - 1, (index) => succeeding(edit(`edit ${index}`)));
+  await succeeding(edit('last', 'last'));
+
+  assertInvalid(await edit('one more', 'more'), 'id');
+  await succeeding(edit('last', 'last'));
+  assert.deepEqual(await commentsOn(courier, order), ['last']);
+  await succeeding(courier.call('DELETE', `/reports/${id}`));
 });
 
 test('after delivery a queued report is still accepted, but none can be changed', async (t) => {

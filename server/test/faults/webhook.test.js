@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { STAGES } from '../../../rules/index.js';
+import { MINUTE } from '../../common/time.js';
 import { onDuty, through } from '../support/courier.js';
 import { environmentFor, programFor } from '../support/program.js';
 import { receiverFor, WEBHOOK_SECRET, withoutRepeats } from '../support/receiver.js';
@@ -40,7 +41,8 @@ test('a receiver that is down, then failing, while the server is killed, gets ev
 });
 
 test('the webhook starts where it was switched on, and misses nothing that happens while it is off', async (t) => {
-  const [receiver, database] = [await receiverFor(t), await lastingDatabase()];
+  const receiver = await receiverFor(t);
+  const database = await lastingDatabase();
   const publishWith = async (settings) => {
     const server = await serverFor(t, { settings: { ...database, ...settings } });
     await server.createOrder();
@@ -78,4 +80,26 @@ test("failures are logged without the secret or the address's password", async (
 
   await eventually(() => assert.match(log, /status 503/));
   assert.doesNotMatch(log, new RegExp(`hunter2|${WEBHOOK_SECRET.slice(6)}`));
+});
+
+test('a webhook that falls behind without failing logs its lag once, and then that it has caught up', async (t) => {
+  const receiver = await receiverFor(t);
+  let answerAll;
+  const answer = new Promise((resolve) => (answerAll = () => resolve(204)));
+  receiver.answer = () => answer;
+  const lines = [];
+  const server = await serverFor(t, {
+    logStream: { write: (line) => lines.push(JSON.parse(line)) },
+    settings: { ...receiver.settings, logLevel: 'info' },
+  });
+  await times(4, () => server.createOrder());
+  server.clock.advance(5 * MINUTE);
+  answerAll();
+
+  await eventually(() => assert.ok(lines.some(({ msg }) => msg === 'the webhook has caught up')));
+  const warnings = lines.filter(({ msg }) => msg === 'the webhook is behind');
+  assert.deepEqual(
+    warnings.map(({ lagSeconds }) => Math.floor(lagSeconds / 60)),
+    [5],
+  );
 });

@@ -9,6 +9,7 @@ import { FEWEST_OFFERS, MOST_OFFERS } from '../../demo/stream.js';
 import { createClient } from '../support/client.js';
 import { actAs } from '../support/courier.js';
 import { programFor } from '../support/program.js';
+import { WEBHOOK_SECRET } from '../support/receiver.js';
 import { iso, lookUp, statuses, temporaryFolder } from '../support/setup.js';
 import { writeMapFile } from '../support/smallMap.js';
 import { createTestClock, DISPATCH_KEY } from '../support/testServer.js';
@@ -42,11 +43,15 @@ test('a visitor from anywhere sees nearby offers of every kind, on streets, and 
   const courier = await arriveFromSydney(demo);
   const offers = await courier.get('/orders?scope=available');
   const from = placeInside((await courier.get('/me')).service.demoArea, SYDNEY);
-  const verdicts = offers.map((offer) => judgeOffer({ offer, held: [], from, now: Date.now() }).kind);
+  const verdicts = offers.map((offer) => judgeOffer({ offer, held: [], from, now: Date.now() }));
 
   assert.ok(offers.length >= FEWEST_OFFERS);
   assert.deepEqual(new Set(offers.map(({ venue }) => venue.type)), new Set(VENUE_TYPES));
-  assert.ok(new Set(verdicts).size > 1, verdicts.join());
+  assert.ok(new Set(verdicts.map(({ kind }) => kind)).size > 1);
+  assert.ok(new Set(verdicts.map(({ payPerHour }) => Math.round(payPerHour))).size > 1);
+  assert.ok(offers.some(({ readyAt }) => Date.parse(readyAt) > Date.now()));
+  const published = await demo.dispatch('GET', '/dispatch/orders');
+  assert.ok(published.some(({ offerAt, createdAt }) => offerAt > createdAt));
   for (const offer of offers) {
     assert.deepEqual(
       [offer.estimated, offer.toGuestMeters],
@@ -63,7 +68,7 @@ test('a visitor from anywhere sees nearby offers of every kind, on streets, and 
 
 test('the stream of orders is bounded, replaces stale offers, and assigns one to an idle courier', async (t) => {
   const clock = createTestClock();
-  const demo = await demoFor(t, {}, { clock, turnMs: 5 });
+  const demo = await demoFor(t, {}, { clock, tickMs: 5 });
   const courier = await arriveFromSydney(demo);
   const count = async (status) => (await demo.dispatch('GET', `/dispatch/orders?status=${status}`)).length;
 
@@ -100,7 +105,7 @@ test('the demo keeps its key, sessions, orders and shifts across a restart, apar
 
 test("the demo never prints a real server's key, and posts nothing to its webhook", async (t) => {
   const WEBHOOK_URL = `http://127.0.0.1:${await freePort()}/events`;
-  const demo = await demoFor(t, { DISPATCH_KEY, WEBHOOK_URL, WEBHOOK_SECRET: 'whsec_c2VjcmV0' });
+  const demo = await demoFor(t, { DISPATCH_KEY, WEBHOOK_URL, WEBHOOK_SECRET });
   assert.ok(!demo.printed.join().includes(DISPATCH_KEY));
   assert.equal((await demo.callWith(DISPATCH_KEY)('GET', '/dispatch/venues')).status, 200);
   assert.equal(demo.settings.webhookUrl, undefined);

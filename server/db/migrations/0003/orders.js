@@ -1,5 +1,9 @@
 import { sql } from 'kysely';
+import { hashToken, MINUTE } from '../../../common/index.js';
 import { extendSchema, INTEGER, TEXT } from '../../schema.js';
+
+/** How long a courier is taken to stay at a door after a tap there. */
+const AT_DOOR_MS = 10 * MINUTE;
 
 const flag = [INTEGER, (column) => column.notNull().defaultTo(0)];
 
@@ -27,9 +31,7 @@ const newIndexes = [
   ['logByReport', 'orderLog', ['reportId'], sql`"reportId" is not null`],
 ];
 
-export async function up(db) {
-  await extendSchema(db, { newTables: {}, newColumns, newIndexes });
-
+async function fillTimes(db) {
   // Open offers stay open, and settled pay keeps the day of its cancellation.
   await sql`update orders set "offerAt" = "createdAt"`.execute(db);
   await sql`update orders set "settledAt" = "endedAt" where "settledPay" is not null`.execute(db);
@@ -38,4 +40,70 @@ export async function up(db) {
   await sql`update reports set "madeAt" = "createdAt" where "madeAt" is null`.execute(db);
   await sql`update "statusEvents" set "tappedAt" = at, clamped = 0, "byDispatch" = 0
     where "tappedAt" is null`.execute(db);
+}
+
+/** Format 2 kept no record of a reissue's overrides, so each successor counts as issued the way it is now. */
+async function fillReissueHashes(db) {
+  const successors = await db
+    .selectFrom('orders')
+    .selectAll()
+    .where('replaces', 'is not', null)
+    .where('guestErasedAt', 'is', null)
+    .execute();
+  for (const order of successors) {
+    const { guestAddress, guestLat, guestLon, guestLabel, guestNote, guestPhone } = order;
+    const guest = [guestAddress, guestLat, guestLon, guestLabel, guestNote, guestPhone];
+    const items = JSON.parse(order.itemsJson).map(({ id, ...item }) => JSON.stringify(item));
+    const content = hashToken(JSON.stringify([order.venueId, guest, items.sort(), order.payout]));
+    const assignee = order.wasOffered ? null : order.courierId;
+    const reissueHash = hashToken(JSON.stringify([content, order.readyAt, order.promisedAt, assignee]));
+    await db.updateTable('orders').set({ reissueHash }).where('id', '=', order.id).execute();
+  }
+}
+
+/** Ties a report's events to it, and blanks the comments that were logged about guests since erased. */
+async function markReportEvents(db) {
+  const entries = await db
+    .selectFrom('orderLog')
+    .selectAll()
+    .where('eventJson', 'like', '{"type":"report"%')
+    .execute();
+  for (const { id, eventJson } of entries) {
+    const event = JSON.parse(eventJson);
+    const { guestErasedAt } = await db
+      .selectFrom('orders')
+      .select('guestErasedAt')
+      .where('id', '=', event.orderId)
+      .executeTakeFirstOrThrow();
+    if (guestErasedAt !== null) event.report.comment = '';
+    const columns = { reportId: event.report.id, eventJson: JSON.stringify(event) };
+    await db.updateTable('orderLog').set(columns).where('id', '=', id).execute();
+  }
+}
+
+/** Removes what format 2's erasing left behind. */
+async function finishErasing(db) {
+  const erased = sql`(select id from orders where "guestErasedAt" is not null)`;
+  await sql`update orders set "publishedHash" = 'erased' where "guestErasedAt" is not null`.execute(db);
+  await sql`update reports set comment = '' where "orderId" in ${erased}`.execute(db);
+  await sql`update "statusEvents" set lat = null, lon = null where "orderId" in ${erased}`.execute(db);
+  await sql`update "deliveryTimes" set "rideMeters" = null, "rideMs" = null
+    where "orderId" in ${erased}`.execute(db);
+
+  // The door itself is gone, so the holder's steps on other orders there are known only by their time.
+  await sql`create index "stepsByTime" on "statusEvents" ("courierId", at)`.execute(db);
+  await sql`update "statusEvents" set lat = null, lon = null where id in (
+    select step.id from "statusEvents" as door
+    join "statusEvents" as step
+      on step."courierId" = door."courierId" and step.at between door.at and door.at + ${AT_DOOR_MS}
+    where door."orderId" in ${erased} and door.status in ('at_guest', 'delivered'))`.execute(db);
+  await sql`drop index "stepsByTime"`.execute(db);
+}
+
+export async function up(db) {
+  await extendSchema(db, { newTables: {}, newColumns, newIndexes });
+  await fillTimes(db);
+  await fillReissueHashes(db);
+  await markReportEvents(db);
+  await finishErasing(db);
 }
