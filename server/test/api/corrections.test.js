@@ -14,7 +14,6 @@ import {
   iso,
   lookUp,
   readLog,
-  reissue,
   scene,
   settle,
   times,

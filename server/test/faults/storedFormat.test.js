@@ -3,12 +3,24 @@ import { readFileSync } from 'node:fs';
 import { test } from 'node:test';
 import Sqlite from 'better-sqlite3';
 import { STAGES } from '../../../rules/index.js';
+import { DAY, HOUR } from '../../common/time.js';
 import { databaseFile } from '../../db/sqlite.js';
 import { send } from '../support/client.js';
 import { actAs } from '../support/courier.js';
+import { dumpDatabase } from '../support/everyRoute.js';
 import { runSql } from '../support/postgresCluster.js';
 import { receiverFor } from '../support/receiver.js';
-import { correct, lastingDatabase, lookUp, readLog, reissue, serverFor, statuses } from '../support/setup.js';
+import {
+  cancel,
+  correct,
+  lastingDatabase,
+  lookUp,
+  readLog,
+  reissue,
+  serverFor,
+  settle,
+  statuses,
+} from '../support/setup.js';
 import { createTestClock } from '../support/testServer.js';
 import { eventually } from '../support/waiting.js';
 
@@ -80,28 +92,74 @@ test("the first release's orders and reports can be repeated, changed, corrected
 });
 
 /** What `actual` has under the keys of `saved`, since later releases may add fields. */
-const asIn = (saved, actual) =>
-  saved && typeof saved === 'object'
-    ? Object.assign(
-        saved.constructor(),
-        ...Object.keys(saved).map((key) => ({ [key]: asIn(saved[key], actual?.[key]) })),
-      )
-    : actual;
+function asIn(saved, actual) {
+  if (Array.isArray(saved)) return saved.map((entry, index) => asIn(entry, actual?.[index]));
+  if (saved === null || typeof saved !== 'object') return actual;
+  return Object.fromEntries(Object.entries(saved).map(([key, value]) => [key, asIn(value, actual?.[key])]));
+}
 
-test('a database in format 2 opens whole, and its webhook carries on', async (t) => {
-  const [settings, receiver] = [await databaseIn(2), await receiverFor(t)];
-  const saved = JSON.parse(fixture('format-2.json'))[kindOf(settings)];
-  const { server, courier } = await reopen(t, { ...settings, ...receiver.settings }, saved);
+const savedWith = (format, settings) => JSON.parse(fixture(`format-${format}.json`))[kindOf(settings)];
 
-  assert.deepEqual(asIn(saved.orders, await server.dispatch('GET', '/dispatch/orders')), saved.orders);
-  assert.deepEqual(asIn(saved.events, await readLog(server)), saved.events);
-  const active = await server.createOrder(saved.published);
-  assert.equal(active.id, saved.activeId);
-  await courier.bringTo(active, 'delivered');
-  const [day] = await courier.get('/earnings?from=2027-01-04&to=2027-01-04');
-  assert.deepEqual([day.deliveries, day.amount], [2, '16.00']);
-  const log = await readLog(server);
-  await eventually(() => assert.deepEqual(receiver.received, log));
+for (const format of [2]) {
+  test(`a database in format ${format} opens whole, and its webhook carries on`, async (t) => {
+    const settings = await databaseIn(format);
+    const receiver = await receiverFor(t);
+    const saved = savedWith(format, settings);
+    const { server, courier } = await reopen(t, { ...settings, ...receiver.settings }, saved);
+
+    assert.deepEqual(asIn(saved.orders, await server.dispatch('GET', '/dispatch/orders')), saved.orders);
+    assert.deepEqual(asIn(saved.events, await readLog(server)), saved.events);
+    const active = await server.createOrder(saved.published);
+    assert.equal(active.id, saved.activeId);
+    await courier.bringTo(active, 'delivered');
+    const [day] = await courier.get('/earnings?from=2027-01-04&to=2027-01-04');
+    assert.deepEqual([day.deliveries, day.amount], [2, '16.00']);
+    const log = await readLog(server);
+    await eventually(() => assert.deepEqual(receiver.received, log));
+  });
+}
+
+test("format 2's offers stay open, its settled pay keeps its day, and its reissues can be repeated", async (t) => {
+  const settings = await databaseIn(2);
+  const saved = savedWith(2, settings);
+  const readyAt = Date.parse(saved.savedAt) + HOUR;
+  await execute(settings, `update orders set "readyAt" = ${readyAt} where status = 'available'`);
+  const { server, courier } = await reopen(t, settings, saved);
+
+  const [offer] = await courier.get('/orders?scope=available');
+  assert.deepEqual([offer.offerAt, (await lookUp(server, offer)).promisedAt], [offer.createdAt, null]);
+
+  const replaced = saved.orders.find((order) => order.replacedBy);
+  const asItIs = { courierId: replaced.courierId, guestAddress: 'Harbour Road 9' };
+  assert.equal((await reissue(server, replaced, asItIs)).id, saved.activeId);
+  await assert.rejects(reissue(server, replaced, { payout: 1 }), /409.*"replaced"/);
+
+  server.clock.advance(DAY);
+  await settle(server, replaced, 4);
+  const days = await courier.get('/earnings?from=2027-01-04&to=2027-01-05');
+  assert.deepEqual(
+    days.map(({ settled }) => settled),
+    ['4.00', '0.00'],
+  );
+});
+
+test('a comment logged by format 2 goes with its guest, whichever release erased them', async (t) => {
+  const erasedLater = await databaseIn(2);
+  const saved = savedWith(2, erasedLater);
+  const { server } = await reopen(t, erasedLater, saved);
+  await cancel(server, { id: saved.activeId });
+  await server.dispatch('DELETE', `/dispatch/orders/${saved.activeId}/guest`);
+  assert.doesNotMatch((await dumpDatabase(server)).join(), /Wet bag|Edited/);
+
+  const erasedBefore = await databaseIn(2);
+  await execute(
+    erasedBefore,
+    `update orders set status = 'cancelled', "endedAt" = "acceptedAt", "guestErasedAt" = "acceptedAt",
+      "publishedHash" = 'a-digest' where id = '${saved.activeId}';
+    update "statusEvents" set lat = 12.3456, lon = 12.3456 where status = 'accepted'`,
+  );
+  const upgraded = await reopen(t, erasedBefore, saved);
+  assert.doesNotMatch((await dumpDatabase(upgraded.server)).join(), /Wet bag|Edited|a-digest|12\.3456/);
 });
 
 test('a database from a later version, or in another currency, is refused', async (t) => {
