@@ -156,7 +156,7 @@ test('a comment logged by format 2 goes with its guest, whichever release erased
     erasedBefore,
     `update orders set status = 'cancelled', "endedAt" = "acceptedAt", "guestErasedAt" = "acceptedAt",
       "publishedHash" = 'a-digest' where id = '${saved.activeId}';
-    update "statusEvents" set lat = 12.3456, lon = 12.3456 where status = 'accepted'`,
+    update "statusEvents" set lat = 12.3456, lon = 12.3456 where "orderId" = '${saved.activeId}'`,
   );
   const upgraded = await reopen(t, erasedBefore, saved);
   assert.doesNotMatch((await dumpDatabase(upgraded.server)).join(), /Wet bag|Edited|a-digest|12\.3456/);

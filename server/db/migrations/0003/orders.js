@@ -1,9 +1,6 @@
 import { sql } from 'kysely';
-import { hashToken, MINUTE } from '../../../common/index.js';
+import { hashToken } from '../../../common/index.js';
 import { extendSchema, INTEGER, TEXT } from '../../schema.js';
-
-/** How long a courier is taken to stay at a door after a tap there. */
-const AT_DOOR_MS = 10 * MINUTE;
 
 const flag = [INTEGER, (column) => column.notNull().defaultTo(0)];
 
@@ -81,7 +78,10 @@ async function markReportEvents(db) {
   }
 }
 
-/** Removes what format 2's erasing left behind. */
+/**
+ * Removes what format 2's erasing left in those orders.
+ * Their doors are gone, so other orders' steps there can't be found.
+ */
 async function finishErasing(db) {
   const erased = sql`(select id from orders where "guestErasedAt" is not null)`;
   await sql`update orders set "publishedHash" = 'erased' where "guestErasedAt" is not null`.execute(db);
@@ -89,15 +89,6 @@ async function finishErasing(db) {
   await sql`update "statusEvents" set lat = null, lon = null where "orderId" in ${erased}`.execute(db);
   await sql`update "deliveryTimes" set "rideMeters" = null, "rideMs" = null
     where "orderId" in ${erased}`.execute(db);
-
-  // The door itself is gone, so the holder's steps on other orders there are known only by their time.
-  await sql`create index "stepsByTime" on "statusEvents" ("courierId", at)`.execute(db);
-  await sql`update "statusEvents" set lat = null, lon = null where id in (
-    select step.id from "statusEvents" as door
-    join "statusEvents" as step
-      on step."courierId" = door."courierId" and step.at between door.at and door.at + ${AT_DOOR_MS}
-    where door."orderId" in ${erased} and door.status in ('at_guest', 'delivered'))`.execute(db);
-  await sql`drop index "stepsByTime"`.execute(db);
 }
 
 export async function up(db) {
