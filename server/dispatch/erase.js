@@ -92,6 +92,6 @@ export async function eraseGuest(service, orderId) {
     await service.transactFor(order.courierId, (tx) => eraseFromOrder(tx, order));
     order = order.replaces && (await findRow(service.db, 'orders', order.replaces));
   }
-  await service.scrub();
+  await service.purgeErased();
   return lookUpOrder(service, orderId);
 }

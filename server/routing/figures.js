@@ -1,54 +1,61 @@
 import {
   estimateRideMeters,
-  guestPoint,
-  hasReached,
   isActive,
   isOver,
   pairsAmong,
+  remainingStops,
+  stopsOf,
 } from '../../rules/index.js';
-
-/** Takes an order's view or its row. */
-const stopsOf = (order) => [order.venue ?? { lat: order.venueLat, lon: order.venueLon }, guestPoint(order)];
-const stopsAhead = (order) => stopsOf(order).slice(hasReached(order.status, 'picked_up') ? 1 : 0);
 
 const toPair = (point) => point && [point.lat, point.lon];
 const rideMetersOf = (ride) => ride && ride.rideMeters;
 const lengthOf = (ride, [from, to]) => ride?.meters ?? Math.round(estimateRideMeters(from, to));
 
-/**
- * The FIGURE_FIELDS for each of `asks`, which are `{order, position, inHand}`. They are measured together, so
- * many orders for one courier, or one order for many couriers, take a few searches. `options` go to `measure`.
- */
-export async function measureFigures({ streets, learned }, asks, options) {
-  const plans = asks.map(({ order, position = null, inHand }) => {
-    const others = inHand.filter(({ id, status }) => id !== order.id && isActive(status)).map(stopsAhead);
-    const points = [position].concat(stopsOf(order), ...others);
-    return { order, position, points, pairs: pairsAmong(points) };
-  });
-  const all = await streets.measure([].concat(...plans.map(({ pairs }) => pairs)), options);
+/** The rides to measure, among the courier, the order's stops and those left of the other active orders. */
+function planRides({ order, position = null, inHand }) {
+  const others = inHand.filter(({ id, status }) => id !== order.id && isActive(status));
+  const stops = [...stopsOf(order), ...others.flatMap(remainingStops)];
+  const points = [position, ...stops.map((stop) => stop.point)];
+  return { order, position, points, pairs: pairsAmong(points) };
+}
 
-  let next = 0;
-  return plans.map(({ order, position, points, pairs }) => {
-    const rides = all.slice(next, (next += pairs.length));
-    const [toGuest, toVenue] = rides;
-    return {
-      toVenueMeters: position && lengthOf(toVenue, pairs[1]),
-      toGuestMeters: lengthOf(toGuest, pairs[0]),
-      estimated: !toGuest || Boolean(position && (!toVenue || position.coarse)),
-      venueWaitSeconds: learned.waitAt(order.venueId),
-      legs: rides.some(Boolean) ? { points: points.map(toPair), meters: rides.map(rideMetersOf) } : {},
-    };
+function figuresOf({ order, position, points, pairs }, rides, learned) {
+  const [toGuest, toVenue] = rides;
+  const [guestPair, venuePair] = pairs;
+  return {
+    toVenueMeters: position && lengthOf(toVenue, venuePair),
+    toGuestMeters: lengthOf(toGuest, guestPair),
+    estimated: !toGuest || Boolean(position && (!toVenue || position.coarse)),
+    venueWaitSeconds: learned.waitAt(order.venueId),
+    legs: rides.some(Boolean) ? { points: points.map(toPair), meters: rides.map(rideMetersOf) } : {},
+  };
+}
+
+/**
+ * The FIGURE_FIELDS for each of `requests`, which are `{order, position, inHand}`. They are measured together,
+ * so many orders for one courier, or one order for many couriers, take a few searches. `options` go to `measure`.
+ */
+export async function measureFigures({ streets, learned }, requests, options) {
+  const plans = requests.map(planRides);
+  const allPairs = plans.flatMap((plan) => plan.pairs);
+  const allRides = await streets.measure(allPairs, options);
+
+  let start = 0;
+  return plans.map((plan) => {
+    const rides = allRides.slice(start, start + plan.pairs.length);
+    start += plan.pairs.length;
+    return figuresOf(plan, rides, learned);
   });
 }
 
 /**
- * The `views` with their figures, for a courier at `position` with the active ones of `inHand` (views or rows).
+ * The `views` with their figures, for a courier at `position` with the active ones of `inHand`.
  * It waits for the map's thread, so it is never called inside a transaction. Calls that name the same `caller`
  * wait for each other, which is for large ones: a socket message must not wait behind a courier's lists.
  */
 export async function withFigures(service, { position, inHand, caller }, views) {
-  const asks = views.filter((view) => !isOver(view.status)).map((order) => ({ order, position, inHand }));
-  const figures = await measureFigures(service, asks, { caller });
-  let next = 0;
-  return views.map((view) => (isOver(view.status) ? view : { ...view, ...figures[next++] }));
+  const live = views.filter((view) => !isOver(view.status));
+  const requests = live.map((order) => ({ order, position, inHand }));
+  const figures = await measureFigures(service, requests, { caller });
+  return views.map((view) => ({ ...view, ...figures[live.indexOf(view)] }));
 }
