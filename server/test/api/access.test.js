@@ -19,6 +19,7 @@ test('only these routes are open to anyone', async (t) => {
       'GET /t/:token',
       'GET /track/:token',
       'GET /track/:token/events',
+      'GET /ws',
       'POST /auth/login',
     ],
   );

@@ -198,7 +198,7 @@ test('the OpenAPI description covers every call, with its request and reply', as
   assert.equal(responses[200].content['application/json'].schema.$ref, '#/components/schemas/Order');
   assert.deepEqual(
     body.paths['/orders'].get.parameters.map(({ name }) => name),
-    ['scope', 'venueTypes', 'lat', 'lon', 'accuracy'],
+    ['scope', 'venueTypes', 'lat', 'lon', 'accuracy', 'positionAt'],
   );
   for (const [, name] of JSON.stringify(body).matchAll(/#\/components\/schemas\/(\w+)/g)) {
     assert.ok(body.components.schemas[name], name);
