@@ -49,7 +49,7 @@ test('a new order appears by itself, with what a courier needs to choose', async
 
 test('with an order in hand, cards say what they do to it, and a warning blocks nothing', async (t) => {
   const { server, phone, order: inHand } = await choosing(t, { holding: ['accepted'] });
-  const alongside = await server.createOrder({ venueId: inHand.venueId });
+  const alongside = await server.createOrder({ venueId: inHand.venueId, guestAddress: 'Garden Street 9' });
   const farAway = await orderAt(server, 3000, 4500);
   assert.match(
     await cardOf(phone, alongside).innerText(),
@@ -344,7 +344,7 @@ test('a scrolled list that a ride has put out of order holds still, and offers t
 
 test('a filter reaches past a hundred nearer offers, and neither it nor presence makes an offer "gone"', async (t) => {
   const { server, phone } = await choosing(t);
-  const shop = await orderAt(server, 100, 900);
+  const shop = await orderAt(server, 100, 900, { payout: '20.00' });
   for (let count = 0; count < 100; count += 1) await server.createOrder({ venueId: shop.venueId });
   const darkStore = await orderAt(server, 1000, 1500, { venue: { type: 'dark_store' } });
   await phone.page.reload();

@@ -126,7 +126,6 @@ async function tapAmid(phone, events, codes) {
     }
     if (isEnough()) break;
   }
-  console.log(count);
   assert.ok(isEnough(), `too few taps put the list to the test: ${JSON.stringify(count)}`);
 }
 

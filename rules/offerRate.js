@@ -4,34 +4,36 @@ const MINUTE = 60_000;
 
 const toMinutes = (ms) => Math.round(ms / MINUTE);
 
-/**
- * A plan in the whole minutes that a courier reads: its `minutes` in all, the `waitMinutes` of them that are spent
- * at counters, and its `visits`, each with `rideMinutes` and `stayMinutes`. The parts always add up to the whole.
- */
-export function minutesOfPlan(plan, now) {
+/** A plan's visits, each with whole `rideMinutes` and `stayMinutes` that add up to the trip's own. */
+function visitsInMinutes(plan, now) {
   const visits = [];
-  let minutes = 0;
-  let waitMinutes = 0;
+  let minutesSoFar = 0;
   for (const visit of visitsOf(plan)) {
-    const rideAndStay = toMinutes(visit.doneAt - now) - minutes;
-    const stayMinutes = Math.min(rideAndStay, toMinutes(visit.doneAt - visit.arriveAt));
-    visits.push({ ...visit, rideMinutes: rideAndStay - stayMinutes, stayMinutes });
-    minutes += rideAndStay;
-    if (visit.kind === 'pickup') waitMinutes += stayMinutes;
+    const minutes = toMinutes(visit.doneAt - now) - minutesSoFar;
+    const stayMinutes = Math.min(minutes, toMinutes(visit.doneAt - visit.arriveAt));
+    visits.push({ ...visit, rideMinutes: minutes - stayMinutes, stayMinutes });
+    minutesSoFar += minutes;
   }
-  return { minutes, waitMinutes, visits };
+  return visits;
+}
+
+function minutesAtCounters(visits) {
+  const pickups = visits.filter(({ kind }) => kind === 'pickup');
+  return pickups.reduce((sum, { stayMinutes }) => sum + stayMinutes, 0);
 }
 
 /**
- * An offer's pay over the time that it adds to the trip, from the minutes of the plans with and without it.
- * The rate uses the minutes that are shown, so that a courier can check it.
+ * An offer's pay over the time that it adds to the trip, from the plans with and without it. `waitMinutes` of the
+ * `addedMinutes` are spent at counters. `payPerHour` uses the minutes as shown, so that a courier can check it.
  */
-export function rateOf(offer, withOffer, without) {
-  const addedMinutes = Math.max(1, withOffer.minutes - without.minutes);
-  const addedWait = Math.max(0, withOffer.waitMinutes - without.waitMinutes);
+export function rateOf(offer, { withOffer, without }, now) {
+  const visits = visitsInMinutes(withOffer, now);
+  const addedMinutes = Math.max(1, toMinutes(withOffer.finishAt - without.finishAt));
+  const addedWait = minutesAtCounters(visits) - minutesAtCounters(visitsInMinutes(without, now));
   return {
     addedMinutes,
-    waitMinutes: Math.min(addedWait, addedMinutes),
+    waitMinutes: Math.min(Math.max(0, addedWait), addedMinutes),
     payPerHour: (Number(offer.payout) * 60) / addedMinutes,
+    visits,
   };
 }

@@ -1,6 +1,6 @@
 import { commitmentsOf, NO_COURSE } from './course.js';
 import { rideMetersAmong } from './distances.js';
-import { minutesOfPlan, rateOf } from './offerRate.js';
+import { rateOf } from './offerRate.js';
 import { withDefaults } from './pace.js';
 import { spreadOf } from './spread.js';
 import { dueAt } from './stops.js';
@@ -86,11 +86,9 @@ export function judgeOffer({ offer, held, from, now, pace, course = NO_COURSE, r
   // A door that the courier has left is no part of either plan.
   const others = held.filter((order) => !handoverOf(without, order.id).left);
   const delayed = delayedOrders(others, { withOffer, without }, trip);
-  const minutesWithOffer = minutesOfPlan(withOffer, now);
   return {
     ...outcomeOf({ offer, others, delayed }, withOffer, trip),
-    ...rateOf(offer, minutesWithOffer, minutesOfPlan(without, now)),
+    ...rateOf(offer, { withOffer, without }, now),
     delayed,
-    visits: minutesWithOffer.visits,
   };
 }

@@ -155,7 +155,7 @@ test("on any trip the stops' minutes add up, and exactly the orders made late or
     const total = parts.reduce((sum, minutes) => sum + minutes);
     assert.ok(parts.every((minutes) => minutes >= 0));
     assert.equal(total, Math.round(withOffer.finishAt / MINUTE));
-    assert.equal(addedMinutes, Math.max(1, total - Math.round(without.finishAt / MINUTE)));
+    assert.equal(addedMinutes, Math.max(1, Math.round((withOffer.finishAt - without.finishAt) / MINUTE)));
     assert.ok(waitMinutes >= 0 && waitMinutes <= addedMinutes);
 
     const isHarmed = ({ id, deadlineAt }) =>
