@@ -79,7 +79,7 @@ test('a change that fails leaves no event', async (t) => {
   const { server, order } = await scene(t);
   const failing = server.service.transact(async (tx) => {
     await reviseOrder(tx, await lockOrder(tx, order.id), { status: 'cancelled' });
-    await tx.write(tx.db.updateTable('orders').set({ code: null }));
+    await tx.db.updateTable('orders').set({ code: null }).execute();
   });
 
   await assert.rejects(failing, /null/i);
