@@ -81,6 +81,44 @@ test('in Spanish, the page says each hold-up and offers the dispatch phone', asy
   assert.equal(await page.evaluate(() => document.documentElement.scrollWidth), 320);
 });
 
+test('the page has a time from publishing, and follows a slow order to a door that is left and gone back to', async (t) => {
+  const {
+    server,
+    venue,
+    courier,
+    tap,
+    spot,
+    after: wait,
+  } = await stoppedScene(t, { settings: { guestRefreshMs: 100 } });
+  const order = await server.createOrder({
+    venueId: venue.id,
+    guestLat: spot(900).lat,
+    guestLon: spot(900).lon,
+    readyAt: '2027-03-01T08:15:00Z',
+    promisedAt: '2027-03-01T08:40:00Z',
+  });
+  const { sees, isShown } = await openPage(t, server, order);
+  async function reads(title, { withTime }) {
+    await sees(title);
+    assert.equal(await isShown('arrival'), withTime);
+  }
+  await reads('Your order is being prepared', { withTime: true });
+  wait(60);
+  await reads('No courier yet', { withTime: false });
+  await courier.bringTo(order, 'picked_up');
+  await reads(/Running late. It was promised by 0?8:40/, { withTime: true });
+
+  await tap(5, order, 'at_guest', spot(900));
+  await courier.report(order, { reason: 'guest_unreachable' });
+  await reads('They are at your door', { withTime: false });
+  wait(16);
+  await reads('No news from your courier', { withTime: false });
+  await courier.call('POST', '/me/position', { ...spot(0), nextOrderId: null });
+  await reads('They have moved on', { withTime: false });
+  await courier.call('POST', '/me/position', { nextOrderId: order.id });
+  await reads('Your courier is coming back', { withTime: true });
+});
+
 test('an open page carries on through a reissue, and comes back if a cancelled order is reissued', async (t) => {
   const { server, courier, taken } = await stoppedScene(t);
   const order = await taken();

@@ -32,37 +32,52 @@ const capture = ({ trackingToken }) =>
     }),
   );
 
+const readyIn = (minutes) => ({ readyAt: iso(server.clock.now() + minutes * MINUTE) });
+
+const untaken = await server.createOrder(readyIn(15));
+await capture(untaken);
 await capture(await server.createOrder());
-const other = await taken(300);
-const order = await taken(1600, { readyAt: iso(server.clock.now() + 5 * MINUTE) });
+after(90);
+await capture(untaken);
+
+const other = await taken(300, readyIn(8));
+const order = await taken(1600, readyIn(5));
 await capture(order);
-await cancel(server, other);
 await tap(2, order, 'at_venue');
 await capture(order);
-after(4);
+after(7);
 await moveTo(0);
 await capture(order);
+await tap(0, other, 'at_venue');
 await tap(1, order, 'picked_up');
 await capture(order);
-after(15);
+after(2);
+await courier.call('POST', '/me/position', { ...spot(400), nextOrderId: order.id });
+await capture(other);
+await capture(order);
+await cancel(server, other);
+after(25);
 await capture(order);
 await moveTo(1200);
 await capture(order);
+
 await tap(2, order, 'at_guest');
 await capture(order);
-const report = await courier.report(order, { reason: 'guest_unreachable' });
+await courier.report(order, { reason: 'guest_unreachable' });
 await capture(order);
-await courier.call('DELETE', `/reports/${report.body.id}`);
 after(3);
 await moveTo(1000);
 await capture(order);
+await courier.call('POST', '/me/position', { nextOrderId: order.id });
+await capture(order);
+
 const successor = await server.dispatch('POST', `/dispatch/orders/${order.id}/reissue`, {});
 await capture(order);
 await courier.bringTo(successor, 'delivered');
 for (const ended of [order, other, { trackingToken: 'unknown' }]) await capture(ended);
 
 for (const { locale, viewport, pictures } of sheets) {
-  const page = await browser.newPage({ viewport: { ...viewport, width: 5 * (viewport.width + 8) + 16 } });
+  const page = await browser.newPage({ viewport: { ...viewport, width: 6 * (viewport.width + 8) + 16 } });
   await page.setContent(
     pictures.map((png) => `<img style="margin:4px" src="data:image/png;base64,${png}">`).join(''),
   );

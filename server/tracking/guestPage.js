@@ -7,17 +7,15 @@ import { id } from '../http/index.js';
 import { readTracking } from './tracking.js';
 import { WORDS } from './words.js';
 
-const [html, css, script] = ['page.html', 'page.css', 'browser.js'].map((name) =>
-  // Browsers hash inline code with Unix line ends, whatever the checkout gave it.
-  readFileSync(new URL(`page/${name}`, import.meta.url), 'utf8').replaceAll('\r\n', '\n'),
-);
+/** Browsers hash inline code with Unix line ends, whatever the checkout gave it. Indents only add weight. */
+function readPart(name) {
+  const text = readFileSync(new URL(`page/${name}`, import.meta.url), 'utf8');
+  return text.replace(/\r?\n */g, '\n');
+}
 
-/** The page before and after its scripts. */
-const frameIn = (language) =>
-  html
-    .replace(/\{(\w+)\}/g, (_, name) => ({ language, ...WORDS[language] })[name])
-    .replace('<!--style-->', () => `<style>${css}</style>`)
-    .split('<!--scripts-->');
+const html = readPart('page.html');
+const css = readPart('page.css');
+const script = readPart('browser.js');
 
 const hashOf = (code) => `'sha256-${createHash('sha256').update(code).digest('base64')}'`;
 const POLICY = [
@@ -35,23 +33,44 @@ function nullIfUnknown(error) {
   throw error;
 }
 
+function languageFor(headers) {
+  const liked = new Negotiator({ headers }).languages().map((tag) => tag.toLowerCase().split('-')[0]);
+  return liked.find((code) => Object.hasOwn(WORDS, code)) ?? 'en';
+}
+
+function renderPage(language, start) {
+  const texts = { language, ...WORDS[language] };
+  // With no "<" left in it, a venue's name can't close the script element.
+  const data = JSON.stringify(start).replaceAll('<', '\\u003c');
+  const scripts = [
+    `<script id="start" type="application/json">${data}</script>`,
+    `<script type="module">${script}</script>`,
+  ];
+  // Replacements are functions, so that a "$" in them means nothing.
+  return html
+    .replace(/\{(\w+)\}/g, (_, name) => texts[name])
+    .replace('<!--style-->', () => `<style>${css}</style>`)
+    .replace('<!--scripts-->', () => scripts.join(''));
+}
+
 /** The page carries the order's present state, so it shows before its event stream has connected. */
 export async function sendGuestPage(service, { params, headers }, reply) {
   const isToken = id.safeParse(params.token).success;
   const tracking = isToken ? await readTracking(service, params.token).catch(nullIfUnknown) : null;
-  const liked = new Negotiator({ headers }).languages().map((tag) => tag.toLowerCase().split('-')[0]);
-  const language = liked.find((code) => Object.hasOwn(WORDS, code)) ?? 'en';
+  const language = languageFor(headers);
   const { dispatchPhone = '', guestRefreshMs } = service.settings;
-  const words = WORDS[language];
-  const phone = { number: dispatchPhone, link: diallingLink(dispatchPhone) };
-  const start = { tracking, now: service.clock.now(), stages: STAGES, words, phone, guestRefreshMs };
-  // With no "<" left in it, a venue's name can't close the script element.
-  const data = JSON.stringify(start).replaceAll('<', '\\u003c');
-  const scripts = `<script id="start" type="application/json">${data}</script><script type="module">${script}</script>`;
+  const page = renderPage(language, {
+    tracking,
+    now: service.clock.now(),
+    stages: STAGES,
+    words: WORDS[language],
+    phone: { number: dispatchPhone, link: diallingLink(dispatchPhone) },
+    guestRefreshMs,
+  });
   return reply
     .code(tracking ? 200 : 404)
     .type('text/html; charset=utf-8')
     .header('content-security-policy', POLICY)
     .header('vary', 'accept-language')
-    .send(frameIn(language).join(scripts));
+    .send(page);
 }

@@ -1,41 +1,49 @@
-import { handoverOf, isAtStop, NO_COURSE, planTrip, readyAt, spreadOf, steer } from '../../rules/index.js';
-import { MINUTE, SECOND, toIso } from '../common/index.js';
+import {
+  doorsBefore,
+  handoverOf,
+  isComingBack,
+  isHeldUp,
+  planTrip,
+  readyAt,
+  spreadOf,
+  stageSince,
+} from '../../rules/index.js';
+import { MINUTE, SECOND } from '../common/index.js';
+import { isInFuture } from '../couriers/position.js';
 import { findRow } from '../db/rows.js';
-import { readActiveOrders, readEvents, readReports } from '../orders/queries.js';
-import { advancesOf, toCourierOrder } from '../orders/views.js';
+import { currentCourse, readTrip } from '../orders/course.js';
 import { withFigures } from '../routing/figures.js';
 
 /** Longer than a listening guest waits for the next estimate, so that none is in the past by then. */
 const SOONEST_MS = 30 * SECOND;
 const SILENCE_MS = 5 * MINUTE;
-/** News from further ahead than this is from before the server's clock was set back. */
-const CLOCK_SLACK_MS = MINUTE;
 
-const lastDelivery = (db, { courierId, latest }) =>
-  db
+/** When the courier's last position, next stop or step came, a delivery to another guest included. */
+async function readHeardAt(db, courier, { rows, from, now }) {
+  const deliveries = await db
     .selectFrom('orders')
-    .select(['guestLat', 'guestLon', 'guestErasedAt', 'endedAt', 'statusChangedAt'])
-    .where('courierId', '=', courierId)
-    .where('endedAt', '<=', latest)
+    .select('statusChangedAt')
+    .where('courierId', '=', courier.id)
+    .where('endedAt', '>=', Math.min(...rows.map((row) => row.acceptedAt)))
     .where('status', '!=', 'cancelled')
-    .orderBy('endedAt', 'desc')
-    .limit(1);
+    .execute();
+  const stepTimes = [...rows, ...deliveries].map((row) => row.statusChangedAt);
+  const reportedAt = isInFuture(courier.nextOrderAt, now) ? null : courier.nextOrderAt;
+  return Math.max(...stepTimes, from?.at ?? 0, reportedAt ?? 0);
+}
 
-/** Where the courier last set out, apart from the held orders' stops: a guest's door, or where the trip began. */
-function findSetOut(fix, events, delivery) {
-  const [taken] = events.filter(({ status }) => status === 'accepted').sort((a, b) => a.at - b.at);
-  if (delivery && !delivery.guestErasedAt && delivery.endedAt > Math.min(taken.at, fix?.at ?? 0)) {
-    return { lat: delivery.guestLat, lon: delivery.guestLon, at: delivery.endedAt };
-  }
-  // With no fix as new as the step, its position was coarse, and must not stand as the courier's place.
-  return taken.lat !== null && fix?.at >= taken.at ? { lat: taken.lat, lon: taken.lon, at: taken.at } : null;
+async function planAlongStreets(service, trip) {
+  const { from, setOut } = trip;
+  const position = setOut?.at > (from?.at ?? 0) ? setOut : from;
+  const orders = await withFigures(service, { position, inHand: trip.orders }, trip.orders);
+  return planTrip({ ...trip, orders });
 }
 
 /** Whether the courier should have confirmed their next step by now. */
 function isOverdue({ stops }, now) {
-  const { kind, order, arriveAt, stayMs } = stops.find((stop) => stop.stayMs > 0);
+  const { kind, order, arriveAt, stayMs, isReached } = stops.find((stop) => stop.stayMs > 0) ?? stops[0];
   if (kind === 'pickup') return Math.max(arriveAt, readyAt(order)) + stayMs < now;
-  return arriveAt + (order.status === 'at_guest' ? stayMs : 0) < now;
+  return arriveAt + (isReached ? stayMs : 0) < now;
 }
 
 function forecast(plan, door, trip) {
@@ -46,48 +54,50 @@ function forecast(plan, door, trip) {
     etaAt,
     etaFrom: Math.max(etaAt - Math.round(soonerMs), soonest),
     etaTo: etaAt + Math.max(Math.round(laterMs), MINUTE),
-    stopsBefore: plan.stops.slice(0, plan.stops.indexOf(door)).filter(({ kind }) => kind === 'handover')
-      .length,
   };
 }
 
-/** How an active order's courier is getting on, by the plan for all that they hold. Times are epoch milliseconds. */
-export async function readProgress(service, order) {
+const exactly = (time) => ({ etaAt: time, etaFrom: time, etaTo: time });
+
+/** Whether somebody else's bag keeps this order waiting: at the counter where it lies, or on the way to its door. */
+function waitsForOtherPickup({ stops }, door, now) {
+  const otherPickups = stops
+    .slice(0, stops.indexOf(door))
+    .filter(({ kind, order }) => kind === 'pickup' && order !== door.order);
+  if (door.order.status === 'picked_up') return otherPickups.length > 0;
+  return otherPickups.some(({ order, isReached }) => isReached && (readyAt(order) > now || isHeldUp(order)));
+}
+
+/**
+ * How an active order's courier is getting on, by the plan for all that they hold. Times are epoch milliseconds.
+ * Null if the order has changed since its row was read.
+ */
+export async function readProgress(service, row) {
   const { db, clock, learned } = service;
   await learned.catchUp();
-  const courier = await findRow(db, 'couriers', order.courierId);
-  const held = [order, ...(await readActiveOrders(db, courier.id)).filter(({ id }) => id !== order.id)];
-  // A report matters only while its order is at a stop.
-  const atStops = held.filter(({ status }) => isAtStop(status));
-  const rows = { events: await readEvents(db, held), reports: await readReports(db, atStops, courier.id) };
-  const latest = clock.now() + CLOCK_SLACK_MS;
-  const delivery = await lastDelivery(db, { courierId: courier.id, latest }).executeTakeFirst();
+  const courier = await findRow(db, 'couriers', row.courierId);
+  const trip = { ...(await readTrip(db, courier, clock.now())), pace: learned.paceOf(courier.id) };
+  if (!trip.rows.some(({ id, version }) => id === row.id && version === row.version)) return null;
 
-  const { fixLat, fixLon, fixAt } = courier;
-  const from = fixLat === null || fixAt > latest ? null : { lat: fixLat, lon: fixLon, at: fixAt };
-  const setOut = findSetOut(from, rows.events, delivery);
-  const position = setOut?.at > (from?.at ?? 0) ? setOut : from;
-  const views = held.map((each) => ({
-    ...toCourierOrder(each, rows),
-    events: advancesOf(each, rows.events).map(({ status, at, lat, lon }) => ({
-      status,
-      at: toIso(at),
-      lat,
-      lon,
-    })),
-  }));
-  const orders = await withFigures(service, { position, inHand: views }, views);
-  const trip = { from, setOut, orders, now: clock.now(), pace: learned.paceOf(courier.id) };
-  const atLastStop = steer(NO_COURSE, { ...trip, from: setOut });
-  const plan = planTrip({ ...trip, ...steer({ ...atLastStop, setOut }, trip) });
-  const door = handoverOf(plan, order.id);
+  const course = currentCourse(courier, trip);
+  const plan = await planAlongStreets(service, { ...trip, ...course });
+  const heardAt = await readHeardAt(db, courier, trip);
 
-  const heardAt = Math.max(from?.at ?? 0, ...[delivery, ...held].map((each) => each?.statusChangedAt ?? 0));
-  const progress = { view: door.order, updatedAt: heardAt };
-  if (order.status === 'at_guest') {
-    const etaAt = Date.parse(door.order.events.at(-1).at);
-    return { ...progress, etaAt, etaFrom: etaAt, etaTo: etaAt, courierLeft: door.left === true };
-  }
-  const isSilent = trip.now - heardAt >= SILENCE_MS && isOverdue(plan, trip.now);
-  return { ...progress, ...forecast(plan, door, trip), isSilent };
+  const door = handoverOf(plan, row.id);
+  const { order } = door;
+  const arrival = course.arrivals[order.id];
+  const hasArrived = order.status === 'at_guest' && !isComingBack(arrival);
+  return {
+    ...(hasArrived ? exactly(stageSince(order)) : forecast(plan, door, trip)),
+    stopsBefore: doorsBefore(plan, order.id),
+    heardAt,
+    isSilent: trip.now - heardAt >= SILENCE_MS,
+    isOverdue: isOverdue(plan, trip.now),
+    isAtOwnStop: plan.stops.some((stop) => stop.order === order && stop.isReached),
+    isHeldUp: isHeldUp(order, arrival),
+    hasLeftDoor: arrival?.door === 'left',
+    isComingBack: isComingBack(arrival),
+    isStillToCollect: plan.stops.some((stop) => stop.order === order && stop !== door && stop.stayMs > 0),
+    waitsForOtherPickup: waitsForOtherPickup(plan, door, trip.now),
+  };
 }

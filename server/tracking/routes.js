@@ -3,7 +3,8 @@ import { STATUSES } from '../../rules/index.js';
 import { id, record, route, time } from '../http/index.js';
 import { addCommonHeaders } from '../http/replies.js';
 import { sendGuestPage } from './guestPage.js';
-import { findTrackedOrder, readTracking, SITUATIONS } from './tracking.js';
+import { SITUATIONS } from './situations.js';
+import { findTrackedOrder, readTracking } from './tracking.js';
 import { createWatches } from './watches.js';
 
 const params = z.object({ token: id });
@@ -16,6 +17,7 @@ const Tracking = record('Tracking', {
   etaAt: time.nullable(),
   etaFrom: time.nullable(),
   etaTo: time.nullable(),
+  promisedAt: time.nullable(),
   late: z.boolean(),
   stopsBefore: z.int(),
   situation: z.enum(SITUATIONS).nullable(),

@@ -1,11 +1,11 @@
-import { isActive, isHeldUp, isTakeable } from '../../rules/index.js';
+import { isActive, isTakeable } from '../../rules/index.js';
 import { DAY, notFound, toIso } from '../common/index.js';
-import { findWhere } from '../db/rows.js';
+import { findRow, findWhere } from '../db/rows.js';
 import { readEvents } from '../orders/queries.js';
-import { deadlineOf, toCourierOrder } from '../orders/views.js';
+import { advancesOf } from '../orders/views.js';
 import { readProgress } from './progress.js';
-
-export const SITUATIONS = ['waiting_for_venue', 'guest_unreachable', 'finding_new_courier', 'no_news'];
+import { situationOf } from './situations.js';
+import { forecastUntaken } from './untaken.js';
 
 /** The order that a guest's token opens, until a day after it ends. A reissue moves the token to the successor. */
 export async function findTrackedOrder({ db, clock }, token) {
@@ -14,37 +14,72 @@ export async function findTrackedOrder({ db, clock }, token) {
   return order;
 }
 
-function situationOf({ status, replaces, readyAt }, { view, isSilent }, now) {
-  if (isTakeable(status) && replaces) return 'finding_new_courier';
-  if (status === 'at_venue' && (readyAt > now || isHeldUp(view))) return 'waiting_for_venue';
-  if (isHeldUp(view)) return 'guest_unreachable';
-  return isSilent ? 'no_news' : null;
+/** Whether a courier had taken the order before it was reissued, and it isn't assigned to them again. */
+async function needsNewCourier(db, order) {
+  let earlier = order;
+  while (earlier.replaces) {
+    earlier = await findRow(db, 'orders', earlier.replaces);
+    if (earlier.acceptedAt !== null) return earlier.courierId !== order.courierId;
+  }
+  return false;
+}
+
+/** What is known of the order's way to its guest. Null if the order has changed since it was read. */
+async function readOutlook(service, order) {
+  if (isActive(order.status)) return readProgress(service, order);
+  if (!isTakeable(order.status)) return {};
+  return {
+    ...(await forecastUntaken(service, order)),
+    isUntaken: true,
+    needsNewCourier: await needsNewCourier(service.db, order),
+  };
+}
+
+async function readHistory(db, order) {
+  const steps = advancesOf(order, await readEvents(db, [order]));
+  return order.status === 'cancelled' ? [...steps, { status: 'cancelled', at: order.endedAt }] : steps;
+}
+
+/** Whether the courier reaches the door after the promise. With no time to give, the clock decides. */
+function isLate({ status, promisedAt }, { etaAt, history, now }) {
+  if (status === 'cancelled' || promisedAt === null) return false;
+  const arrivedAt = history.find((step) => step.status === 'at_guest')?.at;
+  return (etaAt ?? arrivedAt ?? now) > promisedAt;
 }
 
 /** What a guest may know: no address, note, pay, report's comment or courier position. */
-export async function describeTracking(service, order) {
-  const progress = isActive(order.status)
-    ? await readProgress(service, order)
-    : { view: toCourierOrder(order, { events: await readEvents(service.db, [order]) }) };
-  const { etaAt = null, etaFrom = null, etaTo = null, stopsBefore = 0, courierLeft = false } = progress;
-  const cancellation =
-    order.status === 'cancelled' ? [{ status: 'cancelled', at: toIso(order.endedAt) }] : [];
+function toTracking(order, { outlook, history, now }) {
+  const { status } = order;
+  const { etaAt = null, etaFrom = null, etaTo = null } = outlook;
+  const isReady = order.readyAt === null || order.readyAt <= now;
   return {
     code: order.code,
-    status: order.status,
+    status,
     version: order.version,
     venueName: order.venueName,
     etaAt: toIso(etaAt),
     etaFrom: toIso(etaFrom),
     etaTo: toIso(etaTo),
-    late: etaAt !== null && etaAt > deadlineOf(order),
-    stopsBefore,
-    situation: situationOf(order, progress, service.clock.now()),
-    courierLeft,
-    updatedAt: toIso(progress.updatedAt ?? order.statusChangedAt),
-    history: [...progress.view.events, ...cancellation].map(({ status, at }) => ({ status, at })),
+    promisedAt: toIso(order.promisedAt),
+    late: isLate(order, { etaAt, history, now }),
+    stopsBefore: outlook.stopsBefore ?? 0,
+    situation: situationOf({ ...outlook, status, isReady }),
+    courierLeft: outlook.hasLeftDoor ?? false,
+    updatedAt: toIso(outlook.heardAt ?? order.statusChangedAt),
+    history: history.map((step) => ({ status: step.status, at: toIso(step.at) })),
   };
 }
 
-export const readTracking = async (service, token) =>
-  describeTracking(service, await findTrackedOrder(service, token));
+/** The `order` that a token opens, and the `tracking` that its guest is given. */
+export async function readTracked(service, token) {
+  const order = await findTrackedOrder(service, token);
+  const outlook = await readOutlook(service, order);
+  if (!outlook) return readTracked(service, token);
+  const history = await readHistory(service.db, order);
+  return { order, tracking: toTracking(order, { outlook, history, now: service.clock.now() }) };
+}
+
+export async function readTracking(service, token) {
+  const { tracking } = await readTracked(service, token);
+  return tracking;
+}

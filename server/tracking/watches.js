@@ -1,33 +1,38 @@
 import { EventEmitter } from 'node:events';
 import { finished } from 'node:stream';
-import { LIMITS, rateLimited } from '../common/index.js';
-import { describeTracking, findTrackedOrder } from './tracking.js';
+import { ApiError, LIMITS, rateLimited } from '../common/index.js';
+import { readTracked } from './tracking.js';
+
+const idsAround = (order) => [order.id, order.courierId].filter(Boolean);
 
 /**
- * Keeps this process's listening guests up to date. A watch is one link with its open event streams, and
- * nothing is worked out for an order that nobody watches.
+ * Keeps the open event streams of one guest's link up to date, until the last has closed and `onIdle` is called.
+ * `news` emits the id of each order and courier that has changed.
  */
-export function createWatches(service) {
-  const byToken = new Map();
-  /** Each watch listens under the ids of its order and its courier. */
-  const news = new EventEmitter().setMaxListeners(0);
+function watchLink(service, { token, news, onIdle }) {
+  /** Each open stream, with the last frame that it was sent. */
+  const streams = new Map();
+  let followedIds = [];
+  let isStale = false;
+  let isReading = false;
+  const heartbeat = setInterval(repeatState, service.settings.guestRefreshMs);
 
-  function follow(watch, subjects) {
-    watch.subjects.forEach((id) => news.off(id, watch.refresh));
-    subjects.forEach((id) => news.on(id, watch.refresh));
-    watch.subjects = subjects;
+  function follow(ids) {
+    for (const id of followedIds) news.off(id, refresh);
+    for (const id of ids) news.on(id, refresh);
+    followedIds = ids;
   }
 
-  function forget(watch) {
-    clearInterval(watch.timer);
-    follow(watch, []);
-    byToken.delete(watch.token);
+  /** Even an unchanged state is sent again: it keeps proxies open, and shows a page that its stream is alive. */
+  function repeatState() {
+    for (const stream of streams.keys()) streams.set(stream, null);
+    refresh();
   }
 
-  function broadcast({ streams, timer }, tracking) {
+  function broadcast(tracking) {
     const frame = `data: ${JSON.stringify(tracking)}\n\n`;
-    // The timer is for silences, and a frame that goes to every stream ends one.
-    if (streams.size > 0 && ![...streams.values()].includes(frame)) timer.refresh();
+    const isNewToAll = ![...streams.values()].includes(frame);
+    if (isNewToAll) heartbeat.refresh();
     for (const [stream, lastFrame] of streams) {
       if (stream.writableLength > LIMITS.unreadBytes) stream.destroy();
       else if (frame !== lastFrame && !stream.writableEnded) stream.write(frame);
@@ -35,62 +40,84 @@ export function createWatches(service) {
     }
   }
 
-  const endStreams = ({ streams }) => streams.forEach((lastFrame, stream) => stream.end());
+  async function readAndBroadcast() {
+    const { order, tracking } = await readTracked(service, token);
+    if (streams.size === 0) return;
+    const ids = idsAround(order);
+    // News of a successor or of a new courier may have come before they were followed.
+    if (ids.some((id) => !followedIds.includes(id))) isStale = true;
+    follow(ids);
+    broadcast(tracking);
+  }
 
-  /** One read at a time for each link, so that an older state can't overtake a newer one. */
-  async function refresh(watch) {
-    watch.stale = true;
-    if (watch.reading) return;
-    watch.reading = true;
+  /** One read at a time, so that an older state can't overtake a newer one. */
+  async function refresh() {
+    isStale = true;
+    if (isReading) return;
+    isReading = true;
+    // One commit may bring several events, and one read serves them all.
+    await Promise.resolve();
     try {
-      // One commit may bring several events.
-      await null;
-      while (watch.stale && watch.streams.size > 0) {
-        watch.stale = false;
-        const order = await findTrackedOrder(service, watch.token);
-        // After a reissue, news of the successor may have come before it was followed.
-        watch.stale ||= !watch.subjects.includes(order.id);
-        if (watch.streams.size > 0) follow(watch, [order.id, order.courierId].filter(Boolean));
-        broadcast(watch, await describeTracking(service, order));
+      while (isStale && streams.size > 0) {
+        isStale = false;
+        await readAndBroadcast();
       }
-    } catch {
+    } catch (error) {
+      if (!(error instanceof ApiError)) service.log.warn({ err: error }, "a guest's order could not be read");
       // The link has expired or the database is away. The guest reconnects and is told which.
-      endStreams(watch);
+      end();
     }
-    watch.reading = false;
+    isReading = false;
   }
 
-  function startWatch({ id, trackingToken: token }) {
-    const watch = { token, subjects: [], streams: new Map(), refresh: () => refresh(watch) };
-    watch.timer = setInterval(() => {
-      // Even an unchanged state is sent again: it keeps proxies open, and shows a page that its stream is alive.
-      watch.streams.forEach((lastFrame, stream) => watch.streams.set(stream, null));
-      refresh(watch);
-    }, service.settings.guestRefreshMs);
-    byToken.set(token, watch);
-    follow(watch, [id]);
-    return watch;
+  function remove(stream) {
+    streams.delete(stream);
+    if (streams.size > 0) return;
+    clearInterval(heartbeat);
+    follow([]);
+    onIdle();
   }
+
+  function add(order, openStream) {
+    if (streams.size >= LIMITS.guestsPerOrder) throw rateLimited(30);
+    if (streams.size === 0) follow(idsAround(order));
+    const stream = openStream();
+    streams.set(stream, null);
+    // Unlike a close listener, this also fires for a guest who has already left.
+    finished(stream, () => remove(stream));
+    refresh();
+  }
+
+  function end() {
+    for (const stream of streams.keys()) stream.end();
+  }
+
+  return { add, refresh, end };
+}
+
+/** This process's listening guests. Nothing is worked out for an order that nobody watches. */
+export function createWatches(service) {
+  const watches = new Map();
+  const news = new EventEmitter().setMaxListeners(0);
 
   // One order's step, or the courier's move, shifts the arrival of every order in their hands.
-  const refreshAround = ({ orderId, courierId }) => [orderId, courierId].forEach((id) => news.emit(id));
-  service.committed.on('orderChanged', refreshAround).on('courierMoved', refreshAround);
-  service.committed.on('eventsMissed', () => byToken.forEach(refresh));
+  function announce({ orderId, courierId }) {
+    if (orderId) news.emit(orderId);
+    if (courierId) news.emit(courierId);
+  }
+  service.committed.on('orderChanged', announce);
+  service.committed.on('courierMoved', announce);
+  service.committed.on('eventsMissed', () => watches.forEach((watch) => watch.refresh()));
 
   return {
     /** `openStream()` starts the reply. It isn't called if the link has too many listeners. */
     add(order, openStream) {
-      const watch = byToken.get(order.trackingToken) ?? startWatch(order);
-      if (watch.streams.size >= LIMITS.guestsPerOrder) throw rateLimited(30);
-      const stream = openStream();
-      watch.streams.set(stream, null);
-      // Unlike a close listener, this also fires for a guest who has already left.
-      finished(stream, () => {
-        watch.streams.delete(stream);
-        if (watch.streams.size === 0) forget(watch);
-      });
-      refresh(watch);
+      const token = order.trackingToken;
+      if (!watches.has(token)) {
+        watches.set(token, watchLink(service, { token, news, onIdle: () => watches.delete(token) }));
+      }
+      watches.get(token).add(order, openStream);
     },
-    endAll: () => byToken.forEach(endStreams),
+    endAll: () => watches.forEach((watch) => watch.end()),
   };
 }

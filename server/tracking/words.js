@@ -1,14 +1,27 @@
-/** The guest's page in each language. A state is its title and its detail. */
+/** The guest's page in each language. Each status and situation has a title and a detail. */
 export const WORDS = {
   en: {
     states: {
       available: ['Finding a courier', 'This page updates by itself as your order moves.'],
+      assigned: ['Confirming your courier', 'This page updates by itself as your order moves.'],
       accepted: ['A courier has your order', 'They will collect it and bring it to you.'],
       at_venue: ['Your order is being collected', 'The courier has reached the venue.'],
       picked_up: ['On the way to you', 'The courier has picked your order up.'],
       at_guest: ['Your courier has arrived', 'Match the order code at the door.'],
       delivered: ['Delivered', 'Thank you for your order.'],
       cancelled: ['Order cancelled', 'This order will not be delivered.'],
+      being_prepared: ['Your order is being prepared', 'A courier will collect it when it is ready.'],
+      no_courier_yet: [
+        'No courier yet',
+        'Sorry, we are still looking. You will see a time once we find one.',
+      ],
+      no_news: ['Waiting for news', 'No news from your courier since {}. They may have no signal.'],
+      coming_back: ['Your courier is coming back', 'They have your order and will bring it to your address.'],
+      other_pickup: [
+        'Your courier has another pickup',
+        "They are collecting someone else's order before coming to you.",
+      ],
+      to_be_collected: ['Your order is at the venue', 'The courier will be back to collect it.'],
       waiting_for_venue: ['Waiting for the venue', 'Your order is not ready yet.'],
       guest_unreachable: [
         "Your courier can't reach you",
@@ -38,8 +51,7 @@ export const WORDS = {
     inMinutes: 'in {} min',
     withinMinutes: 'within {} min',
     anyMinute: 'any minute',
-    late: 'Running late. Sorry for the wait.',
-    noNews: 'No news from your courier since {}. They may have no signal.',
+    late: 'Running late. It was promised by {}. Sorry for the wait.',
     oneBefore: 'The courier has 1 other delivery before yours.',
     manyBefore: 'The courier has {} other deliveries before yours.',
     progress: 'Progress',
@@ -50,12 +62,28 @@ export const WORDS = {
   es: {
     states: {
       available: ['Buscando repartidor', 'Esta página se actualiza sola con cada paso de tu pedido.'],
+      assigned: ['Confirmando a tu repartidor', 'Esta página se actualiza sola con cada paso de tu pedido.'],
       accepted: ['Tu pedido ya tiene repartidor', 'Lo recogerá y te lo llevará.'],
       at_venue: ['Recogiendo tu pedido', 'El repartidor ha llegado al local.'],
       picked_up: ['Tu pedido va en camino', 'El repartidor ya lo ha recogido.'],
       at_guest: ['Tu repartidor ha llegado', 'Comprueba el código del pedido en la puerta.'],
       delivered: ['Entregado', 'Gracias por tu pedido.'],
       cancelled: ['Pedido cancelado', 'Este pedido no se entregará.'],
+      being_prepared: ['Tu pedido se está preparando', 'Un repartidor lo recogerá cuando esté listo.'],
+      no_courier_yet: [
+        'Aún no hay repartidor',
+        'Lo sentimos, seguimos buscando. Verás la hora en cuanto lo encontremos.',
+      ],
+      no_news: [
+        'Esperando noticias',
+        'Sin noticias de tu repartidor (último contacto: {}). Puede que no tenga cobertura.',
+      ],
+      coming_back: ['Tu repartidor va a volver', 'Tiene tu pedido y lo llevará a tu dirección.'],
+      other_pickup: [
+        'Tu repartidor tiene otra recogida',
+        'Recoge el pedido de otra persona antes de ir a tu dirección.',
+      ],
+      to_be_collected: ['Tu pedido está en el local', 'El repartidor volverá para recogerlo.'],
       waiting_for_venue: ['Esperando al local', 'Tu pedido aún no está listo.'],
       guest_unreachable: [
         'Tu repartidor no te localiza',
@@ -85,8 +113,7 @@ export const WORDS = {
     inMinutes: 'en {} min',
     withinMinutes: 'en menos de {} min',
     anyMinute: 'en cualquier momento',
-    late: 'Va con retraso. Disculpa la espera.',
-    noNews: 'Sin noticias de tu repartidor (último contacto: {}). Puede que no tenga cobertura.',
+    late: 'Va con retraso (hora prometida: {}). Disculpa la espera.',
     oneBefore: 'El repartidor tiene 1 entrega antes de la tuya.',
     manyBefore: 'El repartidor tiene {} entregas antes de la tuya.',
     progress: 'Progreso',

@@ -3,30 +3,8 @@ import { test } from 'node:test';
 import { guestPoint } from '../../../rules/index.js';
 import { MINUTE } from '../../common/time.js';
 import { succeeding } from '../support/client.js';
+import { guests, MIN } from '../support/guestScene.js';
 import { iso } from '../support/setup.js';
-import { stoppedScene } from '../support/stoppedScene.js';
-
-/** With no map and nothing learned, the metres of straight line that take a minute. */
-const MIN = 250 / 1.4;
-
-async function guests(t, options) {
-  const scene = await stoppedScene(t, options);
-  const { server, courier, spot, tap, taken, track } = scene;
-  const minutesTo = (time) => Math.round(((Date.parse(time) - server.clock.now()) / MINUTE) * 10) / 10;
-  return {
-    ...scene,
-    minutesTo,
-    eta: async (order) => minutesTo((await track(order)).etaAt),
-    move: (north, fields) => succeeding(courier.call('POST', '/me/position', { ...spot(north), ...fields })),
-    async carrying(...doors) {
-      const orders = [];
-      for (const north of doors) orders.push(await taken(north));
-      for (const status of ['at_venue', 'picked_up'])
-        for (const order of orders) await tap(0.01, order, status);
-      return orders;
-    },
-  };
-}
 
 test('with the phone silent the time counts down, and once overdue there is no news', async (t) => {
   const { carrying, after, eta, track, move, server } = await guests(t);
@@ -143,12 +121,13 @@ test('the sequence follows a courier who goes to the farther guest first', async
 });
 
 test('at the door the time is that of the arrival, and a report says only that the guest is unreachable', async (t) => {
-  const { courier, carrying, tap, after, track } = await guests(t);
+  const { courier, carrying, tap, move, after, track } = await guests(t);
   const [order, next] = await carrying(4 * MIN, 9 * MIN);
   const report = (await courier.report(order, { reason: 'guest_unreachable', comment: 'Rude' })).body;
   assert.equal((await track(order)).situation, null);
   await tap(4, order, 'at_guest');
   after(30);
+  await move(4 * MIN);
   const told = await track(order);
   const arrival = told.history.at(-1).at;
   assert.deepEqual(
@@ -199,4 +178,48 @@ test("with a map, the time is the route's, and follows a corrected address", asy
       Math.abs(Date.parse((await track(order)).etaAt) - server.clock.now() - route.seconds * 1000) < 1000,
     );
   }
+});
+
+test('every time is planned from the reported next stop, which stands until another is reported', async (t) => {
+  const { carrying, headFor, move, after, eta, track } = await guests(t);
+  const [near, far] = await carrying(3 * MIN, 12 * MIN);
+  const told = async () => [await eta(near), (await track(near)).stopsBefore, await eta(far)];
+  assert.deepEqual(await told(), [3, 0, 14]);
+  await headFor(far);
+  assert.deepEqual(await told(), [23, 1, 12]);
+  after(3);
+  await move(3 * MIN);
+  assert.deepEqual(await told(), [20, 1, 9]);
+  await headFor(near);
+  assert.deepEqual(await told(), [0.5, 0, 11]);
+});
+
+test('with no next stop reported, a corrected address is planned for as the phone would', async (t) => {
+  const { carrying, move, movePin, after, eta, track } = await guests(t);
+  const [first, corrected] = await carrying(10 * MIN, 14 * MIN);
+  after(3);
+  await move(3 * MIN);
+  await movePin(corrected, 1 * MIN);
+  after(1);
+  await move(2 * MIN);
+  assert.deepEqual([await eta(corrected), (await track(first)).stopsBefore], [1, 1]);
+});
+
+test("the next guest's time counts down from a delivery that dispatch confirmed", async (t) => {
+  const { server, carrying, after, eta } = await guests(t);
+  const [first, second] = await carrying(4 * MIN, 10 * MIN);
+  after(20);
+  for (const status of ['at_guest', 'delivered']) {
+    await server.dispatch('POST', `/dispatch/orders/${first.id}/status`, { status });
+  }
+  after(2);
+  assert.equal(await eta(second), 4);
+});
+
+test("a Delivered that is sent late starts the next guest's ride at its tap", async (t) => {
+  const { server, carrying, tap, eta } = await guests(t);
+  const [first, second] = await carrying(4 * MIN, 10 * MIN);
+  await tap(4, first, 'at_guest');
+  await tap(4, first, 'delivered', { at: iso(server.clock.now()) });
+  assert.equal(await eta(second), 2);
 });

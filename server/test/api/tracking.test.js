@@ -1,9 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { estimateRideMeters, guestPoint, rideSeconds, STAGES } from '../../../rules/index.js';
+import { estimateRideMeters, guestPoint, rideSeconds, STAGES, STATUSES } from '../../../rules/index.js';
 import { offset } from '../../common/geo.js';
 import { LIMITS } from '../../common/limits.js';
 import { DAY, HOUR, MINUTE } from '../../common/time.js';
+import { SITUATIONS } from '../../tracking/situations.js';
 import { WORDS } from '../../tracking/words.js';
 import { CENTRE, send } from '../support/client.js';
 import { onDuty } from '../support/courier.js';
@@ -21,15 +22,15 @@ const minutesAway = (server, { etaAt }) => (Date.parse(etaAt) - server.clock.now
 test('a guest is told the present state at once, then each stage, and nothing private', async (t) => {
   const { server, courier, order } = await scene(t);
   const guest = await watch(server, order);
-  const { code, createdAt } = order;
-  assert.deepEqual(await guest.next(), {
+  const { code, createdAt, promisedAt } = order;
+  const { etaFrom, etaAt, etaTo, ...first } = await guest.next();
+  assert.ok(createdAt < etaFrom && etaFrom < etaAt && etaAt < etaTo);
+  assert.deepEqual(first, {
     code,
     status: 'available',
     version: 1,
     venueName: 'Corner Grocer',
-    etaAt: null,
-    etaFrom: null,
-    etaTo: null,
+    promisedAt,
     late: false,
     stopsBefore: 0,
     situation: null,
@@ -145,10 +146,11 @@ test("the guest's page is in the language that the browser likes best", async (t
   const shapeOf = (words) =>
     JSON.stringify(words, (key, value) => (typeof value === 'string' ? value.includes('{}') : value));
   assert.equal(shapeOf(WORDS.es), shapeOf(WORDS.en));
+  assert.deepEqual(Object.keys(WORDS.en.states).sort(), [...STATUSES, ...SITUATIONS, 'expired'].sort());
 });
 
 test('a stream with nothing new repeats itself, so that a guest can tell that it is alive', async (t) => {
-  const { server, order } = await scene(t, undefined, { settings: { guestRefreshMs: 20 } });
+  const { server, order } = await scene(t, 'picked_up', { settings: { guestRefreshMs: 20 } });
   const guest = await watch(server, order);
   assert.deepEqual(await guest.next(), await guest.next());
 });
@@ -159,7 +161,8 @@ test("a listening guest follows a reissue, and sees only the successor's stages"
   await guest.next();
   const successor = await server.dispatch('POST', `/dispatch/orders/${order.id}/reissue`, {});
   const { situation, history, etaAt } = await guest.next(inStatus('available'));
-  assert.deepEqual([situation, history, etaAt], ['finding_new_courier', [], null]);
+  assert.deepEqual([situation, history], ['finding_new_courier', []]);
+  assert.ok(minutesAway(server, { etaAt }) > 0);
 
   await (await onDuty(server)).bringTo(successor, 'accepted');
   assert.equal((await guest.next(inStatus('accepted'))).situation, null);

@@ -11,138 +11,172 @@ const clockOffset = start.now - Date.now();
 const trackingUrl = location.pathname.replace('/t/', '/track/').replace(/\/$/, '');
 const clock = new Intl.DateTimeFormat([], { hour: 'numeric', minute: '2-digit' });
 const clockTime = (time) => clock.format(new Date(time));
-const say = (name, value) => words[name].replace('{}', value);
+const fill = (text, value) => text.replace('{}', value);
 
+/** Null if the link doesn't work. */
 let tracking = start.tracking;
-let connected = true;
+let isConnected = true;
 /** The arrival on the screen, `{from, to}` in whole minutes. They are equal once the window is narrow. */
-let shown = null;
-let source;
-let retry;
+let shownArrival = null;
+let stream;
+let timer;
 
 function show(id, text) {
+  const element = byId(id);
   // Screen readers repeat a status that is set again.
-  if (byId(id).textContent !== text) byId(id).textContent = text;
-  byId(id).hidden = !text;
-}
-
-function stageRow(status) {
-  const at = tracking.history.find((entry) => entry.status === status)?.at;
-  const row = document.createElement('li');
-  row.className = at ? `reached ${status}` : '';
-  if (status === tracking.status) row.setAttribute('aria-current', 'step');
-  row.append(words.steps[status]);
-  if (at)
-    row.append(Object.assign(document.createElement('time'), { dateTime: at, textContent: clockTime(at) }));
-  return row;
+  if (element.textContent !== text) element.textContent = text;
+  element.hidden = !text;
 }
 
 /** A time stays on the screen until the estimate has clearly left it, and a range until it is clearly narrow. */
-function steadyArrival({ etaAt, etaFrom, etaTo }, now) {
-  const [at, from, to] = [etaAt, etaFrom, etaTo].map((time) => Date.parse(time) / MINUTE);
+function steadyArrival(now) {
+  const from = Date.parse(tracking.etaFrom) / MINUTE;
+  const to = Date.parse(tracking.etaTo) / MINUTE;
   const slack = 1 + (to - from) / 20;
-  const steady = (minute, before) =>
-    Math.max(Math.abs(minute - before) <= slack ? before : Math.round(minute), Math.floor(now));
-  const isWide = to - from > (shown?.from < shown?.to ? 3 : 4);
-  if (isWide) return { from: steady(from, shown?.from), to: steady(to, shown?.to) };
-  const minute = steady(at, shown?.from === shown?.to ? shown?.to : NaN);
+  function steady(minute, shown) {
+    const isClose = Math.abs(minute - shown) <= slack;
+    return Math.max(isClose ? shown : Math.round(minute), Math.floor(now));
+  }
+
+  const wasRange = shownArrival?.from < shownArrival?.to;
+  const isWide = to - from > (wasRange ? 3 : 4);
+  if (isWide) return { from: steady(from, shownArrival?.from), to: steady(to, shownArrival?.to) };
+  const minute = steady(Date.parse(tracking.etaAt) / MINUTE, wasRange ? undefined : shownArrival?.to);
   return { from: minute, to: minute };
 }
 
+function clockText(arrival) {
+  const from = new Date(arrival.from * MINUTE);
+  const to = new Date(arrival.to * MINUTE);
+  // Across midnight, formatRange would add both dates.
+  if (from.getDate() !== to.getDate()) return `${clockTime(from)} – ${clockTime(to)}`;
+  return clock.formatRange(from, to);
+}
+
 function minutesText({ from, to }, now) {
-  const [least, most] = [from, to].map((minute) => Math.round(minute - now));
+  const least = Math.round(from - now);
+  const most = Math.round(to - now);
   if (most <= 1) return words.anyMinute;
-  if (least <= 1) return say('withinMinutes', most);
-  return say('inMinutes', least === most ? most : `${least}–${most}`);
+  // For an order made hours ahead, the clock time says it better.
+  if (least > 90) return '';
+  if (least <= 1) return fill(words.withinMinutes, most);
+  return fill(words.inMinutes, least === most ? most : `${least}–${most}`);
+}
+
+function stopsBeforeText(count) {
+  if (count === 0) return '';
+  return count === 1 ? words.oneBefore : fill(words.manyBefore, count);
+}
+
+function hasTimeToShow({ etaAt, status, situation }) {
+  // With no news there is nothing to rest a time on.
+  if (!etaAt || situation === 'no_news') return false;
+  return status !== 'at_guest' || situation === 'coming_back';
 }
 
 function showArrival() {
   const now = (Date.now() + clockOffset) / MINUTE;
-  // With no news there is nothing to rest a time on.
-  const isComing = tracking?.etaAt && tracking.status !== 'at_guest' && tracking.situation !== 'no_news';
-  shown = isComing ? steadyArrival(tracking, now) : null;
-  byId('arrival').hidden = !shown;
-  if (!shown) return;
+  shownArrival = tracking && hasTimeToShow(tracking) ? steadyArrival(now) : null;
+  byId('arrival').hidden = !shownArrival;
+  if (!shownArrival) return;
 
-  const [from, to] = [shown.from, shown.to].map((minute) => new Date(minute * MINUTE));
-  // Across midnight, formatRange would add both dates.
-  const sameDay = from.getDate() === to.getDate();
-  show('eta', sameDay ? clock.formatRange(from, to) : `${clockTime(from)} – ${clockTime(to)}`);
+  show('eta', clockText(shownArrival));
   byId('eta').dateTime = tracking.etaAt;
-  show('minutes', minutesText(shown, now));
-  const { stopsBefore, late } = tracking;
-  show('before', stopsBefore ? say(stopsBefore === 1 ? 'oneBefore' : 'manyBefore', stopsBefore) : '');
-  byId('late').hidden = !late;
+  show('minutes', minutesText(shownArrival, now));
+  show('before', stopsBeforeText(tracking.stopsBefore));
+  show('late', tracking.late ? fill(words.late, clockTime(tracking.promisedAt)) : '');
+}
+
+function stageRow(status) {
+  const row = document.createElement('li');
+  row.append(words.steps[status]);
+  if (status === tracking.status) row.setAttribute('aria-current', 'step');
+  const step = tracking.history.find((entry) => entry.status === status);
+  if (!step) return row;
+
+  const time = document.createElement('time');
+  time.dateTime = step.at;
+  time.textContent = clockTime(step.at);
+  row.append(time);
+  row.className = `reached ${status}`;
+  return row;
 }
 
 function render() {
-  const { status = 'expired', situation, courierLeft, updatedAt } = tracking ?? {};
-  const { states } = words;
-  const stage = courierLeft ? 'courier_left' : status;
-  const [title, detail] = states[situation] ?? states[stage] ?? states.available;
-  Object.assign(document.body.dataset, { status, situation: situation ?? (courierLeft ? stage : '') });
+  const status = tracking?.status ?? 'expired';
+  const situation = tracking?.situation ?? '';
+  const heardAt = tracking && clockTime(tracking.updatedAt);
+  const [title, detail] = words.states[situation || status];
+  Object.assign(document.body.dataset, { status, situation });
   document.title = title;
   show('stage', title);
-  show('detail', courierLeft ? states.courier_left[1] : detail);
-  const silence = situation === 'no_news' ? say('noNews', clockTime(updatedAt)) : '';
-  show('warning', connected || !tracking ? silence : words.reconnecting);
+  show('detail', fill(detail, heardAt));
+  show('warning', tracking && !isConnected ? words.reconnecting : '');
+  show('updated', tracking ? fill(words.updated, heardAt) : '');
   showArrival();
   byId('progress').hidden = !tracking;
-  show('updated', tracking ? say('updated', clockTime(updatedAt)) : '');
   if (!tracking) return;
 
   show('venue', tracking.venueName);
   show('code', tracking.code);
-  const stages = status === 'cancelled' ? tracking.history.map((entry) => entry.status) : start.stages;
+  const stages = status === 'cancelled' ? tracking.history.map((step) => step.status) : start.stages;
   byId('stages').replaceChildren(...stages.map(stageRow));
 }
 
-function later(work, ms) {
-  clearTimeout(retry);
-  retry = setTimeout(work, ms);
+function setTimer(work, ms) {
+  clearTimeout(timer);
+  timer = setTimeout(work, ms);
 }
 
-/** A stream's error doesn't say whether the link has expired, so a plain call asks. */
-async function recover() {
-  listen();
-  const reply = await fetch(trackingUrl).catch(() => null);
-  if (reply?.status !== 404) return;
-  tracking = null;
-  render();
-  listen();
-}
+/** The server repeats itself, so a stream that has missed a repeat is dead, whatever the browser believes. */
+const expectNews = () => setTimer(onStreamLost, start.guestRefreshMs * 1.5 + RETRY_MS);
 
-function lose() {
-  source.close();
-  connected = false;
-  render();
-  later(recover, RETRY_MS * (0.5 + Math.random()));
+function stopListening() {
+  stream?.close();
+  clearTimeout(timer);
 }
-
-/** The server repeats itself, so a stream that has missed a turn is dead, whatever the browser believes. */
-const expectNews = () => later(lose, start.guestRefreshMs * 1.5 + RETRY_MS);
 
 function listen() {
-  source?.close();
-  clearTimeout(retry);
+  stopListening();
   // A cancelled order may yet be reissued.
   if (!tracking || tracking.status === 'delivered') return;
-  source = new EventSource(`${trackingUrl}/events`);
+  stream = new EventSource(`${trackingUrl}/events`);
+  stream.onmessage = onNews;
+  stream.onerror = onStreamLost;
   expectNews();
-  source.onerror = lose;
-  source.onmessage = ({ data }) => {
-    tracking = JSON.parse(data);
-    connected = true;
-    render();
-    if (tracking.status === 'delivered') listen();
-    else expectNews();
-  };
+}
+
+function onNews({ data }) {
+  tracking = JSON.parse(data);
+  isConnected = true;
+  render();
+  if (tracking.status === 'delivered') stopListening();
+  else expectNews();
+}
+
+function onStreamLost() {
+  stopListening();
+  isConnected = false;
+  render();
+  setTimer(reconnect, RETRY_MS * (0.5 + Math.random()));
+}
+
+async function reconnect() {
+  listen();
+  // A stream's error doesn't say whether the link has expired, so a plain call asks.
+  const reply = await fetch(trackingUrl).catch(() => null);
+  if (reply?.status !== 404) return;
+  stopListening();
+  tracking = null;
+  render();
 }
 
 show('phone', phone.number);
 Object.assign(byId('call'), { hidden: !phone.number, href: phone.link });
 // A phone that has slept may hold a stream that is dead without knowing it.
-document.addEventListener('visibilitychange', () => document.hidden || listen());
+document.addEventListener('visibilitychange', () => {
+  if (!document.hidden) listen();
+});
 globalThis.addEventListener('online', listen);
 setInterval(showArrival, TICK_MS);
 render();

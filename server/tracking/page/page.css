@@ -121,6 +121,8 @@ h2 {
 }
 /* The number leads only when something has gone wrong. */
 [data-situation=''] #call,
+[data-situation='being_prepared'] #call,
+[data-situation='other_pickup'] #call,
 #updated {
   order: 1;
 }

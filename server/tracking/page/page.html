@@ -12,7 +12,7 @@
     <main>
       <header>
         <p class="order row">
-          <span id="venue">{yourOrder}</span>
+          <span id="venue" dir="auto">{yourOrder}</span>
           <span id="code" class="pill" hidden></span>
         </p>
         <div role="status">
@@ -26,7 +26,7 @@
         <h2>{arrival}</h2>
         <p class="row"><time id="eta"></time> <span id="minutes" class="pill"></span></p>
         <p id="before" hidden></p>
-        <p id="late" class="warning" hidden>{late}</p>
+        <p id="late" class="warning" hidden></p>
       </section>
       <a id="call" class="card row" hidden>{call} <span id="phone"></span></a>
       <section id="progress" class="card" hidden>

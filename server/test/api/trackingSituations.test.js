@@ -1,0 +1,150 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { send } from '../support/client.js';
+import { onDuty } from '../support/courier.js';
+import { guests, MIN } from '../support/guestScene.js';
+import { cancel, lastingDatabase, serverFor } from '../support/setup.js';
+
+/** The courier is at the first of the `doors`, and has reported that nobody answers. */
+async function unanswered(t, doors, options) {
+  const scene = await guests(t, options);
+  const orders = await scene.carrying(...doors);
+  await scene.tap(4, orders[0], 'at_guest', scene.spot(doors[0]));
+  await scene.courier.report(orders[0], { reason: 'guest_unreachable' });
+  assert.equal(await scene.situation(orders[0]), 'guest_unreachable');
+  scene.after(1);
+  return { ...scene, orders };
+}
+
+test('an order has a time while it is prepared and offered, and none once no courier came in time', async (t) => {
+  const { server, courier, after, track, inMinutes } = await guests(t);
+  const order = await server.createOrder({ readyAt: inMinutes(15), promisedAt: inMinutes(60) });
+  async function toldAfter(minutes) {
+    after(minutes);
+    const { situation, etaAt, late } = await track(order);
+    return [situation, etaAt && etaAt > order.readyAt, late];
+  }
+  assert.deepEqual(await toldAfter(0), ['being_prepared', true, false]);
+  assert.deepEqual(await toldAfter(59), ['no_courier_yet', null, false]);
+  assert.deepEqual(await toldAfter(2), ['no_courier_yet', null, true]);
+  await courier.bringTo(order, 'accepted');
+  assert.deepEqual(await toldAfter(0), [null, true, true]);
+});
+
+test("late follows the promise and not the courier's timer, and from the door on it follows the arrival", async (t) => {
+  const { server, courier, taken, tap, track, inMinutes } = await guests(t);
+  const isLate = async (order) => (await track(order)).late;
+  const promise = ({ id }, minutes) =>
+    server.dispatch('PATCH', `/dispatch/orders/${id}`, { promisedAt: inMinutes(minutes) });
+  const order = await taken(25 * MIN, { promisedAt: inMinutes(26) });
+  await courier.bringTo(order, 'picked_up');
+  assert.equal(await isLate(order), false);
+  await promise(order, 24);
+  assert.equal(await isLate(order), true);
+  await tap(23, order, 'at_guest');
+  await tap(10, order, 'delivered');
+  assert.equal(await isLate(order), false);
+
+  const slow = await taken(25 * MIN, { promisedAt: inMinutes(1) });
+  const dropped = await taken(25 * MIN, { promisedAt: inMinutes(1) });
+  await tap(2, slow, 'at_venue');
+  await courier.bringTo(slow, 'delivered');
+  await cancel(server, dropped);
+  assert.deepEqual([await isLate(slow), await isLate(dropped)], [true, false]);
+});
+
+test('silence outranks a report, at the door and at the counter', async (t) => {
+  const { courier, orders, taken, tap, move, after, situation } = await unanswered(t, [4 * MIN]);
+  after(16);
+  assert.equal(await situation(orders[0]), 'no_news');
+  await move(4 * MIN);
+  assert.equal(await situation(orders[0]), 'guest_unreachable');
+  await tap(0, orders[0], 'delivered');
+
+  const order = await taken();
+  await tap(4, order, 'at_venue');
+  await courier.report(order, { reason: 'venue_delay' });
+  after(16);
+  assert.equal(await situation(order), 'no_news');
+  await move(0);
+  assert.equal(await situation(order), 'waiting_for_venue');
+});
+
+test('a corrected pin ends "at your door", gives a time, and sets the old report aside', async (t) => {
+  const { orders, move, movePin, after, eta, situation } = await unanswered(t, [4 * MIN]);
+  const [order] = orders;
+  await movePin(order, 12 * MIN);
+  after(1);
+  assert.deepEqual([await situation(order), await eta(order)], ['coming_back', 7]);
+  await move(12 * MIN);
+  assert.equal(await situation(order), null);
+});
+
+test('a door stays left while the courier is at a neighbour, until they choose to go back', async (t) => {
+  const { orders, move, headFor, tap, after, eta, situation } = await unanswered(t, [4 * MIN, 4.3 * MIN]);
+  const [order, neighbour] = orders;
+  await move(9 * MIN);
+  after(5);
+  await move(4.3 * MIN);
+  assert.equal(await situation(order), 'courier_left');
+  await tap(0, neighbour, 'at_guest');
+  await tap(1, neighbour, 'delivered', { nextOrderId: null });
+  assert.equal(await situation(order), 'courier_left');
+
+  after(3);
+  await move(7 * MIN);
+  await headFor(order);
+  assert.deepEqual([await situation(order), await eta(order)], ['coming_back', 3]);
+});
+
+test('a door that was left is still left after a restart', async (t) => {
+  const settings = await lastingDatabase();
+  const { server, orders, move, after } = await unanswered(t, [4 * MIN], { settings });
+  await move(9 * MIN);
+  after(1);
+  await move(4 * MIN);
+  await server.close();
+  const restarted = await serverFor(t, { settings, clock: server.clock });
+  const { body } = await send(restarted.url, 'GET', `/track/${orders[0].trackingToken}`);
+  assert.deepEqual([body.situation, body.courierLeft], ['courier_left', true]);
+});
+
+test("a wait has its reason: the guest's own food, or a pickup for somebody else", async (t) => {
+  const { taken, tap, situation, inMinutes } = await guests(t);
+  const ready = await taken(5 * MIN);
+  const cooking = await taken(6 * MIN, { readyAt: inMinutes(4) });
+  const told = async () => [await situation(ready), await situation(cooking)];
+  await tap(1, ready, 'at_venue');
+  await tap(0, cooking, 'at_venue');
+  assert.deepEqual(await told(), ['other_pickup', 'waiting_for_venue']);
+  await tap(1, ready, 'picked_up');
+  assert.deepEqual(await told(), ['other_pickup', 'waiting_for_venue']);
+  await tap(3, cooking, 'picked_up');
+  assert.deepEqual(await told(), [null, null]);
+});
+
+test('a bag that is far from ready holds up no other guest, and the courier comes back for it', async (t) => {
+  const { server, taken, tap, spot, eta, situation, inMinutes } = await guests(t);
+  const ready = await taken(11 * MIN);
+  const cooking = await taken(12 * MIN);
+  await server.dispatch('PATCH', `/dispatch/orders/${cooking.id}`, { readyAt: inMinutes(40) });
+  await tap(1, ready, 'at_venue');
+  await tap(0, cooking, 'at_venue');
+  await tap(1, ready, 'picked_up');
+  assert.deepEqual([await situation(ready), await eta(ready)], [null, 11]);
+  assert.equal(await situation(cooking), 'waiting_for_venue');
+
+  await tap(40, ready, 'at_guest', spot(11 * MIN));
+  await tap(1, ready, 'delivered', spot(11 * MIN));
+  assert.deepEqual([await situation(cooking), await eta(cooking)], ['to_be_collected', 26]);
+});
+
+test('a new courier is being found only if there was one, and it is to be another', async (t) => {
+  const { server, courier, taken, situation } = await guests(t);
+  const reissue = ({ id }, body = {}) => server.dispatch('POST', `/dispatch/orders/${id}/reissue`, body);
+  const other = await onDuty(server);
+  assert.equal(await situation(await reissue(await server.createOrder())), null);
+  assert.equal(await situation(await reissue(await taken(), { courierId: courier.id })), null);
+  assert.equal(await situation(await reissue(await taken(), { courierId: other.id })), 'finding_new_courier');
+  assert.equal(await situation(await reissue(await reissue(await taken()))), 'finding_new_courier');
+});

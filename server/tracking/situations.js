@@ -1,0 +1,37 @@
+/**
+ * What the guest is told beyond the order's stage. The first row that holds decides, and with none the stage
+ * speaks for itself. The facts are gathered in tracking.js and progress.js, and the words are in words.js.
+ */
+const TABLE = [
+  // Nobody holds the order yet.
+  ['no_courier_yet', ({ isUntaken, etaAt }) => isUntaken && !etaAt],
+  ['finding_new_courier', ({ isUntaken, needsNewCourier }) => isUntaken && needsNewCourier],
+  ['being_prepared', ({ isUntaken, isReady }) => isUntaken && !isReady],
+
+  // That the courier has gone stays true in a silence. Nothing else about them can be relied on.
+  ['courier_left', ({ hasLeftDoor }) => hasLeftDoor],
+  ['no_news', ({ isSilent, isOverdue, isHeldUp }) => isSilent && (isOverdue || isHeldUp)],
+
+  // An arrival at the door has been confirmed.
+  ['coming_back', ({ isComingBack }) => isComingBack],
+  ['guest_unreachable', ({ status, isHeldUp }) => status === 'at_guest' && isHeldUp],
+
+  // A wait has its reason.
+  [
+    'waiting_for_venue',
+    ({ status, isReady, isHeldUp, isAtOwnStop }) =>
+      status === 'at_venue' && (!isReady || (isHeldUp && isAtOwnStop)),
+  ],
+  ['other_pickup', ({ waitsForOtherPickup }) => waitsForOtherPickup],
+  [
+    'to_be_collected',
+    ({ status, isAtOwnStop, isStillToCollect }) => status === 'at_venue' && !isAtOwnStop && isStillToCollect,
+  ],
+];
+
+export const SITUATIONS = TABLE.map(([situation]) => situation);
+
+export function situationOf(facts) {
+  const row = TABLE.find(([, holds]) => holds(facts));
+  return row ? row[0] : null;
+}
