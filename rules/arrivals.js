@@ -9,6 +9,7 @@ import { metersBetween } from './geo.js';
 //                 returning  they have chosen to go back
 //                 moved      the right door is still to be reached: dispatch has moved the pin, or the tap was early
 //   reopenedAt  when the door last became a stop again, or null
+//   isBagLeft   for an order at its counter, whether the courier has since made for another stop without it
 
 /** A pin and a fix can each be some way out, so reaching a stop and leaving it have a margin between them. */
 export const AT_STOP_METERS = 100;
@@ -35,7 +36,9 @@ export function afterGoingBack(arrival, now) {
 
 /** A moved door hasn't been tried yet, so it stays a stop while the courier goes to another first. */
 export function afterGoingElsewhere(arrival) {
-  return arrival.door === 'here' || arrival.door === 'returning' ? { ...arrival, door: 'left' } : arrival;
+  if (arrival.door === 'here' || arrival.door === 'returning') return { ...arrival, door: 'left' };
+  const isCounter = arrival.door === null;
+  return isCounter && !arrival.isBagLeft ? { ...arrival, isBagLeft: true } : arrival;
 }
 
 export function afterFix(arrival, pin, fix) {

@@ -69,9 +69,8 @@ export function ordersAtHand(trip) {
 /** Whether the courier has left the counter for this order's guest, so that only its "Picked up" is owed. */
 export function owesPickupTap(order, trip) {
   if (order.status !== 'at_venue' || !lastServedAtCounter(order, trip) || standsAt(order, trip)) return false;
-  const { lastStop, surePlace } = trip.start;
-  const wasLeftBehind = lastStop.order.status === 'picked_up' && readyAt(order) > lastStop.at;
-  if (wasLeftBehind || readyAt(order) > trip.now || isHeldUp(order)) return false;
+  const arrival = trip.arrivals[order.id];
+  if (arrival?.isBagLeft || readyAt(order) > trip.now || isHeldUp(order)) return false;
   const door = guestPoint(order);
-  return metersBetween(surePlace, door) < metersBetween(trip.arrivals[order.id]?.place ?? order.venue, door);
+  return metersBetween(trip.start.surePlace, door) < metersBetween(arrival?.place ?? order.venue, door);
 }
