@@ -19,11 +19,12 @@ async function listening(server, pendingCourier) {
   return { ...courier, ...(await connect(server, courier)) };
 }
 
-/** Events keep their order, so once a new assignment has arrived, everything before it has too. */
-async function heardBy(server, courier) {
-  const marker = await server.createOrder({ courierId: courier.id });
-  await eventually(() => assert.equal(courier.received.at(-1).orderId, marker.id));
-  return summary(courier).slice(0, -1);
+/** The pong comes after whatever else has been sent by then. */
+async function assertHeard(phone, expected) {
+  await eventually(() => assert.deepEqual(summary(phone), expected));
+  phone.say({ type: 'ping' });
+  await phone.next('pong');
+  assert.deepEqual(summary(phone), [...expected, 'pong']);
 }
 
 test('a ping is answered, and other messages are ignored', async (t) => {
@@ -63,9 +64,9 @@ test('an offer goes to those near with presence on, and is withdrawn from all bu
     version: 2,
     reason: 'taken',
   });
-  assert.deepEqual(await heardBy(server, winner), ['offered', 'changed']);
-  assert.deepEqual(await heardBy(server, far), []);
-  assert.deepEqual(await heardBy(server, absent), []);
+  await assertHeard(winner, ['offered', 'changed']);
+  await assertHeard(far, []);
+  await assertHeard(absent, []);
 });
 
 test('presence and a position count for offers as soon as they are acknowledged', async (t) => {
@@ -95,14 +96,8 @@ test('assigning, reassigning and cancelling each tell the right couriers', async
   await cancel(server, offer);
 
   const last = ['offered', 'withdrawn cancelled'];
-  assert.deepEqual(await heardBy(server, first), ['offered', 'assigned', 'withdrawn reassigned', ...last]);
-  assert.deepEqual(await heardBy(server, second), [
-    'offered',
-    'withdrawn assigned',
-    'assigned',
-    'cancelled',
-    ...last,
-  ]);
+  await assertHeard(first, ['offered', 'assigned', 'withdrawn reassigned', ...last]);
+  await assertHeard(second, ['offered', 'withdrawn assigned', 'assigned', 'cancelled', ...last]);
 });
 
 test('no offer falls between "ready" and the fetch that follows it', async (t) => {
@@ -140,7 +135,7 @@ test("signing out on one phone leaves another's socket open", async (t) => {
   const { server, courier } = await scene(t);
   const otherPhone = { ...courier, ...(await connect(server, await server.signIn(courier))) };
   await courier.call('POST', '/auth/logout');
-  assert.deepEqual(await heardBy(server, otherPhone), ['resync']);
+  await assertHeard(otherPhone, ['resync']);
 });
 
 test('a socket with a wrong token, or no token, is closed', async (t) => {
@@ -211,4 +206,14 @@ test("an offer reaches each of a courier's sockets with that courier's own figur
     assert.equal(listed.reports.length, owner === courier ? 1 : 0);
     assert.deepEqual((await phone.next('changed')).order, listed);
   }
+});
+
+test('sockets that open together while the server is busy all have their greeting heard', async (t) => {
+  const server = await serverFor(t);
+  const couriers = await times(6, () => onDuty(server));
+  const { id: venueId } = await server.createVenue();
+  const busy = times(100, () => server.createOrder({ venueId }));
+  const sockets = await Promise.all(couriers.map((courier) => times(8, () => connect(server, courier))));
+  await busy;
+  assert.deepEqual(new Set(sockets.flat().map(({ received }) => received[0].type)), new Set(['ready']));
 });

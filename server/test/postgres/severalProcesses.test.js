@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import pg from 'pg';
 import { offset } from '../../common/geo.js';
+import { LIMITS } from '../../common/limits.js';
 import { CHANNEL } from '../../db/postgresEvents.js';
 import { CENTRE } from '../support/client.js';
 import { onDuty, through } from '../support/courier.js';
@@ -160,8 +161,9 @@ test("one courier's blocked calls leave the pool to everyone else", async (t) =>
     () => courier.report(order),
     () => courier.call('POST', '/me/position', CENTRE),
     () => courier.call('POST', '/presence/start'),
-    () => courier.call('GET', `/orders?scope=available&lat=${CENTRE.lat}&lon=${CENTRE.lon}`),
   ];
+  const list = () => courier.call('GET', `/orders?scope=available&lat=${CENTRE.lat}&lon=${CENTRE.lon}`);
+  const blockedLists = times(LIMITS.listsPerCourier, list);
   const blocked = times(15 * calls.length, (index) => calls[index % calls.length]());
   await eventually(async () =>
     assert.ok(
@@ -174,5 +176,6 @@ test("one courier's blocked calls leave the pool to everyone else", async (t) =>
   assert.equal((await socket.next('offered')).orderId, offer.id);
   assert.equal((await other.bringTo(offer, 'delivered')).status, 'delivered');
   await blocker.query('commit');
-  assert.deepEqual(new Set((await blocked).map(outcome)), new Set(['ok']));
+  const replies = [...(await blocked), ...(await blockedLists)];
+  assert.deepEqual(new Set(replies.map(outcome)), new Set(['ok']));
 });

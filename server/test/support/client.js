@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { request as httpRequest } from 'node:http';
+import { compose } from 'node:stream';
 import { json } from 'node:stream/consumers';
+import { createGunzip } from 'node:zlib';
 import { offset } from '../../common/geo.js';
 
 /** The centre of the demo's town, whose module Jest can't load. */
@@ -26,7 +28,8 @@ export function send(
   };
   return new Promise((resolve, reject) => {
     httpRequest(url + path, { method, headers: allHeaders, agent }, (reply) => {
-      json(reply).then(
+      const isPacked = reply.headers['content-encoding'] === 'gzip';
+      json(isPacked ? compose(reply, createGunzip()) : reply).then(
         (parsed) => resolve({ status: reply.statusCode, headers: reply.headers, body: parsed }),
         reject,
       );

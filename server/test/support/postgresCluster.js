@@ -7,8 +7,8 @@ import { join } from 'node:path';
 import pg from 'pg';
 import { eventually, freePort } from './waiting.js';
 
-/** PostgreSQL refuses to run as root. */
-const OWNER = process.getuid?.() === 0 ? { uid: 65534, gid: 65534 } : null;
+/** PostgreSQL and PgBouncer refuse to run as root. */
+export const OWNER = process.getuid?.() === 0 ? { uid: 65534, gid: 65534 } : null;
 
 export async function runSql(connectionString, text) {
   const client = new pg.Client({ connectionString });
