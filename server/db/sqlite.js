@@ -1,11 +1,12 @@
 import { appendFileSync, chmodSync, mkdirSync, statSync } from 'node:fs';
 import { join } from 'node:path';
 import Sqlite from 'better-sqlite3';
-import { Kysely, sql, SqliteAdapter, SqliteDialect } from 'kysely';
+import { Kysely, SqliteAdapter, SqliteDialect } from 'kysely';
 import { Lru } from 'toad-cache';
-import { SetupError, unavailable } from '../common/index.js';
+import { SetupError } from '../common/index.js';
 import { createGroupCommit } from './groupCommit.js';
 import { migrate } from './migrate.js';
+import { openPurger } from './purge.js';
 
 export const IN_MEMORY = ':memory:';
 export const databaseFile = (dataDir) => join(dataDir, 'courier.sqlite');
@@ -82,9 +83,11 @@ export function openSqlite(dataDir, deliver) {
   const isOnDisk = dataDir !== IN_MEMORY;
   const lock = isOnDisk ? lockFolder(dataDir) : null;
   if (isOnDisk) makePrivate(dataDir);
-  const connection = withStatementCache(connect(isOnDisk ? databaseFile(dataDir) : IN_MEMORY));
-  const db = new Kysely({ dialect: new Dialect({ database: connection }) });
-  const commit = createGroupCommit(db, connection);
+  const connection = connect(isOnDisk ? databaseFile(dataDir) : IN_MEMORY);
+  const cached = withStatementCache(connection);
+  const db = new Kysely({ dialect: new Dialect({ database: cached }) });
+  const commit = createGroupCommit(db, cached);
+  const purger = isOnDisk ? openPurger(databaseFile(dataDir), db, connection) : null;
 
   return {
     db,
@@ -101,13 +104,12 @@ export function openSqlite(dataDir, deliver) {
     async lockLog() {},
 
     async purgeErased() {
-      const { rows } = await sql`pragma wal_checkpoint(truncate)`.execute(db);
-      // A backup in progress is still reading the old pages.
-      if (rows[0].busy) throw unavailable();
+      await purger?.purge();
     },
 
     async close() {
       await db.destroy();
+      await purger?.close();
       lock?.close();
     },
   };
