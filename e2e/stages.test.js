@@ -10,7 +10,7 @@ const TAG = '<img src=x onerror="document.title=1">';
 
 test("a guest's page follows the courier through every stage, and a venue's name stays text", async (t) => {
   const { server, workingCourier, guestOf } = await openScene(t, { streets: true });
-  const { phone } = await workingCourier();
+  const { phone } = await workingCourier({ waits: { undoMs: 300 } });
   const order = await server.createOrder({ venueId: (await server.createVenue({ name: TAG })).id });
   const guest = await guestOf(order);
   await guest.seesStage('available');
@@ -38,7 +38,8 @@ test('every status shows its own button', async (t) => {
   });
   async function buttonFor(order, tab) {
     await phone.open(order, tab);
-    return phone.byId('step-button').innerText();
+    const [label] = (await phone.byId('step-button').innerText()).split('\n');
+    return label;
   }
   assert.equal(await buttonFor(await server.createOrder(), 'available'), 'Take order');
   assert.equal(await buttonFor(await server.createOrder({ courierId: courier.id })), 'Take order');
@@ -56,7 +57,7 @@ test('every status shows its own button', async (t) => {
 
 test('a triple tap advances one step', async (t) => {
   const { workingCourier, onServer } = await openScene(t);
-  const { phone, order } = await workingCourier({ holding: ['picked_up'] });
+  const { phone, order } = await workingCourier({ holding: ['picked_up'], realWaits: true });
   await phone.open(order);
   await phone.byId('step-button').click({ trial: true });
   await phone.byId('step-button').evaluate(async (button) => {
@@ -87,7 +88,7 @@ for (const hours of [2, -2]) {
   });
 }
 
-test('held orders are listed in the suggested sequence, and each is one tap from the others', async (t) => {
+test('held orders are listed in the suggested sequence, and the next stop is one tap from any', async (t) => {
   const { phone, orders } = await (await openScene(t)).workingCourier({ holding: ['accepted', 'at_guest'] });
   const [later, atDoor] = orders;
   await phone.moveTo(guestPoint(atDoor));
@@ -98,7 +99,8 @@ test('held orders are listed in the suggested sequence, and each is one tap from
   assert.match(second, /\d\d:\d\d[^]*pick up[^]*Market Street 12/i);
 
   await phone.open(later);
-  await phone.tap(`switch-to-${atDoor.id}`);
+  await phone.tap('next-stop');
+  await phone.showsOrder(atDoor);
   await phone.confirm(atDoor, 'delivered');
   await phone.button(`Next order: ${later.code}`).click();
   await phone.sees('Arrived at venue');

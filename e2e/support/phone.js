@@ -63,6 +63,7 @@ export function movesOn(page) {
     page.getByText(text, { exact: typeof text === 'string' }).filter({ visible: true });
   const button = (name) => page.getByRole('button', { name, exact: true });
   const tap = (id) => byId(id).click();
+  const titleOf = ({ code }) => page.getByRole('heading', { name: `Order ${code}`, exact: true });
   const seen = new Set();
 
   const moves = {
@@ -115,23 +116,25 @@ export function movesOn(page) {
       for (const item of order.items) await tap(`check-item-${item.id}`);
       await tap('package-intact');
     },
-    async stayWith(order) {
-      await byId('package-intact').waitFor({ state: 'detached' });
-      await byId('countdown').waitFor();
-      const chip = byId(`switch-to-${order.id}`);
-      if (await chip.isVisible()) await chip.click();
-    },
-    /** Confirms each of `steps` on the open order, through the pickup check where one is due. */
+    /** Waits until Order detail is about this order. */
+    showsOrder: (order) => titleOf(order).waitFor(),
+    /**
+     * Confirms each of `steps` on the open order, through the pickup check where one is due. With other orders in
+     * hand, the app may lead on to one of those. Then this order is opened again for its next step.
+     */
     async confirm(order, ...steps) {
+      const anotherOrder = page
+        .getByRole('heading', { name: /^Order \w+$/ })
+        .filter({ hasNotText: order.code });
       for (const step of steps) {
+        if (await anotherOrder.isVisible()) await moves.open(order);
         await byId('step-button').filter({ hasText: STEP_LABELS[step] }).click();
         if (step === 'picked_up') {
           await moves.tickAll(order);
           await tap('step-button');
+          await byId(`check-item-${order.items.at(-1).id}`).waitFor({ state: 'detached' });
         }
-        // With other orders in hand, a pickup leads on to the trip's next stop.
-        if (step === 'picked_up') await moves.stayWith(order);
-        await byId(`event-${step}`).waitFor();
+        await byId(`event-${step}`).or(anotherOrder).or(byId('package-intact')).first().waitFor();
       }
     },
     /** The outbox as it is on disk. */

@@ -5,12 +5,16 @@ import { OrderEnding } from '../components/delivery/OrderEnding';
 import { OrderSheet } from '../components/delivery/OrderSheet';
 import { ReportProblemButton } from '../components/reports/ReportProblemButton';
 import { Screen } from '../components/Screen';
-import { useOpenOrder, useTexts, useUnhurried } from '../hooks';
+import { useDeferredOrder, useFollowNextStop, useFollowReissue, useOpenOrder, useTexts } from '../hooks';
 
 export function OrderDetailScreen({ route }) {
   const { t } = useTexts();
-  const { order: latest, offline } = useOpenOrder(route.params.orderId);
-  const order = useUnhurried(latest);
+  const { orderId } = route.params;
+  const { order: latest, offline } = useOpenOrder(orderId);
+  const order = useDeferredOrder(latest);
+  useFollowNextStop(orderId);
+  useFollowReissue(orderId);
+
   if (!order) {
     return (
       <Screen header={<BackBar title={t('tabs.orders')} />}>

@@ -4,11 +4,11 @@ import { PickupList } from '../components/delivery/PickupList';
 import { ProgressStrip } from '../components/delivery/ProgressCard';
 import { ReportProblemButton } from '../components/reports/ReportProblemButton';
 import { Screen } from '../components/Screen';
-import { useLeaveCheck, useOrder, useTexts, useUnhurried } from '../hooks';
+import { useDeferredOrder, useLeaveCheck, useOrder, useTexts } from '../hooks';
 
 export function PickupCheckScreen({ route }) {
   const { t } = useTexts();
-  const order = useUnhurried(useOrder(route.params.orderId));
+  const order = useDeferredOrder(useOrder(route.params.orderId));
   useLeaveCheck(order);
   if (!order) return null;
   return (

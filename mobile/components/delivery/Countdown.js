@@ -11,7 +11,7 @@ function Digits({ secondsAt, ...props }) {
 }
 
 /** Only Digits redraws each second. The words, and what a screen reader hears, change by the minute. */
-export function Countdown({ order, variant, testID }) {
+export function Countdown({ order, variant, inline, testID }) {
   const { t } = useTexts();
   const secondsAt = (now) => secondsLeft(order, now);
   const urgency = useServerTime((now) => countdownUrgency(secondsAt(now)));
@@ -24,9 +24,9 @@ export function Countdown({ order, variant, testID }) {
       accessible
       role="timer"
       aria-label={t(`countdown.${urgency === 'overdue' ? 'spokenLate' : 'spokenLeft'}`, { count: minutes })}
-      style={!leading && styles.aside}
+      style={[!leading && styles.aside, inline && styles.inline]}
     >
-      <Text variant={leading ? 'label' : 'caption'} color={urgency === 'normal' ? colors.muted : color}>
+      <Text variant={leading ? 'label' : 'caption'} color={urgency === 'normal' ? colors.mutedOnGrey : color}>
         {t(`countdown.${leading ? '' : 'short.'}${urgency}`)}
       </Text>
       <Digits testID={testID} secondsAt={secondsAt} variant={variant} color={color} style={styles.digits} />
@@ -36,5 +36,6 @@ export function Countdown({ order, variant, testID }) {
 
 const styles = StyleSheet.create({
   aside: { alignItems: 'flex-end' },
+  inline: { flexDirection: 'row', alignItems: 'baseline', gap: 6 },
   digits: { fontVariant: ['tabular-nums'] },
 });

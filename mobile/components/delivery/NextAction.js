@@ -1,28 +1,33 @@
-import { isOver, isTakeable, MAX_ACTIVE_ORDERS, nextStatus } from '@courier-delivery/rules';
+import { isOver, isTakeable, MAX_ACTIVE_ORDERS, nextStatus, nextStopOf } from '@courier-delivery/rules';
 import { useNavigation } from '@react-navigation/native';
 import {
-  isUnreachable,
+  useChooseNextStop,
   useConfirmStep,
+  useIsStacked,
   useNewest,
+  usePayCut,
   usePickupCheck,
   useTake,
   useTexts,
-  useWhatComesFirst,
   useWhatIsNext,
 } from '../../hooks';
+import { joinParts } from '../../utils/userText';
 import { StepButton } from './StepButton';
 
 /** Enough to swallow a double tap on the card, without costing a race for the order. */
 const TAKE_REST_MS = 350;
+/** Enough to read that the pay has fallen. */
+const PAY_CUT_REST_MS = 2000;
 
 function Take({ order }) {
   const { t } = useTexts();
   const { phase, obstacle, take } = useTake(order.id);
+  const payCut = usePayCut(order.id);
   const blocked = !phase && obstacle !== null;
   return (
     <StepButton
-      step="take"
-      restMs={TAKE_REST_MS}
+      step={`take ${payCut?.now}`}
+      restMs={payCut ? PAY_CUT_REST_MS : TAKE_REST_MS}
       label={phase ? t(`take.${phase}`) : t('step.accepted')}
       busy={Boolean(phase)}
       disabled={blocked}
@@ -32,26 +37,29 @@ function Take({ order }) {
   );
 }
 
+/** With several orders in hand, a step's button says which one it confirms, and where. */
+function useButtonDetail(order) {
+  const isStacked = useIsStacked(order.id);
+  const { kind, name, address } = nextStopOf(order);
+  return isStacked ? joinParts([order.code, kind === 'pickup' ? name : address]) : undefined;
+}
+
 function Confirm({ order }) {
   const { t } = useTexts();
   const navigation = useNavigation();
   const confirmStep = useConfirmStep(order.id);
+  const detail = useButtonDetail(order);
   const step = nextStatus(order.status);
   const needsCheck = step === 'picked_up';
-  const first = useWhatComesFirst(order);
-  const detour =
-    first &&
-    !isUnreachable(order) &&
-    t(`first.${first.kind}`, { code: first.order.code, venue: first.order.venue.name });
+  const openCheck = () => navigation.navigate('PickupCheck', { orderId: order.id });
   return (
     <StepButton
       step={step}
       label={t(needsCheck ? 'step.check' : `step.${step}`)}
+      detail={detail}
       warning
-      hint={order.missesStep ? t('detail.redo') : detour}
-      onPress={() =>
-        needsCheck ? navigation.navigate('PickupCheck', { orderId: order.id }) : confirmStep(step)
-      }
+      hint={order.missesStep && t('detail.redo')}
+      onPress={needsCheck ? openCheck : () => confirmStep(step)}
     />
   );
 }
@@ -59,17 +67,24 @@ function Confirm({ order }) {
 function LeadOn({ order }) {
   const { t } = useTexts();
   const navigation = useNavigation();
+  const choose = useChooseNextStop();
   const next = useWhatIsNext(order);
+  if (!next) {
+    const findNext = () => navigation.popTo('OrderList', { tab: 'available' });
+    return <StepButton step="findNext" testID="lead-on" label={t('detail.findNext')} onPress={findNext} />;
+  }
+
+  const goesBack = next.kind === 'goBack';
+  function goOn() {
+    if (goesBack) choose(next.order.id);
+    navigation.setParams({ orderId: next.order.id });
+  }
   return (
     <StepButton
-      step={`leadOn ${next?.order.id}`}
-      testID={next && order.status === 'delivered' ? 'step-button' : 'lead-on'}
-      label={next ? t('detail.nextOrder', { code: next.order.code }) : t('detail.findNext')}
-      onPress={() =>
-        next
-          ? navigation.setParams({ orderId: next.order.id })
-          : navigation.popTo('OrderList', { tab: 'available' })
-      }
+      step={`leadOn ${next.order.id}`}
+      testID={order.status === 'delivered' ? 'step-button' : 'lead-on'}
+      label={t(goesBack ? 'trip.goBackTo' : 'detail.nextOrder', { code: next.order.code })}
+      onPress={goOn}
     />
   );
 }
@@ -85,11 +100,14 @@ export function PickedUpButton({ order }) {
   const { t } = useTexts();
   const { gate } = usePickupCheck(order.id);
   const confirmStep = useConfirmStep(order.id);
+  const { status } = useNewest(order);
+  const detail = useButtonDetail(order);
   const hint = gateText(gate);
   return (
     <StepButton
-      step={useNewest(order).status}
+      step={status}
       label={t('step.picked_up')}
+      detail={detail}
       disabled={!gate.open}
       hint={hint && t(hint, { count: gate.unticked })}
       onPress={() => confirmStep('picked_up')}

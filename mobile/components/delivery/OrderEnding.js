@@ -1,4 +1,5 @@
 import { useMustGoBack, useTexts, useWhatIsNext } from '../../hooks';
+import { joinParts } from '../../utils/userText';
 import { Card, Page } from '../common';
 import { Place } from '../orders/Place';
 import { OutcomeCard } from './OutcomeCard';
@@ -9,11 +10,10 @@ function NextCard({ after }) {
   const { t } = useTexts();
   const next = useWhatIsNext(after);
   if (!next) return null;
-  const { kind, order, address } = next;
-  const name = kind === 'handover' ? order.guestLabel : order.venue.name;
+  const { kind, order, name, address } = next;
   return (
-    <Card label={t(`orders.next.${kind}`)}>
-      <Place lead={address} rest={`${order.code} · ${name}`} />
+    <Card label={t(kind === 'goBack' ? 'trip.stillInHand' : `orders.next.${kind}`)}>
+      <Place lead={address} rest={joinParts([order.code, name])} />
     </Card>
   );
 }
@@ -21,13 +21,12 @@ function NextCard({ after }) {
 /** A finished order: its outcome, and what is really next. */
 export function OrderEnding({ order }) {
   const mustGoBack = useMustGoBack(order.id);
-  const { events } = order;
   return (
     <Page>
       {mustGoBack && <ReturnCard order={order} />}
       <OutcomeCard order={order} />
       <NextCard after={order} />
-      {events.length > 0 && <TimelineCard events={events} cancelled={order.status === 'cancelled'} />}
+      <TimelineCard order={order} />
     </Page>
   );
 }

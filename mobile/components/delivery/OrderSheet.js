@@ -1,43 +1,60 @@
-import { isActive, isTakeable, remainingStops } from '@courier-delivery/rules';
+import { handoverStop, isPickedUp, isTakeable, nextStopOf, pickupStop } from '@courier-delivery/rules';
 import { StyleSheet, View } from 'react-native';
 import { colors, layout, radii } from '../../constants/theme';
-import { isUnreachable, useLeadingScroll } from '../../hooks';
+import { findVisit, useIsStacked, useLeadingScroll, useVisits } from '../../hooks';
 import { Page } from '../common';
 import { MapPreview } from '../map/MapPreview';
 import { OfferSummary } from '../offers/OfferSummary';
 import { CallButton } from './CallButton';
 import { ContentsCard } from './Contents';
-import { OtherOrders } from './OtherOrders';
+import { JustTaken } from './JustTaken';
 import { ProgressCard } from './ProgressCard';
 import { StopCard } from './StopCard';
 import { TimelineCard } from './TimelineCard';
-import { UnreachableCard } from './UnreachableCard';
+import { TripCard } from './TripCard';
+import { WayOn } from './WayOn';
 
-function Particulars({ order }) {
-  const { status, events } = order;
-  const [{ kind }] = remainingStops(order);
+/** The order's next stop, among those of the other orders in hand, and then its other stop. */
+function Stops({ order, isStacked }) {
+  const visits = useVisits();
+  const stop = nextStopOf(order);
+  const visit = findVisit(visits, stop);
+  const otherStop = isPickedUp(order) ? pickupStop(order) : handoverStop(order);
+  // A door that was left is not one of the trip's stops.
+  const isInTripCard = isStacked && visit;
   return (
     <>
-      {isUnreachable(order) && <UnreachableCard order={order} />}
-      <StopCard order={order} kind={kind} />
-      {isActive(status) && <OtherOrders orderId={order.id} />}
-      <StopCard order={order} kind={kind === 'pickup' ? 'handover' : 'pickup'} />
-      <ContentsCard items={order.items} />
-      {events.length > 0 && <TimelineCard events={events} />}
-      <CallButton whom="dispatch" />
+      {!isInTripCard && <StopCard order={order} kind={stop.kind} visit={visit} />}
+      {isStacked && <TripCard order={order} />}
+      <StopCard
+        order={order}
+        kind={otherStop.kind}
+        visit={isStacked ? undefined : findVisit(visits, otherStop)}
+      />
     </>
   );
 }
 
 /** An order that is not over: the map above, and a sheet of cards below that leads with what matters now. */
 export function OrderSheet({ order }) {
-  const { page, onMapLayout } = useLeadingScroll(order.status);
+  const { page, onMapLayout, isShortPhone } = useLeadingScroll(order.status);
+  const isStacked = useIsStacked(order.id);
+  const isOffer = isTakeable(order.status);
   return (
     <Page ref={page} style={styles.page}>
-      <MapPreview order={order} onLayout={onMapLayout} />
-      <View style={[layout.page, styles.sheet]}>
-        {isTakeable(order.status) ? <OfferSummary order={order} /> : <ProgressCard order={order} />}
-        <Particulars order={order} />
+      <MapPreview order={order} compact={isStacked} onLayout={onMapLayout} />
+      <View style={[layout.page, styles.sheet, isStacked && styles.tight]}>
+        <JustTaken openOrderId={order.id} />
+        {isOffer ? (
+          <OfferSummary order={order} />
+        ) : (
+          <ProgressCard order={order} compact={isStacked || isShortPhone} />
+        )}
+        <WayOn order={order} />
+        <Stops order={order} isStacked={isStacked} />
+        <ContentsCard items={order.items} />
+        <TimelineCard order={order} />
+        <CallButton whom="dispatch" />
       </View>
     </Page>
   );
@@ -46,4 +63,6 @@ export function OrderSheet({ order }) {
 const styles = StyleSheet.create({
   page: { flexGrow: 1 },
   sheet: { ...layout.sheet, marginTop: -radii.sheet, backgroundColor: colors.page },
+  // Six stops have to fit above the button.
+  tight: { gap: 8, paddingTop: 12 },
 });

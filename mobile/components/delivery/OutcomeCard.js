@@ -1,4 +1,4 @@
-import { secondsLeft } from '@courier-delivery/rules';
+import { secondsLeft, stageSince } from '@courier-delivery/rules';
 import { StyleSheet } from 'react-native';
 import { tones } from '../../constants/theme';
 import { useTexts } from '../../hooks';
@@ -6,11 +6,16 @@ import { Card, Chip, Icon, Text } from '../common';
 import { Receipt } from './Receipt';
 import { StageRow } from './StageRow';
 
-function timing(order, t) {
-  const seconds = secondsLeft(order, Date.parse(order.events.at(-1).at));
-  if (seconds < 0) return { tone: 'bad', label: t('detail.lateBy', { minutes: Math.ceil(-seconds / 60) }) };
+function Punctuality({ order }) {
+  const { t, format } = useTexts();
+  const seconds = secondsLeft(order, stageSince(order));
+  if (seconds < 0) {
+    const time = format.duration(Math.ceil(-seconds / 60));
+    return <Chip large icon="timer-outline" tone="bad" label={t('detail.lateBy', { time })} />;
+  }
   const minutes = Math.floor(seconds / 60);
-  return { tone: 'good', label: minutes > 0 ? t('verdict.spare', { minutes }) : t('detail.justInTime') };
+  const label = minutes > 0 ? t('detail.spare', { time: format.duration(minutes) }) : t('detail.justInTime');
+  return <Chip large icon="timer-outline" tone="good" label={label} />;
 }
 
 function Cancelled({ order }) {
@@ -43,7 +48,7 @@ export function OutcomeCard({ order }) {
       <Text variant="heading">{t('detail.earned')}</Text>
       <Text variant="digits">{format.money(order.payout, order.currency)}</Text>
       <Receipt pendingSync={pendingSync} sentText={t('detail.sent')} />
-      <Chip large icon="timer-outline" {...timing(order, t)} />
+      <Punctuality order={order} />
       <StageRow withWords status={order.status} />
     </Card>
   );

@@ -1,10 +1,12 @@
+import { readyAt } from '@courier-delivery/rules';
 import { memo } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { colors, layout, sizes } from '../../constants/theme';
-import { useItemTick, usePickupCheck, useTexts } from '../../hooks';
-import { Card, ChoiceRow, Label, Row, SwitchRow, Text } from '../common';
+import { useItemTick, usePickupCheck, usePlaceInTrip, useServerTime, useTexts } from '../../hooks';
+import { Banner, Card, ChoiceRow, Label, Row, SwitchRow, Text } from '../common';
 import { ItemLine } from './Contents';
 import { OrderCode } from './OrderCode';
+import { NextStopButton } from './WayOn';
 
 function CheckItem({ orderId, item }) {
   const { t } = useTexts();
@@ -24,12 +26,28 @@ function CheckItem({ orderId, item }) {
   );
 }
 
+/** Says that the bag isn't ready yet, and offers the stop that the trip has first. */
+function NotReady({ orderId }) {
+  const { t, format } = useTexts();
+  const { held, next } = usePlaceInTrip(orderId);
+  const minutes = useServerTime((now) => (held ? Math.ceil((readyAt(held) - now) / 60_000) : 0));
+  if (minutes <= 0) return null;
+  const when = { time: format.duration(minutes), clock: format.time(held.readyAt) };
+  return (
+    <>
+      <Banner icon="hourglass" title={t('pickup.notReady')} lines={[t('pickup.readyIn', when)]} />
+      {next && next.id !== orderId && <NextStopButton next={next} />}
+    </>
+  );
+}
+
 function Heading({ orderId, code, total }) {
   const { t } = useTexts();
   const { gate } = usePickupCheck(orderId);
   return (
     <View style={styles.heading}>
       <OrderCode code={code} />
+      <NotReady orderId={orderId} />
       <Row>
         <Label fill onGrey>
           {t('detail.contents')}

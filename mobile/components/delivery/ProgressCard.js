@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { layout, sizes } from '../../constants/theme';
-import { useNewest } from '../../hooks';
-import { Card, Fill } from '../common';
+import { useNewest, useTexts } from '../../hooks';
+import { Card, Fill, Text } from '../common';
 import { StatusChip } from '../orders/StatusChip';
 import { Countdown } from './Countdown';
 import { StageRow } from './StageRow';
@@ -19,8 +19,23 @@ export function ProgressStrip({ order }) {
   );
 }
 
-export function ProgressCard({ order }) {
+/** The `compact` card leaves room for a trip of several orders. */
+export function ProgressCard({ order, compact }) {
+  const { t } = useTexts();
   const { status } = useNewest(order);
+  if (compact) {
+    return (
+      <Card style={styles.compact}>
+        <View style={styles.stages}>
+          <StageRow status={status} />
+          <Text centred variant="caption">
+            {t(`status.${status}`)}
+          </Text>
+        </View>
+        <Countdown testID="countdown" order={order} variant="title" />
+      </Card>
+    );
+  }
   return (
     <Card style={styles.card}>
       <View style={layout.spread}>
@@ -35,4 +50,6 @@ export function ProgressCard({ order }) {
 const styles = StyleSheet.create({
   strip: { ...layout.row, paddingHorizontal: sizes.gutter, paddingBottom: 8 },
   card: { gap: 4, paddingVertical: 14 },
+  compact: { ...layout.row, gap: 8, paddingVertical: 8, paddingLeft: 10 },
+  stages: { flex: 1, gap: 2 },
 });

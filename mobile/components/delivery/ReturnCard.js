@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMarkReturned, useTexts } from '../../hooks';
+import { joinParts } from '../../utils/userText';
 import { Button, Card, Row } from '../common';
 import { Place } from '../orders/Place';
 import { CallButton } from './CallButton';
@@ -12,7 +13,7 @@ export function ReturnCard({ order }) {
   const markReturned = useMarkReturned();
   return (
     <Card testID={`return-${orderId}`} label={t('goodsBack.title')}>
-      <Place lead={venue.address} rest={`${code} · ${venue.name}`} />
+      <Place lead={venue.address} rest={joinParts([code, venue.name])} />
       <Row wrap>
         <Button
           icon="navigate"

@@ -14,14 +14,16 @@ export function StageMark({ stage, state, withWords }) {
   const still = useReducedMotion();
   const swells = useDeferredValue(state) === 'current' && !still;
   const colorIf = (strong) => (strong ? colors.ink : colors.muted);
+  const mark = [styles.mark, !withWords && styles.small];
+  const link = [styles.link, !withWords && styles.smallLink];
   return (
     <View style={styles.stage}>
-      {stage !== 'delivered' && <View style={[styles.link, state === 'done' && styles.current]} />}
-      {swells && <Animated.View style={[styles.mark, styles.current, styles.behind, SWELL]} />}
-      <View style={[styles.mark, styles[state]]}>
+      {stage !== 'delivered' && <View style={[link, state === 'done' && styles.current]} />}
+      {swells && <Animated.View style={[...mark, styles.current, styles.behind, SWELL]} />}
+      <View style={[mark, styles[state]]}>
         <Icon
           name={state === 'done' ? 'checkmark' : STAGE_ICONS[stage]}
-          size={18}
+          size={withWords ? 18 : 16}
           color={colorIf(state !== 'ahead')}
         />
       </View>
@@ -45,6 +47,8 @@ const styles = StyleSheet.create({
     backgroundColor: colors.line,
   },
   mark: { ...layout.centred, width: 34, height: 34, borderRadius: radii.round },
+  small: { width: 28, height: 28 },
+  smallLink: { top: 13 },
   behind: { position: 'absolute' },
   done: { backgroundColor: colors.brandTint },
   current: { backgroundColor: colors.brand },

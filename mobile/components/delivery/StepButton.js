@@ -1,11 +1,17 @@
 import { useIsFocused } from '@react-navigation/native';
+import { WAITS } from '../../constants/waits';
 import { useJustChanged } from '../../hooks';
 import { Button, Text } from '../common';
 
-const REST_MS = 800;
-
 /** The large button. Each new one ignores taps at first, so that repeated taps advance one step. */
-export function StepButton({ step, hint, warning, restMs = REST_MS, testID = 'step-button', ...button }) {
+export function StepButton({
+  step,
+  hint,
+  warning,
+  restMs = WAITS.buttonRestMs,
+  testID = 'step-button',
+  ...button
+}) {
   const focused = useIsFocused();
   const resting = useJustChanged(`${step} ${focused}`, restMs) || !focused;
   return (

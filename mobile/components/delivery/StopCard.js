@@ -1,12 +1,15 @@
-import { stopsOf } from '@courier-delivery/rules';
+import { handoverStop, isPickedUp, isTakeable, pickupStop } from '@courier-delivery/rules';
 import { StyleSheet, View } from 'react-native';
 import { layout, radii, tones } from '../../constants/theme';
 import { useReadiness, useTexts } from '../../hooks';
-import { Card, Chip, Icon, Label, Row, Text } from '../common';
+import { joinParts } from '../../utils/userText';
+import { Card, Chip, Fill, Icon, Label, Row, Text } from '../common';
 import { Place } from '../orders/Place';
 import { StopDot } from '../orders/StopDot';
 import { CallButton } from './CallButton';
 import { OrderCode } from './OrderCode';
+import { StopNumber } from './StopNumber';
+import { StopTime } from './StopTime';
 
 function GuestNote({ text, large }) {
   return (
@@ -19,43 +22,84 @@ function GuestNote({ text, large }) {
   );
 }
 
-/** The venue or the guest. The address leads, except at the counter, where the code and the name do. */
-export function StopCard({ order, kind }) {
-  const { t } = useTexts();
-  const { venue, status } = order;
-  const pickup = kind === 'pickup';
-  const there = status === (pickup ? 'at_venue' : 'at_guest');
-  const readiness = useReadiness(order);
-  const { name, address } = stopsOf(order).find((stop) => stop.kind === kind);
-  const venueType = t(`venue.${venue.type}`);
-  const [lead, rest] =
-    there && pickup ? [name, `${venueType} · ${address}`] : [address, name ?? t('detail.nameLater')];
-  const note = !pickup && order.guestNote ? <GuestNote text={order.guestNote} large={there} /> : null;
+function Heading({ kind, visit, label }) {
   return (
-    <Card gap={4}>
-      {there ? (
-        <OrderCode code={order.code} />
-      ) : (
-        <Row gap={8}>
-          <StopDot kind={kind} />
-          <Label fill>{pickup ? `${t('detail.pickup')} · ${venueType}` : t('detail.handover')}</Label>
-        </Row>
-      )}
-      <Place lead={lead} rest={rest}>
-        {there && note}
-      </Place>
-      {!there && note}
-      {pickup && ['accepted', 'at_venue'].includes(status) && readiness?.kind === 'readyIn' && (
-        <Row wrap>
-          <Chip tone="warn" icon="hourglass" label={t('offers.readyIn', readiness)} />
-        </Row>
-      )}
-      <CallButton whom={pickup ? 'venue' : 'guest'} order={order} style={styles.call} />
+    <Row gap={10}>
+      {visit ? <StopNumber visit={visit} /> : <StopDot kind={kind} />}
+      <Label fill>{label}</Label>
+      {visit && <StopTime visit={visit} />}
+    </Row>
+  );
+}
+
+function NotReady({ order }) {
+  const { t } = useTexts();
+  const readiness = useReadiness(order);
+  if (readiness?.kind !== 'readyIn') return null;
+  return (
+    <Row wrap>
+      <Chip tone="warn" icon="hourglass" label={t('offers.readyIn', readiness)} />
+    </Row>
+  );
+}
+
+/** The address leads, except at the counter, where the code and the name do. */
+function Counter({ order, visit }) {
+  const { t } = useTexts();
+  const { name, address } = pickupStop(order);
+  const isThere = order.status === 'at_venue' && visit?.isReached;
+  const label = joinParts([t('detail.pickup'), t(`venue.${order.venue.type}`)]);
+  return (
+    <>
+      <Heading kind="pickup" visit={visit} label={label} />
+      {isThere && <OrderCode code={order.code} />}
+      <Row>
+        <Fill>{isThere ? <Place lead={name} rest={address} /> : <Place lead={address} rest={name} />}</Fill>
+        <CallButton iconOnly whom="venue" order={order} />
+      </Row>
+      {!isTakeable(order.status) && !isPickedUp(order) && <NotReady order={order} />}
+    </>
+  );
+}
+
+function Door({ order, visit }) {
+  const { t } = useTexts();
+  const { name, address } = handoverStop(order);
+  const isThere = order.status === 'at_guest' && visit?.isReached;
+  return (
+    <>
+      <Heading kind="handover" visit={visit} label={t('detail.handover')} />
+      {isThere && <OrderCode code={order.code} />}
+      <Row>
+        <Fill>
+          <Place lead={address} rest={name ?? t('detail.nameLater')} />
+        </Fill>
+        <CallButton iconOnly whom="guest" order={order} />
+      </Row>
+      {order.guestNote ? <GuestNote text={order.guestNote} large={isThere} /> : null}
+    </>
+  );
+}
+
+/** One of an order's two stops. With its `visit` in the trip, it has a number and a time. */
+export function StopDetails({ order, kind, visit }) {
+  const Stop = kind === 'pickup' ? Counter : Door;
+  return (
+    <View testID={visit && `stop-${visit.number}`} style={styles.stop}>
+      <Stop order={order} visit={visit} />
+    </View>
+  );
+}
+
+export function StopCard(props) {
+  return (
+    <Card>
+      <StopDetails {...props} />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
+  stop: { gap: 4 },
   note: { ...layout.row, gap: 8, padding: 10, borderRadius: radii.section, backgroundColor: tones.warn.tint },
-  call: { marginTop: 6 },
 });

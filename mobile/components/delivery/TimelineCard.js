@@ -4,18 +4,20 @@ import { useTexts } from '../../hooks';
 import { Card, Hint, Text } from '../common';
 import { Receipt } from './Receipt';
 
-/** A cancelled order's guest may be following another by now, so its steps reach only dispatch. */
-export function TimelineCard({ events, cancelled }) {
+export function TimelineCard({ order }) {
   const { t, format } = useTexts();
+  if (order.timeline.length === 0) return null;
+  // A cancelled order's guest may be following another by now, so its steps reach only dispatch.
+  const sentText = t(order.status === 'cancelled' ? 'report.sent' : 'detail.sent');
   return (
     <Card label={t('detail.timeline')}>
-      {events.map(({ status, at, pendingSync }) => (
+      {order.timeline.map(({ status, at, pendingSync }) => (
         <View key={status} testID={`event-${status}`}>
           <View style={layout.spread}>
             <Text variant="strong">{t(`status.${status}`)}</Text>
             <Hint>{format.time(at)}</Hint>
           </View>
-          <Receipt pendingSync={pendingSync} sentText={t(cancelled ? 'report.sent' : 'detail.sent')} />
+          {status !== 'cancelled' && <Receipt pendingSync={pendingSync} sentText={sentText} />}
         </View>
       ))}
     </Card>

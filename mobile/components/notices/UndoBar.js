@@ -1,47 +1,47 @@
 import { hasReached } from '@courier-delivery/rules';
 import { StyleSheet, View } from 'react-native';
-import { colors, layout, radii, shadows } from '../../constants/theme';
+import { colors, layout, sizes } from '../../constants/theme';
 import { useAnnouncement, useTexts, useUndo } from '../../hooks';
-import { Button, Fill, Text } from '../common';
+import { BAR_GROWTH, Button, Fill, Text, TextGrowth } from '../common';
 
-function Bar({ step: { status, farMeters }, code, seconds, undo }) {
+function Bar({ step, codes, seconds, undo }) {
   const { t, format } = useTexts();
-  const what = `${code} · ${t(`status.${status}`)}`;
-  const stop = hasReached(status, 'at_guest') ? 'guest' : 'venue';
-  const title = farMeters ? t(`undo.from.${stop}`, { distance: format.distance(farMeters) }) : what;
-  useAnnouncement(`${title}. ${t('undo.action')}`);
+  const title = `${codes} · ${t(`status.${step.status}`)}`;
+  const stop = hasReached(step.status, 'at_guest') ? 'guest' : 'venue';
+  const howFar = step.farMeters
+    ? t(`undo.from.${stop}`, { distance: format.distance(step.farMeters) })
+    : null;
+  useAnnouncement([title, howFar, t('undo.action')].filter(Boolean).join('. '));
   return (
-    <View style={styles.bar}>
+    <View testID="undo-bar" style={styles.bar}>
       <Fill>
         <Text role="alert" aria-live="assertive" variant="heading" color={colors.card}>
           {title}
         </Text>
-        <Text variant="small" color={colors.line}>
-          {[farMeters && t(`status.${status}`), t('undo.sendsIn', { seconds })].filter(Boolean).join(' · ')}
-        </Text>
+        <View style={styles.details}>
+          {howFar && (
+            <Text variant="small" color={colors.card}>
+              {howFar}
+            </Text>
+          )}
+          <Text variant="small" color={colors.line} style={styles.seconds}>
+            {t('undo.sendsIn', { seconds })}
+          </Text>
+        </View>
       </Fill>
       <Button kind="primary" testID="undo" label={t('undo.action')} onPress={undo} />
     </View>
   );
 }
 
-/** Floats at the top of the screen, as far from the step button as it can be. */
+/** Sits under the header, where it covers nothing and is as far from the step button as it can be. */
 export function UndoBar() {
   const undoable = useUndo();
-  return undoable && <Bar {...undoable} />;
+  return <TextGrowth value={BAR_GROWTH}>{undoable && <Bar {...undoable} />}</TextGrowth>;
 }
 
 const styles = StyleSheet.create({
-  bar: {
-    ...layout.row,
-    ...shadows.raised,
-    position: 'absolute',
-    top: 8,
-    left: 12,
-    right: 12,
-    padding: 10,
-    paddingLeft: 16,
-    borderRadius: radii.button,
-    backgroundColor: colors.ink,
-  },
+  bar: { ...layout.row, gap: 8, padding: 8, paddingLeft: sizes.gutter, backgroundColor: colors.ink },
+  details: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 10 },
+  seconds: { fontVariant: ['tabular-nums'] },
 });

@@ -1,15 +1,35 @@
-import { remainingStops } from '@courier-delivery/rules';
-import { useTexts } from '../../hooks';
+import { nextStopOf } from '@courier-delivery/rules';
+import { findVisit, usePlaceInTrip, useTexts, useVisits } from '../../hooks';
 import { Card, CardFooter, Chip, Fill, Label, Row, Text } from '../common';
 import { Countdown } from '../delivery/Countdown';
+import { StopNumber } from '../delivery/StopNumber';
+import { StopTime } from '../delivery/StopTime';
 import { LoadMarks } from './LoadMarks';
 import { StatusChip } from './StatusChip';
 import { StopDot } from './StopDot';
 import { VenueHeading } from './VenueHeading';
 
+/** The stop that the order needs next, with its number and time in the trip. */
+function NextNeed({ order }) {
+  const { t } = useTexts();
+  const stop = nextStopOf(order);
+  const visit = findVisit(useVisits(), stop);
+  const { isNext, door } = usePlaceInTrip(order.id);
+  const label = isNext ? `orders.next.${stop.kind}` : `detail.${stop.kind}`;
+  return (
+    <Row>
+      {visit ? <StopNumber visit={visit} /> : <StopDot kind={stop.kind} />}
+      <Fill>
+        <Label>{t(door === 'left' ? 'trip.doorLeft' : label)}</Label>
+        <Text variant="strong">{stop.address}</Text>
+      </Fill>
+      {visit && <StopTime visit={visit} />}
+    </Row>
+  );
+}
+
 export function HeldOrderCard({ order, onOpen }) {
   const { t, format } = useTexts();
-  const [{ kind, address }] = remainingStops(order);
   const assigned = order.status === 'assigned';
   return (
     <Card testID={`order-${order.id}`} onPress={() => onOpen(order.id)}>
@@ -20,13 +40,7 @@ export function HeldOrderCard({ order, onOpen }) {
           <Countdown order={order} variant="figure" />
         )}
       </VenueHeading>
-      <Row>
-        <StopDot kind={kind} />
-        <Fill>
-          <Label>{t(`orders.next.${kind}`)}</Label>
-          <Text variant="strong">{address}</Text>
-        </Fill>
-      </Row>
+      <NextNeed order={order} />
       <CardFooter>
         {assigned ? (
           <Chip tone="warn" icon="hand-right" label={t('orders.confirmHint')} />

@@ -1,5 +1,5 @@
-export * from './useLeadOn';
 export * from './useLeadingScroll';
+export * from './useNextStop';
 export * from './useOrder';
 export * from './useOrderActions';
 export * from './usePlan';

@@ -11,10 +11,10 @@ export function useLeadingScroll(status) {
   const focused = useIsFocused();
   const page = useRef(null);
   const [mapHeight, setMapHeight] = useState(0);
-  const short = useWindowDimensions().height < SHORT_PHONE_HEIGHT;
-  const y = short && isAtStop(status) ? Math.max(0, mapHeight - radii.sheet) : 0;
+  const isShortPhone = useWindowDimensions().height < SHORT_PHONE_HEIGHT;
+  const y = isShortPhone && isAtStop(status) ? Math.max(0, mapHeight - radii.sheet) : 0;
   useEffect(() => {
     if (focused) page.current.scrollTo({ y, animated: false });
   }, [status, y, focused]);
-  return { page, onMapLayout: ({ nativeEvent }) => setMapHeight(nativeEvent.layout.height) };
+  return { page, isShortPhone, onMapLayout: ({ nativeEvent }) => setMapHeight(nativeEvent.layout.height) };
 }

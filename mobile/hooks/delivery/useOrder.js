@@ -3,17 +3,18 @@ import { useDeferredValue, useEffect } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { selectOffline } from '../../store/state/device';
 import { ownershipNoted, ownershipSeen } from '../../store/state/notices';
-import { selectOrder } from '../../store/state/orderSelectors';
+import { isReissueOf, selectOrder, selectOwnCopies, selectReturns } from '../../store/state/orderSelectors';
 import { lookUpOrder } from '../../store/sync/refresh';
 
 export const useOrder = (orderId) => useSelector((state) => selectOrder(state, orderId));
 
 /** A tap's new stage and button are drawn first, through useNewest. The rest of the screen follows a frame later. */
-export function useUnhurried(order) {
+export function useDeferredOrder(order) {
   const before = useDeferredValue(order);
   return before && order && before.id === order.id ? before : order;
 }
 
+/** The order as it is now, for the parts of a screen that answer a tap. */
 export function useNewest(order) {
   const focused = useIsFocused();
   return useSelector((state) => (focused && selectOrder(state, order.id)) || order);
@@ -53,6 +54,22 @@ export function useOpenOrder(orderId, { leaveWhenGone = true } = {}) {
   }, [dispatch, navigation, focused, goneReason, leaveWhenGone, orderId]);
 
   return { order, offline };
+}
+
+function selectReissueId(state, orderId) {
+  const order = state.orders.byId[orderId];
+  if (order?.status !== 'cancelled') return undefined;
+  const mustGoBack = selectReturns(state).some(({ id }) => id === orderId);
+  return mustGoBack ? undefined : selectOwnCopies(state).find((own) => isReissueOf(own, order))?.id;
+}
+
+/** Moves the screen from a cancelled order to its reissue, if that is this courier's too. */
+export function useFollowReissue(orderId) {
+  const navigation = useNavigation();
+  const reissueId = useSelector((state) => selectReissueId(state, orderId));
+  useEffect(() => {
+    if (reissueId) navigation.setParams({ orderId: reissueId });
+  }, [navigation, reissueId]);
 }
 
 /** Goes back to Order detail once a screen above it has nothing more to do. */

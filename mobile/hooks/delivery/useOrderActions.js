@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useRoute } from '@react-navigation/native';
 import { useDispatch, useSelector } from 'react-redux';
 import { toggleItem, togglePackageIntact } from '../../store/orders/pickupCheck';
 import { takeOrder } from '../../store/orders/take';
@@ -33,21 +33,29 @@ export const useItemTick = (orderId, itemId) => ({
   toggle: useActions(() => toggleItem(orderId, itemId)),
 });
 
+function selectUndoableCodes(state) {
+  const codes = selectUndoable(state).map(({ orderId }) => state.orders.byId[orderId].code);
+  return codes.reverse().join(', ');
+}
+
 /** The latest tap that can still be undone, or null. Undoing it leads back to its order. */
 export function useUndo() {
   const dispatch = useDispatch();
   const navigation = useNavigation();
+  const isWritingReport = useRoute().name === 'ProblemReport';
+  // Of a shared arrival's steps, the last is the one whose button was pressed.
   const step = useSelector((state) => selectUndoable(state).at(-1));
-  const code = useSelector((state) => state.orders.byId[step?.orderId]?.code);
+  const codes = useSelector(selectUndoableCodes);
   const seconds = useServerTime((now) =>
     step && !isDue(step, now) ? Math.ceil((step.dueAt - now) / 1000) : 0,
   );
   if (seconds === 0) return null;
 
   async function undo() {
-    if (!(await dispatch(undoTap(step.undoId)))) return;
+    const isUndone = await dispatch(undoTap(step.undoId));
+    if (!isUndone || isWritingReport) return;
     const params = { orderId: step.orderId };
     navigation.navigate('Orders', { screen: 'OrderDetail', params, initial: false, pop: true });
   }
-  return { step, code, seconds, undo };
+  return { step, codes, seconds, undo };
 }

@@ -1,34 +1,49 @@
-import { isHeldUp, visitsOf } from '@courier-delivery/rules';
+import { isAtStop, stageSince, visitsOf } from '@courier-delivery/rules';
 import { useDeferredValue } from 'react';
 import { useSelector } from 'react-redux';
-import { selectPosition } from '../../store/state/device';
 import { selectActiveOrders } from '../../store/state/orderSelectors';
-import { planOf, selectNextOrderId, selectPace, selectTrip } from '../../store/state/trip';
-import { useCoarseNow } from '../common/useServerTime';
+import { planOf, selectNextOrderId, selectTrip } from '../../store/state/trip';
+import { useCoarseNow, useServerTime } from '../common/useServerTime';
 
-/** `[held, from, now, pace]`: all that the estimator needs besides an offer. */
-export const useTripSoFar = () => [
-  useSelector(selectActiveOrders),
-  useSelector(selectPosition),
-  useCoarseNow(),
-  useSelector(selectPace),
-];
+const JUST_TAKEN_MS = 30_000;
 
 /** The order whose stop is next, or null. */
 export const useNextOrderId = () => useSelector(selectNextOrderId);
 
-/** The trip from the next stop on. A tap's new stage is drawn before it changes. */
-export function usePlan() {
-  const trip = useDeferredValue(useSelector(selectTrip));
-  return planOf(trip, useCoarseNow());
+/** The orders in hand with their course. A tap's new stage is drawn first, and this follows a frame later. */
+export const useTripInHand = () => useDeferredValue(useSelector(selectTrip));
+
+export const usePlan = () => planOf(useTripInHand(), useCoarseNow());
+
+/** The trip's numbered stops. The first `isReached` while the courier, having arrived, is still there. */
+export function useVisits() {
+  const plan = usePlan();
+  const [first] = plan.stops;
+  const isAtFirst = Boolean(first) && isAtStop(first.order.status) && first.rideMs === 0;
+  return visitsOf(plan).map((visit) => ({ ...visit, isReached: isAtFirst && visit.number === 1 }));
 }
 
-/** The trip's numbered stops. */
-export const useVisits = () => visitsOf(usePlan());
+/** The visit that makes one of an order's stops, if the trip has it. */
+export const findVisit = (visits, { kind, order }) =>
+  visits.find((visit) => visit.kind === kind && visit.orders.some(({ id }) => id === order.id));
 
 export const useStopsAhead = () => usePlan().stops;
 
-/** The active orders, by when their next stop comes. */
-export const useOrdersInSequence = () => [...new Set(useStopsAhead().map((stop) => stop.order))];
+/** Whether the order is one of several in hand. */
+export function useIsStacked(orderId) {
+  const isStacked = useSelector((state) => {
+    const orders = selectActiveOrders(state);
+    return orders.length > 1 && orders.some(({ id }) => id === orderId);
+  });
+  return useDeferredValue(isStacked);
+}
 
-export const isUnreachable = (order) => order.status === 'at_guest' && isHeldUp(order);
+/** The order that was taken a moment ago, until the courier confirms a step. */
+export function useJustTaken() {
+  const { orders } = useTripInHand();
+  const [latest] = [...orders].sort((a, b) => stageSince(b) - stageSince(a));
+  const isFresh = useServerTime(
+    (now) => latest?.status === 'accepted' && now - stageSince(latest) < JUST_TAKEN_MS,
+  );
+  return isFresh ? latest : null;
+}

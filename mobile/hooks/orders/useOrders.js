@@ -8,7 +8,7 @@ import { selectActiveOrders, selectAssignedOrders, selectReturns } from '../../s
 import { selectPresenceOn } from '../../store/state/session';
 import { useActions } from '../common/useActions';
 import { useBusy } from '../common/useBusy';
-import { useOrdersInSequence } from '../delivery/usePlan';
+import { usePlan } from '../delivery/usePlan';
 
 function selectWhyEmpty({ device, orders }) {
   if (device.offline) return 'offline';
@@ -22,12 +22,16 @@ export const useMarkReturned = () => useActions(dismissReturn);
 /** Whether the order is cancelled, and its goods have yet to go back. */
 export const useMustGoBack = (orderId) => useReturns().some(({ id }) => id === orderId);
 
-export const useHeldOrders = () => ({
-  active: useOrdersInSequence(),
-  assigned: useAssignedOrders(),
-  returns: useReturns(),
-  whyEmpty: useSelector(selectWhyEmpty),
-});
+/** The courier's own orders. The `active` ones come in the trip's sequence. */
+export function useHeldOrders() {
+  const { stops } = usePlan();
+  return {
+    active: [...new Set(stops.map((stop) => stop.order))],
+    assigned: useAssignedOrders(),
+    returns: useReturns(),
+    whyEmpty: useSelector(selectWhyEmpty),
+  };
+}
 
 const OWN_LISTS = [selectActiveOrders, selectAssignedOrders, selectReturns];
 

@@ -23,7 +23,7 @@ export async function storeOrder(records, order, { entries, correction }) {
   // Another browser tab may have settled and removed them.
   if (entries.length > 0) await records.relist('entry/');
   // It may have sent them too, so they go back with no wait for an Undo.
-  for (const { dueAt, ...entry } of entries) {
+  for (const { dueAt, courseBefore, ...entry } of entries) {
     if (!records.idsOf('entry').includes(entry.id)) await records.put('entry', entry.id, entry);
   }
   if (correction) await records.put('correction', order.id, correction);
@@ -39,8 +39,8 @@ async function removeCopies(records, orderId, belowVersion) {
   for (const version of versions) await records.remove('order', copyId(orderId, version));
 }
 
-export async function keepOnly(records, order, companions) {
-  await storeOrder(records, order, companions);
+export async function keepOnly(records, order, storedFirst) {
+  await storeOrder(records, order, storedFirst);
   const isStored = records.idsOf('order').includes(copyId(order.id, order.version));
   if (isStored) await removeCopies(records, order.id, order.version);
 }
