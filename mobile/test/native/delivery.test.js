@@ -8,7 +8,7 @@ import { getAllScheduledNotificationsAsync } from 'expo-notifications';
 import { Platform } from 'react-native';
 import { getGenericPassword } from 'react-native-keychain';
 import MapView from 'react-native-maps';
-import { onDuty } from '../../../e2e/support/fleet';
+import { north, onDuty } from '../../../e2e/support/fleet';
 import { services } from '../../services';
 import { launch, onServer, openHeld, sees, server, signIn, system, tap, until } from './support';
 
@@ -64,6 +64,38 @@ test('a courier signs in, turns presence on, takes an order, checks it and deliv
   await until(async () => expect((await onServer(order)).status).toBe('delivered'));
   expect(await getAllScheduledNotificationsAsync()).toEqual([]);
   expect(impactAsync).toHaveBeenCalledTimes(5);
+});
+
+test('a take leads to the next stop, the courier can choose another, and Undo names its order', async () => {
+  const { courier, hold } = await onDuty(server);
+  const carried = await hold('picked_up');
+  const venue = await server.createVenue({ name: 'Far Pantry', ...north(1500) });
+  const taken = await server.createOrder({ venueId: venue.id });
+  launch();
+  await signIn(courier);
+  await tap('tab-available');
+  await tap(`order-${taken.id}`);
+  await tap('step-button');
+  await sees(`${taken.code} is yours`);
+  await sees(`${carried.code} · ${carried.guestAddress}`);
+
+  await tap('stop-2');
+  await sees(`Next stop: ${carried.code}`);
+  await tap('do-first');
+  await until(() => expect(screen.getByTestId('stop-1')).toHaveTextContent(/Far Pantry/));
+  await tap('stop-2');
+  await tap('next-stop');
+  await sees(`${taken.code} · Far Pantry`);
+
+  await tap('stop-2');
+  await sees('Arrived at guest');
+  await tap('step-button');
+  await sees('Delivered');
+  await tap('step-button');
+  await sees(`${carried.code} · Delivered`);
+  await tap('undo');
+  await sees('At guest');
+  expect((await onServer(carried)).status).not.toBe('delivered');
 });
 
 test('a cold start with no network shows the order and its countdown, and takes steps', async () => {
