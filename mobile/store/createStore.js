@@ -57,10 +57,15 @@ export function createStore(services) {
     restored: null,
     account: null,
     fix: null,
+    // The system's question for each permission: its answer while it is open, and whether it was refused.
+    permissionQuestions: {
+      location: { open: null, refused: false },
+      notifications: { open: null, refused: false },
+    },
     answeredAt: -Infinity,
-    // By token, the function that sends each sign-out that the server hasn't had yet.
+    // By token, each sign-out that the server hasn't had yet.
     signOuts: new Map(),
-    createHiddenStore: (overrides) => storeOn({ ...runtime, services: { ...services, ...overrides } }),
+    createHiddenStore: () => storeOn({ ...runtime, account: null }),
   };
 
   const store = storeOn(runtime);

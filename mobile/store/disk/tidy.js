@@ -1,14 +1,14 @@
 import { isOver } from '@courier-delivery/rules';
 import { accountThunk } from '../runtime/accountThunk.js';
 import { noticeShown } from '../state/notices.js';
-import { selectCompanions, selectReturns, selectUnseenCancellations } from '../state/orderSelectors.js';
+import { selectCompanions, selectGoodsInHand, selectUnseenCancellations } from '../state/orderSelectors.js';
 import { selectEntries } from '../state/outbox.js';
 import { keepOnly, removeOrder, storedOrderIds } from '../storage/orderCopies.js';
 
 const isWorthKeeping = (state, { id, status }) =>
   !isOver(status) ||
   selectEntries(state, id).length > 0 ||
-  [...selectUnseenCancellations(state), ...selectReturns(state)].some((order) => order.id === id);
+  [...selectUnseenCancellations(state), ...selectGoodsInHand(state)].some((order) => order.id === id);
 
 async function tidyOrder({ records, settled, courierId }, state, orderId) {
   const order = state.orders.byId[orderId];
@@ -25,7 +25,9 @@ async function tidyOrder({ records, settled, courierId }, state, orderId) {
     settled.delete(entry.id);
   }
 
-  if (!keep && selectEntries(state, orderId).length === 0) await records.remove('check', orderId);
+  if (keep || selectEntries(state, orderId).length > 0) return;
+  await records.remove('check', orderId);
+  await records.remove('correction', orderId);
 }
 
 /** Brings the disk in line with the store: newest orders in; settled entries and finished orders out. */
@@ -37,6 +39,7 @@ export const tidyRecords = () =>
         ...storedOrderIds(records),
         ...[...settled.values()].map((entry) => entry.orderId),
         ...records.idsOf('check'),
+        ...records.idsOf('correction'),
       ]);
       for (const orderId of orderIds) {
         await tidyOrder(account, getState(), orderId).catch(services.crashReports.record);
