@@ -7,24 +7,32 @@ const CHANGES = {
   notifications: (access) => ({ notificationAccess: access }),
 };
 
-const questionOf = (runtime, name) => (runtime[`${name}Question`] ??= { open: null, refused: false });
-
-const learn = (name, said) => (dispatch, _getState, runtime) => {
+const noteAccess = (name, answer) => (dispatch, _getState, runtime) => {
   // Android would ask again, and the end of its dialog counts as coming to the front: it would never stop.
-  const access = said === 'askable' && questionOf(runtime, name).refused ? 'refused' : said;
+  const wasRefused = answer === 'askable' && runtime.permissionQuestions[name].refused;
+  const access = wasRefused ? 'refused' : answer;
   dispatch(deviceChanged(CHANGES[name](access)));
   return access;
 };
 
-export const readPermission = (name) => async (dispatch, _getState, runtime) =>
-  questionOf(runtime, name).open ?? dispatch(learn(name, await runtime.services[name].readPermission()));
+export const readPermission = (name) => async (dispatch, _getState, runtime) => {
+  const question = runtime.permissionQuestions[name];
+  if (question.open) return question.open;
+  const answer = await runtime.services[name].readPermission();
+  return dispatch(noteAccess(name, answer));
+};
 
 /** Shows the system's question, unless it is already showing. */
 export const requestPermission = (name) => (dispatch, getState, runtime) => {
-  const question = questionOf(runtime, name);
-  question.open ??= runtime.services[name].requestPermission(getState().device.language).then((said) => {
-    Object.assign(question, { open: null, refused: !isAllowed(said) });
-    return dispatch(learn(name, said));
-  });
+  const question = runtime.permissionQuestions[name];
+
+  async function ask() {
+    const answer = await runtime.services[name].requestPermission(getState().device.language);
+    question.open = null;
+    question.refused = !isAllowed(answer);
+    return dispatch(noteAccess(name, answer));
+  }
+
+  question.open ??= ask();
   return question.open;
 };
