@@ -1,5 +1,5 @@
 import { Piscina } from 'piscina';
-import { createTurns, SetupError } from '../common/index.js';
+import { createKeyedQueue, SetupError } from '../common/index.js';
 import { IN_MEMORY } from '../db/sqlite.js';
 import { toRide } from './graph.js';
 import { fingerprintOf } from './keptGraph.js';
@@ -51,7 +51,7 @@ async function startThread({ mapFile, dataDir }, elements) {
  */
 export async function openStreets({ mapFile, dataDir }, elements, onError) {
   const { thread, warning } = await startThread({ mapFile, dataDir }, elements);
-  const inTurn = createTurns();
+  const queueByCaller = createKeyedQueue();
   let isOpen = Boolean(thread);
   // A thread that fails between tasks is replaced, but an error that nobody hears would end the server.
   thread?.on('error', (error) => onError(error));
@@ -67,7 +67,7 @@ export async function openStreets({ mapFile, dataDir }, elements, onError) {
         return null;
       }
     }
-    return caller ? inTurn(caller, send) : send();
+    return caller ? queueByCaller(caller, send) : send();
   }
 
   async function close() {
