@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { STATUSES, VENUE_TYPES } from '../../rules/index.js';
 import { LIMITS, MINUTE } from '../common/index.js';
 import { amount, id, instant, numeric, oneOf, optional, Order, route, withPosition } from '../http/index.js';
+import { createListLimit } from '../http/listLimit.js';
 import { listOrders } from './lists.js';
 import { openOrder } from './open.js';
 import { locateCaller } from './phoneNews.js';
@@ -26,6 +27,8 @@ const venueTypes = optional(typeList.pipe(z.array(oneOf(VENUE_TYPES)).min(1))).m
 });
 
 export async function orderRoutes(app, { service }) {
+  // A courier's own orders never wait behind anyone's offers.
+  const sendList = { available: createListLimit(), assigned: createListLimit() };
   const preHandler = app.rateLimit({
     max: service.settings.listCallsPerMinute,
     timeWindow: MINUTE,
@@ -36,10 +39,11 @@ export async function orderRoutes(app, { service }) {
     querystring: withPosition({ scope: oneOf(['available', 'assigned']), venueTypes }, numeric),
     reply: z.array(Order),
     options: { preHandler },
-    async handler({ session, query }) {
-      const courier = await locateCaller(service, session, query.position);
-      return listOrders(service, courier, query);
-    },
+    handler: ({ session, query }, reply) =>
+      sendList[query.scope](session.courierId, reply, async () => {
+        const courier = await locateCaller(service, session, query.position);
+        return listOrders(service, courier, query);
+      }),
   });
 
   route(app, 'GET /orders/:id', 'One order', {
