@@ -2,7 +2,7 @@ import { isOver } from '@courier-delivery/rules';
 import { BackBar } from '../components/common';
 import { RouteGuide } from '../components/map/RouteGuide';
 import { Screen } from '../components/Screen';
-import { useLeaveWhen, useMustGoBack, useOrder, useTexts } from '../hooks';
+import { useFollowNextStop, useLeaveWhen, useMustGoBack, useOrder, useTexts } from '../hooks';
 
 export function RouteMapScreen({ route }) {
   const { t } = useTexts();
@@ -10,6 +10,7 @@ export function RouteMapScreen({ route }) {
   const goesBack = useMustGoBack(order?.id);
   const nowhereToGo = !order || (isOver(order.status) && !goesBack);
   useLeaveWhen(nowhereToGo);
+  useFollowNextStop(route.params.orderId);
   return (
     <Screen header={<BackBar title={t('map.route')} />}>
       {!nowhereToGo && <RouteGuide order={order} />}

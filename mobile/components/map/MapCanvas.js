@@ -1,9 +1,10 @@
 import { Fragment, useEffect, useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import MapView, { Marker, Polyline, PROVIDER_GOOGLE } from 'react-native-maps';
 import { HAS_MAPS_KEY } from '../../constants/config';
 import { colors, layout, radii } from '../../constants/theme';
 import { useInSight } from '../../hooks';
+import { metersPerPixel, pinSize, spreadPins } from '../../utils/mapPins';
 import { Text } from '../common';
 import { frameCorners } from './mapShapes';
 
@@ -12,24 +13,61 @@ export const CAN_DRAW_MAP = HAS_MAPS_KEY;
 
 const coordinate = ({ lat, lon }) => ({ latitude: lat, longitude: lon });
 
-/** `padding` is `{top, right, bottom, left}`, the room that other things take over the map. */
-export function MapCanvas(props) {
-  const [chosenRegion, setChosenRegion] = useState(null);
-  // Covered or paused, Android's map loses track of its pins and lines, and later redraws old ones.
-  if (!useInSight()) return null;
-  return <GoogleMap {...props} chosenRegion={chosenRegion} onChooseRegion={setChosenRegion} />;
+const DASH_PIXELS = [12, 10];
+/** Until the map has said what its zoom is. */
+const FIRST_ZOOM = 14;
+
+/** Android takes a dash pattern in pixels, and iOS in metres. */
+function dashesAt(lat, zoom) {
+  if (Platform.OS !== 'ios') return DASH_PIXELS;
+  return DASH_PIXELS.map((pixels) => pixels * metersPerPixel(lat, zoom));
 }
 
-/** `chosenRegion` is where the courier has moved the map to. From then on it stays there. */
-function GoogleMap({ pins, routes, frame, padding, interactive, chosenRegion, onChooseRegion }) {
+/**
+ * The map keeps `frame` in view while it `follows`, and calls `onMoveByHand` when the courier moves it.
+ * `padding` is `{top, right, bottom, left}`, the room that other things take over the map.
+ */
+export function MapCanvas(props) {
+  const [lastRegion, setLastRegion] = useState(null);
+  // Covered or paused, Android's map loses track of its pins and lines, and later redraws old ones.
+  if (!useInSight()) return null;
+  return <GoogleMap {...props} lastRegion={lastRegion} onRegion={setLastRegion} />;
+}
+
+function GoogleMap({
+  pins,
+  routes,
+  frame,
+  padding,
+  interactive,
+  follows,
+  onMoveByHand,
+  lastRegion,
+  onRegion,
+}) {
   const map = useRef(null);
   const [ready, setReady] = useState(false);
-  const follows = ready && !chosenRegion;
+  const [zoom, setZoom] = useState(FIRST_ZOOM);
   useEffect(() => {
-    if (follows) map.current.fitToCoordinates(frameCorners(frame).map(coordinate), { animated: false });
-  }, [follows, frame]);
+    if (ready && follows)
+      map.current.fitToCoordinates(frameCorners(frame).map(coordinate), { animated: false });
+  }, [ready, follows, frame]);
 
-  const noteGesture = (region, { isGesture }) => isGesture && onChooseRegion(region);
+  function noteGesture(region, { isGesture }) {
+    if (!isGesture) return;
+    onRegion(region);
+    onMoveByHand();
+  }
+
+  function noteZoom(region, details) {
+    noteGesture(region, details);
+    // A map that has just been covered can't answer, and needs no zoom.
+    map.current?.getCamera().then(
+      (camera) => setZoom(camera.zoom),
+      () => {},
+    );
+  }
+
   // Android's map overwrites a child where it should insert one. So any change but a pin's move replaces all.
   const drawing = JSON.stringify([routes, pins.map(({ point, ...look }) => look)]);
 
@@ -39,13 +77,13 @@ function GoogleMap({ pins, routes, frame, padding, interactive, chosenRegion, on
       provider={PROVIDER_GOOGLE}
       style={StyleSheet.absoluteFill}
       initialRegion={
-        chosenRegion ?? { ...coordinate(pins.at(-1).point), latitudeDelta: 0.02, longitudeDelta: 0.02 }
+        follows ? { ...coordinate(pins[0].point), latitudeDelta: 0.02, longitudeDelta: 0.02 } : lastRegion
       }
       // Android fails on padding that is set before the map exists.
       mapPadding={ready ? padding : undefined}
       onMapReady={() => setReady(true)}
       onRegionChangeStart={noteGesture}
-      onRegionChangeComplete={noteGesture}
+      onRegionChangeComplete={noteZoom}
       scrollEnabled={interactive}
       zoomEnabled={interactive}
       moveOnMarkerPress={false}
@@ -60,12 +98,12 @@ function GoogleMap({ pins, routes, frame, padding, interactive, chosenRegion, on
             coordinates={route.line.map(coordinate)}
             strokeColor={color}
             strokeWidth={4}
-            lineDashPattern={route.estimated ? [12, 10] : undefined}
+            lineDashPattern={route.estimated ? dashesAt(route.line[0].lat, zoom) : undefined}
           />
         ))}
-        {pins.map(({ key, point, color, label }) => (
+        {spreadPins(pins, zoom).map(({ key, point, color, label }) => (
           <Marker key={key} identifier={key} coordinate={coordinate(point)} anchor={{ x: 0.5, y: 0.5 }}>
-            <View style={[styles.pin, label && styles.labelled, { backgroundColor: color }]}>
+            <View style={[styles.pin, pinSize({ label }), { backgroundColor: color }]}>
               {label ? (
                 <Text
                   variant="caption"
@@ -86,11 +124,8 @@ function GoogleMap({ pins, routes, frame, padding, interactive, chosenRegion, on
 const styles = StyleSheet.create({
   pin: {
     ...layout.centred,
-    minWidth: 22,
-    height: 22,
     borderRadius: radii.round,
     borderWidth: 3,
     borderColor: colors.card,
   },
-  labelled: { minWidth: 28, height: 28, paddingHorizontal: 5 },
 });

@@ -3,6 +3,7 @@ import 'leaflet/dist/leaflet.css';
 import { useEffect, useRef, useState } from 'react';
 import { colors, fonts } from '../../constants/theme';
 import { useStreets } from '../../hooks';
+import { pinSize, spreadPins } from '../../utils/mapPins';
 import { frameCorners } from './mapShapes';
 
 export const CAN_DRAW_MAP = true;
@@ -28,11 +29,11 @@ const streetLayers = (streets, zoom) =>
   );
 
 function drawPin({ color, label = '' }) {
-  const size = label ? 22 : 14;
+  const { width, height } = pinSize({ label });
   const pin = Object.assign(document.createElement('div'), { textContent: label });
-  pin.style.cssText = `width: max-content; min-width: ${size}px; height: ${size}px; transform: translate(-50%, -50%);
-    border: 3px solid ${colors.card}; border-radius: ${size}px; background: ${color}; text-align: center;
-    color: ${color === colors.ink ? colors.card : colors.ink}; font: 13px/${size}px ${fonts.extraBold}`;
+  pin.style.cssText = `box-sizing: border-box; width: ${width}px; height: ${height}px; transform: translate(-50%, -50%);
+    border: 3px solid ${colors.card}; border-radius: ${height}px; background: ${color}; text-align: center;
+    color: ${color === colors.ink ? colors.card : colors.ink}; font: 13px/22px ${fonts.extraBold}`;
   return pin;
 }
 
@@ -55,14 +56,12 @@ const tripLayers = (routes, pins) => [
 ];
 
 /** The phone's map, drawn with Leaflet from our own server's streets and no outside tiles. */
-export function MapCanvas({ pins, routes, frame, padding, interactive }) {
+export function MapCanvas({ pins, routes, frame, padding, interactive, follows, onMoveByHand }) {
   const container = useRef(null);
   const [map, setMap] = useState(null);
   const [view, setView] = useState(null);
   const zoom = view?.zoom;
   const streets = useStreets(view);
-  const movedByHand = useRef(false);
-  const noteGesture = () => void (movedByHand.current = true);
 
   useEffect(() => {
     const created = Leaflet.map(container.current, {
@@ -95,24 +94,27 @@ export function MapCanvas({ pins, routes, frame, padding, interactive }) {
   }, [interactive]);
 
   useEffect(() => {
-    if (movedByHand.current) return;
+    if (!follows) return;
     map?.leaflet.fitBounds(frameCorners(frame).map(latLng), {
       paddingTopLeft: [padding.left, padding.top],
       paddingBottomRight: [padding.right, padding.bottom],
       animate: false,
     });
-  }, [map, frame, padding]);
+  }, [map, follows, frame, padding]);
   useEffect(
     () => (map && streets ? show(map.leaflet, streetLayers(streets, zoom)) : undefined),
     [map, streets, zoom],
   );
-  useEffect(() => (map ? show(map.leaflet, tripLayers(routes, pins)) : undefined), [map, routes, pins]);
+  useEffect(
+    () => (map && zoom ? show(map.leaflet, tripLayers(routes, spreadPins(pins, zoom))) : undefined),
+    [map, routes, pins, zoom],
+  );
 
   return (
     <div
       ref={container}
-      onPointerDown={noteGesture}
-      onWheelCapture={noteGesture}
+      onPointerDown={onMoveByHand}
+      onWheelCapture={onMoveByHand}
       style={{ position: 'absolute', inset: 0, zIndex: 0, background: colors.land }}
     />
   );

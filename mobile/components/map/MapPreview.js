@@ -6,19 +6,22 @@ import { Button } from '../common';
 import { CAN_DRAW_MAP } from './MapCanvas';
 import { TripMap } from './TripMap';
 
-const PADDING = { top: 28, left: 20, right: 176, bottom: radii.sheet + 12 };
+const PADDING = { top: 36, left: 30, right: 176, bottom: radii.sheet + 12 };
 /** What the bars, the countdown and the next stop need. The map gets the rest, within bounds. */
 const ROOM_FOR_THE_REST = 610;
 const LEAST_HEIGHT = 148;
 const MOST_HEIGHT = 240;
+/** Leaves room for a trip's six stops. */
+const MOST_HEIGHT_IF_COMPACT = 182;
 
-export function MapPreview({ order, onLayout }) {
+export function MapPreview({ order, compact, onLayout }) {
   const { t } = useTexts();
   const navigation = useNavigation();
-  const { openInMaps } = useLinks();
+  const { openStopInMaps } = useLinks();
   const trip = useTrip(order);
   const spare = useWindowDimensions().height - ROOM_FOR_THE_REST;
-  const height = CAN_DRAW_MAP ? Math.min(Math.max(spare, LEAST_HEIGHT), MOST_HEIGHT) : LEAST_HEIGHT;
+  const mostHeight = compact ? MOST_HEIGHT_IF_COMPACT : MOST_HEIGHT;
+  const height = CAN_DRAW_MAP ? Math.min(Math.max(spare, LEAST_HEIGHT), mostHeight) : LEAST_HEIGHT;
   return (
     <View style={{ height }} onLayout={onLayout}>
       <TripMap trip={trip} padding={PADDING} />
@@ -33,7 +36,7 @@ export function MapPreview({ order, onLayout }) {
           kind="floating"
           icon="navigate"
           label={t('map.openInMaps')}
-          onPress={() => openInMaps(trip.stop.point)}
+          onPress={() => openStopInMaps(trip.stop)}
         />
       </View>
     </View>

@@ -1,51 +1,54 @@
 import { StyleSheet, View } from 'react-native';
 import { layout, radii } from '../../constants/theme';
-import { useCoarseNow, useLinks, useLocationDenied, useTexts, useTrip } from '../../hooks';
+import { useCoarseNow, useLinks, useLocationState, useTexts, useTrip } from '../../hooks';
 import { Button, Chip, Fill, Hint, Label, Page, Row, Text } from '../common';
 import { SystemSettingsBanner } from '../settings/SystemSettingsBanner';
 import { TripMap } from './TripMap';
 
 const PADDING = { top: 32, left: 24, right: 24, bottom: radii.sheet + 16 };
 
+function RideFigures({ route }) {
+  const { t, format } = useTexts();
+  const now = useCoarseNow();
+  const locationState = useLocationState();
+  // Goods may go back after the duty has ended, when the app doesn't look for a position.
+  if (locationState === 'offDuty') return <Hint>{t('map.offDuty')}</Hint>;
+  if (locationState === 'denied') return <SystemSettingsBanner title={t('state.locationNeeded.title')} />;
+  if (!route) return <Hint>{t('state.locating.title')}</Hint>;
+
+  const duration = format.duration(Math.ceil(route.seconds / 60));
+  return (
+    <Row wrap>
+      <Chip tone="brand" icon="bicycle" label={`${format.distance(route.meters)} · ${duration}`} />
+      <Chip icon="time-outline" label={t('map.arrival', { time: format.time(now + route.seconds * 1000) })} />
+      {route.estimated && <Chip tone="warn" label={t('detail.estimated')} />}
+    </Row>
+  );
+}
+
 /** The ride to an order's next stop. */
 export function RouteGuide({ order }) {
-  const { t, format } = useTexts();
-  const { openInMaps } = useLinks();
-  const now = useCoarseNow();
+  const { t } = useTexts();
+  const { openStopInMaps } = useLinks();
   const trip = useTrip(order);
-  const { stop, toStop: route } = trip;
-  const locationDenied = useLocationDenied();
+  const { stop, number } = trip;
+  const destination = t(`map.to.${stop.kind}`);
 
   return (
     <>
       <Fill>
-        <TripMap interactive padding={PADDING} trip={{ ...trip, onward: null }} />
+        <TripMap key={order.id} interactive padding={PADDING} trip={trip} />
       </Fill>
       <View style={styles.sheet}>
         <Page style={styles.content}>
-          <Label>{t(`map.to.${stop.kind}`)}</Label>
+          <Label>{number > 1 ? t('map.laterStop', { number }) : destination}</Label>
           <Text variant="action">{stop.address}</Text>
-          {locationDenied && <SystemSettingsBanner title={t('state.locationNeeded.title')} />}
-          {route && !locationDenied && (
-            <Row wrap>
-              <Chip
-                tone="brand"
-                icon="bicycle"
-                label={`${format.distance(route.meters)} · ${t('units.minutes', { minutes: Math.ceil(route.seconds / 60) })}`}
-              />
-              <Chip
-                icon="time-outline"
-                label={t('map.arrival', { time: format.time(now + route.seconds * 1000) })}
-              />
-              {route.estimated && <Chip tone="warn" label={t('detail.estimated')} />}
-            </Row>
-          )}
-          {!route && !locationDenied && <Hint>{t('state.locating.title')}</Hint>}
+          <RideFigures route={trip.toStop} />
           <Button
             kind="primary"
             icon="open-outline"
             label={t('map.openInMaps')}
-            onPress={() => openInMaps(stop.point)}
+            onPress={() => openStopInMaps(stop)}
           />
         </Page>
       </View>

@@ -1,7 +1,8 @@
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { colors, fonts } from '../../constants/theme';
+import { colors, fonts, radii, shadows } from '../../constants/theme';
 import { useMapCredit, useTexts } from '../../hooks';
-import { ErrorBoundary, Text } from '../common';
+import { ErrorBoundary, IconButton, Text } from '../common';
 import { CAN_DRAW_MAP, MapCanvas } from './MapCanvas';
 import { mapShapes } from './mapShapes';
 
@@ -9,7 +10,8 @@ import { mapShapes } from './mapShapes';
 export function TripMap({ trip, padding, interactive = false }) {
   const { t } = useTexts();
   const credit = useMapCredit();
-  const shapes = mapShapes(trip);
+  const shapes = mapShapes(trip, { onlyRide: interactive });
+  const [movedByHand, setMovedByHand] = useState(false);
   return (
     <View style={styles.ground}>
       {CAN_DRAW_MAP && (
@@ -19,9 +21,24 @@ export function TripMap({ trip, padding, interactive = false }) {
           style={[StyleSheet.absoluteFill, !interactive && styles.still]}
         >
           <ErrorBoundary fallback={() => null}>
-            <MapCanvas {...shapes} padding={padding} interactive={interactive} />
+            <MapCanvas
+              {...shapes}
+              padding={padding}
+              interactive={interactive}
+              follows={!movedByHand}
+              onMoveByHand={() => setMovedByHand(true)}
+            />
           </ErrorBoundary>
         </View>
+      )}
+      {movedByHand && (
+        <IconButton
+          testID="recentre"
+          icon="locate"
+          label={t('map.recentre')}
+          onPress={() => setMovedByHand(false)}
+          style={styles.recentre}
+        />
       )}
       {credit ? (
         <Text variant="caption" tone="neutral" style={styles.credit}>
@@ -35,6 +52,14 @@ export function TripMap({ trip, padding, interactive = false }) {
 const styles = StyleSheet.create({
   ground: { position: 'absolute', inset: 0, backgroundColor: colors.land },
   still: { pointerEvents: 'none' },
+  recentre: {
+    position: 'absolute',
+    right: 10,
+    bottom: radii.sheet + 10,
+    borderRadius: radii.round,
+    backgroundColor: colors.card,
+    ...shadows.raised,
+  },
   credit: {
     position: 'absolute',
     top: 0,

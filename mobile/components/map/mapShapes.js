@@ -11,33 +11,31 @@ function frameAround(points) {
 }
 
 const COLORS = { pickup: colors.ink, handover: colors.brand };
-const samePlace = (a, b) => a.point.lat === b.point.lat && a.point.lon === b.point.lon;
 
-/** One pin for each place. Stops in a row at one place are one visit, and a second visit adds its number. */
-function numberedPins(stops) {
-  const visits = stops.filter((stop, at) => at === 0 || !samePlace(stop, stops[at - 1]));
-  return visits
-    .filter((visit) => visit === visits.find((other) => samePlace(other, visit)))
-    .map((visit) => ({
-      key: `${visit.kind} ${visit.order.id}`,
-      point: visit.point,
-      color: COLORS[visit.kind],
-      label: visits.flatMap((other, at) => (samePlace(other, visit) ? at + 1 : [])).join('·'),
-    }));
+/** One pin for each place. A second visit adds its number. */
+function pinsOf(visits) {
+  const pins = new Map();
+  for (const { kind, point, number } of visits) {
+    const key = `${kind} ${point.lat} ${point.lon}`;
+    const label = [pins.get(key)?.label, number].filter(Boolean).join('·');
+    pins.set(key, { key, point, color: COLORS[kind], label });
+  }
+  return [...pins.values()];
 }
 
-/** What both maps draw for a trip, and the frame that holds it. */
-export function mapShapes({ courier, stop, stops, toStop, onward }) {
-  const pins = [
-    ...(courier ? [{ key: 'courier', point: courier, color: colors.you }] : []),
-    ...numberedPins(stops),
-  ];
+/** What both maps draw for a trip, and the frame that holds it, or holds `onlyRide` to its stop. */
+export function mapShapes({ courier, stop, visits, toStop, onward }, { onlyRide }) {
+  const [firstPin, ...laterPins] = pinsOf(visits);
+  const courierPin = courier && { key: 'courier', point: courier, color: colors.you };
+  // Where pins crowd, the earlier ones keep their places.
+  const pins = [firstPin, courierPin, ...laterPins].filter(Boolean);
   const routes = [
-    { key: 'onward', route: onward, color: COLORS.handover },
+    { key: 'onward', route: onlyRide ? null : onward, color: COLORS.handover },
     { key: 'toStop', route: toStop, color: COLORS[stop.kind] },
   ].filter(({ route }) => route);
-  const points = [stop, ...pins].map(({ point }) => point);
-  return { pins, routes, frame: frameAround([...points, ...routes.flatMap(({ route }) => route.line)]) };
+  const places = onlyRide ? [stop] : pins;
+  const points = [...places.map(({ point }) => point), ...routes.flatMap(({ route }) => route.line)];
+  return { pins, routes, frame: frameAround(points) };
 }
 
 export function frameCorners(frame) {

@@ -1,28 +1,44 @@
-import { isActive, isTakeable, remainingStops, stopsOf } from '@courier-delivery/rules';
+import { isActive, isTakeable, pickupStop, remainingStops } from '@courier-delivery/rules';
 import { useSelector } from 'react-redux';
 import { selectPosition } from '../../store/state/device';
-import { useStopsAhead } from './usePlan';
+import { selectOnDuty } from '../../store/state/orderSelectors';
+import { useVisits } from './usePlan';
 import { useRoute } from './useRoute';
 
+/** A cancelled order's one stop is the venue that its goods go back to. */
+const stopsLeft = (order) =>
+  isActive(order.status) || isTakeable(order.status) ? remainingStops(order) : [pickupStop(order)];
+
+function visitsToShow(order, planned, plannedVisit) {
+  const stops = stopsLeft(order);
+  if (isTakeable(order.status)) return stops.map((stop, index) => ({ ...stop, number: index + 1 }));
+  if (!isActive(order.status)) return stops;
+  // A door that the courier has left is no part of the trip, and has no number.
+  return plannedVisit ? planned : [...planned, stops[0]];
+}
+
 /**
- * What a map shows for an order: the `courier`, the order's next `stop`, the ride `toStop`, the ride `onward` from
- * the venue to the guest, and the `stops` to number. Those are the whole trip's, for an order in hand.
- * A cancelled order's one stop is the venue that its goods go back to.
+ * What a map shows for an order: the `courier`, the order's next `stop` and its `number` in the trip, the ride
+ * `toStop`, and the `visits` to pin. The ride `onward` to the guest is given if no other stop comes between.
  */
 export function useTrip(order) {
   const courier = useSelector(selectPosition);
   const start = useSelector(({ device }) => device.routeStart);
-  const planned = useStopsAhead();
-  const own =
-    isActive(order.status) || isTakeable(order.status) ? remainingStops(order) : stopsOf(order).slice(0, 1);
-  const [stop, following] = own;
-  return {
-    courier,
-    stop,
-    stops: isActive(order.status) ? planned : own,
-    toStop: useRoute(courier, stop.point, start),
-    onward: useRoute(stop.point, following?.point),
-  };
+  const planned = useVisits();
+  const [stop, following] = stopsLeft(order);
+  const plannedVisit = planned.find(
+    ({ kind, orders }) => kind === stop.kind && orders.some(({ id }) => id === order.id),
+  );
+  const visits = visitsToShow(order, planned, plannedVisit);
+  const toStop = useRoute(courier, stop.point, start);
+  const onward = useRoute(stop.point, visits.length === 2 ? following?.point : undefined);
+  return { courier, stop, number: plannedVisit?.number, visits, toStop, onward };
 }
 
-export const useLocationDenied = () => useSelector(({ device }) => device.locationDenied);
+/** Why there may be no position: offDuty, denied, or else searching. */
+export function useLocationState() {
+  return useSelector((state) => {
+    if (!selectOnDuty(state)) return 'offDuty';
+    return state.device.locationDenied ? 'denied' : 'searching';
+  });
+}

@@ -6,6 +6,7 @@ import MapView from 'react-native-maps';
 import { Provider } from 'react-redux';
 import { Page } from '../../components/common/Page';
 import { MapCanvas } from '../../components/map/MapCanvas';
+import { TripMap } from '../../components/map/TripMap';
 import { useAnnouncement } from '../../hooks/common/useAnnouncement';
 import { services } from '../../services';
 import { createStore } from '../../store/createStore';
@@ -26,7 +27,7 @@ const drawn = () =>
     .map((shape) => shape.identifier ?? shape.coordinates.map(({ latitude }) => latitude).join('-'))
     .sort();
 
-function showMap(shapes) {
+function showMap(shapes, Map = MapCanvas) {
   const store = createStore(services);
   const navigation = createNavigationContainerRef();
   const setFront = (inFront) => {
@@ -38,7 +39,7 @@ function showMap(shapes) {
       <NavigationContainer ref={navigation}>
         <Stack.Navigator screenOptions={{ animation: 'none' }}>
           <Stack.Screen name="Map">
-            {() => <MapCanvas interactive frame="0,0,1,1" routes={[]} {...props} />}
+            {() => <Map interactive follows frame="0,0,1,1" routes={[]} {...props} />}
           </Stack.Screen>
           <Stack.Screen name="Cover">{() => null}</Stack.Screen>
         </Stack.Navigator>
@@ -77,19 +78,47 @@ test('what changes under another screen or out of sight is right when the map is
   expect(drawn()).toEqual(['guest']);
 });
 
-test('a pin shows its label, and a map that the courier has moved is no longer refitted', () => {
-  const pins = [pin('venue', 1, '1·2')];
-  const { change } = showMap({ pins });
+function tripTo(lat) {
+  const courier = { lat: 60, lon: 25 };
+  const stop = { kind: 'pickup', point: { lat, lon: 25 } };
+  const visits = [1, 3].map((number) => ({ ...stop, number }));
+  return { trip: { courier, stop, visits, toStop: { line: [courier, stop.point], estimated: true } } };
+}
+
+test('a pin shows its visits, and a map that the courier has moved stays put until they recentre it', () => {
+  const { change } = showMap(tripTo(60.01), TripMap);
   const move = (isGesture) =>
     fireEvent(screen.getByTestId('map'), 'regionChangeStart', { latitude: 5 }, { isGesture });
-  expect(screen.getByText('1·2')).toBeOnTheScreen();
+  expect(screen.getByText('1·3')).toBeOnTheScreen();
 
   MapView.fitToCoordinates.mockClear();
   move(false);
-  change({ pins, frame: '0,0,2,2' });
+  change(tripTo(60.02));
   move(true);
-  change({ pins, frame: '0,0,3,3' });
+  change(tripTo(60.03));
   expect(MapView.fitToCoordinates).toHaveBeenCalledTimes(1);
+
+  fireEvent.press(screen.getByTestId('recentre'));
+  expect(MapView.fitToCoordinates).toHaveBeenCalledTimes(2);
+  expect(screen.queryByTestId('recentre')).toBeNull();
+});
+
+test('at any zoom, dashes keep their size on the screen and the courier stays clear of a pin', async () => {
+  showMap(tripTo(60.001), TripMap);
+  async function drawnAt(zoom) {
+    MapView.getCamera.mockResolvedValueOnce({ zoom });
+    await act(async () =>
+      fireEvent(screen.getByTestId('map'), 'regionChangeComplete', {}, { isGesture: false }),
+    );
+    const courier = screen.getAllByTestId('pin').find(({ props }) => props.identifier === 'courier');
+    const [dash] = screen.getByTestId('route').props.lineDashPattern;
+    return { dash: Math.round(dash), courierLat: courier.props.coordinate.latitude };
+  }
+  // At this latitude a pixel is 1.19 m at zoom 16, and 19.1 m at zoom 12.
+  expect(await drawnAt(16)).toEqual({ dash: isAndroid ? 12 : 14, courierLat: 60 });
+  const far = await drawnAt(12);
+  expect(far.dash).toBe(isAndroid ? 12 : 229);
+  expect(far.courierLat).toBeLessThan(59.997);
 });
 
 test('a page that the keyboard shrinks scrolls to the field being typed in', () => {

@@ -22,7 +22,7 @@ function createNativeMap() {
 
   function add(feature, index) {
     // A line keeps the options that it was first drawn with.
-    if (feature.shown.coordinates) feature.shown = feature.first;
+    if (isAndroid && feature.shown.coordinates) feature.shown = feature.first;
     map.drawn.add(feature);
     if (!isAndroid) features.splice(index, 0, feature);
     // The overwritten feature stays on the map, where nothing can reach it.
@@ -54,11 +54,12 @@ function createNativeMap() {
 }
 
 const fitToCoordinates = jest.fn();
+const getCamera = jest.fn(async () => ({ zoom: 14 }));
 
 function MapView({ ref, onMapReady, ...props }) {
   const [native] = useState(createNativeMap);
   const focused = useIsFocused();
-  useImperativeHandle(ref, () => ({ fitToCoordinates }));
+  useImperativeHandle(ref, () => ({ fitToCoordinates, getCamera }));
   useEffect(() => void onMapReady(), [onMapReady]);
   useEffect(() => {
     mounted.add(native);
@@ -71,7 +72,7 @@ function MapView({ ref, onMapReady, ...props }) {
 
 export const reactNativeMaps = {
   __esModule: true,
-  default: Object.assign(jest.fn(MapView), { fitToCoordinates }),
+  default: Object.assign(jest.fn(MapView), { fitToCoordinates, getCamera }),
   Marker: (props) => <View {...props} testID="pin" />,
   Polyline: (props) => <View {...props} testID="route" />,
   PROVIDER_GOOGLE: 'google',
