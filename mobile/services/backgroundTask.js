@@ -7,6 +7,9 @@ const SHORTEST_INTERVAL_MINUTES = 15;
 
 /** Call at module scope: the system may start the app for this task alone. `work` resolves to success. */
 export function runInBackground(work) {
-  defineTask(TASK, async () => ((await work()) ? BackgroundTaskResult.Success : BackgroundTaskResult.Failed));
+  defineTask(TASK, async () => {
+    const succeeded = await work();
+    return succeeded ? BackgroundTaskResult.Success : BackgroundTaskResult.Failed;
+  });
   registerTaskAsync(TASK, { minimumInterval: SHORTEST_INTERVAL_MINUTES }).catch(crashReports.record);
 }

@@ -7,19 +7,26 @@ import {
 } from 'expo-location';
 import { defineTask } from 'expo-task-manager';
 import pLimit from 'p-limit';
+import { Platform } from 'react-native';
 import { colors } from '../constants/theme';
 import { textsFor } from '../locales';
+import { clock } from './clock';
 import { crashReports } from './crashReports';
-import { toFix } from './fix';
+import { toFix } from './location';
 
 const TASK = 'on-duty';
+/**
+ * On Android each fix is a job. From Android 16 an app's jobs get about 30 minutes a day, and then fixes stop
+ * coming. At this length, the fixes of a 16-hour shift take 19 minutes.
+ */
+const LONGEST_JOB_MS = 300;
 
 function optionsFor({ delivering, language }) {
   const { t } = textsFor(language);
   return {
     // A block is near enough for choosing offers. A guest's estimate needs the street.
     accuracy: delivering ? LocationAccuracy.High : LocationAccuracy.Balanced,
-    // Fixes are the app's pulse, so they must keep coming while the courier stands still.
+    // Fixes are what wakes the app, so they must keep coming while the courier stands still.
     distanceInterval: 0,
     pausesUpdatesAutomatically: false,
     timeInterval: 15_000,
@@ -45,17 +52,21 @@ async function stop() {
   if (await hasStartedLocationUpdatesAsync(TASK)) await stopLocationUpdatesAsync(TASK);
 }
 
-const inTurn = pLimit(1);
+/** Requests that are under way go on after the job has ended. */
+function runJob(work, locations) {
+  const newest = locations?.at(-1);
+  const working = work(newest && toFix(newest)).catch(crashReports.record);
+  return Promise.race([working, clock.sleep(LONGEST_JOB_MS)]);
+}
+
+const oneAtATime = pLimit(1);
 
 /** Location updates that keep the app alive out of sight, under the foreground permission alone. */
 export const dutyTask = {
+  pausesTimers: Platform.OS === 'android',
   /** Call at module scope: the system may start the app for this alone. An error comes as a missing fix. */
-  onFix: (work) =>
-    defineTask(TASK, ({ data }) => {
-      const newest = data?.locations?.at(-1);
-      return work(newest && toFix(newest)).catch(crashReports.record);
-    }),
+  onFix: (work) => defineTask(TASK, ({ data }) => runJob(work, data?.locations)),
   /** Starts the task or changes it, which Android allows only in front. Resolves to running or failed. */
-  start: (needs) => inTurn(() => start(needs)).catch(() => 'failed'),
-  stop: () => inTurn(stop).catch(crashReports.record),
+  start: (needs) => oneAtATime(() => start(needs)).catch(() => 'failed'),
+  stop: () => oneAtATime(stop).catch(crashReports.record),
 };

@@ -47,12 +47,14 @@ async function schedule({ id, kind, orderId, code, venue, dueAt, language }, tri
 }
 
 async function replaceWarnings(warnings) {
-  await Notifications.cancelAllScheduledNotificationsAsync();
+  const wanted = warnings.map(({ orderId }) => WARNING_PREFIX + orderId);
+  const isOver = ({ identifier }) => identifier.startsWith(WARNING_PREFIX) && !wanted.includes(identifier);
+  // One that is due and still wanted stays scheduled, since Android may deliver it late.
+  for (const request of await Notifications.getAllScheduledNotificationsAsync()) {
+    if (isOver(request)) await Notifications.cancelScheduledNotificationAsync(request.identifier);
+  }
   for (const { request } of await Notifications.getPresentedNotificationsAsync()) {
-    const stillHolds = warnings.some(({ orderId }) => WARNING_PREFIX + orderId === request.identifier);
-    if (request.identifier.startsWith(WARNING_PREFIX) && !stillHolds) {
-      await Notifications.dismissNotificationAsync(request.identifier);
-    }
+    if (isOver(request)) await Notifications.dismissNotificationAsync(request.identifier);
   }
   for (const warning of warnings.filter(({ inSeconds }) => inSeconds > 0)) {
     await schedule(
@@ -64,16 +66,16 @@ async function replaceWarnings(warnings) {
 }
 
 const queue = pLimit(1);
-const inTurn = (work) => queue(work).catch(crashReports.record);
+const enqueue = (work) => queue(work).catch(crashReports.record);
 
 /** Local notifications only. The app never asks for a vendor's push token. */
 export const notifications = {
   readPermission: () => permissionAccess(Notifications.getPermissionsAsync()),
   requestPermission: (language) =>
     permissionAccess(createChannels(language).then(() => Notifications.requestPermissionsAsync())),
-  show: (notice) => inTurn(() => schedule(notice)),
-  withdraw: (id) => inTurn(() => Notifications.dismissNotificationAsync(id)),
-  setDeadlineWarnings: (warnings) => inTurn(() => replaceWarnings(warnings)),
+  show: (notice) => enqueue(() => schedule(notice)),
+  withdraw: (id) => enqueue(() => Notifications.dismissNotificationAsync(id)),
+  setDeadlineWarnings: (warnings) => enqueue(() => replaceWarnings(warnings)),
 
   /** Calls back with the order of each tapped notification, also the one that launched the app. */
   onTap(onOrder) {

@@ -1,6 +1,10 @@
 // Stand-ins for the native side of each library, so that the app's own phone code runs unchanged.
 import 'react-native-gesture-handler/jestSetup';
+import { SHORT_WAITS } from '../support/shortWaits';
 import './standIns/system';
+
+// The other waits stay real: these tests show what happens with no timer's help.
+globalThis.TEST_WAITS = { buttonRestMs: SHORT_WAITS.buttonRestMs };
 
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 jest.mock(

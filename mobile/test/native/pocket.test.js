@@ -1,11 +1,14 @@
-// Out of sight, with the app's timers frozen: whatever happens here, a fix or the socket has driven.
+// Out of sight, with the app's timers paused between fixes: whatever happens here, a fix or the socket has driven.
+import { setTimeout as sleep } from 'node:timers/promises';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { LocationAccuracy } from 'expo-location';
 import { north, onDuty, orderAt } from '../../../e2e/support/fleet';
+import { services } from '../../services';
 import { isAndroid } from './standIns/system';
 import {
   gps,
   launch,
+  launchAs,
   onServer,
   openHeld,
   sees,
@@ -24,8 +27,12 @@ const cancelled = ({ code }) => `Order ${code} was cancelled by dispatch`;
 const trayShows = (title) => until(() => expect(tray.titles()).toContain(title));
 const socketIs = (store, up) => until(() => expect(store.getState().device.socketUp).toBe(up));
 
-async function pocketWith(status) {
-  const shift = await startShift(status);
+const statusIs = (order, status) => until(async () => expect((await onServer(order)).status).toBe(status));
+const callsTo = (api, url) =>
+  api.mock.calls.map(([request]) => request).filter((request) => request.url === url);
+
+async function pocketWith(status, overrides) {
+  const shift = await startShift(status, overrides);
   await until(() => expect(gps.task).not.toBeNull());
   system.leaveFront();
   return shift;
@@ -62,7 +69,7 @@ test('a fix sends the steps that were queued, and brings the socket back', async
   system.online = true;
   expect((await onServer(order)).status).toBe('picked_up');
   await gps.fix();
-  expect((await onServer(order)).status).toBe('at_guest');
+  await statusIs(order, 'at_guest');
   await socketIs(store, true);
   await cancel(order);
   await trayShows(cancelled(order));
@@ -82,14 +89,15 @@ test('fixes find a socket that has gone deaf, and what it missed', async () => {
 test("fixes move the guest's estimate", async () => {
   const { order } = await pocketWith('picked_up');
   const { trackingToken } = await onServer(order);
-  const minutesLeftAt = async (point) => {
-    await gps.fix(point);
+  const minutesLeft = async () => {
     const { body } = await server.callWith()('GET', `/track/${trackingToken}`);
     return (Date.parse(body.etaAt) - Date.now()) / 60_000;
   };
   const door = { lat: order.guestLat, lon: order.guestLon };
-  expect(await minutesLeftAt(north(3000))).toBeGreaterThan(10);
-  expect(await minutesLeftAt(door)).toBeLessThan(2);
+  await gps.fix(north(3000));
+  await until(async () => expect(await minutesLeft()).toBeGreaterThan(10));
+  await gps.fix(door);
+  await until(async () => expect(await minutesLeft()).toBeLessThan(2));
 });
 
 test('own news vibrates on its own channel, names no guest, and a tap opens the order', async () => {
@@ -182,6 +190,99 @@ test('with no screens, a fix alone loads the session and turns a cancellation in
   startProcess();
   await gps.fix();
   await trayShows(cancelled(order));
+});
+
+test('a job ends within half a second while the network hangs, and its steps still go out', async () => {
+  let link = Promise.resolve();
+  const api = (request) => link.then(() => (system.online ? services.api(request) : { kind: 'unreachable' }));
+  const { order } = await startShift('picked_up', { api });
+  await openHeld(order);
+  system.loseNetwork();
+  await tap('step-button');
+  await sees(/^Offline\. 1 step/);
+  await tap('step-button');
+  system.leaveFront();
+  await sees(/^Offline\. 2 steps/);
+  await gps.fix();
+
+  let answer;
+  link = new Promise((resolve) => (answer = resolve));
+  system.online = true;
+  // Timers fire in order of their due times, however busy the machine is.
+  const job = gps.fix().then(() => 'ended');
+  const halfASecond = sleep(500, 'still running');
+  expect(await Promise.race([job, halfASecond])).toBe('ended');
+  expect((await onServer(order)).status).toBe('picked_up');
+
+  answer();
+  await statusIs(order, 'delivered');
+});
+
+test('fixes every 2 seconds, each in a new process, report and poll no more often than in one', async () => {
+  await pocketWith('accepted');
+  screen.unmount();
+  const api = jest.fn(async () => ({ kind: 'unreachable' }));
+  const startedAt = Date.now();
+  const clock = { ...services.clock, wall: () => startedAt + system.skippedMs };
+  for (let fixes = 0; fixes < 30; fixes++) {
+    startProcess({ api, clock });
+    await gps.fix({}, 2000);
+  }
+  expect(callsTo(api, '/me/position')).toHaveLength(6);
+  expect(callsTo(api, '/me')).toHaveLength(2);
+});
+
+test('riding to another guest changes the next stop, though each fix starts a new process', async () => {
+  const { courier, hold } = await onDuty(server);
+  const door = (meters) => ({ guestLat: north(meters).lat, guestLon: north(meters).lon });
+  const near = await hold('picked_up', door(-600));
+  const far = await hold('picked_up', door(1200));
+  const stopsBefore = async (order) => {
+    const { trackingToken } = await onServer(order);
+    return (await server.callWith()('GET', `/track/${trackingToken}`)).body.stopsBefore;
+  };
+  await launchAs(courier);
+  await openHeld(near);
+  await until(() => expect(gps.task).not.toBeNull());
+  system.leaveFront();
+  await gps.fix();
+  await until(async () => expect([await stopsBefore(near), await stopsBefore(far)]).toEqual([0, 1]));
+
+  screen.unmount();
+  for (let meters = 100; meters <= 1100; meters += 100) {
+    startProcess();
+    await gps.fix(north(meters));
+  }
+  await until(async () => expect([await stopsBefore(near), await stopsBefore(far)]).toEqual([1, 0]));
+});
+
+test('fixes that stopped on duty are told of at the next opening, even if they came back', async () => {
+  const { store } = await pocketWith();
+  for (let fixes = 0; fixes < 3; fixes++) await gps.fix({}, 4 * 60_000);
+  system.comeToFront();
+  await tap('tab-settings');
+  await sees('On duty, your position is used with the screen off too.');
+  expect(store.getState().notices.locationGapMinutes).toBeNull();
+
+  system.leaveFront();
+  await gps.fix();
+  await gps.fix({}, 40 * 60_000);
+  await gps.fix();
+  system.comeToFront();
+  await sees(/Location stopped for .?40.min/);
+
+  await tap('presence-switch');
+  await until(() => expect(screen.queryAllByText(/Location stopped/)).toHaveLength(0));
+});
+
+test('so is a kill or a reboot on duty', async () => {
+  await pocketWith('accepted');
+  await gps.fix();
+  screen.unmount();
+  system.skippedMs += 12 * 60_000;
+  system.comeToFront();
+  launch();
+  await sees(/Location stopped for .?12.min/);
 });
 
 test('a duty that dispatch ends stops the task, out of sight too', async () => {

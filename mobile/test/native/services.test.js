@@ -61,6 +61,14 @@ test('a shown warning is withdrawn when its order ends, and one that is already 
   expect([[...tray.shown.keys()], tray.scheduled.size]).toEqual([['deadline-held', 'offered'], 0]);
 });
 
+test('a warning that the system is late with outlives a restart, unless its order has ended', async () => {
+  for (const identifier of ['deadline-over', 'deadline-held']) tray.scheduled.set(identifier, { identifier });
+  await services.notifications.setDeadlineWarnings([
+    { orderId: 'held', code: 'K7Q2', language: 'en', inSeconds: -2 },
+  ]);
+  expect([...tray.scheduled.keys()]).toEqual(['deadline-held']);
+});
+
 test('the warning names the time due, so that it is true however late it comes', async () => {
   const dueAt = new Date(2027, 0, 6, 14, 5).toISOString();
   await services.notifications.setDeadlineWarnings([

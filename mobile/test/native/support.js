@@ -81,6 +81,14 @@ export async function signIn({ login, password }) {
   await until(() => screen.getByTestId('tab-orders'));
 }
 
+/** Launches in the session that the test itself works with, which makes this the courier's duty phone. */
+export async function launchAs({ id, token }, overrides) {
+  await services.keychain.write({ courierId: id, token });
+  const store = launch(overrides);
+  await until(() => screen.getByTestId('tab-orders'));
+  return store;
+}
+
 export async function openHeld(order) {
   await tap('tab-assigned');
   await tap(`order-${order.id}`);
@@ -90,8 +98,7 @@ export async function openHeld(order) {
 export async function startShift(status, overrides) {
   const worker = await onDuty(server);
   const order = status && (await worker.hold(status));
-  const store = launch(overrides);
-  await signIn(worker.courier);
+  const store = await launchAs(worker.courier, overrides);
   await until(() =>
     expect(store.getState()).toMatchObject({ device: { socketUp: true }, orders: { syncStatus: 'ready' } }),
   );

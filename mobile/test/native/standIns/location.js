@@ -11,7 +11,7 @@ export const gps = {
       /** `{name, options}` while the task is registered. */
       task: null,
     }),
-  /** A fix `afterMs` later, which a watch hears only in front. Resolves once the task has done its work. */
+  /** A fix `afterMs` later, which a watch hears only in front. Resolves once the task has ended its job. */
   async fix(at, afterMs = 15_000) {
     system.skippedMs += afterMs;
     Object.assign(gps.at, at);

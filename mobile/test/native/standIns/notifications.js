@@ -47,7 +47,7 @@ export const expoNotifications = {
       tray.heard.push(request.content.title);
     }
   },
-  cancelAllScheduledNotificationsAsync: async () => tray.scheduled.clear(),
+  cancelScheduledNotificationAsync: async (identifier) => tray.scheduled.delete(identifier),
   getAllScheduledNotificationsAsync: async () => [...tray.scheduled.values()],
   getPresentedNotificationsAsync: async () => [...tray.shown.values()].map((request) => ({ request })),
   dismissNotificationAsync: async (identifier) => tray.shown.delete(identifier),

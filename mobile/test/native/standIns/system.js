@@ -25,13 +25,22 @@ function setAppState(state) {
   appStates.emit(state);
 }
 
-/** A timer that falls due while timers are frozen waits, as on Android, and fires at the thaw. */
+/** Out of sight, a timer that falls due waits until a task runs or the app is back, as in JavaTimerManager.kt. */
 const overdue = new Map();
+const areTimersPaused = () => system.timersFrozen && system.runningTasks.size === 0;
+
+function fireOverdueTimers() {
+  for (const [timer, run] of overdue) {
+    overdue.delete(timer);
+    run();
+  }
+}
+
 for (const kind of ['Timeout', 'Interval']) {
   const [set, clear] = [globalThis[`set${kind}`], globalThis[`clear${kind}`]];
   globalThis[`set${kind}`] = (work, ms, ...args) => {
     const run = () => work(...args);
-    const timer = set(() => (system.timersFrozen ? overdue.set(timer, run) : run()), ms);
+    const timer = set(() => (areTimersPaused() ? overdue.set(timer, run) : run()), ms);
     // Caches expire minutes after a test has ended, and must not keep Jest waiting.
     return timer.unref();
   };
@@ -62,6 +71,7 @@ export const system = {
       /** How far both of the phone's clocks have been moved on. */
       skippedMs: 0,
       tasks: new Map(),
+      runningTasks: new Set(),
       /** Each is granted, approximate, undetermined, denied or blocked. */
       permissions: { location: 'granted', notifications: 'granted' },
       /** What the courier answers to each dialog, and the dialogs that have been shown. */
@@ -77,14 +87,23 @@ export const system = {
   comeToFront() {
     system.timersFrozen = false;
     setAppState('active');
-    for (const [timer, run] of overdue) if (overdue.delete(timer)) run();
+    fireOverdueTimers();
   },
   /** No event tells the app. `silently` leaves its sockets open and deaf, as in a lift. */
   loseNetwork({ silently = false } = {}) {
     system.online = false;
     sockets.forEach((socket) => (silently ? socket.pause() : socket.terminate()));
   },
-  runTask: (name, data) => system.tasks.get(name)({ data }),
+  async runTask(name, data) {
+    const event = { data };
+    system.runningTasks.add(event);
+    if (isAndroid) fireOverdueTimers();
+    try {
+      return await system.tasks.get(name)(event);
+    } finally {
+      system.runningTasks.delete(event);
+    }
+  },
 
   /** On Android a dialog pauses the activity. Resolves to the courier's answer. */
   async showDialog(name) {
