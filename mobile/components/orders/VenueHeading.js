@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { VENUE_ICONS } from '../../constants/appearances';
 import { colors, layout, radii, sizes } from '../../constants/theme';
 import { useTexts } from '../../hooks';
+import { joinParts } from '../../utils/userText';
 import { Hint, Icon, Text, useLargeText } from '../common';
 
 /** The top of an order card. `children` go at its right. */
@@ -17,7 +18,7 @@ export function VenueHeading({ venue, code, children }) {
         <Text variant="heading" numberOfLines={4}>
           {venue.name}
         </Text>
-        <Hint>{[code, t(`venue.${venue.type}`)].filter(Boolean).join(' · ')}</Hint>
+        <Hint>{joinParts([code, t(`venue.${venue.type}`)])}</Hint>
       </View>
       <View style={!stacked && styles.end}>{children}</View>
     </View>

@@ -1,6 +1,5 @@
 import { sortOffers, VENUE_TYPES } from '@courier-delivery/rules';
 import { useIsFocused } from '@react-navigation/native';
-import { useState } from 'react';
 import { shallowEqual, useDispatch, useSelector } from 'react-redux';
 import { changeChoices, setOfferAside } from '../../store/orders/offerChoices';
 import { selectChoices, selectOffersOutdated, selectSort } from '../../store/state/offers';
@@ -13,7 +12,8 @@ import {
 } from '../../store/state/offerSelectors';
 import { selectActiveOrders } from '../../store/state/orderSelectors';
 import { toggled } from '../../utils/toggled';
-import { assessOnce, useTripForOffers } from './useAssessment';
+import { assessOnce } from './useAssessment';
+import { useJudgedOffers } from './useJudgedOffers';
 
 const STATES_WITHOUT_LIST = ['presenceOff', 'locationNeeded', 'locating'];
 
@@ -24,14 +24,6 @@ export function useOfferListState() {
   const state = useSelector(selectOffersState);
   const setAsideCount = useSelector((all) => selectSetAsideOffers(all).length);
   return { state, hasList: !STATES_WITHOUT_LIST.includes(state), setAsideCount };
-}
-
-/** A covered list keeps the trip that it last showed, so that a tap on another screen judges no offers again. */
-function useTripWhileShown(focused) {
-  const latest = useTripForOffers();
-  const [lastShown, setLastShown] = useState(latest);
-  if (focused && lastShown !== latest) setLastShown(latest);
-  return focused ? latest : lastShown;
 }
 
 /** The ids that the courier has moved out of the list on show. */
@@ -47,12 +39,12 @@ function selectMovedOut(state, { showingSetAside, focused }) {
  */
 export function useOffers(showingSetAside) {
   const focused = useIsFocused();
-  const trip = useTripWhileShown(focused);
   const sort = useSelector(selectSort);
-  const unsorted = useSelector(showingSetAside ? selectSetAsideOffers : selectChosenOffers);
+  const latest = useSelector(showingSetAside ? selectSetAsideOffers : selectChosenOffers);
   const movedOut = useSelector((state) => selectMovedOut(state, { showingSetAside, focused }), shallowEqual);
   const whyOutdated = useSelector((state) => (selectOffersOutdated(state) ? state.offers.status : null));
 
+  const { offers: unsorted, trip } = useJudgedOffers(latest, { covered: !focused });
   const assessed = unsorted.map((offer) => assessOnce(offer, trip));
   const offers = sortOffers(assessed, sort).map(({ offer }) => offer);
   return { offers, trip, movedOut, whyOutdated };

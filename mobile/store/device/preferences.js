@@ -12,10 +12,8 @@ export const restoreDevice = () => async (dispatch, _getState, runtime) => {
 
 export const setPreference = (name, value) => (dispatch, _getState, runtime) => {
   dispatch(deviceChanged({ [name]: value }));
-  return isSaved(runtime.deviceRecords.put('preference', name, value), {
-    dispatch,
-    services: runtime.services,
-  });
+  const writing = runtime.deviceRecords.put('preference', name, value);
+  return isSaved(writing, { dispatch, services: runtime.services });
 };
 
 export const allowNotifications = () => requestPermission('notifications');

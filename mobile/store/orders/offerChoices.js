@@ -15,7 +15,6 @@ export const changeChoices = (change) =>
 /** Only ids are remembered, and only as many as a list can hold. */
 export const setOfferAside = (orderId, aside) => (dispatch, getState) => {
   const others = selectChoices(getState()).setAside.filter((id) => id !== orderId);
-  return dispatch(
-    changeChoices({ setAside: aside ? [...others, orderId].slice(-MAX_OFFERS_LISTED) : others }),
-  );
+  const setAside = aside ? [...others, orderId].slice(-MAX_OFFERS_LISTED) : others;
+  return dispatch(changeChoices({ setAside }));
 };
