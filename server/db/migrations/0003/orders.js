@@ -22,6 +22,8 @@ const newColumns = {
 
 const newIndexes = [
   ['ordersByCourierAndAge', 'orders', ['courierId', 'createdAt', 'id']],
+  // Made again with the sort's columns. SQLite would otherwise read a courier's orders in hand by the one above.
+  ['ordersByCourier', 'orders', ['courierId', 'endedAt', 'createdAt', 'id']],
   ['settledOrders', 'orders', ['courierId', 'settledAt'], sql`"settledAt" is not null`],
   ['heldBackOffers', 'orders', ['offerAt'], sql`status = 'available' and "heldBack" = 1`],
   ['watchedOffers', 'orders', ['offerAt'], sql`status = 'available' and "untakenLogged" = 0`],
@@ -92,6 +94,7 @@ async function finishErasing(db) {
 }
 
 export async function up(db) {
+  await db.schema.dropIndex('ordersByCourier').execute();
   await extendSchema(db, { newTables: {}, newColumns, newIndexes });
   await fillTimes(db);
   await fillReissueHashes(db);
