@@ -18,6 +18,8 @@ export const NO_COURSE = {
   setOut: null,
   /** The nearest that they have been to the next stop. Riding away is measured from here. */
   mark: null,
+  /** The orders whose guest's pin dispatch has moved on this trip. */
+  correctedIds: [],
   /** The orders as they were last seen, by id, to tell what has changed. */
   seen: {},
 };
@@ -73,8 +75,9 @@ export const commitmentsOf = ({ nextOrderId, isChosen, arrivals, setOut }) => ({
 });
 
 function choose(course, chosen, trip) {
+  const isGoingBack = course.arrivals[chosen.id]?.door === 'left';
   const reopened = changeArrivals(course, trip, (arrival, order) =>
-    shareNextStop(order, chosen) ? afterGoingBack(arrival, trip.now) : arrival,
+    isGoingBack && shareNextStop(order, chosen) ? afterGoingBack(arrival, trip.now) : arrival,
   );
   return headFor(reopened, trip, { orderId: chosen.id, isChosen: true });
 }
@@ -111,6 +114,7 @@ function afterTripChanged(course, trip) {
   const updated = {
     ...course,
     arrivals: Object.fromEntries(atStops.map((order) => [order.id, arrivalOf(order, course, trip)])),
+    correctedIds: trip.orders.filter((order) => isCorrected(order, course)).map((order) => order.id),
     setOut: setOutOf(course, trip),
     seen: Object.fromEntries(trip.orders.map((order) => [order.id, sightOf(order)])),
   };
@@ -146,12 +150,22 @@ function tapPlaceOf(order, { from, now }) {
   return isAboutThen ? pointOf(from) : null;
 }
 
-function arrivalOf(order, { arrivals, seen }, trip) {
+function isCorrected(order, { correctedIds, seen }) {
+  if (correctedIds.includes(order.id)) return true;
+  return order.id in seen && isPinMoved(seen[order.id].door, guestPoint(order));
+}
+
+function arrivalOf(order, course, trip) {
+  const sight = course.seen[order.id];
   const isAtDoor = order.status === 'at_guest';
-  if (order.status !== seen[order.id]?.status) {
-    return { place: tapPlaceOf(order, trip), door: isAtDoor ? 'here' : null, reopenedAt: null };
+  if (order.status === sight?.status) {
+    return isAtDoor && hasStopMoved(order, sight) ? stillToReach(trip.now) : course.arrivals[order.id];
   }
-  return isAtDoor && hasStopMoved(order, seen[order.id]) ? stillToReach(trip.now) : arrivals[order.id];
+  const place = tapPlaceOf(order, trip);
+  if (!isAtDoor) return { place, door: null, reopenedAt: null };
+  // A phone with no link hasn't heard of a correction, and confirms its arrival at the old address.
+  const isWrongDoor = place && isCorrected(order, course) && isPinMoved(place, guestPoint(order));
+  return isWrongDoor ? stillToReach(trip.now) : { place, door: 'here', reopenedAt: null };
 }
 
 function setOutOf({ arrivals, seen, setOut }, { orders, from, now }) {

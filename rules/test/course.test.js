@@ -127,6 +127,17 @@ test('a pin moved by over 100 m makes a door that was left a stop again', () => 
   assert.equal(courier.arrival('A').door, 'moved');
 });
 
+test('an arrival at the old address, or one tapped early, leaves the right door still to be reached', () => {
+  const misled = courierWith(carried('A', 4));
+  misled.movePin('A', 10);
+  misled.rideTo(4);
+  misled.tap('A', 'at_guest');
+  const early = courierWith(carried('A', 10));
+  early.tap('A', 'at_guest');
+  early.rideTo(2);
+  assert.deepEqual([misled.arrival('A').door, early.arrival('A').door], ['moved', 'moved']);
+});
+
 test("the server follows the phone's report: to another stop, to none, and back to a door", () => {
   const courier = atDoorOfA(carried('B', 12));
   assert.equal(courier.report('B'), 'B');

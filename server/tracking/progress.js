@@ -97,7 +97,7 @@ export async function readProgress(service, row) {
     isHeldUp: isHeldUp(order, arrival),
     hasLeftDoor: arrival?.door === 'left',
     isComingBack: isComingBack(arrival),
-    isStillToCollect: plan.stops.some((stop) => stop.order === order && stop !== door && stop.stayMs > 0),
+    isBagLeft: arrival?.isBagLeft,
     waitsForOtherPickup: waitsForOtherPickup(plan, door, trip.now),
   };
 }

@@ -23,10 +23,7 @@ const TABLE = [
       status === 'at_venue' && (!isReady || (isHeldUp && isAtOwnStop)),
   ],
   ['other_pickup', ({ waitsForOtherPickup }) => waitsForOtherPickup],
-  [
-    'to_be_collected',
-    ({ status, isAtOwnStop, isStillToCollect }) => status === 'at_venue' && !isAtOwnStop && isStillToCollect,
-  ],
+  ['to_be_collected', ({ isBagLeft, isAtOwnStop }) => isBagLeft && !isAtOwnStop],
 ];
 
 export const SITUATIONS = TABLE.map(([situation]) => situation);
