@@ -1,9 +1,9 @@
-import { afterFix, afterGoingBack, afterGoingElsewhere, isPinMoved, stillToReach } from './arrivals.js';
+import { afterFix, afterGoingBack, afterGoingElsewhere } from './arrivals.js';
 import { evidentOrder } from './elsewhere.js';
-import { guestPoint, metersBetween } from './geo.js';
-import { isAtStop } from './statuses.js';
-import { isPickedUp, nextStopOf, shareNextStop, stageSince } from './stops.js';
+import { guestPoint, metersBetween, pointOf } from './geo.js';
+import { nextStopOf, shareNextStop, stageSince } from './stops.js';
 import { planTrip } from './trip.js';
+import { choiceAfterChanges, hasTripChanged, noteChanges } from './tripChanges.js';
 import { findStart } from './tripStart.js';
 
 /** A course is a trip's next stop, with all that must be remembered to keep it true. It is plain JSON. */
@@ -18,16 +18,14 @@ export const NO_COURSE = {
   setOut: null,
   /** The nearest that they have been to the next stop. Riding away is measured from here. */
   mark: null,
-  /** The orders whose guest's pin dispatch has moved on this trip. */
-  correctedIds: [],
+  /** For each order, by id, the pins that dispatch has moved its door from. */
+  formerDoors: {},
   /** The orders as they were last seen, by id, to tell what has changed. */
   seen: {},
 };
 
 /** The mark moves in strides, so that a course isn't stored again at every fix. */
 const STRIDE_METERS = 100;
-/** A fix further than this from a tap's time doesn't say where the tap was made. */
-const TAP_FIX_MS = 2 * 60_000;
 
 /**
  * The course after whatever has happened to `trip`, which is `{orders, from, now, pace}` as for planTrip, with
@@ -95,95 +93,10 @@ function headFor(course, trip, { orderId, isChosen = false } = {}) {
   );
 }
 
-// When the trip changes: a take, a step, a cancellation, or a moved pin or ready time.
-
-const sightOf = (order) => ({
-  status: order.status,
-  readyAt: order.readyAt ?? null,
-  counter: pointOf(order.venue),
-  door: guestPoint(order),
-});
-
-function hasTripChanged({ seen }, orders) {
-  const isAsSeen = (order) => JSON.stringify(sightOf(order)) === JSON.stringify(seen[order.id]);
-  return orders.length !== Object.keys(seen).length || !orders.every(isAsSeen);
-}
-
 function afterTripChanged(course, trip) {
-  const atStops = trip.orders.filter((order) => isAtStop(order.status));
-  const updated = {
-    ...course,
-    arrivals: Object.fromEntries(atStops.map((order) => [order.id, arrivalOf(order, course, trip)])),
-    correctedIds: trip.orders.filter((order) => isCorrected(order, course)).map((order) => order.id),
-    setOut: setOutOf(course, trip),
-    seen: Object.fromEntries(trip.orders.map((order) => [order.id, sightOf(order)])),
-  };
-
-  const [justArrived] = atStops
-    .filter((order) => order.status !== course.seen[order.id]?.status && isNewestStep(order, trip))
-    .sort((a, b) => Number(b.id === course.nextOrderId) - Number(a.id === course.nextOrderId));
-  const chosen = justArrived ?? standingChoice(course, trip);
-  return headFor(updated, trip, { orderId: chosen?.id, isChosen: Boolean(chosen) });
+  const chosen = choiceAfterChanges(course, trip);
+  return headFor(noteChanges(course, trip), trip, { orderId: chosen?.id, isChosen: Boolean(chosen) });
 }
-
-function isNewestStep(order, { orders }) {
-  return orders.every((other) => other.status === 'accepted' || stageSince(other) <= stageSince(order));
-}
-
-/** The order that the courier chose, unless its stop has since been done, cancelled or moved. */
-function standingChoice({ nextOrderId, isChosen, seen }, { orders }) {
-  const order = orders.find(({ id }) => id === nextOrderId);
-  if (!isChosen || !order) return undefined;
-  const isDone = isPickedUp(order) !== isPickedUp(seen[order.id]);
-  return isDone || hasStopMoved(order, seen[order.id]) ? undefined : order;
-}
-
-function hasStopMoved(order, sight) {
-  return isPinMoved(isPickedUp(order) ? sight.door : sight.counter, nextStopOf(order).point);
-}
-
-/** Where the order's last step was tapped: by the step itself if it says, and else by a fix of about its time. */
-function tapPlaceOf(order, { from, now }) {
-  const step = order.events.at(-1);
-  if (step.lat !== undefined) return step.lat === null ? null : pointOf(step);
-  const isAboutThen = from && !from.coarse && Math.abs((from.at ?? now) - stageSince(order)) <= TAP_FIX_MS;
-  return isAboutThen ? pointOf(from) : null;
-}
-
-function isCorrected(order, { correctedIds, seen }) {
-  if (correctedIds.includes(order.id)) return true;
-  return order.id in seen && isPinMoved(seen[order.id].door, guestPoint(order));
-}
-
-function arrivalOf(order, course, trip) {
-  const sight = course.seen[order.id];
-  const isAtDoor = order.status === 'at_guest';
-  if (order.status === sight?.status) {
-    return isAtDoor && hasStopMoved(order, sight) ? stillToReach(trip.now) : course.arrivals[order.id];
-  }
-  const place = tapPlaceOf(order, trip);
-  if (!isAtDoor) return { place, door: null, reopenedAt: null };
-  // A phone with no link hasn't heard of a correction, and confirms its arrival at the old address.
-  const isWrongDoor = place && isCorrected(order, course) && isPinMoved(place, guestPoint(order));
-  return isWrongDoor ? stillToReach(trip.now) : { place, door: 'here', reopenedAt: null };
-}
-
-function setOutOf({ arrivals, seen, setOut }, { orders, from, now }) {
-  const isNewTrip = Object.keys(seen).length === 0;
-  if (isNewTrip) {
-    const isAtStart = from && !from.coarse && orders.every(({ status }) => status === 'accepted');
-    return isAtStart ? { ...pointOf(from), at: from.at ?? now } : null;
-  }
-  // They set out from the door at which they stood, if its order has ended or its pin has gone elsewhere.
-  for (const [orderId, { door }] of Object.entries(arrivals)) {
-    const order = orders.find(({ id }) => id === orderId);
-    const isGone = !order || hasStopMoved(order, seen[orderId]);
-    if (door === 'here' && isGone) return { ...(arrivals[orderId].place ?? seen[orderId].door), at: now };
-  }
-  return setOut;
-}
-
-// When the courier moves.
 
 /** The position, if it is precise and no step is newer. */
 function sureFix({ arrivals, setOut }, trip) {
@@ -216,8 +129,4 @@ function changeArrivals(course, { orders }, change) {
     if (changed !== arrivals[order.id]) arrivals = { ...arrivals, [order.id]: changed };
   }
   return arrivals === course.arrivals ? course : { ...course, arrivals };
-}
-
-function pointOf(place) {
-  return place ? { lat: place.lat, lon: place.lon } : null;
 }

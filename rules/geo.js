@@ -13,6 +13,8 @@ export const COARSE_METERS = 100;
 /** Whether a fix that may be `accuracy` metres out is too rough to say which street the courier is on. */
 export const isCoarse = (accuracy) => accuracy > COARSE_METERS;
 
+export const pointOf = (place) => (place ? { lat: place.lat, lon: place.lon } : null);
+
 export const guestPoint = (order) => ({ lat: order.guestLat, lon: order.guestLon });
 
 export const boundsOf = (points) =>

@@ -36,7 +36,6 @@ const readyIn = (minutes) => ({ readyAt: iso(server.clock.now() + minutes * MINU
 
 const untaken = await server.createOrder(readyIn(15));
 await capture(untaken);
-await capture(await server.createOrder());
 after(90);
 await capture(untaken);
 

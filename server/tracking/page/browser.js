@@ -90,7 +90,8 @@ function showArrival() {
 function stageRow(status) {
   const row = document.createElement('li');
   row.append(words.steps[status]);
-  if (status === tracking.status) row.setAttribute('aria-current', 'step');
+  const isAway = tracking.courierLeft || tracking.situation === 'coming_back';
+  if (status === tracking.status && !isAway) row.setAttribute('aria-current', 'step');
   const step = tracking.history.find((entry) => entry.status === status);
   if (!step) return row;
 

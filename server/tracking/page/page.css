@@ -179,7 +179,7 @@ li.reached::before {
   border-color: var(--done);
   background: var(--done);
 }
-li.reached:not([aria-current])::after {
+li:has(+ .reached)::after {
   background: var(--done);
 }
 li[aria-current] {
