@@ -89,11 +89,13 @@ for (const hours of [2, -2]) {
 }
 
 test('held orders are listed in the suggested sequence, and the next stop is one tap from any', async (t) => {
-  const { phone, orders } = await (await openScene(t)).workingCourier({ holding: ['accepted', 'at_guest'] });
-  const [later, atDoor] = orders;
-  await phone.moveTo(guestPoint(atDoor));
+  const { workingCourier } = await openScene(t);
+  const { phone, order: later, hold } = await workingCourier({ holding: ['accepted'] });
+  await phone.moveTo(guestPoint(later));
+  const atDoor = await hold('at_guest');
+  await phone.page.reload();
   await phone.tap('tab-assigned');
-  await phone.byId(`order-${later.id}`).waitFor();
+  await phone.byId(`order-${atDoor.id}`).getByText('At guest').waitFor();
   const [first, second] = await phone.byId(/^order-/).allInnerTexts();
   assert.match(first, /\d\d:\d\d[^]*hand over[^]*Garden Street 7/i);
   assert.match(second, /\d\d:\d\d[^]*pick up[^]*Market Street 12/i);

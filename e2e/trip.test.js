@@ -3,11 +3,8 @@ import { test } from 'node:test';
 import { guestPoint, metersBetween, STAGES } from '../rules/index.js';
 import { isApi } from './support/faults.js';
 import { north } from './support/fleet.js';
+import { doorAt, lastLink, noteLinks } from './support/road.js';
 import { openScene } from './support/scene.js';
-
-const guestAt = (meters) => ({ guestLat: north(meters).lat, guestLon: north(meters).lon });
-const noteLinks = (page) => page.addInitScript(() => (window.open = (url) => void (window.opened = url)));
-const lastLink = (phone) => phone.page.evaluate(() => window.opened);
 
 test('a stray arrival and a stray Delivered are undone, and the guest hears of neither', async (t) => {
   const { workingCourier, onServer } = await openScene(t);
@@ -102,14 +99,15 @@ test('an address corrected while the courier is offline is shown, told, and led 
   await phone.open(order);
   await phone.context.setOffline(true);
   await server.dispatch('PATCH', `/dispatch/orders/${order.id}`, {
+    ...doorAt(700),
     guestAddress: 'Mill Lane 3',
-    ...guestAt(700),
   });
   await phone.context.setOffline(false);
   await phone.sees('Mill Lane 3');
   await phone.button('Open in maps').click();
   assert.ok((await lastLink(phone)).includes(`mlat=${north(700).lat}`));
   await phone.page.reload();
+  await phone.sees(`Dispatch changed order ${order.code}`);
   await phone.sees('Address: Mill Lane 3');
   await phone.button('Dismiss').click();
   await phone.loses(`Dispatch changed order ${order.code}`);
@@ -135,12 +133,9 @@ test("the route map keeps the courier's zoom and its streets with no network, do
   await phone.moveTo(order.venue);
   await phone.open(order);
   await phone.button('Route').click();
-  await phone.loses('Estimated from the straight line');
-  const pin = phone.page
-    .locator('.leaflet-marker-icon')
-    .filter({ hasText: '1' })
-
-    .last();
+  await phone.sees(/ m · \d+ min$/);
+  await phone.byText('Estimated from the straight line').waitFor({ state: 'detached' });
+  const pin = phone.page.locator('.leaflet-marker-icon').filter({ hasText: '1' }).last();
   await phone.page.mouse.move(200, 300);
   await phone.page.mouse.wheel(0, 200);
   await phone.page.waitForTimeout(700);

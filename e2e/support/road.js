@@ -13,12 +13,15 @@ export const doorAt = (meters) => ({
   guestLon: north(meters).lon,
 });
 
-/** Runs in the page. */
-function noteLinks() {
-  window.open = (url) => {
-    window.opened = url;
-  };
-}
+/** Makes a page note the links that it would open, for `lastLink`. */
+export const noteLinks = (page) =>
+  page.addInitScript(() => {
+    window.open = (url) => {
+      window.opened = url;
+    };
+  });
+
+export const lastLink = (phone) => phone.page.evaluate(() => window.opened);
 
 /** The trip as the phone lists it. */
 async function stopsOnScreen(phone) {
@@ -33,7 +36,7 @@ export async function openRoad(test, phoneOptions) {
   const { server } = scene;
   const { phone } = await scene.workingCourier({
     timezoneId: 'UTC',
-    prepare: (page) => page.addInitScript(noteLinks),
+    prepare: noteLinks,
     waits: { undoMs: 300 },
     ...phoneOptions,
   });
@@ -84,7 +87,7 @@ export async function openRoad(test, phoneOptions) {
   async function leadsTo(address, point) {
     await phone.byId('stop-1').getByText(address, { exact: true }).waitFor();
     await phone.button('Open in maps').click();
-    assert.ok((await phone.page.evaluate(() => window.opened)).includes(`mlat=${point.lat}`));
+    assert.ok((await lastLink(phone)).includes(`mlat=${point.lat}`));
   }
 
   /** Checks that the guest has as many doors before them as the phone lists, and its time to within a minute. */

@@ -1,4 +1,5 @@
 import { combineSlices, configureStore } from '@reduxjs/toolkit';
+import pLimit from 'p-limit';
 import { keepCourse } from './live/course.js';
 import { keepDeadlineWarnings } from './live/deadlineWarnings.js';
 import { runWhile } from './live/jobs.js';
@@ -65,6 +66,7 @@ export function createStore(services) {
     answeredAt: -Infinity,
     // By token, each sign-out that the server hasn't had yet.
     signOuts: new Map(),
+    keychainQueue: pLimit(1),
     createHiddenStore: () => storeOn({ ...runtime, account: null }),
   };
 

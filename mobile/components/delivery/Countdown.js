@@ -18,16 +18,20 @@ export function Countdown({ order, variant, inline, testID }) {
   const minutes = useServerTime((now) => Math.ceil(Math.abs(secondsAt(now)) / 60));
   const color = COLORS[urgency];
   const leading = variant === 'digits';
+  const words = t(leading ? `countdown.${urgency}` : `countdown.short.${urgency}`);
+  const spoken = t(urgency === 'overdue' ? 'countdown.spokenLate' : 'countdown.spokenLeft', {
+    count: minutes,
+  });
 
   return (
     <View
       accessible
       role="timer"
-      aria-label={t(`countdown.${urgency === 'overdue' ? 'spokenLate' : 'spokenLeft'}`, { count: minutes })}
+      aria-label={spoken}
       style={[!leading && styles.aside, inline && styles.inline]}
     >
       <Text variant={leading ? 'label' : 'caption'} color={urgency === 'normal' ? colors.mutedOnGrey : color}>
-        {t(`countdown.${leading ? '' : 'short.'}${urgency}`)}
+        {words}
       </Text>
       <Digits testID={testID} secondsAt={secondsAt} variant={variant} color={color} style={styles.digits} />
     </View>

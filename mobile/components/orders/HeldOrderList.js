@@ -16,6 +16,8 @@ export function HeldOrderList({ onOpen, onSeeAvailable }) {
   ].filter(({ orders }) => orders.length > 0);
   const seeAvailable = { label: t('offers.seeAvailable'), onPress: onSeeAvailable };
   const rows = sections.flatMap(({ title, orders }) => [title, ...orders.map(({ id }) => id)]);
+  // A card has moved if the list has, or anything above it has changed.
+  const placeOf = (order) => `${moves} ${rows.slice(0, rows.indexOf(order.id))}`;
 
   return (
     <Fill onLayout={onResize('list')}>
@@ -24,11 +26,7 @@ export function HeldOrderList({ onOpen, onSeeAvailable }) {
           <Fragment key={title}>
             <Label onGrey>{title}</Label>
             {orders.map((order) => (
-              <Steady
-                key={order.id}
-                place={`${moves} ${rows.slice(0, rows.indexOf(order.id))}`}
-                onLayout={onResize(order.id)}
-              >
+              <Steady key={order.id} place={placeOf(order)} onLayout={onResize(order.id)}>
                 <Item order={order} onOpen={onOpen} />
               </Steady>
             ))}

@@ -27,8 +27,6 @@ export function useVisits() {
 export const findVisit = (visits, { kind, order }) =>
   visits.find((visit) => visit.kind === kind && visit.orders.some(({ id }) => id === order.id));
 
-export const useStopsAhead = () => usePlan().stops;
-
 /** Whether the order is one of several in hand. */
 export function useIsStacked(orderId) {
   const isStacked = useSelector((state) => {

@@ -33,13 +33,15 @@ export function useHeldOrders() {
   };
 }
 
-const OWN_LISTS = [selectActiveOrders, selectAssignedOrders, selectReturns];
+const selectActiveCount = (state) => selectActiveOrders(state).length;
+const selectOwnCount = (state) =>
+  selectActiveCount(state) + selectAssignedOrders(state).length + selectReturns(state).length;
 
 /** These change with a tap on another screen, which is drawn first. */
 export const useOrderCounts = () => ({
   presenceOn: useSelector(selectPresenceOn),
-  active: useDeferredValue(useSelector((state) => selectActiveOrders(state).length)),
-  own: useDeferredValue(useSelector((state) => OWN_LISTS.flatMap((select) => select(state)).length)),
+  active: useDeferredValue(useSelector(selectActiveCount)),
+  own: useDeferredValue(useSelector(selectOwnCount)),
 });
 
 export const useOfferCount = () =>
@@ -48,5 +50,6 @@ export const useOfferCount = () =>
 export function useRefresh(reload) {
   const dispatch = useDispatch();
   const [refreshing, run] = useBusy();
-  return { refreshing, refresh: () => run(reload ?? (() => dispatch(catchUp({ afresh: true })))) };
+  const catchUpAfresh = () => dispatch(catchUp({ afresh: true }));
+  return { refreshing, refresh: () => run(reload ?? catchUpAfresh) };
 }

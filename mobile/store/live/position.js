@@ -23,8 +23,12 @@ export const reportPosition = () =>
 
 /** Reports a new next stop at once. One that fails goes again when the link is back, or with the next position. */
 export function reportNewStops(store) {
-  const selectUnreported = (state) =>
-    selectSignedIn(state) && selectOwesReport(state) && [selectNextOrderId(state), state.device.offline];
+  function selectUnreported(state) {
+    // Android may start the app afresh for every fix. There, a stop that was only restored goes with the position.
+    const isUrgent = state.trip.hasChanged || state.device.inFront;
+    if (!isUrgent || !selectSignedIn(state) || !selectOwesReport(state)) return null;
+    return { nextOrderId: selectNextOrderId(state), offline: state.device.offline };
+  }
   return runWhile(store, selectUnreported, () => {
     store.dispatch(reportPosition());
   });

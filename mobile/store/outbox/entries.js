@@ -48,7 +48,8 @@ const IS_APPLIED = {
   step(entry, order) {
     // A cancelled order keeps the steps that it refused, for settling the pay.
     const kept = order.status === 'cancelled' ? [...order.events, ...order.refusedEvents] : order.events;
-    return kept.some(({ status }) => status === entry.status);
+    // Dispatch's step to the same stage says nothing of when the courier tapped, or where they go next.
+    return kept.some(({ id }) => id === entry.id);
   },
   createReport: (entry, order) => Boolean(reportIn(order, entry)),
   editReport(entry, order) {

@@ -49,13 +49,21 @@ function dropOffers(state, ids) {
   }
 }
 
+function forgetLongGone(state, now) {
+  for (const [orderId, { at }] of Object.entries(state.gone)) {
+    if (now - at > REMEMBER_GONE_MS) delete state.gone[orderId];
+  }
+}
+
 /** What the server last said, offers and held orders alike. The outbox is applied on top in overlay.js. */
 export const ordersSlice = createSlice({
   name: 'orders',
   initialState: { byId: {}, gone: {}, taking: {}, checks: {}, dismissed: {}, syncStatus: 'loading' },
   reducers: {
     orderReceived: (state, { payload }) => receive(state, payload),
-    orderRewound: (state, { payload: order }) => void (state.byId[order.id] = order),
+    orderRewound(state, { payload: order }) {
+      state.byId[order.id] = order;
+    },
     /** `knownBefore` spares the offers that the socket brought while the list was on its way. */
     offersListed(state, { payload: { offers, knownBefore } }) {
       const unlisted = knownBefore.filter((id) => !offers.some((offer) => offer.id === id));
@@ -65,25 +73,31 @@ export const ordersSlice = createSlice({
     /** Copies up to `version` are void. An offer that is merely out of reach may come back unchanged. */
     orderWent(state, { payload: { orderId, version, reason, at } }) {
       if (state.byId[orderId]?.version > version) return;
-      const mayReturn =
-        reason === 'unavailable' && (state.byId[orderId]?.status ?? 'available') === 'available';
+      const status = state.byId[orderId]?.status ?? 'available';
+      const mayReturn = reason === 'unavailable' && status === 'available';
       delete state.byId[orderId];
-      if (!(mayReturn && state.gone[orderId])) {
-        const voidUpTo = Math.max(mayReturn ? -1 : version, state.gone[orderId]?.version ?? -1);
+      if (mayReturn) {
+        state.gone[orderId] ??= { version: -1, reason, at };
+      } else {
+        const voidUpTo = Math.max(version, state.gone[orderId]?.version ?? -1);
         state.gone[orderId] = { version: voidUpTo, reason, at };
       }
-      for (const [id, went] of Object.entries(state.gone)) {
-        if (at - went.at > REMEMBER_GONE_MS) delete state.gone[id];
-      }
+      forgetLongGone(state, at);
     },
     takingChanged(state, { payload: { orderId, phase } }) {
       if (phase) state.taking[orderId] = phase;
       else delete state.taking[orderId];
     },
-    checkChanged: (state, { payload: { orderId, check } }) => void (state.checks[orderId] = check),
+    checkChanged(state, { payload: { orderId, check } }) {
+      state.checks[orderId] = check;
+    },
     /** `key` is a cancelled order's id for its notice, and its `returnKey` for the goods. */
-    cancellationDismissed: (state, { payload: key }) => void (state.dismissed[key] = true),
-    syncStatusChanged: (state, { payload }) => void (state.syncStatus = payload),
+    cancellationDismissed(state, { payload: key }) {
+      state.dismissed[key] = true;
+    },
+    syncStatusChanged(state, { payload }) {
+      state.syncStatus = payload;
+    },
   },
   extraReducers: (builder) =>
     builder.addCase(profileChanged, (state, { payload }) => {

@@ -1,9 +1,6 @@
 import { createSlice } from '@reduxjs/toolkit';
 import { WAITS } from '../../constants/waits.js';
 
-/** How long a step that may be a slip stays on the phone. */
-export const UNDO_MS = WAITS.undoMs;
-
 /**
  * The changes that the server has not yet acknowledged, in tap order for each order. A step with a `dueAt` can
  * still be undone, together with the others of its `undoId`, and is not sent until it has been released.
@@ -20,8 +17,9 @@ export const outboxSlice = createSlice({
       }
     },
     entriesReleased(state, { payload: undoId }) {
-      for (const entry of selectAllEntries({ outbox: state }))
+      for (const entry of selectAllEntries({ outbox: state })) {
         if (entry.undoId === undoId) delete entry.dueAt;
+      }
     },
     entriesEnded(state, { payload: ended }) {
       for (const { id, orderId } of ended) {
@@ -30,7 +28,9 @@ export const outboxSlice = createSlice({
       }
       if (Object.keys(state.byOrder).length === 0) state.stalled = false;
     },
-    sendingStalled: (state) => void (state.stalled = true),
+    sendingStalled(state) {
+      state.stalled = true;
+    },
   },
 });
 
@@ -48,4 +48,4 @@ export function selectUnsent(state) {
 }
 
 /** A wait that seems to have grown means that the clock was wrong at the tap, and then it is over too. */
-export const isDue = ({ dueAt }, now) => dueAt <= now || dueAt > now + 2 * UNDO_MS;
+export const isDue = ({ dueAt }, now) => dueAt <= now || dueAt > now + 2 * WAITS.undoMs;

@@ -12,13 +12,18 @@ export const tripSlice = createSlice({
     course: null,
     // Whether the server is known to have this next stop.
     isReported: false,
+    // Whether the next stop has changed since the app started.
+    hasChanged: false,
   },
   reducers: {
     courseRestored(state, { payload: course }) {
       state.course ??= course;
     },
     courseChanged(state, { payload: course }) {
-      if (course.nextOrderId !== state.course?.nextOrderId) state.isReported = false;
+      if (course.nextOrderId !== state.course?.nextOrderId) {
+        state.isReported = false;
+        state.hasChanged = true;
+      }
       state.course = course;
     },
     /** The server has answered a request that named this next stop. */
