@@ -2,8 +2,6 @@ import { isCoarse } from '../../rules/index.js';
 import { ApiError } from '../common/index.js';
 import { findWhere, lockRow } from '../db/rows.js';
 
-export { readOrdersInHandOf } from './ordersInHand.js';
-
 export function toCourier({ id, login, displayName, zoneId, active, pushToken }) {
   return { id, login, displayName, zoneId, active: Boolean(active), pushToken };
 }

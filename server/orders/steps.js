@@ -74,8 +74,9 @@ async function holdersStep(tx, { courier, session }, order, { nextOrderId, ...st
   }
   // An id that another order has used fails the insert, which answers `duplicate`.
   const revised = await storeStep(tx, order, rows.events, { ...step, outcome });
-  const news = { isTap: true, at: step.at, position: step.position, nextOrderId };
-  await storeNews(tx, courier, session, news);
+  // A late step may have been tapped at the door of a guest who has been erased since.
+  const position = order.guestErasedAt === null ? step.position : undefined;
+  await storeNews(tx, courier, session, { isTap: true, at: step.at, position, nextOrderId });
   if (revised.endedAt !== null) await forgetPositionOffDuty(tx, courier);
   return { outcome, order: toCourierOrder(revised, rows) };
 }

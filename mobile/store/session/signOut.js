@@ -5,9 +5,7 @@ import { selectActiveOrders, selectAssignedOrders, selectReturns } from '../stat
 import { selectUnsent } from '../state/outbox.js';
 import { selectPresenceOn } from '../state/session.js';
 import { refreshProfile } from '../sync/profile.js';
-import { queueSignOut, sendSignOuts } from './unsentSignOuts.js';
-
-export { sendSignOuts };
+import { queueSignOut, sendSignOuts, storeSignOut } from './unsentSignOuts.js';
 
 // Signing out must work in a basement too, so the server gets only a moment.
 const PATIENCE_MS = 2000;
@@ -32,11 +30,6 @@ function selectLeftBehind(state, isOnline) {
   };
 }
 
-async function storeSignOut(keychain, signOut) {
-  const others = await keychain.readSignOuts();
-  await keychain.writeSignOuts([...others, signOut]);
-}
-
 const signOutOnPhone = (confirm) =>
   accountThunk(async (scope) => {
     const { account, clock, dispatch, getState, services } = scope;
@@ -50,7 +43,7 @@ const signOutOnPhone = (confirm) =>
       token: account.token,
       at: new Date(clock.now()).toISOString(),
     };
-    await storeSignOut(services.keychain, tapped).catch(services.crashReports.record);
+    await dispatch(storeSignOut(tapped)).catch(services.crashReports.record);
     dispatch(queueSignOut(tapped));
     await dispatch(closeAccount());
   });

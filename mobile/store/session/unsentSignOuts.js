@@ -12,6 +12,15 @@ import { openAccount } from './openAccount.js';
 // session lives on in a store of its own, which no screen reads. So its token sends nothing else, and the next
 // courier sees nothing of it. If the server ends that session first, the courier's next one passes it on.
 
+/** They share one entry of the keychain, so changes take turns. */
+const changeStored = (change) => (_dispatch, _getState, runtime) =>
+  runtime.keychainQueue(async () => {
+    const { keychain } = runtime.services;
+    await keychain.writeSignOuts(change(await keychain.readSignOuts()));
+  });
+
+export const storeSignOut = (signOut) => changeStored((stored) => [...stored, signOut]);
+
 const hasLostItsSession = ({ store }) => store.getState().session.status === 'signedOut';
 
 const selectIsSignedInAs = (state, courierId) =>
@@ -48,11 +57,9 @@ const postAfterOutbox = (url, data) =>
     return kind === 'ok' || kind === 'refused';
   });
 
-const forgetSignOut = (signOut) => async (_dispatch, _getState, runtime) => {
-  const { keychain } = runtime.services;
+const forgetSignOut = (signOut) => (dispatch, _getState, runtime) => {
   runtime.signOuts.delete(signOut.token);
-  const stored = await keychain.readSignOuts();
-  await keychain.writeSignOuts(stored.filter(({ token }) => token !== signOut.token));
+  return dispatch(changeStored((stored) => stored.filter(({ token }) => token !== signOut.token)));
 };
 
 async function sendWithOwnSession({ signOut, store }) {

@@ -1,8 +1,10 @@
 import { isActive, nextStatus, REPORT_REASONS } from '@courier-delivery/rules';
 import * as fc from 'fast-check';
 import { CENTRE } from '../../../server/test/support/client.js';
+import { chooseNextStop } from '../../store/device/course.js';
 import { takeFix } from '../../store/device/position.js';
 import { loadRecords } from '../../store/disk/load.js';
+import { reportPosition } from '../../store/live/position.js';
 import { dismissCancellation } from '../../store/orders/dismiss.js';
 import { replayOutbox } from '../../store/outbox/replay.js';
 import { confirmStep, createReport, deleteReport, editReport } from '../../store/outbox/taps.js';
@@ -14,6 +16,7 @@ import { selectUndoable, selectUnseenCancellations } from '../../store/state/ord
 import { selectSignedIn } from '../../store/state/session.js';
 import { refreshAll } from '../../store/sync/refresh.js';
 import { FAULTS } from '../support/faultyNetwork.js';
+import { endSessionsByDispatch, leaveOffline } from './hours.js';
 
 const FAR_AWAY = { lat: CENTRE.lat + 0.02, lon: CENTRE.lon };
 const HOUR = 3_600_000;
@@ -66,6 +69,8 @@ export const ACTIONS = {
       if (undone) world.witness.undone.add(undoId);
     },
   ],
+  doFirst: [2, onOrder((world, order) => world.run(chooseNextStop(order.id)))],
+  reportPosition: [2, (world) => world.run(reportPosition())],
   wait: [4, (world, number) => world.passTime((number % 8) * 1000)],
   leaveFront: [2, (world) => world.run(replayOutbox({ atOnce: true }))],
   createReport: [4, onOrder((world, order, number) => world.run(createReport(order.id, reportText(number))))],
@@ -86,7 +91,8 @@ export const ACTIONS = {
     },
   ],
   jumpClock: [1, (world, number) => (world.phone.wallSkewMs += ((number % 9) - 4) * HOUR)],
-  expireSession: [1, (world) => world.endSessions()],
+  expireSession: [1, endSessionsByDispatch],
+  leaveOffline: [1, leaveOffline],
   signIn: [6, (world) => selectSignedIn(world.state()) || world.signIn()],
   changeCourier: [
     1,
@@ -158,9 +164,13 @@ const anyAction = fc.oneof(
   })),
 );
 
+const anyDay = fc.array(anyAction, { minLength: 1, maxLength: 110, size: 'max' });
+/** Half of the days end with a sign-out made offline. */
+const anyEnding = fc.array(fc.tuple(fc.constant('leaveOffline'), fc.nat(99)), { maxLength: 1 });
+
 /** What the courier and the world do, and the fates that requests meet in turn. Half of those go well. */
 export const anyStory = fc.record({
-  actions: fc.array(anyAction, { minLength: 1, maxLength: 110, size: 'max' }),
+  actions: fc.tuple(anyDay, anyEnding).map((parts) => parts.flat()),
   fates: fc.array(fc.oneof(fc.constant('fine'), fc.constantFrom(...FAULTS)), {
     minLength: 1,
     maxLength: 20,

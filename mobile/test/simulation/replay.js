@@ -5,6 +5,11 @@ import { playStory } from './story.js';
 
 const stories = JSON.parse(readFileSync(new URL('regressions.json', import.meta.url)));
 const server = await startTestServer();
-await playStory(server, await server.createCourier(), stories[process.argv[2]]);
+try {
+  await playStory(server, await server.createCourier(), stories[process.argv[2]]);
+  console.log('The story held.');
+} catch (error) {
+  console.log(`The story failed: ${error.stack}`);
+  process.exitCode = 1;
+}
 await server.close();
-console.log('The story held.');

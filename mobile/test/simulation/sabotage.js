@@ -11,6 +11,8 @@ const SABOTAGES = {
   entriesBeforeCopy: ['/store/storage/orderCopies.js', / of entries\)/, ' of [])'],
   wholeTap: ['/store/state/orderSelectors.js', /stepCount === latest\.length/, 'true'],
   removedElsewhere: ['/store/storage/orderCopies.js', /await wasRemovedElsewhere/, 'false && $&'],
+  passOnSignOut: ['/store/session/unsentSignOuts.js', /signedOutAt: at, /, ''],
+  lastOrderEndsDuty: ['/server/presence/leaveDuty.js', / of finished\)/, ' of [])'],
 };
 
 if (isMainThread) register(import.meta.url);

@@ -13,8 +13,10 @@ test('no story loses, repeats or reorders a tap', () => {
   assert.match(stdout, /^200 stories held/, stderr);
 });
 
-// Each story is named after the safeguard that it needs. Failing without it shows that the story still reaches it.
-for (const [safeguard, { name }] of Object.entries(JSON.parse(readFileSync(here('regressions.json'))))) {
+// Each story is named after the safeguard that it needs. Without it, the story must fail in its own way.
+for (const [safeguard, { name, failsWith }] of Object.entries(
+  JSON.parse(readFileSync(here('regressions.json'))),
+)) {
   test(name, () => {
     const replay = [here('replay.js'), safeguard];
     const { stdout, stderr } = runNode(replay);
@@ -22,6 +24,10 @@ for (const [safeguard, { name }] of Object.entries(JSON.parse(readFileSync(here(
     const sabotaged = runNode(['--import', import.meta.resolve('./sabotage.js'), ...replay], {
       SABOTAGE: safeguard,
     });
-    assert.match(sabotaged.stderr, /AssertionError/);
+    assert.match(
+      sabotaged.stdout,
+      new RegExp(`^The story failed: .*${failsWith}`, 's'),
+      sabotaged.stdout + sabotaged.stderr,
+    );
   });
 }

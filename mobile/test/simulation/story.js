@@ -1,17 +1,27 @@
 import assert from 'node:assert/strict';
 import { hasReached, isActive, STAGES } from '@courier-delivery/rules';
 import { sql } from 'kysely';
+import { reportedNextOrderId } from '../../../server/couriers/nextStop.js';
+import { findRow } from '../../../server/db/rows.js';
+import { readActiveOrders } from '../../../server/orders/queries.js';
+import { endFinishedDuties } from '../../../server/presence/leaveDuty.js';
+import { CENTRE } from '../../../server/test/support/client.js';
 import { WAITS } from '../../constants/waits.js';
+import { takeFix } from '../../store/device/position.js';
 import { loadRecords } from '../../store/disk/load.js';
+import { reportPosition } from '../../store/live/position.js';
 import { replayOutbox } from '../../store/outbox/replay.js';
+import { startPresence } from '../../store/session/presence.js';
 import { signOut } from '../../store/session/signOut.js';
 import { sendSignOuts } from '../../store/session/unsentSignOuts.js';
 import { selectWaitingCount } from '../../store/state/outbox.js';
 import { selectSignedIn } from '../../store/state/session.js';
+import { selectNextOrderId } from '../../store/state/trip.js';
 import { refreshAll } from '../../store/sync/refresh.js';
 import { createDeliveryWorld } from '../support/deliveryWorld.js';
 import { storedKeys } from '../support/standInPhone.js';
 import { ACTIONS } from './actions.js';
+import { checkHours } from './hours.js';
 import { createWitness } from './witness.js';
 
 async function heal(world) {
@@ -31,6 +41,9 @@ async function heal(world) {
   world.secondTab?.dispatch(replayOutbox({ afresh: true, atOnce: true }));
   await world.network.release();
   world.secondTab?.kill();
+  await world.run(sendSignOuts());
+  // The server's housekeeping would do this within a second.
+  await endFinishedDuties(world.server.service);
   await world.run(refreshAll());
 }
 
@@ -111,6 +124,18 @@ async function checkOrder(server, world, order, facts) {
   );
 }
 
+/** The next stop is one of the orders in hand, and the server has it once the duty phone has reported. */
+async function checkNextStop(world) {
+  await world.run(startPresence());
+  await world.run(takeFix(CENTRE));
+  await world.run(reportPosition());
+  const { db } = world.server.service;
+  const inHand = await readActiveOrders(db, world.courier.id);
+  const courier = await findRow(db, 'couriers', world.courier.id);
+  const onServer = inHand.length > 0 ? reportedNextOrderId(courier, inHand) : null;
+  assert.equal(selectNextOrderId(world.state()), onServer, 'phone and server agree on the next stop');
+}
+
 /** Plays one story on the real store and server, heals every fault, and checks that nothing was lost. */
 export async function playStory(server, otherCourier, { actions, fates }) {
   let witness;
@@ -118,9 +143,12 @@ export async function playStory(server, otherCourier, { actions, fates }) {
     sharedVenue: true,
     onStart: (app) => witness?.watch(app),
   });
-  witness = createWitness(world);
+  witness = createWitness(world, server.clock);
   witness.watch(world.app);
-  Object.assign(world, { witness, otherCourier });
+  Object.assign(world, { witness, otherCourier, server });
+  // This makes it the duty phone.
+  await world.run(startPresence());
+  const presenceId = world.state().session.presence.id;
 
   const { network, phone } = world;
   let requestCount = 0;
@@ -138,6 +166,12 @@ export async function playStory(server, otherCourier, { actions, fates }) {
   const facts = { ...witness, clockJumped: actions.some(([name]) => name === 'jumpClock') };
   for (const order of world.orders) await checkOrder(server, world, order, facts);
 
+  const ownSignOuts = phone.signOuts.filter(({ courierId }) => courierId === world.courier.id);
+  assert.deepEqual(ownSignOuts, [], 'every sign-out is sent');
+  const steps = await Promise.all(world.orders.map((order) => stepsOnRecord(server, order)));
+  const hasLeft = !facts.clockJumped && (await checkHours(world, presenceId, steps.flat()));
+  await checkNextStop(world);
+
   const { refusedReports } = world.state().notices;
   await world.restart();
   await world.run(replayOutbox());
@@ -148,5 +182,5 @@ export async function playStory(server, otherCourier, { actions, fates }) {
   );
   assert.deepEqual(storedKeys(phone, 'entry'), [], 'settled entries are pruned');
   world.app.kill();
-  return { taps: witness.taps.size, undos: witness.undone.size };
+  return { taps: witness.taps.size, undos: witness.undone.size, hasLeft };
 }

@@ -3,13 +3,16 @@ import { selectOrder } from '../../store/state/orderSelectors.js';
 import { selectSignedIn } from '../../store/state/session.js';
 
 /** Watches every state that the app passes through, across restarts, and notes what it showed. */
-export function createWitness({ courier, orders }) {
+export function createWitness({ courier, orders }, clock) {
   const witness = {
     taps: new Map(),
     lastStatus: new Map(),
     undoAsked: new Map(),
     undone: new Set(),
     deliveredByDispatch: new Set(),
+    // Times at which the courier signed in, and at which their duty phone was signed out.
+    signIns: [],
+    dutySignOuts: [],
     faults: [],
     watch,
   };
@@ -38,9 +41,12 @@ export function createWitness({ courier, orders }) {
   }
 
   function watch(app, { onScreen = true } = {}) {
+    let isSignedIn = false;
     function look() {
       const state = app.getState();
-      if (!app.alive || !selectSignedIn(state)) return;
+      const wasSignedIn = isSignedIn;
+      isSignedIn = selectSignedIn(state);
+      if (!app.alive || !isSignedIn) return;
       const entries = Object.values(state.outbox.byOrder).flat();
       if (state.session.courier.id !== courier.id) {
         const leaks =
@@ -48,6 +54,7 @@ export function createWitness({ courier, orders }) {
         if (leaks > 0) witness.faults.push("another courier saw the owner's data");
         return;
       }
+      if (!wasSignedIn) witness.signIns.push(clock.now());
       for (const entry of entries) if (!witness.taps.has(entry.id)) witness.taps.set(entry.id, entry);
       if (onScreen) orders.forEach((order) => checkOrder(state, order));
     }

@@ -166,6 +166,19 @@ test("a sign-out whose session has ended waits, with its steps, for that courier
   assert.equal(ended.body.minutes, 60);
 });
 
+test('two sign-outs that go out together are both forgotten', async () => {
+  const world = await courierHolding();
+  world.network.fateOf = ({ url }) => (url === '/auth/logout' ? 'lostRequest' : 'fine');
+  await world.run(signOut(() => true));
+  await world.signIn();
+  await world.run(signOut(() => true));
+  assert.equal(world.phone.signOuts.length, 2);
+  world.setNetwork('lateReply');
+  await world.run(sendSignOuts());
+  await world.network.release();
+  assert.deepEqual(world.phone.signOuts, []);
+});
+
 test('sign-out warns of an unconfirmed assignment and of goods to return', async () => {
   const world = await courierHolding('picked_up');
   await server.createOrder({ courierId: world.courier.id });

@@ -110,3 +110,11 @@ test('a position keeps its own time, whichever call brings it', async (t) => {
     assert.deepEqual((await listed(server)).position, { ...north(10), at: iso(takenAt) });
   }
 });
+
+test("a late step at an erased guest's door doesn't become the courier's position", async (t) => {
+  const { server, courier, order } = await scene(t, 'picked_up');
+  await cancel(server, order);
+  await server.dispatch('DELETE', `/dispatch/orders/${order.id}/guest`);
+  await courier.step(order, 'at_guest', { lat: order.guestLat, lon: order.guestLon });
+  assert.equal(await storedLat(server, courier), CENTRE.lat);
+});
