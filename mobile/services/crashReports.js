@@ -30,4 +30,8 @@ function stripped(error) {
   return clean;
 }
 
-export const crashReports = { record: (error) => void send(stripped(error)) };
+export const crashReports = {
+  record(error) {
+    send(stripped(error));
+  },
+};

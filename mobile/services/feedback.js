@@ -16,6 +16,10 @@ async function playChime() {
 
 /** A phone without a sound or a vibration carries on without it. */
 export const feedback = {
-  confirm: () => void Promise.allSettled([impactAsync(ImpactFeedbackStyle.Light)]),
-  ring: () => void Promise.allSettled([playChime(), notificationAsync(NotificationFeedbackType.Success)]),
+  confirm() {
+    Promise.allSettled([impactAsync(ImpactFeedbackStyle.Light)]);
+  },
+  ring() {
+    Promise.allSettled([playChime(), notificationAsync(NotificationFeedbackType.Success)]);
+  },
 };

@@ -34,21 +34,44 @@ function placesBeside(other, box) {
   ];
 }
 
-function nearestFreePlace(box, placed) {
-  const distance = ({ x, y }) => Math.hypot(x - box.x, y - box.y);
-  const [nearest] = [box, ...placed.flatMap((other) => placesBeside(other, box))]
-    .filter((place) => !placed.some((other) => overlap(place, other)))
-    .sort((a, b) => distance(a) - distance(b));
-  return nearest;
+/** How far the middle of a box lies outside an area. */
+function overhang(box, area) {
+  const x = Math.abs(box.x - area.x) - area.width / 2;
+  const y = Math.abs(box.y - area.y) - area.height / 2;
+  return Math.max(0, x, y);
 }
 
-/** The pins, each moved just far enough at this zoom to hide none of those before it. */
-export function spreadPins(pins, zoom) {
+/** A pin would rather move this many pixels further than hang one pixel out of the room. */
+const OVERHANG_COST = 10;
+
+function nearestFreePlace(box, placed, area) {
+  function cost(place) {
+    const distance = Math.hypot(place.x - box.x, place.y - box.y);
+    return area ? distance + OVERHANG_COST * overhang(place, area) : distance;
+  }
+  const isFree = (place) => !placed.some((other) => overlap(place, other));
+  if (isFree(box)) return box;
+  const freePlaces = placed.flatMap((other) => placesBeside(other, box)).filter(isFree);
+  return freePlaces.sort((a, b) => cost(a) - cost(b))[0];
+}
+
+/**
+ * The pins, each moved just far enough at this zoom to hide none of those before it. If they can, they stay in
+ * `room`, which is the part of the map that nothing covers: its `width` and `height` around a `point`.
+ */
+export function spreadPins(pins, zoom, room) {
   const scale = pixelsPerDegree(pins[0].point.lat, zoom);
+  const boxAt = ({ lat, lon }, { width, height }) => ({
+    x: lon * scale.east,
+    y: lat * scale.north,
+    width,
+    height,
+  });
+  const area = room && boxAt(room.point, room);
   const placed = [];
   return pins.map((pin) => {
-    const box = { x: pin.point.lon * scale.east, y: pin.point.lat * scale.north, ...pinSize(pin) };
-    const free = nearestFreePlace(box, placed);
+    const box = boxAt(pin.point, pinSize(pin));
+    const free = nearestFreePlace(box, placed, area);
     placed.push(free);
     return free === box ? pin : { ...pin, point: { lat: free.y / scale.north, lon: free.x / scale.east } };
   });

@@ -38,6 +38,7 @@ function GoogleMap({
   pins,
   routes,
   frame,
+  room,
   padding,
   interactive,
   follows,
@@ -101,7 +102,7 @@ function GoogleMap({
             lineDashPattern={route.estimated ? dashesAt(route.line[0].lat, zoom) : undefined}
           />
         ))}
-        {spreadPins(pins, zoom).map(({ key, point, color, label }) => (
+        {spreadPins(pins, zoom, room).map(({ key, point, color, label }) => (
           <Marker key={key} identifier={key} coordinate={coordinate(point)} anchor={{ x: 0.5, y: 0.5 }}>
             <View style={[styles.pin, pinSize({ label }), { backgroundColor: color }]}>
               {label ? (

@@ -56,7 +56,7 @@ const tripLayers = (routes, pins) => [
 ];
 
 /** The phone's map, drawn with Leaflet from our own server's streets and no outside tiles. */
-export function MapCanvas({ pins, routes, frame, padding, interactive, follows, onMoveByHand }) {
+export function MapCanvas({ pins, routes, frame, room, padding, interactive, follows, onMoveByHand }) {
   const container = useRef(null);
   const [map, setMap] = useState(null);
   const [view, setView] = useState(null);
@@ -70,6 +70,8 @@ export function MapCanvas({ pins, routes, frame, padding, interactive, follows, 
       attributionControl: false,
       keyboard: false,
       trackResize: false,
+      // An animation that is still running would undo a recentring.
+      zoomAnimation: false,
       zoomSnap: 0.25,
       minZoom: 3,
       maxZoom: 18,
@@ -106,8 +108,8 @@ export function MapCanvas({ pins, routes, frame, padding, interactive, follows, 
     [map, streets, zoom],
   );
   useEffect(
-    () => (map && zoom ? show(map.leaflet, tripLayers(routes, spreadPins(pins, zoom))) : undefined),
-    [map, routes, pins, zoom],
+    () => (map && zoom ? show(map.leaflet, tripLayers(routes, spreadPins(pins, zoom, room))) : undefined),
+    [map, routes, pins, zoom, room],
   );
 
   return (

@@ -6,7 +6,7 @@ import { Button } from '../common';
 import { CAN_DRAW_MAP } from './MapCanvas';
 import { TripMap } from './TripMap';
 
-const PADDING = { top: 36, left: 30, right: 176, bottom: radii.sheet + 12 };
+const PADDING = { top: 36, left: 30, right: 176, bottom: radii.sheet + 16 };
 /** What the bars, the countdown and the next stop need. The map gets the rest, within bounds. */
 const ROOM_FOR_THE_REST = 610;
 const LEAST_HEIGHT = 148;

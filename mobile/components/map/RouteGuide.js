@@ -7,7 +7,7 @@ import { TripMap } from './TripMap';
 
 const PADDING = { top: 32, left: 24, right: 24, bottom: radii.sheet + 16 };
 
-function RideFigures({ route }) {
+function RideFigures({ route, plannedAt }) {
   const { t, format } = useTexts();
   const now = useCoarseNow();
   const locationState = useLocationState();
@@ -16,11 +16,12 @@ function RideFigures({ route }) {
   if (locationState === 'denied') return <SystemSettingsBanner title={t('state.locationNeeded.title')} />;
   if (!route) return <Hint>{t('state.locating.title')}</Hint>;
 
+  const arriveAt = Math.max(now, plannedAt ?? now + route.seconds * 1000);
   const duration = format.duration(Math.ceil(route.seconds / 60));
   return (
     <Row wrap>
       <Chip tone="brand" icon="bicycle" label={`${format.distance(route.meters)} · ${duration}`} />
-      <Chip icon="time-outline" label={t('map.arrival', { time: format.time(now + route.seconds * 1000) })} />
+      <Chip icon="time-outline" label={t('map.arrival', { time: format.time(arriveAt) })} />
       {route.estimated && <Chip tone="warn" label={t('detail.estimated')} />}
     </Row>
   );
@@ -31,7 +32,8 @@ export function RouteGuide({ order }) {
   const { t } = useTexts();
   const { openStopInMaps } = useLinks();
   const trip = useTrip(order);
-  const { stop, number } = trip;
+  const { stop, plannedVisit } = trip;
+  const number = plannedVisit?.number;
   const destination = t(`map.to.${stop.kind}`);
 
   return (
@@ -43,7 +45,7 @@ export function RouteGuide({ order }) {
         <Page style={styles.content}>
           <Label>{number > 1 ? t('map.laterStop', { number }) : destination}</Label>
           <Text variant="action">{stop.address}</Text>
-          <RideFigures route={trip.toStop} />
+          <RideFigures route={trip.toStop} plannedAt={number === 1 ? plannedVisit.arriveAt : undefined} />
           <Button
             kind="primary"
             icon="open-outline"

@@ -4,7 +4,7 @@ import { colors, fonts, radii, shadows } from '../../constants/theme';
 import { useMapCredit, useTexts } from '../../hooks';
 import { ErrorBoundary, IconButton, Text } from '../common';
 import { CAN_DRAW_MAP, MapCanvas } from './MapCanvas';
-import { mapShapes } from './mapShapes';
+import { mapShapes, roomOn } from './mapShapes';
 
 /** A map that fails, or that the build has no key for, leaves a plain ground and blocks nothing. */
 export function TripMap({ trip, padding, interactive = false }) {
@@ -12,8 +12,10 @@ export function TripMap({ trip, padding, interactive = false }) {
   const credit = useMapCredit();
   const shapes = mapShapes(trip, { onlyRide: interactive });
   const [movedByHand, setMovedByHand] = useState(false);
+  const [size, setSize] = useState(null);
+  const room = size && !movedByHand ? roomOn(size, padding, shapes.frame) : null;
   return (
-    <View style={styles.ground}>
+    <View style={styles.ground} onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}>
       {CAN_DRAW_MAP && (
         <View
           role="img"
@@ -23,6 +25,7 @@ export function TripMap({ trip, padding, interactive = false }) {
           <ErrorBoundary fallback={() => null}>
             <MapCanvas
               {...shapes}
+              room={room}
               padding={padding}
               interactive={interactive}
               follows={!movedByHand}

@@ -1,4 +1,4 @@
-import { boundsOf } from '@courier-delivery/rules';
+import { boundsOf, centreOf } from '@courier-delivery/rules';
 import { colors } from '../../constants/theme';
 
 const MARGIN_DEGREES = 0.0005;
@@ -45,3 +45,10 @@ export function frameCorners(frame) {
     { lat: north, lon: east },
   ];
 }
+
+/** The part of a map of this size that is left inside its padding, when it is fitted to `frame`. */
+export const roomOn = ({ width, height }, padding, frame) => ({
+  point: centreOf(boundsOf(frameCorners(frame))),
+  width: width - padding.left - padding.right,
+  height: height - padding.top - padding.bottom,
+});

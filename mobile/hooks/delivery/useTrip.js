@@ -18,7 +18,7 @@ function visitsToShow(order, planned, plannedVisit) {
 }
 
 /**
- * What a map shows for an order: the `courier`, the order's next `stop` and its `number` in the trip, the ride
+ * What a map shows for an order: the `courier`, the order's next `stop` and its `plannedVisit`, if any, the ride
  * `toStop`, and the `visits` to pin. The ride `onward` to the guest is given if no other stop comes between.
  */
 export function useTrip(order) {
@@ -32,7 +32,7 @@ export function useTrip(order) {
   const visits = visitsToShow(order, planned, plannedVisit);
   const toStop = useRoute(courier, stop.point, start);
   const onward = useRoute(stop.point, visits.length === 2 ? following?.point : undefined);
-  return { courier, stop, number: plannedVisit?.number, visits, toStop, onward };
+  return { courier, stop, plannedVisit, visits, toStop, onward };
 }
 
 /** Why there may be no position: offDuty, denied, or else searching. */

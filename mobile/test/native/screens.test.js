@@ -27,7 +27,7 @@ const drawn = () =>
     .map((shape) => shape.identifier ?? shape.coordinates.map(({ latitude }) => latitude).join('-'))
     .sort();
 
-function showMap(shapes, Map = MapCanvas) {
+function showMap(shapes, Shown = MapCanvas) {
   const store = createStore(services);
   const navigation = createNavigationContainerRef();
   const setFront = (inFront) => {
@@ -39,7 +39,7 @@ function showMap(shapes, Map = MapCanvas) {
       <NavigationContainer ref={navigation}>
         <Stack.Navigator screenOptions={{ animation: 'none' }}>
           <Stack.Screen name="Map">
-            {() => <Map interactive follows frame="0,0,1,1" routes={[]} {...props} />}
+            {() => <Shown interactive follows frame="0,0,1,1" routes={[]} {...props} />}
           </Stack.Screen>
           <Stack.Screen name="Cover">{() => null}</Stack.Screen>
         </Stack.Navigator>

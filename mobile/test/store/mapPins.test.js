@@ -39,3 +39,11 @@ test('pins that are clear of each other are not moved', () => {
   const pins = [pinAt(60, 25, '1'), pinAt(60.001, 25, '2')];
   assert.deepEqual(spreadPins(pins, 15), pins);
 });
+
+test('a pin at the edge of the room is moved along it, and not out of it', () => {
+  const pins = [pinAt(60, 25, '1'), pinAt(59.9999, 25)];
+  const room = { point: { lat: 60, lon: 25 }, width: 200, height: 10 };
+  const [, courier] = spreadPins(pins, 14, room);
+  assert.equal(courier.point.lat.toFixed(4), '59.9999');
+  assert.notEqual(courier.point.lon, 25);
+});
