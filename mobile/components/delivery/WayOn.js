@@ -19,12 +19,14 @@ export function NextStopButton({ next, ...props }) {
 }
 
 /** What a courier can do at a door where nobody answers. Going on is their choice. */
-function NoAnswer({ order }) {
+function NoAnswer({ order, isSecondTry }) {
   const { t, format } = useTexts();
   const choose = useChooseNextStop();
   const [, followingStop] = useVisits();
   const following = followingStop?.orders[0];
-  const minutes = useServerTime((now) => Math.floor((now - stageSince(order)) / 60_000));
+  // Coming back has no step of its own, so that wait counts from its report.
+  const since = isSecondTry ? Date.parse(order.reports.at(-1).createdAt) : stageSince(order);
+  const minutes = useServerTime((now) => Math.floor((now - since) / 60_000));
   return (
     <Card label={t('report.reason.guest_unreachable')}>
       <Text variant="figure" tone="warn">
@@ -62,7 +64,7 @@ function Choices({ order, next, doFirstLabel }) {
 /** The ways on from an order that isn't simply the next thing to do. */
 export function WayOn({ order }) {
   const { t } = useTexts();
-  const { held, next, isNext, door, isUnanswered } = usePlaceInTrip(order.id);
+  const { held, next, isNext, door, isSecondTry, isUnanswered } = usePlaceInTrip(order.id);
   if (!held) return null;
   if (door === 'left') {
     return (
@@ -73,5 +75,5 @@ export function WayOn({ order }) {
     );
   }
   if (!isNext) return <Choices order={order} next={next} doFirstLabel={t('trip.doFirst')} />;
-  return isUnanswered && <NoAnswer order={order} />;
+  return isUnanswered && <NoAnswer order={held} isSecondTry={isSecondTry} />;
 }

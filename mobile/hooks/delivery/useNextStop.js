@@ -33,6 +33,7 @@ export function usePlaceInTrip(orderId) {
     next,
     isNext: Boolean(held && next && shareNextStop(held, next)),
     door: arrival?.door,
+    isSecondTry: Boolean(arrival?.reopenedAt),
     isUnanswered: held?.status === 'at_guest' && isHeldUp(held, arrival),
   };
 }
