@@ -15,5 +15,3 @@ export function createKeyedQueue() {
     }
   };
 }
-
-export const createTurns = createKeyedQueue;

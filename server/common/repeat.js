@@ -5,7 +5,9 @@ export function repeat(task, intervalMs, onError) {
   function run() {
     running = task()
       .catch(onError)
-      .then(() => (timer = setTimeout(run, intervalMs)));
+      .then(() => {
+        timer = setTimeout(run, intervalMs);
+      });
   }
   run();
   return async () => {

@@ -6,7 +6,8 @@ const MARGIN = 1.02;
 
 /** The values that the SQL below needs, for a circle of a little over `meters`. Check finds with metersBetween. */
 export function circleAround(centre, meters) {
-  const [{ lat, lon }, degrees] = [centre, (meters * MARGIN) / METERS_PER_DEGREE];
+  const { lat, lon } = centre;
+  const degrees = (meters * MARGIN) / METERS_PER_DEGREE;
   const scale = longitudeScale(centre);
   // A circle that crosses the date line has no west and east.
   const across = Math.abs(lon) + degrees / scale < 180 ? degrees / scale : 360;
@@ -16,7 +17,8 @@ export function circleAround(centre, meters) {
 
 /** SQL for finding rows in a circle on flat ground, which needs no functions that a database may lack. */
 export function around(circle, latColumn, lonColumn) {
-  const [lat, lon] = [sql.ref(latColumn), sql.ref(lonColumn)];
+  const lat = sql.ref(latColumn);
+  const lon = sql.ref(lonColumn);
   const north = sql`(${lat} - ${circle.lat})`;
   // Folding at 180 takes the short way across the date line.
   const east = sql`(180 - abs(180 - abs(${lon} - ${circle.lon})))`;

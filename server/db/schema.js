@@ -7,14 +7,20 @@ export const DOUBLE = 'double precision';
 export const key = (type = TEXT) => [type, (column) => column.primaryKey().notNull()];
 export const required = (type) => [type, (column) => column.notNull()];
 
+function addColumn(table, [name, definition]) {
+  const [type, constrain] = Array.isArray(definition) ? definition : [definition];
+  return table.addColumn(name, type, constrain);
+}
+
 /** A column is its type, or `[type, constrain]`. An index is `[name, table, columns, condition?]`. */
 export async function extendSchema({ schema }, { newTables, newColumns = {}, newIndexes }) {
-  const add = (table, [name, definition]) => table.addColumn(name, ...[definition].flat());
   for (const [name, columns] of Object.entries(newTables)) {
-    await Object.entries(columns).reduce(add, schema.createTable(name)).execute();
+    await Object.entries(columns).reduce(addColumn, schema.createTable(name)).execute();
   }
   for (const [name, columns] of Object.entries(newColumns)) {
-    for (const column of Object.entries(columns)) await add(schema.alterTable(name), column).execute();
+    for (const column of Object.entries(columns)) {
+      await addColumn(schema.alterTable(name), column).execute();
+    }
   }
   for (const [name, table, columns, condition] of newIndexes) {
     const index = schema.createIndex(name).on(table).columns(columns);

@@ -21,7 +21,14 @@ export function reportHealth(app, service) {
     if (padding) troubled = false;
   }
 
-  const handler = () => (probing ??= probe().finally(() => (probing = null)));
+  /** Anyone may call this, so calls that overlap share one probe. */
+  function handler() {
+    probing ??= probe().finally(() => {
+      probing = null;
+    });
+    return probing;
+  }
+
   app.register(async (scope) =>
     route(scope, 'GET /health', 'Whether the database takes writes', { handler }),
   );
