@@ -233,7 +233,8 @@ test("night shifts name their other day, steps follow the phone's zone, and anot
     timezoneId: 'Europe/Helsinki',
   });
   for (const day of [4, 5]) {
-    const [startAt, endAt] = [`2027-01-0${day}T22:00:00Z`, `2027-01-0${day + 1}T06:00:00Z`];
+    const startAt = `2027-01-0${day}T22:00:00Z`;
+    const endAt = `2027-01-0${day + 1}T06:00:00Z`;
     await server.dispatch('POST', '/dispatch/shifts', {
       courierId: courier.id,
       startAt,

@@ -8,8 +8,9 @@ const toShift = (shift) => ({ ...shift, startAt: toIso(shift.startAt), endAt: to
 export async function createShift({ db }, fields) {
   const length = fields.endAt - fields.startAt;
   if (length <= 0) throw invalid('endAt', 'must be after startAt');
-  if (length > LIMITS.shiftMs)
+  if (length > LIMITS.shiftMs) {
     throw invalid('endAt', `must be within ${LIMITS.shiftMs / HOUR} hours of startAt`);
+  }
   orNotFound(await findRow(db, 'couriers', fields.courierId), 'courier');
   const shift = { id: randomUUID(), ...fields };
   await db.insertInto('shifts').values(shift).execute();

@@ -14,6 +14,7 @@ const CAUSES = {
   offline: selectOffline,
   locationNeeded: ({ device }) => device.locationDenied,
 };
+const isCauseOver = (problem, state) => problem in CAUSES && !CAUSES[problem](state);
 /** Nothing tells when the server's trouble is over. */
 const FAILING_MS = 10_000;
 
@@ -25,7 +26,7 @@ export function usePresence() {
   const [refusal, setRefusal] = useState(null);
   const [busy, run] = useBusy();
 
-  const holds = useSelector((state) => refusal?.on === on && CAUSES[refusal.problem]?.(state) !== false);
+  const holds = useSelector((state) => refusal?.on === on && !isCauseOver(refusal.problem, state));
   if (refusal && !holds) setRefusal(null);
   useFocusEffect(useCallback(() => () => setRefusal(null), []));
   useEffect(() => {
@@ -38,9 +39,9 @@ export function usePresence() {
     run(async () => {
       setRefusal(null);
       const problem = await dispatch(on ? stopPresence() : startPresence());
+      if (!problem) return;
       // A switch that stays put must say something, even if its cause is already over.
-      const over = CAUSES[problem]?.(store.getState()) === false;
-      if (problem) setRefusal({ on, problem: over ? 'failing' : problem });
+      setRefusal({ on, problem: isCauseOver(problem, store.getState()) ? 'failing' : problem });
     });
 
   return { presence, problem: refusal?.problem, busy, toggle };
@@ -53,7 +54,7 @@ export const useTrackingState = () =>
     if (!selectOnDuty(state)) return null;
     if (locationDenied) return 'denied';
     // A browser doesn't say how precise its permission is, so there the fix has to.
-    if (locationAccess === 'approximate' || (dutyTask === 'unsupported' && position?.coarse))
-      return 'approximate';
+    const isCoarseInBrowser = dutyTask === 'unsupported' && position?.coarse;
+    if (locationAccess === 'approximate' || isCoarseInBrowser) return 'approximate';
     return dutyTask === 'stopped' ? null : dutyTask;
   });

@@ -30,7 +30,8 @@ export function createServerClock({ wall, monotonic }, save) {
   }
 
   function restore(storedOffset) {
-    offset = saved = storedOffset;
+    offset = storedOffset;
+    saved = storedOffset;
   }
 
   return { now, observe, restore };

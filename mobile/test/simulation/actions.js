@@ -91,7 +91,7 @@ export const ACTIONS = {
     },
   ],
   jumpClock: [1, (world, number) => (world.phone.wallSkewMs += ((number % 9) - 4) * HOUR)],
-  expireSession: [1, endSessionsByDispatch],
+  endSessions: [1, endSessionsByDispatch],
   leaveOffline: [1, leaveOffline],
   signIn: [6, (world) => selectSignedIn(world.state()) || world.signIn()],
   changeCourier: [

@@ -155,7 +155,8 @@ export async function playStory(server, otherCourier, { actions, fates }) {
   network.fateOf = () => fates[requestCount++ % fates.length];
 
   for (const [name, number] of actions) {
-    await ACTIONS[name][1](world, number);
+    const [, act] = ACTIONS[name];
+    await act(world, number);
     if (phone.writesUntilKill < 0) phone.writesUntilKill = Infinity;
     if (!world.app.alive) await world.restart();
   }

@@ -23,7 +23,8 @@ export function createWitness({ courier, orders }, clock) {
   function checkOrder(state, { id }) {
     // Another copy of the app may have heard of dispatch's Delivered, and taken the order off the disk.
     const unseen = witness.deliveredByDispatch.has(id) ? 'delivered' : undefined;
-    const [before, now] = [witness.lastStatus.get(id), selectOrder(state, id)?.status ?? unseen];
+    const before = witness.lastStatus.get(id);
+    const now = selectOrder(state, id)?.status ?? unseen;
     const standing = ownSteps(id).filter(({ undoId }) => !witness.undoAsked.has(undoId));
     // An Undo takes a stage back. So may a restart, if dispatch's own step met a full disk.
     const mayYield =
