@@ -2,8 +2,10 @@ import { isOver } from '../../rules/index.js';
 import { findRow, orNotFound, readPage } from '../db/rows.js';
 import { toReport, viewOrderAsDispatch, viewOrdersAsDispatch } from '../orders/views.js';
 
-export const lookUpOrder = async ({ db }, id) =>
-  viewOrderAsDispatch(db, orNotFound(await findRow(db, 'orders', id), 'order'));
+export async function lookUpOrder({ db }, id) {
+  const order = orNotFound(await findRow(db, 'orders', id), 'order');
+  return viewOrderAsDispatch(db, order);
+}
 
 export async function listAllOrders({ db }, { limit, after, ...filters }) {
   // Naming endedAt lets the database read the small index of unfinished orders.

@@ -158,6 +158,6 @@ export const Refusal = record('Refusal', {
   field: string.optional(),
   retryAfter: integer.optional(),
   reason: z.literal('inactive').optional(),
-  endedBecause: z.enum(['password_changed', 'ended_by_dispatch']).optional(),
+  endedBecause: z.literal('password_changed').optional(),
   order: z.union([Order, DispatchOrder]).optional(),
 });

@@ -30,7 +30,8 @@ test('the list holds the offers within the radius, nearest first', async (t) => 
 test('with presence off or no position, an offer and its guest are hidden', async (t) => {
   const server = await serverFor(t);
   const order = await server.createOrder();
-  const [absent, unplaced] = [await offDuty(server), await onDuty(server, {})];
+  const absent = await offDuty(server);
+  const unplaced = await onDuty(server, {});
 
   assert.deepEqual(await absent.get(availableAt(CENTRE)), []);
   assert.deepEqual(await unplaced.get(AVAILABLE), []);

@@ -44,12 +44,14 @@ test("a correction reaches the holder's phone, and never moves the deadline", as
 
 test('a corrected offer reaches those near it, with only their own reports and no name', async (t) => {
   const { server, courier, order } = await scene(t);
-  const [reporter, other] = [await connect(server, courier), await connect(server, await onDuty(server))];
+  const reporter = await connect(server, courier);
+  const other = await connect(server, await onDuty(server));
   await courier.report(order);
   assert.equal((await reporter.next('changed')).order.reports.length, 1);
   await correct(server, order, { payout: '4.00' });
 
-  const [theirs, others] = [(await reporter.next('changed')).order, (await other.next('changed')).order];
+  const theirs = (await reporter.next('changed')).order;
+  const others = (await other.next('changed')).order;
   assert.deepEqual([theirs.reports.length, others.reports.length, others.payout], [1, 0, '4.00']);
   assert.ok(!('guestLabel' in others));
 });
@@ -141,7 +143,8 @@ test("a venue's change reaches all its unfinished orders, and no finished one", 
 test('a venue that moves takes its offers along, unless the move is a mistake', async (t) => {
   const { server, courier, order } = await scene(t);
   const north = offset(CENTRE, 9000, 0);
-  const [left, joined] = [await connect(server, courier), await connect(server, await onDuty(server, north))];
+  const left = await connect(server, courier);
+  const joined = await connect(server, await onDuty(server, north));
   await assert.rejects(
     changeVenue(server, order, { lat: CENTRE.lon, lon: CENTRE.lat }),
     /400.*lat: .*swapped/,

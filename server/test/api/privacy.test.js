@@ -56,7 +56,7 @@ test('a courier learns the names on 30 different offers in 10 minutes, and on an
 test("one courier's list calls are limited, which holds up neither their own orders nor anyone else", async (t) => {
   const { server, courier } = await scene(t, null, { settings: { listCallsPerMinute: 5 } });
   const list = (by, scope) => by.call('GET', `/orders?scope=${scope}&lat=${CENTRE.lat}&lon=${CENTRE.lon}`);
-  assert.deepEqual((await times(5, () => list(courier, 'available'))).map(outcome), Array(5).fill('ok'));
+  for (let calls = 0; calls < 5; calls++) assert.equal(outcome(await list(courier, 'available')), 'ok');
 
   assertRefused(await list(courier, 'available'), 429, 'rate_limited');
   assert.equal(outcome(await list(courier, 'assigned')), 'ok');

@@ -23,7 +23,8 @@ test('after a flat tyre a second courier delivers, and the guest never sees a ca
   const [stranded, second] = await times(2, () => onDuty(server));
   const order = await server.createOrder({ externalId: 'shop-1' });
   await stranded.bringTo(order, 'picked_up');
-  const [socket, guest] = [await connect(server, stranded), await watch(server, order)];
+  const socket = await connect(server, stranded);
+  const guest = await watch(server, order);
 
   const successor = await reissue(server, order);
 

@@ -103,7 +103,8 @@ test('a comment holds 500 code points', async (t) => {
 
 /** A report's calls with their times given in minutes from now. They all arrive ten minutes from now. */
 function tappedOffline({ server, courier, order }) {
-  const [id, start] = [randomUUID(), server.clock.now()];
+  const id = randomUUID();
+  const start = server.clock.now();
   const at = (minutes) => iso(start + minutes * MINUTE);
   server.clock.advance(10 * MINUTE);
   return {

@@ -100,7 +100,7 @@ function asIn(saved, actual) {
 
 const savedWith = (format, settings) => JSON.parse(fixture(`format-${format}.json`))[kindOf(settings)];
 
-for (const format of [2]) {
+for (const format of [2, 3]) {
   test(`a database in format ${format} opens whole, and its webhook carries on`, async (t) => {
     const settings = await databaseIn(format);
     const receiver = await receiverFor(t);
@@ -160,6 +160,20 @@ test('a comment logged by format 2 goes with its guest, whichever release erased
   );
   const upgraded = await reopen(t, erasedBefore, saved);
   assert.doesNotMatch((await dumpDatabase(upgraded.server)).join(), /Wet bag|Edited|a-digest|12\.3456/);
+});
+
+test("format 3's held-back offer opens on time, and its reissue can be repeated", async (t) => {
+  const settings = await databaseIn(3);
+  const saved = savedWith(3, settings);
+  const { server, courier } = await reopen(t, settings, saved);
+
+  const replaced = saved.orders.find((order) => order.replacedBy);
+  assert.equal((await reissue(server, replaced, { courierId: replaced.courierId })).id, saved.activeId);
+
+  const heldBack = saved.orders.find((order) => order.offerAt > saved.savedAt);
+  assert.equal((await courier.take(heldBack)).status, 404);
+  server.clock.set(Date.parse(heldBack.offerAt));
+  assert.equal((await courier.take(heldBack)).status, 200);
 });
 
 test('a database from a later version, or in another currency, is refused', async (t) => {
