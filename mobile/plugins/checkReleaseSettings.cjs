@@ -22,10 +22,16 @@ function findProblems(extra, flagsAtPrebuild) {
   return problems;
 }
 
-loadEnvFiles();
-const { extra } = getConfig(join(__dirname, '..'), { skipPlugins: true }).exp;
-for (const problem of findProblems(extra, process.argv.slice(2))) {
+function fail(problem) {
   // Xcode shows a line that starts like this as the build's error.
   console.error(`error: ${problem}`);
   process.exitCode = 1;
+}
+
+try {
+  loadEnvFiles();
+  const { extra } = getConfig(join(__dirname, '..'), { skipPlugins: true }).exp;
+  findProblems(extra, process.argv.slice(2)).forEach(fail);
+} catch (error) {
+  fail(error.message);
 }
