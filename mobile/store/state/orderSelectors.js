@@ -68,7 +68,7 @@ export const selectReturns = listSelector([selectGoodsInHand, selectOwnOrders], 
 );
 
 /** What has to be on disk before a copy of the order is. */
-export const selectCompanions = (state, orderId) => ({
+export const selectStoredFirst = (state, orderId) => ({
   entries: selectEntries(state, orderId),
   correction: state.notices.corrections[orderId],
 });
@@ -112,3 +112,5 @@ export const selectDelivering = (state) => selectActiveOrders(state).length > 0;
 /** The only time at which the courier's position is used. */
 export const selectOnDuty = (state) =>
   selectSignedIn(state) && (selectPresenceOn(state) || selectDelivering(state));
+
+export const selectCompanions = selectStoredFirst;

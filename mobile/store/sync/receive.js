@@ -18,7 +18,7 @@ import {
   orderWent,
   withKnownFigures,
 } from '../state/orders.js';
-import { selectCompanions } from '../state/orderSelectors.js';
+import { selectStoredFirst } from '../state/orderSelectors.js';
 import { selectPresenceOn } from '../state/session.js';
 import { removeOrder, storeOrder } from '../storage/orderCopies.js';
 import { correctionBetween } from './corrections.js';
@@ -58,7 +58,7 @@ async function keepOwnCopy(scope, copy) {
   const { account, dispatch, getState, services } = scope;
   const known = getState().orders.byId[copy.id];
   const order = withKnownFigures(copy, known);
-  const { entries, correction: standing } = selectCompanions(getState(), order.id);
+  const { entries, correction: standing } = selectStoredFirst(getState(), order.id);
   const correction = known && correctionBetween(known, order, standing);
   const storedFirst = { entries, correction: correction ?? standing };
   await storeOrder(account.records, order, storedFirst).catch(services.crashReports.record);
@@ -106,7 +106,7 @@ export const receiveOrder = (order) =>
 export const rewindOrder = (order) =>
   accountThunk(({ account, dispatch, getState, inTurn, services }) =>
     inTurn(async () => {
-      const storedFirst = selectCompanions(getState(), order.id);
+      const storedFirst = selectStoredFirst(getState(), order.id);
       await removeOrder(account.records, order.id)
         .then(() => storeOrder(account.records, order, storedFirst))
         .catch(services.crashReports.record);
