@@ -14,6 +14,8 @@ const STALLED_MS = 30 * SECOND;
  */
 export function createListLimit() {
   const slots = pLimit(LIMITS.listsComposing);
+  // SQLite's reads never yield, so lists that began in the same pass of the event loop would hold up every call.
+  const oneInEachPass = pLimit(1);
   const enqueue = createKeyedQueue();
   const countByCourier = new Map();
   const countOf = (courierId) => countByCourier.get(courierId) ?? 0;
@@ -30,8 +32,7 @@ export function createListLimit() {
     const ended = finished(reply.raw).catch(() => {});
 
     async function send() {
-      // SQLite's reads never yield, so a run of lists would keep every other request waiting.
-      await setImmediate();
+      await oneInEachPass(() => setImmediate());
       if (reply.raw.destroyed) return;
       const list = await makeList();
       reply.raw.setTimeout(STALLED_MS, () => reply.raw.destroy());
