@@ -1,7 +1,7 @@
 import { isOver } from '@courier-delivery/rules';
 import { accountThunk } from '../runtime/accountThunk.js';
 import { noticeShown } from '../state/notices.js';
-import { selectCompanions, selectGoodsInHand, selectUnseenCancellations } from '../state/orderSelectors.js';
+import { selectStoredFirst, selectGoodsInHand, selectUnseenCancellations } from '../state/orderSelectors.js';
 import { selectEntries } from '../state/outbox.js';
 import { keepOnly, removeOrder, storedOrderIds } from '../storage/orderCopies.js';
 
@@ -17,7 +17,7 @@ async function tidyOrder({ records, settled, courierId }, state, orderId) {
   const leftovers = [...settled.values()].filter((entry) => entry.orderId === orderId);
 
   // An entry leaves the disk only after what it led to is there. Until then a restart simply repeats it.
-  await (keep ? keepOnly(records, order, selectCompanions(state, orderId)) : removeOrder(records, orderId));
+  await (keep ? keepOnly(records, order, selectStoredFirst(state, orderId)) : removeOrder(records, orderId));
   for (const entry of leftovers) {
     const refusal = state.notices.refusedReports[entry.id];
     if (refusal) await records.put('refusedReport', entry.id, refusal);

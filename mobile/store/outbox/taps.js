@@ -7,7 +7,7 @@ import { accountThunk } from '../runtime/accountThunk.js';
 import {
   selectActiveOrders,
   selectCheck,
-  selectCompanions,
+  selectStoredFirst,
   selectGate,
   selectOrder,
 } from '../state/orderSelectors.js';
@@ -32,7 +32,7 @@ function timeOf(change, now, state) {
 async function writeEntry({ records, courierId }, state, entry) {
   const order = state.orders.byId[entry.orderId];
   // After a restart the entry can be shown only on top of its order.
-  if (order?.courierId === courierId) await storeOrder(records, order, selectCompanions(state, order.id));
+  if (order?.courierId === courierId) await storeOrder(records, order, selectStoredFirst(state, order.id));
   await records.put('entry', entry.id, entry);
 }
 
