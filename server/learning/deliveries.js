@@ -80,23 +80,24 @@ const readCouriersSteps = (db, courierId, since) =>
     .orderBy('orderVersion')
     .execute();
 
-/** A Map from each ride to its ride metres. */
-async function measureRides(streets, rides) {
-  const ends = rides.map(({ from, to }) => [from, to]);
+/** The ride metres of each `[from, to]`. */
+export async function measureRides(streets, ends) {
   const byStreet = await streets.measure(ends, { caller: 'learning' });
-  const metersOf = (index) => Math.round(byStreet[index]?.rideMeters ?? estimateRideMeters(...ends[index]));
-  return new Map(rides.map((ride, index) => [ride, metersOf(index)]));
+  return ends.map(([from, to], index) =>
+    Math.round(byStreet[index]?.rideMeters ?? estimateRideMeters(from, to)),
+  );
 }
 
 async function storeTimes(service, deliveries) {
   const rides = deliveries.map(({ ride }) => ride).filter(Boolean);
-  const rideMeters = await measureRides(service.streets, rides);
+  const ends = rides.map(({ from, to }) => [from, to]);
+  const meters = await measureRides(service.streets, ends);
   const rows = deliveries.map(({ order, ride, waitMs = null, handoverMs = null }) => ({
     orderId: order.id,
     courierId: order.courierId,
     venueId: order.venueId,
     endedAt: order.endedAt,
-    rideMeters: ride ? rideMeters.get(ride) : null,
+    rideMeters: ride ? meters[rides.indexOf(ride)] : null,
     rideMs: ride ? ride.ms : null,
     waitMs,
     handoverMs,

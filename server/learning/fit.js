@@ -1,4 +1,4 @@
-import { groups, mean, median, quantile } from 'd3-array';
+import { groups, mean, median, quantile, union } from 'd3-array';
 import { DEFAULT_PACE } from '../../rules/index.js';
 import {
   fitCouriers,
@@ -19,19 +19,23 @@ const FEWEST_COURIERS_TO_COMPARE = 3;
 /** However steady the others are, forecasts that are a fifth out are nothing unusual. */
 const LEAST_USUAL_MISS = 0.2;
 
-/** Learns `{fleet, couriers, venues}` from deliveries' times, oldest first. With none to learn from it is `{}`. */
+/**
+ * Learns `{fleet, couriers, venues, erraticCouriers}` from deliveries' times, oldest first. With none to learn
+ * from it is `{}`.
+ */
 export async function fitFigures(deliveries) {
   const timed = deliveries.filter(hasAnyTime);
   if (timed.length === 0) return {};
 
-  const steady = await withoutErraticCouriers(timed);
+  const { steady, erraticCouriers } = await leaveOutErraticTimes(timed);
   const { fleet, venues } = await fitUsualTimes(steady);
   const spreads = await fitSpreads(steady);
   // An erratic courier's own guests are still best served by that courier's own rides.
-  return { fleet: { ...fleet, ...spreads }, couriers: fitCouriers(timed, fleet), venues };
+  const couriers = fitCouriers(timed, fleet);
+  return { fleet: { ...fleet, ...spreads }, couriers, venues, erraticCouriers };
 }
 
-/** A courier's own `pace`, for the estimator. */
+/** A courier's own `pace` for the estimator, or with no id the fleet's. */
 export function paceIn({ fleet, couriers }, courierId) {
   if (!fleet) return {};
   return { ...fleet, kmSeconds: rounded(fleet.kmSeconds * (couriers[courierId] ?? 1)) };
@@ -49,14 +53,17 @@ function hasAnyTime({ rideMs, waitMs, handoverMs }) {
 const rideErrorBy = (figures) => (ride) => rideError(ride, paceIn(figures, ride.courierId));
 const waitErrorBy = (figures) => (wait) => stopError(wait.waitMs, waitIn(figures, wait.venueId));
 
-/** A courier who taps "Picked up" on arrival has no waits, and rides that hide them. No position shows that. */
-async function withoutErraticCouriers(deliveries) {
+/** Some habits show in no position, such as tapping "Picked up" on arrival. They show beside other couriers. */
+async function leaveOutErraticTimes(deliveries) {
   const figures = await fitUsualTimes(deliveries);
-  const erratic = new Set([
-    ...findErraticCouriers(ridesIn(deliveries), rideErrorBy(figures)),
-    ...findErraticCouriers(waitsIn(deliveries), waitErrorBy(figures)),
-  ]);
-  return deliveries.filter(({ courierId }) => !erratic.has(courierId));
+  const byWaits = findErraticCouriers(waitsIn(deliveries), waitErrorBy(figures));
+  const byRides = findErraticCouriers(ridesIn(deliveries), (ride) => rideError(ride, figures.fleet));
+
+  // A wait that was tapped away is hidden in the ride, so both go. An odd ride says nothing of the wait.
+  const steady = deliveries
+    .filter(({ courierId }) => !byWaits.has(courierId))
+    .map((each) => (byRides.has(each.courierId) ? { ...each, rideMeters: null, rideMs: null } : each));
+  return { steady, erraticCouriers: [...union(byWaits, byRides)] };
 }
 
 /** The ids of those whose times miss their forecasts by far more than the median courier's do. */
@@ -67,12 +74,12 @@ function findErraticCouriers(samples, errorOf) {
     // A few samples can be far out by luck alone.
     allowedMultiple: 1.5 + 2 / Math.sqrt(own.length),
   }));
-  if (couriers.length < FEWEST_COURIERS_TO_COMPARE) return [];
+  if (couriers.length < FEWEST_COURIERS_TO_COMPARE) return new Set();
 
   const medianMiss = median(couriers, ({ miss }) => miss);
   const usualMiss = Math.max(medianMiss, LEAST_USUAL_MISS);
   const erratic = couriers.filter(({ miss, allowedMultiple }) => miss > usualMiss * allowedMultiple);
-  return erratic.map(({ id }) => id);
+  return new Set(erratic.map(({ id }) => id));
 }
 
 async function fitSpreads(deliveries) {

@@ -1,68 +1,109 @@
-import { HOUR, MINUTE, repeat } from '../common/index.js';
+import pLimit from 'p-limit';
+import { MINUTE, repeat } from '../common/index.js';
 import { readRecentDeliveries } from './deliveries.js';
 import { fitFigures, paceIn, waitIn } from './fit.js';
+import { likelyOutcomes } from './outcomes.js';
+import { readRecentOffers } from './recentOffers.js';
 
-const RELEARN_MS = 30 * MINUTE;
+const FIGURES_EVERY_MS = 30 * MINUTE;
+const OUTCOMES_EVERY_MS = MINUTE;
 
 /**
- * The times that estimates rest on: a courier's `pace`, and the usual wait at a venue.
+ * What estimates rest on, answered from memory.
  *
- * They are learned at the start and every half hour. Whichever process does it stores the figures and tells
- * the others, so all answer alike, from memory.
+ * - The figures are couriers' paces and venues' waits. Whichever process learns them stores them and tells the
+ *   others.
+ * - The outcomes say how offers are going at present. They are cheap, so each process works them out for itself,
+ *   from the same rows.
  */
 export async function openLearned(service, log) {
   const { db, clock, committed, settings } = service;
   let figures = {};
-  let learnedAt;
-  let learning = null;
-  let loading = Promise.resolve();
+  let outcomes = likelyOutcomes([]);
 
-  // Estimates carry on with the figures that they have.
+  // Estimates carry on with what they have.
   const onError = (err) => log.warn({ err }, 'learning from deliveries failed');
 
-  async function read() {
+  async function readStoredFigures() {
     const row = await db.selectFrom('learned').selectAll().executeTakeFirstOrThrow();
     figures = JSON.parse(row.figuresJson);
-    learnedAt = row.learnedAt;
+    figuresJob.markDone(row.learnedAt);
   }
   // One read at a time, so that older figures can't overtake newer ones.
-  const load = () => (loading = loading.then(read).catch(onError));
+  const oneAtATime = pLimit(1);
+  const loadFigures = () => oneAtATime(readStoredFigures).catch(onError);
 
-  async function learn() {
-    const startedAt = clock.now();
-    try {
-      const figuresJson = JSON.stringify(await fitFigures(await readRecentDeliveries(service)));
-      await service.transact(async (tx) => {
-        await tx.db.updateTable('learned').set({ learnedAt: startedAt, figuresJson }).execute();
-        tx.emit({ type: 'learned' });
-      });
-    } catch (error) {
-      onError(error);
-    }
-    await load();
-    // After a failure too, so that it isn't tried again at every turn.
-    learnedAt = startedAt;
+  const figuresJob = createJob(clock, FIGURES_EVERY_MS, async () => {
+    await learnFigures(service).catch(onError);
+    await loadFigures();
+  });
+
+  async function learnOutcomes() {
+    outcomes = likelyOutcomes(await readRecentOffers(service, figures, clock.now()));
   }
-  const relearn = () => (learning ??= learn().finally(() => (learning = null)));
+  const outcomesJob = createJob(clock, OUTCOMES_EVERY_MS, () => learnOutcomes().catch(onError));
 
-  committed.on('learned', load).on('eventsMissed', load);
-  await relearn();
-  // The clock is asked, since it can jump either way while a timer sleeps.
-  const relearnIfDue = async () => Math.abs(clock.now() - learnedAt) >= RELEARN_MS && relearn();
-  const stop = repeat(relearnIfDue, settings.housekeepingMs, onError);
+  async function runDueJobs() {
+    await figuresJob.runIfDue();
+    await outcomesJob.runIfDue();
+  }
+
+  committed.on('learned', loadFigures).on('eventsMissed', loadFigures);
+  await runDueJobs();
+  const stopRepeating = repeat(runDueJobs, settings.housekeepingMs, onError);
 
   return {
+    /** With no id, the fleet's. */
     paceOf: (courierId) => paceIn(figures, courierId),
     waitAt: (venueId) => waitIn(figures, venueId),
-    /** Waits for new figures if these are an hour old, which only a jump of the clock brings about. */
-    async catchUp() {
-      for (let tries = 0; tries < 2 && clock.now() - learnedAt >= HOUR; tries += 1) await relearn();
+    catchUp: figuresJob.catchUp,
+    async offerOutcomes() {
+      await figuresJob.catchUp();
+      await outcomesJob.catchUp();
+      return outcomes;
     },
     async close() {
-      await stop();
-      await learning;
-      committed.off('learned', load).off('eventsMissed', load);
-      await loading;
+      await stopRepeating();
+      await Promise.all([figuresJob.settled(), outcomesJob.settled()]);
+      committed.off('learned', loadFigures).off('eventsMissed', loadFigures);
+      await oneAtATime(() => {});
     },
+  };
+}
+
+async function learnFigures(service) {
+  const learnedAt = service.clock.now();
+  const figuresJson = JSON.stringify(await fitFigures(await readRecentDeliveries(service)));
+  await service.transact(async (tx) => {
+    await tx.db.updateTable('learned').set({ learnedAt, figuresJson }).execute();
+    tx.emit({ type: 'learned' });
+  });
+}
+
+/** Work that is due every `everyMs`. The clock is asked, since it can jump either way while a timer sleeps. */
+function createJob(clock, everyMs, work) {
+  const oneAtATime = pLimit(1);
+  let doneAt = -Infinity;
+  const ageMs = () => Math.abs(clock.now() - doneAt);
+
+  const runIfDue = () =>
+    oneAtATime(async () => {
+      if (ageMs() < everyMs) return;
+      const startedAt = clock.now();
+      await work();
+      doneAt = startedAt;
+    });
+
+  return {
+    runIfDue,
+    /** Waits for a run only if a whole one has been missed, as after a jump of the clock. */
+    async catchUp() {
+      if (ageMs() >= 2 * everyMs) await runIfDue();
+    },
+    /** For when another process has done the work. */
+    markDone(at) {
+      doneAt = at;
+    },
+    settled: () => oneAtATime(() => {}),
   };
 }

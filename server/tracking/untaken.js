@@ -1,10 +1,15 @@
-import { estimateRideMeters, guestPoint, rideSeconds, withDefaults } from '../../rules/index.js';
-import { MINUTE, SECOND } from '../common/index.js';
+import { quantileSorted } from 'd3-array';
+import { estimateRideMeters, guestPoint, rideSeconds } from '../../rules/index.js';
+import { MINUTE, SECOND, wholeMinutes } from '../common/index.js';
+import { wantedAt } from '../learning/recentOffers.js';
 import { venuePoint } from '../orders/views.js';
 
-/** From an offer's opening to a courier's arrival at the counter. */
-const REACH_MS = { soon: 2 * MINUTE, usual: 7 * MINUTE, late: 15 * MINUTE };
-const PATIENCE_MS = 10 * MINUTE;
+/** A little over four outcomes in five, since the next hour is never quite like the last. */
+const WINDOW = { from: 0.09, to: 0.91 };
+/** However alike the outcomes are, a promise leaves this much room. */
+const LEAST_MARGIN_MS = 2 * MINUTE;
+/** The guest hears that there is no courier no sooner than dispatch does. */
+const LEAST_PATIENCE_MS = 10 * MINUTE;
 
 /**
  * When an order that nobody holds yet will reach its guest: `{etaAt, etaFrom, etaTo}` in epoch milliseconds.
@@ -12,23 +17,42 @@ const PATIENCE_MS = 10 * MINUTE;
  *
  * `order` is a row, stored or not. This waits for the map's thread, so it is never called inside a transaction.
  */
-export async function forecastUntaken({ clock, learned, streets }, order) {
-  await learned.catchUp();
-  const now = clock.now();
-  const offerAt = order.offerAt ?? order.createdAt;
-  const readyAt = order.readyAt ?? offerAt;
-  if (now >= Math.max(readyAt, offerAt + PATIENCE_MS)) return null;
+export async function forecastUntaken(service, order) {
+  const outcomes = await service.learned.offerOutcomes();
+  const usual = await usualTimesOf(service, order);
+  const now = service.clock.now();
 
+  // An offer that is still open counts as a new one. Whole minutes keep its time from creeping.
+  const opensAt = wantedAt(order) + wholeMinutes(now - wantedAt(order)) * MINUTE;
+  const arrivals = outcomes.map(({ reachMs, waitFactor, rideFactor, detourMs }) => {
+    const leavesAt = Math.max(opensAt + reachMs, order.readyAt ?? 0) + usual.waitMs * waitFactor;
+    return leavesAt + usual.rideMs * rideFactor + detourMs;
+  });
+
+  const forecast = toForecast(arrivals, now);
+  return isOverdue(order, { forecast, outcomes, now }) ? null : forecast;
+}
+
+async function usualTimesOf({ learned, streets }, order) {
   const ends = [venuePoint(order), guestPoint(order)];
-  const [ride] = await streets.measure([ends]);
-  const pace = withDefaults(learned.paceOf(null));
-  const rideMs = rideSeconds(ride?.rideMeters ?? estimateRideMeters(...ends), pace) * SECOND;
-  const waitMs = learned.waitAt(order.venueId) * SECOND;
-  const arrival = (reachMs, rideFactor) =>
-    Math.round(Math.max(Math.max(now, offerAt) + reachMs, readyAt) + waitMs + rideMs * rideFactor);
+  const [byStreet] = await streets.measure([ends], { urgent: true });
+  const rideMeters = byStreet?.rideMeters ?? estimateRideMeters(...ends);
   return {
-    etaAt: arrival(REACH_MS.usual, 1),
-    etaFrom: arrival(REACH_MS.soon, pace.rideSpread[0]),
-    etaTo: arrival(REACH_MS.late, pace.rideSpread[1]),
+    waitMs: learned.waitAt(order.venueId) * SECOND,
+    rideMs: rideSeconds(rideMeters, learned.paceOf()) * SECOND,
   };
+}
+
+function toForecast(arrivals, now) {
+  const sorted = Float64Array.from(arrivals).sort();
+  const timeAt = (share) => Math.max(Math.round(quantileSorted(sorted, share)), now + MINUTE);
+  const etaAt = timeAt(0.5);
+  return { etaAt, etaFrom: timeAt(WINDOW.from), etaTo: Math.max(timeAt(WINDOW.to), etaAt + LEAST_MARGIN_MS) };
+}
+
+/** Whether a ready order has waited too long to keep its promise, or for other offers to say when it will go. */
+function isOverdue(order, { forecast, outcomes, now }) {
+  if (now < Math.max(order.offerAt + LEAST_PATIENCE_MS, order.readyAt ?? 0)) return false;
+  const longUsualMs = quantileSorted(outcomes, WINDOW.to, (outcome) => outcome.reachMs);
+  return now - wantedAt(order) >= longUsualMs || forecast.etaAt > (order.promisedAt ?? Infinity);
 }

@@ -112,3 +112,15 @@ test('when every courier has wild waits, the spread says so', async () => {
   assertNear(waitSpread[0], 50 ** -0.4);
   assertNear(waitSpread[1], 50 ** 0.4);
 });
+
+test("three couriers of twenty who tap the door's steps at home, with no position, are left out", async () => {
+  const atHome = ['c3', 'c8', 'c15'];
+  const tappedLate = (each) => ({ ...each, rideMs: each.rideMs + 3_600_000 });
+  const honest = await fitFigures(fleet);
+  const mixed = await fitFigures(
+    fleet.map((each) => (atHome.includes(each.courierId) ? tappedLate(each) : each)),
+  );
+  assert.deepEqual([honest.erraticCouriers, mixed.erraticCouriers], [[], atHome]);
+  assertNear(mixed.fleet.kmSeconds, honest.fleet.kmSeconds);
+  assertNear(mixed.fleet.rideSpread[1], honest.fleet.rideSpread[1]);
+});

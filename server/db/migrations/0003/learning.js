@@ -1,1 +1,3 @@
-export async function up() {}
+export async function up(db) {
+  await db.schema.createIndex('ordersByOpening').on('orders').columns(['offerAt', 'id']).execute();
+}
