@@ -35,6 +35,7 @@ const server = await startTestServer({
 after(() => server.close());
 const venues = await Promise.all(COUNTERS.map((at) => server.createVenue(placeAt(at))));
 const tokens = new Map();
+const situationsMet = new Set();
 
 const inMinutes = (minutes) => new Date(now + minutes * MINUTE).toISOString();
 const toldOf = async ({ id }) => (await server.app.inject(`/track/${tokens.get(id)}`)).json();
@@ -63,6 +64,7 @@ async function assertGuestsAgree(courier) {
   const plan = courier.plan();
   for (const order of courier.held()) {
     const told = await toldOf(order);
+    situationsMet.add(told.situation);
     const arrival = courier.course().arrivals[order.id];
     assert.deepEqual(
       [told.status, told.stopsBefore, told.courierLeft, told.situation === 'coming_back'],
@@ -162,6 +164,9 @@ test("the big button finishes any stack at the right stops, and each guest is to
     // Shrinking replays whole trips, and takes minutes.
     endOnFailure: true,
   });
+  for (const situation of ['courier_left', 'coming_back', 'other_pickup', 'to_be_collected']) {
+    assert.ok(situationsMet.has(situation), `No story came to ${situation}`);
+  }
 });
 
 test('100 m from another door at the latest, both guests know of a courier who never touches the phone', async () => {
