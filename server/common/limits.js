@@ -22,6 +22,7 @@ export const LIMITS = {
   socketMessageBytes: 1024,
   socketMessagesPerSecond: 100,
   unreadBytes: 1024 * 1024,
+  offersPublishing: 4,
   offersComposing: 2,
   offersWaiting: 50,
   listsPerCourier: 4,
