@@ -52,7 +52,7 @@ function GoogleMap({
   useEffect(() => {
     if (ready && follows)
       map.current.fitToCoordinates(frameCorners(frame).map(coordinate), { animated: false });
-  }, [ready, follows, frame]);
+  }, [ready, follows, frame, padding]);
 
   function noteGesture(region, { isGesture }) {
     if (!isGesture) return;

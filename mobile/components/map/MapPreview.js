@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { radii } from '../../constants/theme';
 import { useLinks, useTexts, useTrip } from '../../hooks';
@@ -6,7 +7,11 @@ import { Button } from '../common';
 import { CAN_DRAW_MAP } from './MapCanvas';
 import { TripMap } from './TripMap';
 
-const PADDING = { top: 36, left: 30, right: 176, bottom: radii.sheet + 16 };
+const PADDING = { top: 36, left: 30, bottom: radii.sheet + 16 };
+/** The buttons' margin and half a pin. */
+const BESIDE_BUTTONS = 28;
+/** Until they have been measured: their width follows the language and the text size. */
+const USUAL_BUTTONS_WIDTH = 160;
 /** What the bars, the countdown and the next stop need. The map gets the rest, within bounds. */
 const ROOM_FOR_THE_REST = 610;
 const LEAST_HEIGHT = 148;
@@ -19,13 +24,23 @@ export function MapPreview({ order, compact, onLayout }) {
   const navigation = useNavigation();
   const { openStopInMaps } = useLinks();
   const trip = useTrip(order);
-  const spare = useWindowDimensions().height - ROOM_FOR_THE_REST;
+  const [buttonsWidth, setButtonsWidth] = useState(USUAL_BUTTONS_WIDTH);
+  const screen = useWindowDimensions();
+  // With very large text, the pins still need some room to be fitted in.
+  const right = Math.min(buttonsWidth + BESIDE_BUTTONS, 0.7 * screen.width);
+  const spare = screen.height - ROOM_FOR_THE_REST;
   const mostHeight = compact ? MOST_HEIGHT_IF_COMPACT : MOST_HEIGHT;
   const height = CAN_DRAW_MAP ? Math.min(Math.max(spare, LEAST_HEIGHT), mostHeight) : LEAST_HEIGHT;
+
+  function measureButtons({ nativeEvent: { layout } }) {
+    // A covered screen has no size.
+    if (layout.width > 0) setButtonsWidth(layout.width);
+  }
+
   return (
     <View style={{ height }} onLayout={onLayout}>
-      <TripMap trip={trip} padding={PADDING} />
-      <View style={styles.actions}>
+      <TripMap trip={trip} padding={{ ...PADDING, right }} />
+      <View style={styles.actions} onLayout={measureButtons}>
         <Button
           kind="floating"
           icon="map"
