@@ -1,4 +1,6 @@
+import pLimit from 'p-limit';
 import { z } from 'zod';
+import { LIMITS } from '../common/index.js';
 import { DispatchOrder, Event, ProblemReport, route, Venue } from '../http/index.js';
 import { assignOrder } from './assign.js';
 import { cancelOrder, confirmForHolder, correctOrder, settleOrder } from './corrections.js';
@@ -26,10 +28,15 @@ function venueRoutes(app, service) {
 }
 
 function orderRoutes(app, service) {
+  // A burst of offers waits here, and not at the database in front of couriers' calls.
+  const offerSlots = pLimit(LIMITS.offersPublishing);
   route(app, 'POST /dispatch/orders', 'Publish an order, once for each externalId', {
     body: inputs.newOrder,
     reply: DispatchOrder,
-    handler: ({ body }) => publishOrder(service, body),
+    handler({ body }) {
+      const publish = () => publishOrder(service, body);
+      return body.courierId ? publish() : offerSlots(publish);
+    },
   });
 
   route(app, 'GET /dispatch/orders/:id', 'An order with its steps, pickup check and reports', {
