@@ -11,13 +11,14 @@ export function OfferToolbar({ showingSetAside, onShowSetAside, onChoose }) {
     return <Button icon="arrow-back" label={t('offers.backToList')} onPress={() => onShowSetAside(false)} />;
   }
 
-  const filter = venueTypes.length < VENUE_TYPES.length && `${venueTypes.length}/${VENUE_TYPES.length}`;
-  const summary = [t(`offers.sort.${sort}`), filter].filter(Boolean).join(' · ');
+  const isFiltered = venueTypes.length < VENUE_TYPES.length;
+  const sortName = t(`offers.sort.${sort}`);
+  const summary = isFiltered ? `${sortName} · ${venueTypes.length}/${VENUE_TYPES.length}` : sortName;
   return (
     <Row gap={8}>
       <Button
         testID="sort-and-filter"
-        icon={filter ? 'funnel' : 'options'}
+        icon={isFiltered ? 'funnel' : 'options'}
         label={summary}
         aria-label={`${t('offers.sortAndFilter')}: ${summary}`}
         onPress={onChoose}
