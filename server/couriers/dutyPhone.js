@@ -26,7 +26,7 @@ async function isReplacedBy({ db, now }, courier, session) {
   return session.createdAt > courier.dutyHeardAt && now - courier.dutyHeardAt >= SILENCE_MS;
 }
 
-async function takeOver({ db }, courier, session, at) {
+async function takeOver({ db, now }, courier, session, at) {
   const addFormer = (phone) =>
     db
       .insertInto('formerDutyPhones')
@@ -36,8 +36,7 @@ async function takeOver({ db }, courier, session, at) {
     await addFormer({ tokenHash: courier.dutyTokenHash, heardAt: courier.dutyHeardAt, replacedAt: at });
   }
   // A tap from before this sign-in was left in the outbox by some earlier session, which had the duty meanwhile.
-  if (at < session.createdAt)
-    await addFormer({ tokenHash: null, heardAt: at, replacedAt: session.createdAt });
+  if (at < session.createdAt) await addFormer({ tokenHash: null, heardAt: at, replacedAt: now });
   return { dutyTokenHash: session.tokenHash, dutyClaimedAt: at, dutyHeardAt: at, dutySignedOutAt: null };
 }
 
