@@ -1,4 +1,5 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
+import { useDeferredValue } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { toggleItem, togglePackageIntact } from '../../store/orders/pickupCheck';
 import { takeOrder } from '../../store/orders/take';
@@ -33,19 +34,18 @@ export const useItemTick = (orderId, itemId) => ({
   toggle: useActions(() => toggleItem(orderId, itemId)),
 });
 
-function selectUndoableCodes(state) {
-  const codes = selectUndoable(state).map(({ orderId }) => state.orders.byId[orderId].code);
-  return codes.reverse().join(', ');
-}
-
 /** The latest tap that can still be undone, or null. Undoing it leads back to its order. */
 export function useUndo() {
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const isWritingReport = useRoute().name === 'ProblemReport';
-  // Of a shared arrival's steps, the last is the one whose button was pressed.
-  const step = useSelector((state) => selectUndoable(state).at(-1));
-  const codes = useSelector(selectUndoableCodes);
+  // The bar moves the whole page, so it waits for the frame after the tap's.
+  const newestFirst = useDeferredValue(useSelector(selectUndoable));
+  const steps = [...newestFirst].reverse();
+  const [step] = steps;
+  const codes = useSelector((state) =>
+    steps.map(({ orderId }) => state.orders.byId[orderId]?.code).join(', '),
+  );
   const seconds = useServerTime((now) =>
     step && !isDue(step, now) ? Math.ceil((step.dueAt - now) / 1000) : 0,
   );

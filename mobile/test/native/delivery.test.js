@@ -10,7 +10,7 @@ import { getGenericPassword } from 'react-native-keychain';
 import MapView from 'react-native-maps';
 import { north, onDuty } from '../../../e2e/support/fleet';
 import { services } from '../../services';
-import { launch, onServer, openHeld, sees, server, signIn, system, tap, until } from './support';
+import { launch, launchAs, onServer, openHeld, sees, server, signIn, system, tap, until } from './support';
 
 /** A courier with one order in `status`, open on a phone whose network the test can cut. */
 async function openOrderIn(status) {
@@ -70,9 +70,12 @@ test('a take leads to the next stop, the courier can choose another, and Undo na
   const { courier, hold } = await onDuty(server);
   const carried = await hold('picked_up');
   const venue = await server.createVenue({ name: 'Far Pantry', ...north(1500) });
-  const taken = await server.createOrder({ venueId: venue.id });
-  launch();
-  await signIn(courier);
+  const taken = await server.createOrder({
+    venueId: venue.id,
+    guestAddress: 'Mill Lane 3',
+    guestLat: north(1700).lat,
+  });
+  await launchAs(courier);
   await tap('tab-available');
   await tap(`order-${taken.id}`);
   await tap('step-button');
