@@ -105,15 +105,18 @@ function sureFix({ arrivals, setOut }, trip) {
 }
 
 function afterRiding(before, fix, trip) {
-  const course = changeArrivals(before, trip, (arrival, order) => afterFix(arrival, guestPoint(order), fix));
+  const next = trip.orders.find(({ id }) => id === before.nextOrderId);
+  if (!next) return before;
+  // Only the next stop can be reached or left. Any other door is merely passed.
+  const course = changeArrivals(before, trip, (arrival, order) =>
+    shareNextStop(order, next) ? afterFix(arrival, guestPoint(order), fix) : arrival,
+  );
   const { nextOrderId, isChosen, arrivals } = course;
-  const next = trip.orders.find(({ id }) => id === nextOrderId);
-  if (!next) return course;
   // A stop that the plan chose with no position is chosen again at the first.
   if (!course.mark) return headFor(course, trip, isChosen ? { orderId: nextOrderId, isChosen } : {});
 
   const elsewhere = evidentOrder({ ...trip, arrivals, next, isFirm: isChosen, mark: course.mark, fix });
-  if (elsewhere) return headFor(course, trip, { orderId: elsewhere.id });
+  if (elsewhere) return afterRiding(headFor(course, trip, { orderId: elsewhere.id }), fix, trip);
   if (arrivals[nextOrderId]?.door === 'left') return headFor(course, trip);
 
   const { point } = nextStopOf(next);

@@ -127,6 +127,15 @@ test('a pin moved by over 100 m makes a door that was left a stop again', () => 
   assert.equal(courier.arrival('A').door, 'moved');
 });
 
+test('a moved door that is passed on the way to a chosen stop is neither reached nor left', () => {
+  const courier = atDoorOfA(carried('B', 20));
+  courier.movePin('A', 10);
+  courier.choose('B');
+  courier.rideTo(10);
+  courier.rideTo(20);
+  assert.equal(courier.end('B'), 'A');
+});
+
 test('an arrival at the old address, or one tapped early, leaves the right door still to be reached', () => {
   const misled = courierWith(carried('A', 4));
   misled.movePin('A', 10);
