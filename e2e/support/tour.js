@@ -42,7 +42,7 @@ const ORDERS = {
       address: '2 Quay Road',
       ...near(620, 480),
     },
-    guest: { label: 'Aino', address: '112 Observatory Hill Avenue, flat 14', ...near(300, -800) },
+    guest: { label: 'Aino', address: '112 Observatory Hill Avenue', ...near(300, -800) },
     payout: '8.90',
     items: FLOWERS,
     readyInMinutes: 9,

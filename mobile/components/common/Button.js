@@ -52,7 +52,7 @@ export function Button({
           {label}
         </Text>
         {detail ? (
-          <Text centred variant="strong" color={color} numberOfLines={1}>
+          <Text centred variant="strong" color={color} numberOfLines={2}>
             {detail}
           </Text>
         ) : null}

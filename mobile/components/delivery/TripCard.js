@@ -43,15 +43,17 @@ function StopRow({ visit, open, joinsAbove, joinsBelow }) {
       {joinsAbove && <View style={[styles.line, styles.lineAbove]} />}
       {joinsBelow && <View style={[styles.line, styles.lineBelow]} />}
       <StopNumber visit={visit} />
-      <Fill>
-        <Text variant="strong" numberOfLines={1}>
-          {visit.kind === 'pickup' ? visit.name : visit.address}
-        </Text>
-        <Hint>{t(`trip.${visit.kind}`, { codes })}</Hint>
-      </Fill>
-      <View style={styles.times}>
-        <StopTime visit={visit} />
-        <Outlook visit={visit} />
+      <View style={styles.words}>
+        <Row gap={8}>
+          <Text variant="strong" fill>
+            {visit.kind === 'pickup' ? visit.name : visit.address}
+          </Text>
+          <StopTime visit={visit} />
+        </Row>
+        <View style={styles.details}>
+          <Hint>{t(`trip.${visit.kind}`, { codes })}</Hint>
+          <Outlook visit={visit} />
+        </View>
       </View>
     </Surface>
   );
@@ -71,9 +73,7 @@ function LeftDoorRow({ order }) {
         <StopDot kind="handover" />
       </View>
       <Fill>
-        <Text variant="strong" numberOfLines={1}>
-          {order.guestAddress}
-        </Text>
+        <Text variant="strong">{order.guestAddress}</Text>
         <Hint>{`${order.code} · ${t('trip.doorLeft')}`}</Hint>
       </Fill>
     </Touchable>
@@ -140,7 +140,8 @@ const styles = StyleSheet.create({
   ruleBelow: { borderBottomWidth: 1 },
   row: { ...layout.row, gap: 10, minHeight: sizes.touch },
   noNumber: { width: STOP_NUMBER_SIZE, alignItems: 'center' },
-  times: { alignItems: 'flex-end', maxWidth: '40%' },
+  words: { flex: 1, paddingVertical: 3 },
+  details: { ...layout.spread, alignItems: 'baseline', columnGap: 8 },
   line: {
     position: 'absolute',
     left: STOP_NUMBER_SIZE / 2 - 1,

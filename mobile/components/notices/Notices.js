@@ -8,7 +8,7 @@ export function Notices() {
   const notices = useNotices();
   if (notices.length === 0) return null;
   return (
-    <ScrollView style={styles.notices}>
+    <ScrollView tabIndex={0} style={styles.notices}>
       <Steady place={notices.map(({ key }) => key).join()} style={styles.column}>
         {notices.map(({ key, type, details, dismiss }) => (
           <Banner key={key} {...WORDINGS[type](details, texts)} onDismiss={dismiss} />
