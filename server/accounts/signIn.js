@@ -1,5 +1,6 @@
 import { clampTime, unauthorized } from '../common/index.js';
 import { findCourierByLogin, lockCourier, toCourier } from '../couriers/couriers.js';
+import { disownLaterTaps } from '../couriers/dutyPhone.js';
 import { describeMe } from './me.js';
 import { endSessions, openSession } from './sessions.js';
 
@@ -29,5 +30,7 @@ export async function signIn(service, { login, password }, startAttempt) {
 export const signOut = (service, { courierId, tokenHash, createdAt }, at) =>
   service.transactFor(courierId, async (tx) => {
     const time = Math.min(clampTime(at, createdAt, tx.now), tx.now);
-    await endSessions(tx, await lockCourier(tx, courierId), { tokenHash, at: time });
+    const locked = await lockCourier(tx, courierId);
+    const courier = await disownLaterTaps(tx, locked, tokenHash, time);
+    await endSessions(tx, courier, { tokenHash, at: time });
   });

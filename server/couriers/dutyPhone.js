@@ -1,5 +1,5 @@
 import { MINUTE } from '../common/index.js';
-import { findWhere, selectWhere } from '../db/rows.js';
+import { findWhere, selectWhere, updateRow } from '../db/rows.js';
 import { isInFuture } from './position.js';
 
 // A courier may be signed in on several phones. The duty phone is the session that they work with: only its
@@ -19,6 +19,22 @@ export async function findDutyPhoneAt(db, courier, at) {
   return former ?? { tokenHash: courier.dutyTokenHash, heardAt: courier.dutyHeardAt, replacedAt: null };
 }
 
+/**
+ * Sessions on one phone share its outbox, so taps that one sent from after its sign-out at `at` were another's.
+ * Makes the duty phone unknown for that time, and gives the locked courier's row as it then is.
+ */
+export async function disownLaterTaps({ db }, courier, tokenHash, at) {
+  await db
+    .updateTable('formerDutyPhones')
+    .set({ tokenHash: null })
+    .where('courierId', '=', courier.id)
+    .where('tokenHash', '=', tokenHash)
+    .where('heardAt', '>', at)
+    .execute();
+  const claimedLater = courier.dutyTokenHash === tokenHash && courier.dutyClaimedAt > at;
+  return claimedLater ? updateRow(db, 'couriers', courier.id, { dutyTokenHash: null }) : courier;
+}
+
 /** Whether the duty phone is gone, or was already silent when `session` signed in and has been for a while. */
 async function isReplacedBy({ db, now }, courier, session) {
   const duty = await findWhere(db, 'sessions', { tokenHash: courier.dutyTokenHash, endedAt: null });
@@ -32,7 +48,7 @@ async function takeOver({ db, now }, courier, session, at) {
       .insertInto('formerDutyPhones')
       .values({ courierId: courier.id, ...phone })
       .execute();
-  if (courier.dutyTokenHash !== null) {
+  if (courier.dutyHeardAt !== null) {
     await addFormer({ tokenHash: courier.dutyTokenHash, heardAt: courier.dutyHeardAt, replacedAt: at });
   }
   // A tap from before this sign-in was left in the outbox by some earlier session, which had the duty meanwhile.

@@ -1,7 +1,7 @@
 import { max } from 'd3-array';
 import { sql } from 'kysely';
 import { lockCourier } from '../couriers/couriers.js';
-import { findDutyPhoneAt } from '../couriers/dutyPhone.js';
+import { disownLaterTaps, findDutyPhoneAt } from '../couriers/dutyPhone.js';
 import { hasActiveOrder } from '../couriers/ordersInHand.js';
 import { forgetPositionOffDuty } from '../couriers/position.js';
 import { presenceBetween } from '../couriers/presencePeriods.js';
@@ -77,7 +77,9 @@ export const leaveDutyLate = (service, courierId, { signedOutAt, tokenHash }) =>
   service.transactFor(courierId, async (tx) => {
     const at = Math.min(signedOutAt, tx.now);
     const isSignedOut = (phone) => (tokenHash ? phone.tokenHash === tokenHash : phone.heardAt <= at);
-    await leaveDuty(tx, await lockCourier(tx, courierId), at, isSignedOut);
+    const locked = await lockCourier(tx, courierId);
+    const courier = tokenHash ? await disownLaterTaps(tx, locked, tokenHash, at) : locked;
+    await leaveDuty(tx, courier, at, isSignedOut);
     return describeLastPresence(tx, courierId);
   });
 

@@ -5,7 +5,7 @@ import { selectActiveOrders, selectAssignedOrders, selectReturns } from '../stat
 import { selectUnsent } from '../state/outbox.js';
 import { selectPresenceOn } from '../state/session.js';
 import { refreshProfile } from '../sync/profile.js';
-import { queueSignOut, sendSignOuts, storeSignOut } from './unsentSignOuts.js';
+import { addSignOut, sendSignOuts } from './unsentSignOuts.js';
 
 // Signing out must work in a basement too, so the server gets only a moment.
 const PATIENCE_MS = 2000;
@@ -43,8 +43,7 @@ const signOutOnPhone = (confirm) =>
       token: account.token,
       at: new Date(clock.now()).toISOString(),
     };
-    await dispatch(storeSignOut(tapped)).catch(services.crashReports.record);
-    dispatch(queueSignOut(tapped));
+    await dispatch(addSignOut(tapped));
     await dispatch(closeAccount());
   });
 

@@ -19,8 +19,6 @@ const changeStored = (change) => (_dispatch, _getState, runtime) =>
     await keychain.writeSignOuts(change(await keychain.readSignOuts()));
   });
 
-export const storeSignOut = (signOut) => changeStored((stored) => [...stored, signOut]);
-
 const hasLostItsSession = ({ store }) => store.getState().session.status === 'signedOut';
 
 const selectIsSignedInAs = (state, courierId) =>
@@ -40,6 +38,11 @@ const noteWhetherToRetry = () => (dispatch) =>
 export const queueSignOut = (signOut) => (dispatch, _getState, runtime) => {
   runtime.signOuts.set(signOut.token, { signOut, store: runtime.createHiddenStore(), sending: null });
   dispatch(noteWhetherToRetry());
+};
+
+export const addSignOut = (signOut) => async (dispatch, _getState, runtime) => {
+  await dispatch(changeStored((stored) => [...stored, signOut])).catch(runtime.services.crashReports.record);
+  dispatch(queueSignOut(signOut));
 };
 
 function selectHasMoreToSend(state) {
@@ -79,10 +82,30 @@ const sendWithNextSession = (unsent) => async (dispatch, getState) => {
   return isAnswered;
 };
 
+/** The server must have a courier's sign-outs in order, to tell which of their sessions had the duty. */
+const awaitEarlierOnes = (signOut) => async (dispatch, _getState, runtime) => {
+  const ofCourier = [...runtime.signOuts.values()].filter(
+    (each) => each.signOut.courierId === signOut.courierId,
+  );
+  const earlier = ofCourier.slice(
+    0,
+    ofCourier.findIndex((each) => each.signOut === signOut),
+  );
+  await Promise.all(earlier.map(({ sending }) => sending));
+  const stillToSend = dispatch(sendableSignOuts());
+  return earlier.every((each) => !stillToSend.includes(each.signOut));
+};
+
+const sendInTurn = (unsent) => async (dispatch) => {
+  const isNext = await dispatch(awaitEarlierOnes(unsent.signOut));
+  if (!isNext) return;
+  const isAnswered = (await sendWithOwnSession(unsent)) || (await dispatch(sendWithNextSession(unsent)));
+  if (isAnswered) await dispatch(forgetSignOut(unsent.signOut));
+};
+
 const sendSignOut = (unsent) => async (dispatch, _getState, runtime) => {
   try {
-    const isAnswered = (await sendWithOwnSession(unsent)) || (await dispatch(sendWithNextSession(unsent)));
-    if (isAnswered) await dispatch(forgetSignOut(unsent.signOut));
+    await dispatch(sendInTurn(unsent));
   } catch (error) {
     runtime.services.crashReports.record(error);
   }

@@ -12,6 +12,7 @@ const SABOTAGES = {
   wholeTap: ['/store/state/orderSelectors.js', /stepCount === latest\.length/, 'true'],
   removedElsewhere: ['/store/storage/orderCopies.js', /await wasRemovedElsewhere/, 'false && $&'],
   passOnSignOut: ['/store/session/unsentSignOuts.js', /signedOutAt: at, /, ''],
+  queueOnceStored: ['/store/session/unsentSignOuts.js', /dispatch\(queueSignOut/, 'runtime.account && $&'],
   lastOrderEndsDuty: ['/server/presence/leaveDuty.js', / of finished\)/, ' of [])'],
 };
 

@@ -170,7 +170,7 @@ test('two sign-outs that go out together are both forgotten', async () => {
   const world = await courierHolding();
   world.network.fateOf = ({ url }) => (url === '/auth/logout' ? 'lostRequest' : 'fine');
   await world.run(signOut(() => true));
-  await world.signIn();
+  await world.signIn(await server.createCourier());
   await world.run(signOut(() => true));
   assert.equal(world.phone.signOuts.length, 2);
   world.setNetwork('lateReply');

@@ -224,6 +224,17 @@ test("a spare phone's sign-out changes nothing when it is passed on", async (t) 
   assert.deepEqual(await duty(), ['on', 60]);
 });
 
+test("a signed-out session that sends a later one's step doesn't keep that one from ending presence", async (t) => {
+  const { clock, courier, order, signIn, signOut, duty } = await twoPhones(t, 'at_guest');
+  clock.advance(20 * MINUTE);
+  const next = await signIn();
+  clock.advance(5 * HOUR);
+  await succeeding(courier.step(order, 'delivered', after(25)));
+  await signOut(after(10));
+  await next.call('POST', '/auth/logout', after(30));
+  assert.deepEqual(await duty(), ['off', 30]);
+});
+
 test('another phone hears at once of each change of presence', async (t) => {
   const { server, courier, other } = await twoPhones(t);
   const socket = await connect(server, other);
