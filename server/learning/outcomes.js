@@ -1,5 +1,5 @@
 import { bisector, range, sum } from 'd3-array';
-import { MINUTE } from '../common/index.js';
+import { HOUR, MINUTE } from '../common/index.js';
 import { HALFWAY, trust } from './usualTimes.js';
 
 // An outcome is one way that an offer may go:
@@ -14,8 +14,8 @@ const NEIGHBOURS_SHARE = 0.05;
 const HALF_LIFE_MS = 30 * MINUTE;
 /** What an old offer still counts for beside a new one, so that a morning starts from the days before. */
 const LEAST_WEIGHT = 0.01;
-/** An offer that has stood for longer is more likely forgotten than waiting. */
-const LONGEST_WAIT_MS = 60 * MINUTE;
+/** An order that took longer than this was more likely forgotten than slow. */
+const MOST = { reachMs: HOUR, waitFactor: 10, detourMs: HOUR };
 
 /** Before anything is learned, these count for as much as this many new offers. */
 const DEFAULTS_WEIGHT = 5;
@@ -63,8 +63,12 @@ function toSample({ ageMs, isReached, reachMs, delivery }) {
   return {
     weight: Math.max(0.5 ** (ageMs / HALF_LIFE_MS), LEAST_WEIGHT),
     isReached,
-    reachMs: isReached ? reachMs : Math.min(reachMs, LONGEST_WAIT_MS),
-    delivery,
+    reachMs: Math.min(reachMs, MOST.reachMs),
+    delivery: delivery && {
+      waitFactor: Math.min(delivery.waitFactor, MOST.waitFactor),
+      rideFactor: delivery.rideFactor,
+      detourMs: Math.min(delivery.detourMs, MOST.detourMs),
+    },
   };
 }
 

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { range } from 'd3-array';
 import fc from 'fast-check';
-import { DAY, MINUTE } from '../../common/time.js';
+import { DAY, HOUR, MINUTE } from '../../common/time.js';
 import { likelyOutcomes } from '../../learning/outcomes.js';
 
 const DIRECT = { waitFactor: 1, rideFactor: 1, detourMs: 0 };
@@ -38,6 +38,12 @@ test('offers still waiting count once they have waited unusually long, unless th
   assert.deepEqual(reachMinutes(twentyAged(MINUTE)), [3, 7, 11]);
   assert.deepEqual(reachMinutes(twentyAged(20 * MINUTE)).slice(1), [20, 20]);
   assert.deepEqual(reachMinutes(twentyAged(2 * DAY)), [3, 7, 12]);
+});
+
+test('orders that were forgotten for days at each stage give no promise of days', () => {
+  const forgotten = reached(9 * DAY, 3 * 24 * 60, { waitFactor: 1440, rideFactor: 1.5, detourMs: 3 * DAY });
+  const slowest = likelyOutcomes(Array(100).fill(forgotten)).at(-1);
+  assert.deepEqual(slowest, { reachMs: HOUR, waitFactor: 10, rideFactor: 1.5, detourMs: HOUR });
 });
 
 test('detours keep their share, even among offers that were all reached as soon', () => {
