@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { colors, layout, sizes } from '../../constants/theme';
 import { findVisit, usePlan, useTexts, useVisits } from '../../hooks';
-import { Button, Card, Fill, Hint, Text, Touchable } from '../common';
+import { Button, Card, Fill, Hint, Row, Text, Touchable } from '../common';
 import { StopDot } from '../orders/StopDot';
 import { StopDetails } from './StopCard';
 import { STOP_NUMBER_SIZE, StopNumber } from './StopNumber';
