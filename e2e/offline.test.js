@@ -109,3 +109,24 @@ test('two tabs replaying one outbox send each step once', async (t) => {
   await serverReaches(order, STAGES);
   await eventually(async () => assert.deepEqual(await phone.storedEntries(), []));
 });
+
+test('in real time and with no socket, a step is retried, a position is reported and the poll finds news', async (t) => {
+  const { server, workingCourier, onServer } = await openScene(t);
+  const prepare = (page) => interceptSocket(page, { dead: true });
+  const { phone, order } = await workingCourier({ holding: ['accepted'], realWaits: true, prepare });
+  const timeout = 60_000;
+  await phone.open(order);
+  await phone.moveTo(order.venue);
+  const isFromVenue = (request) =>
+    request.url().endsWith('/me/position') && request.postDataJSON().lat === order.venue.lat;
+  const positionReport = phone.page.waitForRequest(isFromVenue, { timeout });
+
+  await phone.context.route('**/status', (route) => route.abort(), { times: 4 });
+  await phone.confirm(order, 'at_venue');
+  await phone.page.waitForResponse('**/status', { timeout });
+  assert.equal((await onServer(order)).status, 'at_venue');
+  await positionReport;
+
+  await server.dispatch('POST', `/dispatch/orders/${order.id}/cancel`, {});
+  await phone.byText('Order cancelled by dispatch').first().waitFor({ timeout });
+});

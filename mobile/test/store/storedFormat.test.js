@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
 import { test } from 'node:test';
+import { dropDraft } from '../../store/orders/drafts.js';
 import { requestFor } from '../../store/outbox/entries.js';
 import { restoreSession } from '../../store/session/signIn.js';
 import { selectCorrections } from '../../store/state/noticeSelectors.js';
@@ -12,7 +13,7 @@ import {
   selectUnseenCancellations,
 } from '../../store/state/orderSelectors.js';
 import { selectAllEntries } from '../../store/state/outbox.js';
-import { createStandInPhone } from '../support/standInPhone.js';
+import { createStandInPhone, storedKeys } from '../support/standInPhone.js';
 
 /** Starts the app on what a release wrote. A fixture is never edited: every later release must open it whole. */
 async function openFormat(format, rewrite = (text) => text) {
@@ -25,7 +26,7 @@ async function openFormat(format, rewrite = (text) => text) {
   const app = phone.start();
   await app.dispatch(restoreSession());
   assert.deepEqual(phone.reportedErrors, []);
-  return { app, state: app.getState() };
+  return { app, phone, state: app.getState() };
 }
 
 test("the first release's storage opens whole", async () => {
@@ -86,4 +87,33 @@ test('Nearest stays the sort of a phone that has stored it, though it is no long
     const { state } = await openFormat(format, (text) => text.replace(/"sort":"\w+"/, '"sort":"nearest"'));
     assert.equal(selectSort(state), 'nearest');
   }
+});
+
+test('format 3 opens whole', async () => {
+  const { state } = await openFormat(3);
+  const [door, counter] = ['at_guest', 'accepted'].map((wanted) =>
+    selectActiveOrders(state).find(({ status }) => status === wanted),
+  );
+  const { nextOrderId, isChosen, arrivals } = state.trip.course;
+  assert.deepEqual([nextOrderId, isChosen, arrivals[door.id].door], [door.id, true, 'here']);
+  assert.deepEqual(
+    selectAllEntries(state).map((step) => [step.status, step.nextOrderId === counter.id]),
+    [
+      ['at_guest', false],
+      ['delivered', true],
+    ],
+  );
+  assert.equal(state.drafts[counter.id].comment, 'The shutter is dow');
+  assert.equal(state.drafts[door.reports[0].id].comment, 'No answer, tw');
+  assert.deepEqual(
+    selectCorrections(state).map(({ fields }) => fields),
+    [['note']],
+  );
+});
+
+test("format 2's one draft moves under its order, so that it stays gone once it is dropped", async () => {
+  const { app, state, phone } = await openFormat(2);
+  assert.equal(storedKeys(phone, 'draft').length, 1);
+  await app.dispatch(dropDraft(Object.values(state.drafts)[0]));
+  assert.deepEqual(storedKeys(phone, 'draft'), []);
 });
