@@ -32,7 +32,7 @@ function selectLeftBehind(state, isOnline) {
 
 const signOutOnPhone = (confirm) =>
   accountThunk(async (scope) => {
-    const { account, clock, dispatch, getState, services } = scope;
+    const { account, clock, dispatch, getState } = scope;
     const isOnline = await catchUpBriefly(scope);
     const leftBehind = selectLeftBehind(getState(), isOnline);
     const needsWarning = Object.values(leftBehind).some(Boolean);
