@@ -157,8 +157,11 @@ export async function playStory(server, otherCourier, { actions, fates }) {
   for (const [name, number] of actions) {
     const [, act] = ACTIONS[name];
     await act(world, number);
-    if (phone.writesUntilKill < 0) phone.writesUntilKill = Infinity;
-    if (!world.app.alive) await world.restart();
+    // Starting up writes too, so a kill may strike again there.
+    do {
+      if (phone.writesUntilKill < 0) phone.writesUntilKill = Infinity;
+      if (!world.app.alive) await world.restart();
+    } while (!world.app.alive);
   }
   await heal(world);
 
