@@ -41,11 +41,22 @@ export function likelyOutcomes(offers) {
 
   return range(OUTCOME_COUNT).map((index) => {
     const share = (index + 0.5) / OUTCOME_COUNT;
-    const { reachMs } = curve.find((point) => point.shareReached >= share) ?? samples.at(-1);
+    const reachMs = timeToReach(share, curve, samples.at(-1).reachMs);
     // A courier who comes late waits and stacks differently, so the rest is from a similar offer.
     const similar = reachedAsSoon(finished, reachMs);
     return { reachMs, ...similar[index % similar.length].delivery };
   });
+}
+
+/** The time within which that share of offers is reached. */
+function timeToReach(share, curve, longestSeenMs) {
+  const point = curve.find(({ shareReached }) => shareReached >= share);
+  if (point) return point.reachMs;
+
+  // Offers have waited longer than any that was reached. They are given up to as long again.
+  const { shareReached } = curve.at(-1);
+  const beyond = (share - shareReached) / (1 - shareReached);
+  return Math.min(longestSeenMs * (1 + beyond), MOST.reachMs);
 }
 
 const byReach = bisector((sample) => sample.reachMs);

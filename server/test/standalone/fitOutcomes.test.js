@@ -36,7 +36,7 @@ test('a morning starts from earlier days, and a dozen slow offers in the last ho
 test('offers still waiting count once they have waited unusually long, unless they are forgotten', () => {
   const twentyAged = (ageMs) => [...lastWeek, ...range(20).map(() => waiting(ageMs))];
   assert.deepEqual(reachMinutes(twentyAged(MINUTE)), [3, 7, 11]);
-  assert.deepEqual(reachMinutes(twentyAged(20 * MINUTE)).slice(1), [20, 20]);
+  assert.deepEqual(reachMinutes(twentyAged(20 * MINUTE)).slice(1), [28, 38]);
   assert.deepEqual(reachMinutes(twentyAged(2 * DAY)), [3, 7, 12]);
 });
 
