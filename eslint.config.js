@@ -25,7 +25,8 @@ export const LAYERS = {
     ['context'],
     ['store', 'services'],
     ['locales'],
-    ['constants', 'utils', 'assets'],
+    ['utils'],
+    ['constants', 'assets'],
   ],
   'mobile/store': [
     ['live'],
