@@ -1,4 +1,3 @@
-import { readActiveOrderIds } from './ordersInHand.js';
 import { isInFuture } from './position.js';
 
 /**
@@ -13,10 +12,10 @@ export function reportedNextOrderId({ nextOrderId, nextOrderAt }, activeOrders) 
 }
 
 /** The columns to change for a next stop reported at the time `at`: none, if the report doesn't count. */
-export async function nextStopChanges({ db, now }, courier, { nextOrderId, at }) {
+export function nextStopChanges({ now }, courier, activeOrders, { nextOrderId, at }) {
   if (nextOrderId === undefined) return {};
   const isOvertaken = courier.nextOrderAt > at && !isInFuture(courier.nextOrderAt, now);
   if (isOvertaken) return {};
-  const isPossible = nextOrderId === null || (await readActiveOrderIds(db, courier.id)).includes(nextOrderId);
+  const isPossible = nextOrderId === null || activeOrders.some(({ id }) => id === nextOrderId);
   return isPossible ? { nextOrderId, nextOrderAt: at } : {};
 }

@@ -15,7 +15,7 @@ export async function readOrdersInHandOf(db, couriers) {
   return group(orders, ({ courierId }) => courierId);
 }
 
-export async function readActiveOrderIds(db, courierId) {
+export async function hasActiveOrder(db, courierId) {
   const orders = await db
     .selectFrom('orders')
     .select('id')
@@ -23,7 +23,5 @@ export async function readActiveOrderIds(db, courierId) {
     .where('endedAt', 'is', null)
     .where('acceptedAt', 'is not', null)
     .execute();
-  return orders.map(({ id }) => id);
+  return orders.length > 0;
 }
-
-export const hasActiveOrder = async (db, courierId) => (await readActiveOrderIds(db, courierId)).length > 0;

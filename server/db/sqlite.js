@@ -63,12 +63,27 @@ function connect(file) {
   return connection;
 }
 
+/** A statement as Kysely uses it. The driver makes a row as a list twice as fast as it makes an object. */
+function prepare(connection, text) {
+  const statement = connection.prepare(text);
+  if (!statement.reader) return statement;
+  const names = statement.columns().map(({ name }) => name);
+  const blankRow = Object.fromEntries(names.map((name) => [name, null]));
+  function toRow(values) {
+    const row = { ...blankRow };
+    for (let index = 0; index < names.length; index++) row[names[index]] = values[index];
+    return row;
+  }
+  statement.raw();
+  return { reader: true, all: (parameters) => statement.all(parameters).map(toRow) };
+}
+
 /** Kysely prepares a statement at every call, which costs more than running it. */
 function withStatementCache(connection) {
   const statements = new Lru(500);
   return {
     prepare(text) {
-      const statement = statements.get(text) ?? connection.prepare(text);
+      const statement = statements.get(text) ?? prepare(connection, text);
       statements.set(text, statement);
       return statement;
     },

@@ -3,6 +3,7 @@ import { toIso } from '../common/index.js';
 import { lockCourier } from '../couriers/couriers.js';
 import { reportedNextOrderId } from '../couriers/nextStop.js';
 import { isInFuture } from '../couriers/position.js';
+import { updateRow } from '../db/rows.js';
 import { readActiveOrders, readEvents, readReports } from './queries.js';
 import { advancesOf, toCourierOrder } from './views.js';
 
@@ -11,11 +12,7 @@ import { advancesOf, toCourierOrder } from './views.js';
 
 const storedCourse = ({ courseJson }) => (courseJson ? JSON.parse(courseJson) : NO_COURSE);
 
-async function storeCourse(db, courier, course) {
-  const courseJson = course === NO_COURSE ? null : JSON.stringify(course);
-  if (courseJson === courier.courseJson) return;
-  await db.updateTable('couriers').set({ courseJson }).where('id', '=', courier.id).execute();
-}
+const toColumns = (course) => ({ courseJson: course === NO_COURSE ? null : JSON.stringify(course) });
 
 function lastFixOf({ fixLat, fixLon, fixAt }, now) {
   return fixLat === null || isInFuture(fixAt, now) ? null : { lat: fixLat, lon: fixLon, at: fixAt };
@@ -24,8 +21,7 @@ function lastFixOf({ fixLat, fixLon, fixAt }, now) {
 const toPlacedStep = ({ status, at, lat, lon }) => ({ status, at: toIso(at), lat, lon });
 
 /** The courier's trip as the rules take it, `{orders, from, now}`, and the `rows` of those orders. */
-export async function readTrip(db, courier, now) {
-  const rows = await readActiveOrders(db, courier.id);
+async function tripOf(db, courier, rows, now) {
   const events = await readEvents(db, rows);
   // A report matters only while its order is at a stop.
   const atStops = rows.filter(({ status }) => isAtStop(status));
@@ -37,6 +33,10 @@ export async function readTrip(db, courier, now) {
   return { rows, orders, from: lastFixOf(courier, now), now };
 }
 
+export async function readTrip(db, courier, now) {
+  return tripOf(db, courier, await readActiveOrders(db, courier.id), now);
+}
+
 /** The stored course brought up to date: by the next stop that the phone has reported, or else by the rules alone. */
 export function currentCourse(courier, trip) {
   const course = storedCourse(courier);
@@ -45,21 +45,26 @@ export function currentCourse(courier, trip) {
   return followReport(course, { orderId, at: courier.nextOrderAt }, trip);
 }
 
-/** Stores the locked courier's course after news from the time `at`, which is past for a step sent late. */
-export async function keepCourse({ db, now }, courier, at = now) {
-  const trip = await readTrip(db, courier, now);
-  await storeCourse(db, courier, currentCourse(courier, { ...trip, now: at }));
+/** The columns for the locked courier's course after news from the time `at`, which is past for a step sent late. */
+export async function courseChanges({ db, now }, courier, activeOrders, at = now) {
+  const trip = await tripOf(db, courier, activeOrders, now);
+  return toColumns(currentCourse(courier, { ...trip, now: at }));
 }
 
-/** The same in a transaction of its own, for after dispatch has changed an order. */
+/** Brings the stored course up to date, after dispatch has changed an order. */
 export async function reviewCourse(service, courierId) {
   if (!courierId) return;
-  await service.transactFor(courierId, async (tx) => keepCourse(tx, await lockCourier(tx, courierId)));
+  await service.transactFor(courierId, async (tx) => {
+    const courier = await lockCourier(tx, courierId);
+    const activeOrders = await readActiveOrders(tx.db, courierId);
+    await updateRow(tx.db, 'couriers', courierId, await courseChanges(tx, courier, activeOrders));
+  });
 }
 
 /** Locks the courier and drops the places that they have been at, since one may be an erased guest's door. */
 export async function forgetPlacesPassed(tx, courierId) {
   const courier = await lockCourier(tx, courierId);
   const course = currentCourse(courier, await readTrip(tx.db, courier, tx.now));
-  await storeCourse(tx.db, courier, course === NO_COURSE ? course : { ...course, setOut: null, mark: null });
+  const kept = course === NO_COURSE ? course : { ...course, setOut: null, mark: null };
+  await updateRow(tx.db, 'couriers', courierId, toColumns(kept));
 }

@@ -3,7 +3,8 @@ import { dutyPhoneChanges, isDutyPhone } from '../couriers/dutyPhone.js';
 import { nextStopChanges } from '../couriers/nextStop.js';
 import { isOnDuty, outranksStored, positionColumns } from '../couriers/position.js';
 import { findRow, updateRow } from '../db/rows.js';
-import { keepCourse } from './course.js';
+import { courseChanges } from './course.js';
+import { readActiveOrders } from './queries.js';
 
 /** A position competes only with those of the same phone: another phone may be somewhere else. */
 function positionChanges(tx, courier, session, position) {
@@ -37,11 +38,12 @@ export async function storeNews(tx, courier, session, news) {
   if (!onDuty) return updateRow(tx.db, 'couriers', courier.id, duty);
 
   const moved = positionChanges(tx, courier, session, position);
-  const headed = await nextStopChanges(tx, courier, { nextOrderId, at });
+  const activeOrders = await readActiveOrders(tx.db, courier.id);
+  const headed = nextStopChanges(tx, courier, activeOrders, { nextOrderId, at });
   if ('lat' in moved || 'nextOrderId' in headed) tx.emit({ type: 'courierMoved', courierId: courier.id });
-  const updated = await updateRow(tx.db, 'couriers', courier.id, { ...duty, ...moved, ...headed });
-  await keepCourse(tx, updated, at);
-  return updated;
+  const changes = { ...duty, ...moved, ...headed };
+  const steered = await courseChanges(tx, { ...courier, ...changes }, activeOrders, at);
+  return updateRow(tx.db, 'couriers', courier.id, { ...changes, ...steered });
 }
 
 export const reportPosition = (service, session, news) =>
