@@ -27,8 +27,11 @@ export async function openService({ settings, clock, passwords, map, demo, log }
   const transact = (work) => transactFor(null, work);
 
   /** For work that locks a courier. It waits for their earlier work first, so one courier can't fill the pool. */
-  const transactFor = (courierId, work) =>
-    database.transact((tx) => work({ ...tx, now: clock.now(), clock, settings, locate }), courierId);
+  const transactFor = (courierId, work, options) =>
+    database.transact((tx) => work({ ...tx, now: clock.now(), clock, settings, locate }), {
+      ...options,
+      queueKey: courierId,
+    });
 
   const learned = await openLearned({ db, committed, transact, streets, clock, settings }, log);
 

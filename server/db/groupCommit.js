@@ -4,9 +4,9 @@ import { setImmediate } from 'node:timers/promises';
 const LARGEST_BATCH = 256;
 
 /**
- * Returns `transact(work)` for the Kysely `db` over a SQLite `connection`. Transactions that arrive in the same
- * pass of the event loop run one after another and share one commit, and so one wait for the disk. Each has a
- * savepoint, so a failure undoes only its own writes. None is answered before the commit is on disk.
+ * Returns `transact(work, synced)` for the Kysely `db` over a SQLite `connection`. Transactions that arrive in
+ * the same pass of the event loop run one after another and share one commit, and so one wait for the disk. Each
+ * has a savepoint, so a failure undoes only its own writes. A `synced` one is answered only once it is on disk.
  */
 export function createGroupCommit(db, connection) {
   const waiting = [];
@@ -31,13 +31,16 @@ export function createGroupCommit(db, connection) {
 
   async function commitBatch(trx, batch) {
     const answers = [];
-    run('begin');
+    const skipsSync = batch.every((job) => !job.synced);
+    if (skipsSync) connection.exec('pragma synchronous = NORMAL');
     try {
+      run('begin');
       for (const job of batch) answers.push(await runJob(trx, job));
       run('commit');
       return answers;
     } finally {
       if (connection.inTransaction) run('rollback');
+      if (skipsSync) connection.exec('pragma synchronous = FULL');
     }
   }
 
@@ -56,9 +59,9 @@ export function createGroupCommit(db, connection) {
     isDraining = false;
   }
 
-  return (work) =>
+  return (work, synced) =>
     new Promise((resolve, reject) => {
-      waiting.push({ work, resolve, reject });
+      waiting.push({ work, synced, resolve, reject });
       if (!isDraining) drain();
     });
 }

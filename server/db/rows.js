@@ -1,8 +1,5 @@
-import { sql } from 'kysely';
 import { invalid, notFound } from '../common/index.js';
-
-/** Columns that no index covers, so that locking writes as little as it can. */
-const LOCK_COLUMNS = { couriers: 'active', orders: 'version', venues: 'name' };
+import { runCached } from './queryCache.js';
 
 /** The rows whose columns equal those of `match`, or are among them. An undefined one isn't compared. */
 export function selectWhere(db, table, match) {
@@ -15,25 +12,50 @@ export function selectWhere(db, table, match) {
   return query;
 }
 
-export function readWhere(db, table, match, ...sortColumns) {
-  let query = selectWhere(db, table, match);
-  for (const column of sortColumns) query = query.orderBy(column);
-  return query.execute();
+/** What a value of a `match` changes in the SQL. */
+function shapeOf(value) {
+  if (value === null || value === undefined) return String(value);
+  return Array.isArray(value) ? value.length : 'one';
 }
 
-export const findWhere = (db, table, match) => selectWhere(db, table, match).executeTakeFirst();
+export function readWhere(db, table, match, ...sortColumns) {
+  const values = Object.values(match);
+  return runCached(db, {
+    shape: `read ${table} ${Object.keys(match)} ${values.map(shapeOf)} ${sortColumns}`,
+    parameters: values.flatMap((value) => value ?? []),
+    build: () => sortColumns.reduce((query, column) => query.orderBy(column), selectWhere(db, table, match)),
+  });
+}
+
+export async function findWhere(db, table, match) {
+  const [row] = await readWhere(db, table, match);
+  return row;
+}
+
 export const findRow = (db, table, id) => findWhere(db, table, { id: id ?? null });
 
-export const updateRow = (db, table, id, changes) =>
-  db.updateTable(table).set(changes).where('id', '=', id).returningAll().executeTakeFirst();
+/** `changes` are plain values, and an undefined one is left out. Gives the row as it then is. */
+export async function updateRow(db, table, id, changes) {
+  const columns = Object.keys(changes).filter((column) => changes[column] !== undefined);
+  const [row] = await runCached(db, {
+    shape: `update ${table} ${columns}`,
+    parameters: [...columns.map((column) => changes[column]), id],
+    build: () => db.updateTable(table).set(changes).where('id', '=', id).returningAll(),
+  });
+  return row;
+}
 
 /**
- * Reads a row and keeps other transactions off it, by an update that changes nothing: both databases run
- * that. To rule out deadlocks, a transaction locks a courier, then a venue, then an order.
+ * Reads a row and keeps other transactions off it. To rule out deadlocks, a transaction locks a courier, then a
+ * venue, then an order.
  */
-export function lockRow(db, table, id) {
-  const column = LOCK_COLUMNS[table];
-  return updateRow(db, table, id, { [column]: sql.ref(column) });
+export async function lockRow(db, table, id) {
+  const [row] = await runCached(db, {
+    shape: `lock ${table}`,
+    parameters: [id],
+    build: () => db.selectFrom(table).selectAll().where('id', '=', id).forUpdate(),
+  });
+  return row;
 }
 
 /** The `fields` that differ from the row's, or null if none does. */

@@ -1,7 +1,7 @@
 import { appendFileSync, chmodSync, mkdirSync, statSync } from 'node:fs';
 import { join } from 'node:path';
 import Sqlite from 'better-sqlite3';
-import { Kysely, SqliteAdapter, SqliteDialect } from 'kysely';
+import { Kysely, SqliteAdapter, SqliteDialect, SqliteQueryCompiler } from 'kysely';
 import { Lru } from 'toad-cache';
 import { SetupError } from '../common/index.js';
 import { createGroupCommit } from './groupCommit.js';
@@ -19,7 +19,18 @@ class Adapter extends SqliteAdapter {
   }
 }
 
+/** SQLite has no `for update`, and needs none: one transaction runs at a time. */
+class Compiler extends SqliteQueryCompiler {
+  visitSelectModifier(node) {
+    if (node.modifier !== 'ForUpdate') super.visitSelectModifier(node);
+  }
+}
+
 class Dialect extends SqliteDialect {
+  createQueryCompiler() {
+    return new Compiler();
+  }
+
   createAdapter() {
     return new Adapter();
   }
@@ -83,10 +94,14 @@ function withStatementCache(connection) {
   const statements = new Lru(500);
   return {
     prepare(text) {
-      const statement = statements.get(text) ?? prepare(connection, text);
-      statements.set(text, statement);
+      let statement = statements.get(text);
+      if (!statement) {
+        statement = prepare(connection, text);
+        statements.set(text, statement);
+      }
       return statement;
     },
+    exec: (text) => connection.exec(text),
     close: () => connection.close(),
     get inTransaction() {
       return connection.inTransaction;
@@ -108,9 +123,9 @@ export function openSqlite(dataDir, deliver) {
     db,
     migrate: () => migrate(db),
 
-    async transact(work) {
+    async transact(work, { synced }) {
       const events = [];
-      const result = await commit((trx) => work(trx, events));
+      const result = await commit((trx) => work(trx, events), synced);
       events.forEach(deliver);
       return result;
     },

@@ -2,40 +2,50 @@ import { AsyncLocalStorage } from 'node:async_hooks';
 import { createKeyedQueue } from '../common/index.js';
 
 const currentTransaction = new AsyncLocalStorage();
+let openTransactions = 0;
 
-/** Such a call would wait for ever on SQLite, and miss the transaction's own writes on PostgreSQL. */
-function refuseInsideTransaction() {
-  if (currentTransaction.getStore()?.isOpen) {
+/**
+ * Throws if this code runs in a transaction, and `db` isn't that transaction's. Such a query would wait for ever
+ * on SQLite, and miss the transaction's own writes on PostgreSQL.
+ */
+export function refuseIfOutsideTransaction(db) {
+  const ownDb = currentTransaction.getStore()?.db;
+  if (ownDb && ownDb !== db) {
     throw new Error("Inside a transaction, use its own db, and don't start another");
   }
 }
 
 const outsideTransactionsOnly = {
   transformQuery({ node }) {
-    refuseInsideTransaction();
+    refuseIfOutsideTransaction(null);
     return node;
   },
   transformResult: ({ result }) => result,
 };
 
-async function runMarked(work) {
-  const mark = { isOpen: true };
+async function runMarked(db, work) {
+  const mark = { db };
+  openTransactions += 1;
   try {
     return await currentTransaction.run(mark, work);
   } finally {
     // A timer that the work has started keeps the mark.
-    mark.isOpen = false;
+    mark.db = null;
+    openTransactions -= 1;
+    // While it is on, it slows every promise in the process.
+    if (openTransactions === 0) currentTransaction.disable();
   }
 }
 
 /**
- * What a transaction means, on either `engine`. `transact(work, queueKey?)` calls `work` with:
+ * What a transaction means, on either `engine`. `transact(work, options)` calls `work` with:
  * - `db`, for its queries;
  * - `emit(event)`, which announces an event once the transaction has committed;
  * - `append(query, event)`, which also runs a query that adds to the log. Those run last, under a lock that is
  *   held until the commit, so the log's rows are written in commit order.
  *
- * Transactions with the same `queueKey` wait for each other before they take a connection.
+ * Transactions with the same `queueKey` wait for each other before they take a connection. With `synced: false`,
+ * SQLite needn't wait for the disk, so a power cut may undo the transaction.
  */
 export function createTransactions(engine) {
   const enqueue = createKeyedQueue();
@@ -50,7 +60,7 @@ export function createTransactions(engine) {
       emit(event);
     }
 
-    const result = await runMarked(() => work({ db, emit, append }));
+    const result = await runMarked(db, () => work({ db, emit, append }));
     if (appends.length > 0) await engine.lockLog(db);
     for (const query of appends) await query.execute();
     return result;
@@ -58,9 +68,9 @@ export function createTransactions(engine) {
 
   return {
     db: engine.db.withPlugin(outsideTransactionsOnly),
-    async transact(work, queueKey) {
-      refuseInsideTransaction();
-      const start = () => engine.transact((db, events) => runWork(work, db, events));
+    async transact(work, { queueKey, synced = true }) {
+      refuseIfOutsideTransaction(null);
+      const start = () => engine.transact((db, events) => runWork(work, db, events), { synced });
       return queueKey ? enqueue(queueKey, start) : start();
     },
   };

@@ -22,22 +22,25 @@ function keepNewest(connections, count) {
 /** This process's signed-in sockets, as `{socket, session, ready}`, by courier. */
 export function createConnections() {
   const byCourier = new Map();
+  const everyone = new Set();
   const of = (courierId) => byCourier.get(courierId) ?? [];
 
   return {
     of,
     isListening: (courierId) => byCourier.has(courierId),
-    all: () => [...byCourier.values()].flat(),
+    all: () => everyone,
     courierIds: () => [...byCourier.keys()],
     isEmpty: () => byCourier.size === 0,
 
     add(connection) {
       const { courierId, tokenHash } = connection.session;
+      everyone.add(connection);
       byCourier.set(courierId, [...of(courierId), connection]);
       const ofSession = of(courierId).filter(({ session }) => session.tokenHash === tokenHash);
       keepNewest(ofSession, SOCKETS_PER_SESSION);
       keepNewest(of(courierId), SOCKETS_PER_COURIER);
       connection.socket.once('close', () => {
+        everyone.delete(connection);
         const others = of(courierId).filter((other) => other !== connection);
         if (others.length > 0) byCourier.set(courierId, others);
         else byCourier.delete(courierId);

@@ -46,12 +46,15 @@ export async function storeNews(tx, courier, session, news) {
   return updateRow(tx.db, 'couriers', courier.id, { ...changes, ...steered });
 }
 
-export const reportPosition = (service, session, news) =>
-  service.transactFor(session.courierId, async (tx) => {
+export function reportPosition(service, session, news) {
+  async function store(tx) {
     const locked = await lockCourier(tx, session.courierId);
     const courier = await storeNews(tx, locked, session, news);
     return placedByPhone(tx, courier, session, news.position);
-  });
+  }
+  // The next position soon replaces one that a power cut has lost.
+  return service.transactFor(session.courierId, store, { synced: false });
+}
 
 /** The courier's row for a list of orders, which is made for where the calling phone is. */
 export const locateCaller = (service, session, position) =>

@@ -111,6 +111,7 @@ test('from inside a transaction, a read outside it or a second transaction throw
   const read = ({ db }) => readWhere(db, 'venues', {});
   const mistakes = [
     () => read(service),
+    () => service.db.selectFrom('venues').selectAll().execute(),
     () => service.transact(read),
     () => service.transactFor('ana', read),
   ];

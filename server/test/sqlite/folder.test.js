@@ -19,6 +19,21 @@ test('a reopened database still syncs to disk at every commit', async (t) => {
   assert.deepEqual((await sql`pragma fullfsync`.execute(service.db)).rows, [{ fullfsync: 1 }]);
 });
 
+test('only a commit of nothing but positions goes without a sync', async (t) => {
+  const { service } = await serverFor(t, { settings: { dataDir: temporaryFolder() } });
+  const syncs = async ({ db }) => (await sql`pragma synchronous`.execute(db)).rows[0].synchronous === 2;
+  const unsynced = (work) => service.transactFor(null, work, { synced: false });
+
+  assert.equal(await unsynced(syncs), false);
+  assert.equal(await service.transact(syncs), true);
+  assert.deepEqual(await Promise.all([unsynced(syncs), service.transact(syncs)]), [true, true]);
+  await assert.rejects(
+    unsynced(({ db }) => sql`select 1 from nowhere`.execute(db)),
+    /nowhere/,
+  );
+  assert.equal(await syncs(service), true);
+});
+
 test('a second server on the same folder is refused, and the first carries on', async (t) => {
   const DATA_DIR = temporaryFolder();
   const first = await programFor(t, { DATA_DIR });
