@@ -12,14 +12,14 @@ import { eventually } from '../support/waiting.js';
 const FAR_AWAY = offset(CENTRE, 35_000, 0);
 const AVAILABLE = '/orders?scope=available';
 
-/** Makes the map wait until `release()`, in the calls whose options match. `count` is how many have waited. */
+/** Makes the map wait until `release()`, in the calls that match. `count` is how many have waited. */
 function holdMap(t, { service: { streets } }, matches) {
   const gate = new EventEmitter();
   const released = once(gate, 'released');
   const held = { count: 0, release: () => gate.emit('released') };
   const { measure } = streets;
   t.mock.method(streets, 'measure', async (pairs, options = {}) => {
-    if (matches(options)) {
+    if (matches(options, pairs)) {
       held.count += 1;
       await released;
     }
@@ -28,7 +28,9 @@ function holdMap(t, { service: { streets } }, matches) {
   return held;
 }
 
-const holdOffers = (t, server) => holdMap(t, server, ({ urgent }) => urgent);
+/** Publishing measures one ride urgently too. An offer has at least two. */
+const isForOffer = (options, pairs) => options?.urgent && pairs.length > 1;
+const holdOffers = (t, server) => holdMap(t, server, isForOffer);
 const holdListsOf = (t, server, couriers) =>
   holdMap(t, server, ({ caller }) => couriers.some(({ id }) => caller === `list ${id}`));
 
@@ -94,7 +96,7 @@ test('a message that fails disturbs only those whom it was for', async (t) => {
   const fail = () => Promise.reject(new Error('Out of order'));
 
   const { mock } = t.mock.method(streets, 'measure', (pairs, options) =>
-    options?.urgent ? fail() : measure(pairs, options),
+    isForOffer(options, pairs) ? fail() : measure(pairs, options),
   );
   await server.createOrder();
   await near.next('resync');

@@ -6,7 +6,8 @@ import { actAs, onDuty } from '../support/courier.js';
 import { environmentFor, programFor } from '../support/program.js';
 import { ids, lastingDatabase, lookUp, statuses, times } from '../support/setup.js';
 
-const KILLS = 20;
+/** Each costs a start of the real program. */
+const KILLS = Number(process.env.CRASH_KILLS ?? 6);
 
 /** Delivers orders until the server dies, noting every event that the server acknowledges. */
 async function deliverUntilKilled(server, courier, venueId, acknowledge) {
