@@ -23,8 +23,10 @@ const onOrder = (change) => async (service, orderId, input) => {
 };
 
 /** A patch may carry a copy of the order's read-only fields, but not a wish to change them. */
-function checkCarried(view, carried) {
-  const field = Object.keys(carried).find((key) => !isDeepStrictEqual(carried[key], view[key]));
+function checkCarried(view, { fields, carried }) {
+  // `offerAt` follows `readyAt`, so the repeat of such a patch carries an old one.
+  const checked = Object.keys(carried).filter((key) => key !== 'offerAt' || !('readyAt' in fields));
+  const field = checked.find((key) => !isDeepStrictEqual(carried[key], view[key]));
   if (field) throw invalid(field, "can't be patched. See assign, cancel, reissue and settle");
 }
 
@@ -36,13 +38,13 @@ function checkChanges(tx, order, changes) {
   checkTimes(changes, tx.now);
 }
 
-export const correctOrder = onOrder(async (tx, order, { fields, carried }) => {
+export const correctOrder = onOrder(async (tx, order, patch) => {
   if (isOver(order.status)) throw await refusalAsOver(tx, order, 'corrected');
-  const { version = order.version, ...wanted } = fields;
+  const { version = order.version, ...wanted } = patch.fields;
   if (wanted.payout) wanted.payout = toMinorUnits(wanted.payout, order.currency, 'payout');
   const changes = differences(order, wanted);
 
-  if (version === order.version) checkCarried(await viewOrderAsDispatch(tx.db, order), carried);
+  if (version === order.version) checkCarried(await viewOrderAsDispatch(tx.db, order), patch);
   else if (changes) throw await refusal(tx, order, 'stale');
   if (!changes) return order;
   checkChanges(tx, order, changes);

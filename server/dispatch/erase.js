@@ -50,7 +50,7 @@ async function erasePositions(tx, order) {
     if (isAtDoor(step)) await updateRow(db, 'statusEvents', step.id, NO_POSITION);
   }
   for (const door of doors) await forgetPositionNear(tx, order.courierId, door);
-  await forgetPlacesPassed(tx, order.courierId);
+  await forgetPlacesPassed(tx, order.courierId, isAtDoor);
 }
 
 /** The length of the ride would confirm a guess at the door. */
@@ -64,33 +64,38 @@ const eraseRide = (db, order) =>
 async function eraseFromOrder(tx, { id, courierId }) {
   if (courierId) await lockCourier(tx, courierId);
   const order = await lockOrder(tx, id);
-  if (order.guestErasedAt !== null) return;
+  if (order.guestErasedAt !== null) return order;
 
   if (order.acceptedAt !== null) await erasePositions(tx, order);
   await eraseRide(tx.db, order);
   await eraseComments(tx.db, order);
   const changes = { ...BLANK_GUEST, ...NO_DIGESTS, guestErasedAt: tx.now };
-  await reviseOrder(tx, order, changes, { type: 'changed', fields: GUEST_FIELDS });
+  return reviseOrder(tx, order, changes, { type: 'changed', fields: GUEST_FIELDS });
+}
 
-  // Later orders carry this one's digest.
-  let successorId = order.replacedBy;
-  while (successorId) {
-    const successor = await updateRow(tx.db, 'orders', successorId, NO_DIGESTS);
-    successorId = successor.replacedBy;
-  }
+/** A live order still needs its guest, but not the digests that it has from the orders that it replaced. */
+const eraseDigests = (tx, order) => updateRow(tx.db, 'orders', order.id, NO_DIGESTS);
+
+async function findFirstIssue(db, order) {
+  let first = order;
+  while (first.replaces) first = await findRow(db, 'orders', first.replaces);
+  return first;
 }
 
 /**
- * Erases the guest from an order that is over, and from those that it replaced. Each has its own holder to
- * lock, and so its own transaction. A repeat finishes whatever a failure left.
+ * Erases the guest from an order that is over, and from its earlier and later issues that are. Each has its own
+ * holder to lock, and so its own transaction. A repeat finishes whatever a failure left.
  */
 export async function eraseGuest(service, orderId) {
-  let order = orNotFound(await findRow(service.db, 'orders', orderId), 'order');
-  if (!isOver(order.status)) throw await refusal(service, order, 'wrong_step', "The order isn't over yet");
+  const named = orNotFound(await findRow(service.db, 'orders', orderId), 'order');
+  if (!isOver(named.status)) throw await refusal(service, named, 'wrong_step', "The order isn't over yet");
 
+  let order = await findFirstIssue(service.db, named);
   while (order) {
-    await service.transactFor(order.courierId, (tx) => eraseFromOrder(tx, order));
-    order = order.replaces && (await findRow(service.db, 'orders', order.replaces));
+    const erase = isOver(order.status) ? eraseFromOrder : eraseDigests;
+    // It may have been reissued since it was read.
+    const { replacedBy } = await service.transactFor(order.courierId, (tx) => erase(tx, order));
+    order = replacedBy && (await findRow(service.db, 'orders', replacedBy));
   }
   await service.purgeErased();
   return lookUpOrder(service, orderId);

@@ -33,7 +33,7 @@ export const contentOf = (settings, fields) => ({
   currency: settings.currency,
 });
 
-/** The row of an order published at `now`, but for its identity. Refuses one that must be a mistake. */
+/** The row of an order published at `now`, but for its identity. Refuses a trip that must be a mistake. */
 function draftOrder(settings, venue, content, now) {
   const timing = timeOffer(settings, content.readyAt, now);
   const draft = {
@@ -46,7 +46,6 @@ function draftOrder(settings, venue, content, now) {
     statusChangedAt: now,
   };
   checkTrip(settings, draft);
-  checkTimes(draft, now);
   return draft;
 }
 
@@ -90,6 +89,7 @@ export async function publishOrder(service, { externalId, ...fields }) {
   const repeated = await findRepeated(service.db, externalId, content);
   if (repeated) return viewOrderAsDispatch(service.db, repeated);
 
+  checkTimes(content, service.clock.now());
   const promisedAt = content.promisedAt ?? (await workOutPromise(service, content));
   return service.transactFor(content.courierId, async (tx) => {
     const code = await newOrderCode(tx.db);

@@ -6,7 +6,7 @@ import { guestDetails, itemsOf, viewOrderAsDispatch } from '../orders/views.js';
 import { publishedHashOf, reissueHashOf } from './digests.js';
 import { reviewHolder } from './holder.js';
 import { contentOf, insertOrder, lockParties, workOutPromise } from './publish.js';
-import { refusalAsOver } from './refusals.js';
+import { checkTimes, refusalAsOver } from './refusals.js';
 
 const REQUIRED_OF_GUEST = ['guestLabel', 'guestAddress', 'guestLat', 'guestLon'];
 
@@ -56,6 +56,7 @@ async function replace(tx, order, { venue, overrides, newPromise }) {
   if (order.status === 'delivered') throw await refusalAsOver(tx, order, 'reissued');
 
   const asked = successorContent(tx.settings, order, overrides);
+  checkTimes(overrides, tx.now);
   const retired = await retire(tx, order, randomUUID());
   const identity = {
     id: retired.replacedBy,
@@ -73,10 +74,10 @@ async function replace(tx, order, { venue, overrides, newPromise }) {
 /** Cancels an order and publishes its successor, as one change. Clearing `promisedAt` asks for a new promise. */
 export async function reissueOrder(service, orderId, overrides) {
   const found = orNotFound(await findRow(service.db, 'orders', orderId), 'order');
-  const newPromise =
-    overrides.promisedAt === null
-      ? await workOutPromise(service, successorContent(service.settings, found, overrides))
-      : undefined;
+  const needsPromise = overrides.promisedAt === null && !found.replacedBy && found.status !== 'delivered';
+  const newPromise = needsPromise
+    ? await workOutPromise(service, successorContent(service.settings, found, overrides))
+    : undefined;
 
   const { replaced, view } = await service.transactFor(overrides.courierId, async (tx) => {
     const venue = await lockParties(tx, { venueId: found.venueId, ...overrides });

@@ -7,12 +7,15 @@ import { outlineOf, viewOrderAsCourier } from './views.js';
 import { findVisibleOrder } from './visibility.js';
 
 /** The view with its distances for this courier. It waits for the map, so it is never called in a transaction. */
-export async function withOwnFigures(service, courierId, view) {
-  const position = positionOf(await findRow(service.db, 'couriers', courierId));
-  const inHand = (await readActiveOrders(service.db, courierId)).map(outlineOf);
-  const [measured] = await withFigures(service, { position, inHand }, [view]);
+async function withFiguresFor(service, courier, view) {
+  const inHand = (await readActiveOrders(service.db, courier.id)).map(outlineOf);
+  const [measured] = await withFigures(service, { position: positionOf(courier), inHand }, [view]);
   return measured;
 }
+
+/** The same, from the courier's stored position. */
+export const withOwnFigures = async (service, courierId, view) =>
+  withFiguresFor(service, await findRow(service.db, 'couriers', courierId), view);
 
 /** Counts the offer against the courier's allowance. It is kept in the database, for every process. */
 const mayNameGuest = (service, courierId, orderId) =>
@@ -32,10 +35,10 @@ const mayNameGuest = (service, courierId, orderId) =>
   });
 
 /** One order. This is the only call that gives an offer's guest's name and note. */
-export async function openOrder(service, courierId, orderId) {
-  const order = await findVisibleOrder(service, courierId, orderId);
-  const plain = await viewOrderAsCourier(service.db, order, courierId);
-  const view = await withOwnFigures(service, courierId, plain);
-  const named = order.status === 'available' && (await mayNameGuest(service, courierId, orderId));
+export async function openOrder(service, courier, orderId) {
+  const order = await findVisibleOrder(service, courier, orderId);
+  const plain = await viewOrderAsCourier(service.db, order, courier.id);
+  const view = await withFiguresFor(service, courier, plain);
+  const named = order.status === 'available' && (await mayNameGuest(service, courier.id, orderId));
   return named ? { ...view, guestLabel: order.guestLabel, guestNote: order.guestNote } : view;
 }

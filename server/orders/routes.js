@@ -47,8 +47,12 @@ export async function orderRoutes(app, { service }) {
   });
 
   route(app, 'GET /orders/:id', 'One order', {
+    querystring: withPosition({}, numeric),
     reply: Order,
-    handler: ({ session, params }) => openOrder(service, session.courierId, params.id),
+    async handler({ session, params, query }) {
+      const courier = await locateCaller(service, session, query.position);
+      return openOrder(service, courier, params.id);
+    },
   });
 
   route(app, 'POST /orders/:id/take', 'Take an available order, or confirm an assigned one', {

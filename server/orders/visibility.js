@@ -28,8 +28,7 @@ export const viewIfVisible = async (context, courier, order) =>
   canSee(context, courier, order) ? viewOrderAsCourier(context.db, order, courier.id) : undefined;
 
 /** The order's row, if the courier may see it. */
-export async function findVisibleOrder(service, courierId, orderId) {
-  const courier = await findRow(service.db, 'couriers', courierId);
+export async function findVisibleOrder(service, courier, orderId) {
   const order = await findRow(service.db, 'orders', orderId);
   if (!order || !canSee(service, courier, order)) throw notFound('order');
   return order;

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { commentLength, MAX_COMMENT_LENGTH, REPORT_REASONS } from '../../rules/index.js';
+import { findRow } from '../db/rows.js';
 import { id, instant, oneOf, optional, Order, ProblemReport, route, storable } from '../http/index.js';
 import { viewOrderAsCourier } from '../orders/views.js';
 import { findVisibleOrder } from '../orders/visibility.js';
@@ -19,7 +20,8 @@ export async function reportRoutes(app, { service }) {
   route(app, 'GET /orders/:id/reports', "The courier's own reports on an order", {
     reply: z.array(ProblemReport),
     async handler({ session, params }) {
-      const order = await findVisibleOrder(service, session.courierId, params.id);
+      const courier = await findRow(service.db, 'couriers', session.courierId);
+      const order = await findVisibleOrder(service, courier, params.id);
       return (await viewOrderAsCourier(service.db, order, session.courierId)).reports;
     },
   });

@@ -18,8 +18,8 @@ import { withFigures } from '../routing/figures.js';
 const SOONEST_MS = 30 * SECOND;
 const SILENCE_MS = 5 * MINUTE;
 
-/** When the courier's last position, next stop or step came, a delivery to another guest included. */
-async function readHeardAt(db, courier, { rows, from, now }) {
+/** When the courier's last position, next stop, step or report came, a delivery to another guest included. */
+async function readHeardAt(db, courier, { rows, orders, from, now }) {
   const deliveries = await db
     .selectFrom('orders')
     .select('statusChangedAt')
@@ -28,8 +28,9 @@ async function readHeardAt(db, courier, { rows, from, now }) {
     .where('status', '!=', 'cancelled')
     .execute();
   const stepTimes = [...rows, ...deliveries].map((row) => row.statusChangedAt);
-  const reportedAt = isInFuture(courier.nextOrderAt, now) ? null : courier.nextOrderAt;
-  return Math.max(...stepTimes, from?.at ?? 0, reportedAt ?? 0);
+  const reportTimes = orders.flatMap((order) => order.reports).map((report) => Date.parse(report.updatedAt));
+  const nextStopAt = isInFuture(courier.nextOrderAt, now) ? null : courier.nextOrderAt;
+  return Math.max(...stepTimes, ...reportTimes, from?.at ?? 0, nextStopAt ?? 0);
 }
 
 async function planAlongStreets(service, trip) {

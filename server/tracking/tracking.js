@@ -40,11 +40,11 @@ async function readHistory(db, order) {
   return order.status === 'cancelled' ? [...steps, { status: 'cancelled', at: order.endedAt }] : steps;
 }
 
-/** Whether the courier reaches the door after the promise. With no time to give, the clock decides. */
+/** Whether the arrival at the door is after the promise. Until then the estimate decides, or with none the clock. */
 function isLate({ status, promisedAt }, { etaAt, history, now }) {
   if (status === 'cancelled' || promisedAt === null) return false;
   const arrivedAt = history.find((step) => step.status === 'at_guest')?.at;
-  return (etaAt ?? arrivedAt ?? now) > promisedAt;
+  return (arrivedAt ?? etaAt ?? now) > promisedAt;
 }
 
 /** What a guest may know: no address, note, pay, report's comment or courier position. */

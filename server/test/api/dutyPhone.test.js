@@ -28,6 +28,15 @@ test("a spare phone moves neither the courier nor the guest's time, and lists wh
   assert.deepEqual(ids(await story.courier.get('/orders?scope=available')), [nearWork.id]);
 });
 
+test('a spare phone opens an offer that is near itself', async (t) => {
+  const story = await twoPhones(t);
+  const { server, other } = story;
+  const venue = await server.createVenue(HOME);
+  const offer = await server.createOrder({ venueId: venue.id });
+  const opened = await other.get(`/orders/${offer.id}?lat=${HOME.lat}&lon=${HOME.lon}`);
+  assert.deepEqual([opened.toVenueMeters, await whereDispatchSees(story)], [0, 'work']);
+});
+
 test('signing out on a spare phone leaves the shift alone, however late that arrives', async (t) => {
   const { clock, other, signIn, duty } = await twoPhones(t);
   const third = await signIn();

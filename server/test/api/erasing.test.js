@@ -99,9 +99,20 @@ test('no repeat tells a right guess at an erased guest from a wrong one', async 
     assert.deepEqual(await server.createOrder({ ...fields, guestLabel }), erased);
     await assert.rejects(reissue(server, first, { guestLabel }), /409.*"replaced"/);
   }
+  await assert.rejects(reissue(server, first, { promisedAt: null }), /409.*"replaced"/);
 });
 
-test("erasing a replaced order keeps its successor's guest, but not the digest of its own", async (t) => {
+test('naming any issue of a reissued order erases the guest from all that are over', async (t) => {
+  const { server, courier, order } = await scene(t);
+  const second = await reissue(server, order);
+  await courier.bringTo(await reissue(server, second), 'delivered');
+  const digests = await storedDigests(server);
+
+  assert.equal((await erase(server, second)).id, second.id);
+  await assertNowhere(server, ['Maria', 'Garden', order.guestLat, ...digests]);
+});
+
+test("erasing a replaced order keeps a live successor's guest, but not the digest of its own", async (t) => {
   const { server, order } = await scene(t);
   const successor = await reissue(server, order, { guestLabel: 'Leo' });
   const digests = await storedDigests(server);

@@ -163,6 +163,14 @@ test('the timer logs an untaken offer by itself', async (t) => {
   });
 });
 
+test('a copy with no version and a new ready time can be sent twice, but offerAt is not patched', async (t) => {
+  const { server, order } = await cooking(t);
+  const copy = { ...order, version: undefined, readyAt: inMinutes(server, 50) };
+  const corrected = await correct(server, order, copy);
+  assert.deepEqual(await correct(server, order, copy), corrected);
+  await assert.rejects(correct(server, order, { offerAt: order.offerAt }), /400.*offerAt: /);
+});
+
 test('the extra allowance goes to orders published from then on', async (t) => {
   const database = await lastingDatabase();
   const before = await serverFor(t, { settings: database });

@@ -180,6 +180,21 @@ for (const arrives of ['at once', 'late']) {
   });
 }
 
+for (const hours of [5, 20]) {
+  test(`dispatch's sign-out ends the hours once an earlier Delivered comes, ${hours} h on`, async (t) => {
+    const { server, clock, courier, order, signIn, duty } = await twoPhones(t, 'picked_up');
+    clock.advance(HOUR);
+    await server.dispatch('DELETE', `/dispatch/couriers/${courier.id}/sessions`);
+    clock.advance(hours * HOUR);
+    if (hours > 16) await stored16Hours(server);
+
+    const next = await signIn();
+    await succeeding(next.step(order, 'at_guest', after(14)));
+    await succeeding(next.step(order, 'delivered', after(15)));
+    await eventually(async () => assert.deepEqual(await duty(), ['off', 60]));
+  });
+}
+
 const passOn = (phone, body) => succeeding(phone.call('POST', '/presence/stop', body));
 
 for (const hours of [5, 20]) {

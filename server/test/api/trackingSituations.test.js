@@ -70,6 +70,26 @@ test('silence outranks a report, at the door and at the counter', async (t) => {
   assert.equal(await situation(order), 'waiting_for_venue');
 });
 
+test('a report is itself news of a courier who sends no positions', async (t) => {
+  const { courier, taken, tap, after, situation } = await guests(t);
+  const order = await taken();
+  await tap(1, order, 'at_venue');
+  after(8);
+  await courier.report(order, { reason: 'venue_delay' });
+  assert.equal(await situation(order), 'waiting_for_venue');
+  after(5);
+  assert.equal(await situation(order), 'no_news');
+});
+
+test('an arrival in time is not made late by coming back', async (t) => {
+  const { server, orders, movePin, track, inMinutes } = await unanswered(t, [4 * MIN]);
+  const [order] = orders;
+  await server.dispatch('PATCH', `/dispatch/orders/${order.id}`, { promisedAt: inMinutes(1) });
+  await movePin(order, 12 * MIN);
+  const { situation, etaAt, promisedAt, late } = await track(order);
+  assert.deepEqual([situation, etaAt > promisedAt, late], ['coming_back', true, false]);
+});
+
 test('a corrected pin ends "at your door", gives a time, and sets the old report aside', async (t) => {
   const { orders, move, movePin, after, eta, situation } = await unanswered(t, [4 * MIN]);
   const [order] = orders;
