@@ -20,7 +20,10 @@ export async function installPackagesIfMissing(options) {
 }
 
 export async function buildSqliteIfMissing(options) {
-  if (!existsSync(SQLITE_ADDON)) await runNpm(['rebuild', 'better-sqlite3'], options);
+  if (existsSync(SQLITE_ADDON)) return;
+  // CI throws its build away, and less optimising compiles much sooner.
+  const env = process.env.CI ? { CFLAGS: '-O1', CXXFLAGS: '-O1' } : {};
+  await runNpm(['rebuild', 'better-sqlite3'], { ...options, env });
 }
 
 /** Root on Debian gets the system's package, which brings its libraries. Anyone else gets Playwright's build. */

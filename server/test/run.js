@@ -2,11 +2,12 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { readdirSync } from 'node:fs';
-import { join } from 'node:path';
+import { basename, dirname, join } from 'node:path';
 import { startPostgres } from './support/postgresCluster.js';
 import { obtainPostgres } from './support/postgresPrograms.js';
 
 const ON_BOTH = ['api', 'faults'];
+const ALL_API = join(import.meta.dirname, 'allApi.js');
 const wanted = process.argv.slice(2);
 
 const testsIn = (folders) =>
@@ -20,10 +21,12 @@ const testsIn = (folders) =>
 
 async function runTests(title, files, env) {
   console.log(`\nServer tests on ${title}`);
-  const options = ['--test', '--test-concurrency=3', '--test-reporter=spec', '--test-timeout=150000'];
-  const tests = spawn(process.execPath, [...options, ...files], {
+  const options = ['--test', '--test-concurrency=3', '--test-reporter=spec', '--test-timeout=600000'];
+  const apiTests = files.filter((file) => basename(dirname(file)) === 'api');
+  const others = files.filter((file) => !apiTests.includes(file));
+  const tests = spawn(process.execPath, [...options, ALL_API, ...others], {
     stdio: 'inherit',
-    env: { ...process.env, ...env },
+    env: { ...process.env, ...env, API_TESTS: JSON.stringify(apiTests) },
   });
   const [code] = await once(tests, 'exit');
   if (code !== 0) process.exitCode = 1;
