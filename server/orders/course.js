@@ -61,10 +61,18 @@ export async function reviewCourse(service, courierId) {
   });
 }
 
+function withoutPlacesPassed(course, isAtDoor) {
+  const arrivals = { ...course.arrivals };
+  for (const [orderId, arrival] of Object.entries(arrivals)) {
+    if (arrival.place && isAtDoor(arrival.place)) arrivals[orderId] = { ...arrival, place: null };
+  }
+  return { ...course, arrivals, setOut: null, mark: null };
+}
+
 /** Locks the courier and drops the places that they have been at, since one may be an erased guest's door. */
-export async function forgetPlacesPassed(tx, courierId) {
+export async function forgetPlacesPassed(tx, courierId, isAtDoor) {
   const courier = await lockCourier(tx, courierId);
   const course = currentCourse(courier, await readTrip(tx.db, courier, tx.now));
-  const kept = course === NO_COURSE ? course : { ...course, setOut: null, mark: null };
+  const kept = course === NO_COURSE ? course : withoutPlacesPassed(course, isAtDoor);
   await updateRow(tx.db, 'couriers', courierId, toColumns(kept));
 }

@@ -56,7 +56,7 @@ export function reportPosition(service, session, news) {
   return service.transactFor(session.courierId, store, { synced: false });
 }
 
-/** The courier's row for a list of orders, which is made for where the calling phone is. */
+/** The courier's row for a list or one order, which is read from where the calling phone is. */
 export const locateCaller = (service, session, position) =>
   position
     ? reportPosition(service, session, { position })

@@ -66,6 +66,17 @@ test("the door goes from other orders' steps too, even where the pin was wrong",
   await assertNowhere(server, [door.lat]);
 });
 
+test("the door goes from the course too, where another order's arrival was tapped at it", async (t) => {
+  const { server, courier, order } = await scene(t, 'at_guest');
+  const next = await server.createOrder({ guestLabel: 'Leo', guestLat: CENTRE.lat + 0.01 });
+  await courier.take(next);
+  await courier.step(order, 'delivered', doorOf(order));
+  await courier.step(next, 'at_venue', doorOf(order));
+
+  await erase(server, order);
+  await assertNowhere(server, [order.guestLat]);
+});
+
 test("reports' comments go, edited, deleted and late ones too, and the log keeps its events", async (t) => {
   const { server, courier, order } = await scene(t, 'at_guest');
   const other = await server.createOrder({ guestLabel: 'Leo' });
