@@ -6,7 +6,7 @@ import { DAY, HOUR } from '../../common/time.js';
 import { startDemo } from '../../demo/demo.js';
 import { DEMO_COURIERS, DEMO_PASSWORD } from '../../demo/seed.js';
 import { FEWEST_OFFERS, MOST_OFFERS } from '../../demo/stream.js';
-import { createClient } from '../support/client.js';
+import { createClient, send, succeeding } from '../support/client.js';
 import { actAs } from '../support/courier.js';
 import { programFor } from '../support/program.js';
 import { WEBHOOK_SECRET } from '../support/receiver.js';
@@ -77,6 +77,19 @@ test('the stream of orders is bounded, replaces stale offers, and assigns one to
   await eventually(async () => assert.equal(await count('cancelled'), MOST_OFFERS));
   await eventually(async () => assert.equal(await count('available'), MOST_OFFERS));
   assert.deepEqual(statuses(await courier.get('/orders?scope=assigned')), ['assigned']);
+});
+
+test('with no courier on duty, guests still have a time and an order being prepared an hour on', async (t) => {
+  const clock = createTestClock();
+  const demo = await demoFor(t, {}, { clock, tickMs: 5 });
+  const track = (order) => succeeding(send(demo.url, 'GET', `/track/${order.trackingToken}`));
+  clock.advance(HOUR);
+  await eventually(async () => {
+    const offers = await demo.dispatch('GET', '/dispatch/orders?status=available');
+    const pages = await Promise.all(offers.map(track));
+    assert.ok(pages.every(({ etaAt }) => etaAt !== null));
+    assert.ok(pages.some(({ situation }) => situation === 'being_prepared'));
+  });
 });
 
 test('the demo keeps its key, sessions, orders and shifts across a restart, apart from real data', async (t) => {
