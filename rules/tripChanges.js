@@ -1,6 +1,6 @@
 import { AT_STOP_METERS, isPinMoved, stillToReach } from './arrivals.js';
 import { guestPoint, metersBetween, pointOf } from './geo.js';
-import { isAtStop } from './statuses.js';
+import { hasReached, isAtStop } from './statuses.js';
 import { isPickedUp, nextStopOf, stageSince } from './stops.js';
 
 // What a take, a step, a cancellation, or a moved pin or ready time means for a course (course.js). They are
@@ -48,12 +48,14 @@ function isNewestStep(order, { orders }) {
   return orders.every((other) => other.status === 'accepted' || stageSince(other) <= stageSince(order));
 }
 
-/** The order that the courier chose, unless its stop has since been done, cancelled or moved. */
+/** The order that the courier chose, unless its stop has since been done, cancelled or moved, or a step undone. */
 function standingChoice({ nextOrderId, isChosen, seen }, { orders }) {
   const order = orders.find(({ id }) => id === nextOrderId);
   if (!isChosen || !order) return undefined;
-  const isDone = isPickedUp(order) !== isPickedUp(seen[order.id]);
-  return isDone || hasStopMoved(order, seen[order.id]) ? undefined : order;
+  const snapshot = seen[order.id];
+  const isDone = isPickedUp(order) && !isPickedUp(snapshot);
+  const isUndone = !hasReached(order.status, snapshot.status);
+  return isDone || isUndone || hasStopMoved(order, snapshot) ? undefined : order;
 }
 
 function hasStopMoved(order, snapshot) {

@@ -1,4 +1,4 @@
-import { isActive } from '@courier-delivery/rules';
+import { isActive, isTakeable } from '@courier-delivery/rules';
 import { WAITS } from '../../constants/waits.js';
 import { backoffMs } from '../../utils/backoff.js';
 import { nextOrderIdAfterTake } from '../device/course.js';
@@ -13,7 +13,10 @@ import { lookUpOrder, refreshOwnOrders } from '../sync/refresh.js';
 
 const ATTEMPT_TIMEOUT_MS = 5000;
 /** After these refusals, the order's new state tells the courier why. */
-const SELF_EXPLAINING = ['already_taken', 'cancelled', 'not_found', 'pay_cut'];
+const SELF_EXPLAINING = ['already_taken', 'cancelled', 'not_found'];
+
+const sayNotTaken = (orderId) => (dispatch, getState) =>
+  dispatch(noticeShown({ kind: 'notTaken', code: getState().orders.byId[orderId]?.code }));
 
 const explainRefusal = (orderId, { code, order }) =>
   accountThunk(async ({ dispatch, getState }) => {
@@ -24,8 +27,11 @@ const explainRefusal = (orderId, { code, order }) =>
     } else if (code === 'presence_off') {
       dispatch(noticeShown({ kind: 'presenceOff' }));
       await dispatch(refreshProfile());
+    } else if (code === 'pay_cut') {
+      // Only the order's own screen has the banner for a cut.
+      if (getState().device.shownOrderId !== orderId) dispatch(sayNotTaken(orderId));
     } else if (!SELF_EXPLAINING.includes(code)) {
-      dispatch(noticeShown({ kind: 'notTaken' }));
+      dispatch(sayNotTaken(orderId));
     } else if (!order) {
       await dispatch(loseOrder(orderId, getState().orders.byId[orderId]?.version ?? -1, code));
     }
@@ -57,8 +63,8 @@ const askForOrder = (orderId, payout) =>
 const checkOutcome = (orderId) =>
   accountThunk(async ({ dispatch, getState }) => {
     if (!(await dispatch(lookUpOrder(orderId)))) return false;
-    const isStillOpen = getState().orders.byId[orderId] && !isHeld(getState(), orderId);
-    if (isStillOpen) dispatch(noticeShown({ kind: 'notTaken' }));
+    const isStillOpen = isTakeable(getState().orders.byId[orderId]?.status);
+    if (isStillOpen) dispatch(sayNotTaken(orderId));
     return true;
   });
 

@@ -1,10 +1,11 @@
+import { chooseNextStop } from '../device/course.js';
 import { endEntries } from '../disk/load.js';
 import { isSaved, tidyRecords } from '../disk/tidy.js';
 import { accountThunk } from '../runtime/accountThunk.js';
 import { noticeShown } from '../state/notices.js';
 import { selectUndoable } from '../state/orderSelectors.js';
 import { entriesReleased, isDue, selectWithheldSteps } from '../state/outbox.js';
-import { courseChanged } from '../state/trip.js';
+import { courseChanged, selectCourse } from '../state/trip.js';
 
 // Another copy of the app may hold the same step. So a release and an undo each write their own mark first, and
 // only then look for the other's. Whichever way they interleave, a step is never both sent and undone.
@@ -48,10 +49,15 @@ async function takeBack(scope, steps) {
 }
 
 function forgetTap(scope, steps) {
-  const [{ courseBefore }] = steps;
+  const { dispatch, getState } = scope;
+  const [step] = steps;
+  const course = selectCourse(getState());
+  const hasChosenSince = course.isChosen && course.nextOrderId !== step.nextOrderId;
+
   // First, so that the steps' going is no change to the trip, and the plan has nothing to choose.
-  if (courseBefore) scope.dispatch(courseChanged(courseBefore));
+  dispatch(courseChanged(step.courseBefore));
   endEntries(scope, steps);
+  if (hasChosenSince) dispatch(chooseNextStop(course.nextOrderId));
 }
 
 /** Takes back the tap `undoId`, and restores the next stop. Resolves to whether it did, and says so if not. */

@@ -70,11 +70,11 @@ export const ordersSlice = createSlice({
       dropOffers(state, unlisted);
       offers.forEach((offer) => receive(state, offer));
     },
-    /** Copies up to `version` are void. An offer that is merely out of reach may come back unchanged. */
-    orderWent(state, { payload: { orderId, version, reason, at } }) {
+    /** Copies up to `version` are void. An offer that `isOutOfReach` may come back unchanged. */
+    orderWent(state, { payload: { orderId, version, reason, isOutOfReach, at } }) {
       if (state.byId[orderId]?.version > version) return;
       const status = state.byId[orderId]?.status ?? 'available';
-      const mayReturn = reason === 'unavailable' && status === 'available';
+      const mayReturn = isOutOfReach && status === 'available';
       delete state.byId[orderId];
       if (mayReturn) {
         state.gone[orderId] ??= { version: -1, reason, at };

@@ -1,9 +1,12 @@
+import { NO_COURSE } from '@courier-delivery/rules';
+
 export const FORMAT = 3;
 export const READABLE_FORMATS = [1, 2, 3];
 
 /** By kind, what format 3 changes in a record's value. Format 2 only added fields and kinds of record. */
 const TO_FORMAT_3 = {
   draft: (draft) => ({ ...draft, code: null }),
+  entry: (entry) => (entry.dueAt ? { stepCount: 1, ...entry, courseBefore: NO_COURSE } : entry),
   order: (order) => ({ ...order, offerAt: order.createdAt, replaces: null }),
 };
 

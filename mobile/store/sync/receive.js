@@ -29,7 +29,8 @@ export const loseOrder = (orderId, version, cause) =>
     const { status = 'available', code } = getState().orders.byId[orderId] ?? {};
     // An assignee can always read an order that is still theirs, cancelled or not.
     const reason = goneReasonOf(status === 'assigned' ? 'reassigned' : cause);
-    dispatch(orderWent({ orderId, version, reason, at: services.clock.monotonic() }));
+    const isOutOfReach = cause === 'not_found';
+    dispatch(orderWent({ orderId, version, reason, isOutOfReach, at: services.clock.monotonic() }));
     if (status === 'available' || getState().orders.byId[orderId]) return;
     dispatch(ownershipNoted({ orderId, code, kind: reason }));
     dispatch(correctionDismissed(orderId));

@@ -114,6 +114,28 @@ test("a step at a neighbour's door waits, and its Undo restores the stop that th
   assert.ok(sentStops(world).every(([, orderId]) => orderId === chosen.id));
 });
 
+test('an undone arrival chooses no stop, even if the app dies before it has stored the earlier one', async () => {
+  const world = await carryingTo(500, -1500);
+  const [near, far] = world.orders;
+  await world.run(confirmStep(far.id, 'at_guest'));
+  assert.equal(nextOf(world), far.id);
+
+  world.phone.writesUntilKill = 1;
+  await undo(world);
+  world.phone.writesUntilKill = Infinity;
+  await world.restart();
+  assert.deepEqual([world.shown(far).status, nextOf(world)], ['picked_up', near.id]);
+});
+
+test('an Undo keeps a choice of stop that was made after the tap', async () => {
+  const world = await carryingTo(500, 1000, -1500);
+  const [, slipped, chosen] = world.orders;
+  await world.run(confirmStep(slipped.id, 'at_guest'));
+  await world.run(chooseNextStop(chosen.id));
+  await undo(world);
+  assert.deepEqual([world.shown(slipped).status, nextOf(world)], ['picked_up', chosen.id]);
+});
+
 test('two orders for one door share an arrival, each has its own Delivered, and the trip leaves nothing on disk', async () => {
   const world = await carryingTo(500, 520);
   const [first, second] = world.orders;

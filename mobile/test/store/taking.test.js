@@ -95,6 +95,42 @@ test('a slow list neither revives an offer that has gone nor drops one that came
   assert.deepEqual([world.shown(offer), world.shown(fresh).status], [undefined, 'available']);
 });
 
+test('a slow list does not revive an offer that was put off, and its next opening does', async () => {
+  const { world, offer } = await lookingAtOffer();
+  world.setNetwork('lateReply');
+  await world.run(refreshOffers());
+  await world.dispatch('PATCH', offer, '', { readyAt: new Date(server.clock.now() + 3_600_000) });
+  await world.run(loseOrder(offer.id, offer.version, 'moved'));
+  await world.network.release();
+  assert.equal(world.shown(offer), undefined);
+
+  await world.dispatch('PATCH', offer, '', { readyAt: null });
+  world.setNetwork('fine');
+  await world.run(refreshOffers());
+  assert.equal(world.shown(offer).status, 'available');
+});
+
+test('a courier who has left the screen is told of a take that a pay cut undid', async () => {
+  const { world, offer } = await lookingAtOffer();
+  world.setNetwork('slowRequest');
+  await world.run(takeOrder(offer.id));
+  await world.dispatch('PATCH', offer, '', { payout: '1.00' });
+  await world.network.release();
+  const { passing } = world.state().notices;
+  assert.deepEqual([passing?.kind, passing?.code], ['notTaken', offer.code]);
+});
+
+test('a take that won unheard, and was then cancelled, does not ask for another try', async () => {
+  const { world, offer } = await lookingAtOffer();
+  world.setNetwork('lostReply');
+  await world.run(takeOrder(offer.id));
+  await world.cancel(offer);
+  world.passTime(30_000);
+  world.setNetwork('fine');
+  await world.network.release();
+  assert.deepEqual([world.shown(offer).status, world.state().notices.passing], ['cancelled', null]);
+});
+
 test('offers are never stored on the phone', async () => {
   const { world, offer } = await lookingAtOffer();
   await world.run(lookUpOrder(offer.id));
