@@ -1,22 +1,31 @@
 import { useIsFocused } from '@react-navigation/native';
+import { useState } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors, sizes } from '../constants/theme';
-import { BAR_GROWTH, Fill, TextGrowth } from './common';
+import { colors, layout, sizes } from '../constants/theme';
+import { BAR_GROWTH, Steady, TextGrowth } from './common';
 import { Notices } from './notices/Notices';
 import { UndoBar } from './notices/UndoBar';
 
-/** Notices sit between the content and the footer, so that neither a row nor the step button moves for one. */
+/**
+ * Notices sit between the content and the footer, so that neither a row nor the step button moves for one.
+ * The Undo bar does move the content, which then takes no tap for a moment.
+ */
 export function Screen({ header, footer, children }) {
   const { top } = useSafeAreaInsets();
   const focused = useIsFocused();
+  const [undoBarHeight, setUndoBarHeight] = useState(0);
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
       <View style={[styles.header, { paddingTop: top }]}>
         <TextGrowth value={BAR_GROWTH}>{header}</TextGrowth>
       </View>
-      {focused && <UndoBar />}
-      <Fill>{children}</Fill>
+      <View onLayout={({ nativeEvent }) => setUndoBarHeight(nativeEvent.layout.height)}>
+        {focused && <UndoBar />}
+      </View>
+      <Steady place={undoBarHeight} atMount={false} style={layout.fill}>
+        {children}
+      </Steady>
       {focused && <Notices />}
       {footer ? <View style={styles.footer}>{footer}</View> : null}
     </KeyboardAvoidingView>

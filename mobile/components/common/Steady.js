@@ -1,4 +1,4 @@
-import { createContext, useLayoutEffect, useRef } from 'react';
+import { createContext, useContext, useLayoutEffect, useRef } from 'react';
 import { View } from 'react-native';
 import { useJustChanged } from '../../hooks';
 
@@ -9,14 +9,19 @@ const LONGEST_PRESS_MS = 3000;
 
 export const Steadiness = createContext({ resting: false, wasAimed: () => true });
 
-/** What is inside takes no tap just after it has appeared or its `place` has changed, since the tap was aimed at something else. */
-export function Steady({ place, children, ...props }) {
-  const resting = useJustChanged(place, REST_MS);
-  const movedAt = useRef(0);
+/**
+ * What is inside takes no tap just after its `place` has changed, since the tap was aimed at something else.
+ * Unless `atMount` is false, the same goes for its first appearance.
+ */
+export function Steady({ place, atMount = true, children, ...props }) {
+  const outer = useContext(Steadiness);
+  const resting = useJustChanged(place, REST_MS, { atMount });
+  const movedAt = useRef(-Infinity);
   const touchedAt = useRef(-Infinity);
+
   useLayoutEffect(() => {
-    movedAt.current = performance.now();
-  }, [place]);
+    if (resting) movedAt.current = performance.now();
+  }, [place, resting]);
 
   function touch() {
     touchedAt.current = performance.now();
@@ -27,9 +32,11 @@ export function Steady({ place, children, ...props }) {
     touchedAt.current >= movedAt.current + REST_MS ||
     performance.now() - touchedAt.current > LONGEST_PRESS_MS;
 
+  const steadiness = { resting: resting || outer.resting, wasAimed: () => wasAimed() && outer.wasAimed() };
+
   return (
     <View onTouchStart={touch} onPointerDown={touch} {...props}>
-      <Steadiness value={{ resting, wasAimed }}>{children}</Steadiness>
+      <Steadiness value={steadiness}>{children}</Steadiness>
     </View>
   );
 }

@@ -3,7 +3,7 @@ import { memo } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { colors, layout, sizes } from '../../constants/theme';
 import { useItemTick, usePickupCheck, usePlaceInTrip, useServerTime, useTexts } from '../../hooks';
-import { Banner, Card, ChoiceRow, Label, Row, SwitchRow, Text } from '../common';
+import { Banner, Card, ChoiceRow, Label, Row, Steady, SwitchRow, Text } from '../common';
 import { ItemLine } from './Contents';
 import { OrderCode } from './OrderCode';
 import { NextStopButton } from './WayOn';
@@ -26,12 +26,17 @@ function CheckItem({ orderId, item }) {
   );
 }
 
+function useMinutesUntilReady(order) {
+  const readyTime = order ? readyAt(order) : -Infinity;
+  return useServerTime((now) => Math.max(0, Math.ceil((readyTime - now) / 60_000)));
+}
+
 /** Says that the bag isn't ready yet, and offers the stop that the trip has first. */
 function NotReady({ orderId }) {
   const { t, format } = useTexts();
   const { held, next } = usePlaceInTrip(orderId);
-  const minutes = useServerTime((now) => (held ? Math.ceil((readyAt(held) - now) / 60_000) : 0));
-  if (minutes <= 0) return null;
+  const minutes = useMinutesUntilReady(held);
+  if (minutes === 0) return null;
   const when = { time: format.duration(minutes), clock: format.time(held.readyAt) };
   return (
     <>
@@ -74,14 +79,19 @@ function PackageSwitch({ orderId }) {
 }
 
 export const PickupList = memo(function PickupList({ orderId, code, items }) {
+  const { held } = usePlaceInTrip(orderId);
+  const isReady = useMinutesUntilReady(held) === 0;
+  // The rows move when the "not ready" banner comes or goes.
   return (
-    <FlatList
-      data={items}
-      renderItem={({ item }) => <CheckItem orderId={orderId} item={item} />}
-      ListHeaderComponent={<Heading orderId={orderId} code={code} total={items.length} />}
-      ListFooterComponent={<PackageSwitch orderId={orderId} />}
-      contentContainerStyle={styles.content}
-    />
+    <Steady place={isReady} atMount={false} style={layout.fill}>
+      <FlatList
+        data={items}
+        renderItem={({ item }) => <CheckItem orderId={orderId} item={item} />}
+        ListHeaderComponent={<Heading orderId={orderId} code={code} total={items.length} />}
+        ListFooterComponent={<PackageSwitch orderId={orderId} />}
+        contentContainerStyle={styles.content}
+      />
+    </Steady>
   );
 });
 

@@ -2,7 +2,7 @@ import { hasReached } from '@courier-delivery/rules';
 import { StyleSheet, View } from 'react-native';
 import { colors, layout, sizes } from '../../constants/theme';
 import { useAnnouncement, useTexts, useUndo } from '../../hooks';
-import { BAR_GROWTH, Button, Fill, Text, TextGrowth } from '../common';
+import { BAR_GROWTH, Button, Fill, Steady, Text, TextGrowth } from '../common';
 
 function Bar({ step, codes, seconds, undo }) {
   const { t, format } = useTexts();
@@ -29,7 +29,10 @@ function Bar({ step, codes, seconds, undo }) {
           </Text>
         </View>
       </Fill>
-      <Button kind="primary" testID="undo" label={t('undo.action')} onPress={undo} />
+      {/* An earlier tap may take this one's place, and a double tap must not undo both. */}
+      <Steady place={step.undoId} atMount={false}>
+        <Button kind="primary" testID="undo" label={t('undo.action')} onPress={undo} />
+      </Steady>
     </View>
   );
 }

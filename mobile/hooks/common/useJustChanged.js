@@ -1,12 +1,15 @@
 import { useEffect, useState } from 'react';
 
-/** True for `ms` after mounting and after each change of `key`, even a change back. */
-export function useJustChanged(key, ms) {
-  const [latest, setLatest] = useState({ key, settled: false });
+/** True for `ms` after each change of `key`, even a change back. Mounting is a change unless `atMount` is false. */
+export function useJustChanged(key, ms, { atMount = true } = {}) {
+  const [latest, setLatest] = useState({ key, settled: !atMount });
   if (latest.key !== key) setLatest({ key, settled: false });
+
   useEffect(() => {
-    const timer = setTimeout(() => setLatest({ key, settled: true }), ms);
+    if (latest.settled) return undefined;
+    const timer = setTimeout(() => setLatest({ ...latest, settled: true }), ms);
     return () => clearTimeout(timer);
-  }, [key, ms]);
+  }, [latest, ms]);
+
   return latest.key !== key || !latest.settled;
 }

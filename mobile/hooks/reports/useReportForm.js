@@ -34,7 +34,7 @@ export function useReportForm(orderId, order, { showTop }) {
   const [saves, setSaves] = useState(0);
   // An offer may go while its report is being typed.
   const [code] = useState(order?.code);
-  const justSaved = useJustChanged(saves, SAVE_REST_MS) && saves > 0;
+  const justSaved = useJustChanged(saves, SAVE_REST_MS, { atMount: false });
 
   const reportId = edited?.id ?? null;
   const hasDraft = useHasDraft({ orderId, reportId });
