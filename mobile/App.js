@@ -6,18 +6,17 @@ import { Provider } from 'react-redux';
 import { Dialog, ErrorBoundary, StateMessage } from './components/common';
 import { colors } from './constants/theme';
 import { DialogProvider } from './context/DialogContext';
-import { useSignedIn } from './hooks';
 import { useStartUp } from './hooks/common/useStartUp';
 import { Navigation } from './navigation';
 
 function Screens() {
-  const signedIn = useSignedIn();
-  if (!useStartUp()) return null;
+  const { ready, signedIn } = useStartUp();
+  if (!ready) return null;
   return (
     <ErrorBoundary fallback={(retry) => <StateMessage state="crashed" onRetry={retry} />}>
       {/* A question ends with the session that it was asked in. */}
       <DialogProvider key={signedIn} Dialog={Dialog}>
-        <Navigation />
+        <Navigation signedIn={signedIn} />
       </DialogProvider>
     </ErrorBoundary>
   );

@@ -15,5 +15,7 @@ const twoDigits = (number) => String(number).padStart(2, '0');
 
 export function formatCountdown(seconds) {
   const size = Math.abs(seconds);
-  return `${seconds < 0 ? '−' : ''}${twoDigits(Math.floor(size / 60))}:${twoDigits(size % 60)}`;
+  const sign = seconds < 0 ? '−' : '';
+  const minutes = Math.floor(size / 60);
+  return `${sign}${twoDigits(minutes)}:${twoDigits(size % 60)}`;
 }

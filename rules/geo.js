@@ -9,7 +9,7 @@ export function metersBetween(from, to) {
   return 2 * EARTH_RADIUS_METERS * Math.asin(Math.min(1, Math.sqrt(haversine)));
 }
 
-export const COARSE_METERS = 100;
+const COARSE_METERS = 100;
 /** Whether a fix that may be `accuracy` metres out is too rough to say which street the courier is on. */
 export const isCoarse = (accuracy) => accuracy > COARSE_METERS;
 

@@ -3,7 +3,7 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { Platform } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 import { colors } from '../constants/theme';
-import { useOrderNavigation, usePageLanguage, useSignedIn, useTexts } from '../hooks';
+import { useOrderNavigation, usePageLanguage, useTexts } from '../hooks';
 import { EarningsScreen } from '../screens/EarningsScreen';
 import { ScheduleScreen } from '../screens/ScheduleScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
@@ -46,7 +46,7 @@ function SignedIn() {
 }
 
 /** Signing out unmounts every screen, so nothing of one courier's is left for the next. */
-export function Navigation() {
+export function Navigation({ signedIn }) {
   usePageLanguage();
-  return useSignedIn() ? <SignedIn /> : <SignInScreen />;
+  return signedIn ? <SignedIn /> : <SignInScreen />;
 }

@@ -1,13 +1,11 @@
-import { useState } from 'react';
 import { AvailableList } from '../components/offers/AvailableList';
 import { HeldOrderList } from '../components/orders/HeldOrderList';
 import { OrdersHeader } from '../components/orders/OrdersHeader';
 import { Screen } from '../components/Screen';
-import { useOrderCounts } from '../hooks';
+import { useFirstTab } from '../hooks';
 
 export function OrdersScreen({ navigation, route }) {
-  const { own } = useOrderCounts();
-  const [firstTab] = useState(own > 0 ? 'assigned' : 'available');
+  const firstTab = useFirstTab();
   const tab = route.params?.tab ?? firstTab;
   const selectTab = (selected) => navigation.setParams({ tab: selected });
   const open = (orderId) => navigation.navigate('OrderDetail', { orderId });

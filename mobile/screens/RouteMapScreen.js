@@ -2,13 +2,13 @@ import { isOver } from '@courier-delivery/rules';
 import { BackBar } from '../components/common';
 import { RouteGuide } from '../components/map/RouteGuide';
 import { Screen } from '../components/Screen';
-import { useFollowNextStop, useLeaveWhen, useMustGoBack, useOrder, useTexts } from '../hooks';
+import { useFollowNextStop, useLeaveWhen, useOrder, useReturn, useTexts } from '../hooks';
 
 export function RouteMapScreen({ route }) {
   const { t } = useTexts();
   const order = useOrder(route.params.orderId);
-  const goesBack = useMustGoBack(order?.id);
-  const nowhereToGo = !order || (isOver(order.status) && !goesBack);
+  const { mustGoBack } = useReturn(order?.id);
+  const nowhereToGo = !order || (isOver(order.status) && !mustGoBack);
   useLeaveWhen(nowhereToGo);
   useFollowNextStop(route.params.orderId);
   return (

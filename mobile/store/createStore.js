@@ -43,6 +43,13 @@ const storeOn = (runtime) =>
       ),
   });
 
+function forgetReadsAfterEachSession(store) {
+  const selectCourierId = ({ session }) => session.courier?.id;
+  const forgetReads = () => store.dispatch(reads.util.resetApiState());
+  // The job has nothing to start. Its stop does the work.
+  runWhile(store, selectCourierId, () => forgetReads);
+}
+
 /** `services` is everything that touches the outside world; see services/index.js. */
 export function createStore(services) {
   const deviceRecords = openRecords(services.storage, 'device');
@@ -71,11 +78,7 @@ export function createStore(services) {
   };
 
   const store = storeOn(runtime);
-  runWhile(
-    store,
-    ({ session }) => session.courier?.id,
-    () => () => store.dispatch(reads.util.resetApiState()),
-  );
+  forgetReadsAfterEachSession(store);
   keepCourse(store);
   keepDeadlineWarnings(store, runtime);
   return { ...store, serverNow: clock.now };

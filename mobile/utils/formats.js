@@ -1,3 +1,9 @@
+/** Some languages would write midnight as 24:00, or noon as 0:00 PM, for a plain `hour12`. */
+function hourCycleFor(hour12) {
+  if (hour12 === undefined) return undefined;
+  return hour12 ? 'h12' : 'h23';
+}
+
 /** Numbers, money and times in a language's own way. Only shifts are in the service's `timeZone`. */
 export function createFormats({ tag, timeZone, hour12, t }) {
   const oneDecimal = new Intl.NumberFormat(tag, { minimumFractionDigits: 1, maximumFractionDigits: 1 });
@@ -5,12 +11,10 @@ export function createFormats({ tag, timeZone, hour12, t }) {
   const moneyFormats = {};
 
   function timeFormat(options) {
-    // Some languages would write midnight as 24:00, or noon as 0:00 PM, for a plain `hour12`.
-    const hourCycle = { true: 'h12', false: 'h23' }[hour12];
     const format = new Intl.DateTimeFormat(tag, {
       hour: 'numeric',
       minute: '2-digit',
-      hourCycle,
+      hourCycle: hourCycleFor(hour12),
       ...options,
     });
     return (instant) => format.format(new Date(instant));

@@ -7,8 +7,13 @@ const lengthOf = (line) => line.slice(1).reduce((sum, point, at) => sum + meters
 
 /** The point between `a` and `b` that is nearest to `point`. */
 function nearestOn(a, b, point) {
-  const [toA, toB, length] = [metersBetween(point, a), metersBetween(point, b), metersBetween(a, b)];
-  const share = Math.min(Math.max((toA ** 2 - toB ** 2 + length ** 2) / (2 * length ** 2) || 0, 0), 1);
+  const length = metersBetween(a, b);
+  if (length === 0) return a;
+  const toA = metersBetween(point, a);
+  const toB = metersBetween(point, b);
+  // By the law of cosines.
+  const metersAlong = (toA ** 2 - toB ** 2 + length ** 2) / (2 * length);
+  const share = Math.min(Math.max(metersAlong / length, 0), 1);
   return { lat: a.lat + (b.lat - a.lat) * share, lon: a.lon + (b.lon - a.lon) * share };
 }
 

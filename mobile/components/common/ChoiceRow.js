@@ -4,7 +4,10 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-const MARKS = { radio: ['radio-button-off', 'radio-button-on'], checkbox: ['square-outline', 'checkbox'] };
+const MARKS = {
+  radio: { on: 'radio-button-on', off: 'radio-button-off' },
+  checkbox: { on: 'checkbox', off: 'square-outline' },
+};
 
 /** A radio button or checkbox whose whole row is the target. `children` replace the plain label. */
 export function ChoiceRow({ role, label, checked, style, children, ...props }) {
@@ -16,7 +19,11 @@ export function ChoiceRow({ role, label, checked, style, children, ...props }) {
       style={[styles.row, style, checked && styles.checked]}
       {...props}
     >
-      <Icon name={MARKS[role][Number(checked)]} size={26} color={checked ? colors.ink : colors.muted} />
+      <Icon
+        name={checked ? MARKS[role].on : MARKS[role].off}
+        size={26}
+        color={checked ? colors.ink : colors.muted}
+      />
       {children ?? (
         <Text variant="strong" fill>
           {label}

@@ -5,7 +5,6 @@ import {
   useConfirmStep,
   useIsStacked,
   useNewest,
-  usePayCut,
   usePickupCheck,
   useTake,
   useTexts,
@@ -21,8 +20,7 @@ const PAY_CUT_REST_MS = 2000;
 
 function Take({ order }) {
   const { t } = useTexts();
-  const { phase, obstacle, take } = useTake(order.id);
-  const payCut = usePayCut(order.id);
+  const { phase, obstacle, payCut, take } = useTake(order.id);
   const blocked = !phase && obstacle !== null;
   return (
     <StepButton

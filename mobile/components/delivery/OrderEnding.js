@@ -1,4 +1,4 @@
-import { useMustGoBack, useTexts, useWhatIsNext } from '../../hooks';
+import { useReturn, useTexts, useWhatIsNext } from '../../hooks';
 import { joinParts } from '../../utils/userText';
 import { Card, Page } from '../common';
 import { Place } from '../orders/Place';
@@ -20,7 +20,7 @@ function NextCard({ after }) {
 
 /** A finished order: its outcome, and what is really next. */
 export function OrderEnding({ order }) {
-  const mustGoBack = useMustGoBack(order.id);
+  const { mustGoBack } = useReturn(order.id);
   return (
     <Page>
       {mustGoBack && <ReturnCard order={order} />}

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMarkReturned, useTexts } from '../../hooks';
+import { useReturn, useTexts } from '../../hooks';
 import { joinParts } from '../../utils/userText';
 import { Button, Card, Row } from '../common';
 import { Place } from '../orders/Place';
@@ -10,7 +10,7 @@ export function ReturnCard({ order }) {
   const { id: orderId, code, venue } = order;
   const { t } = useTexts();
   const navigation = useNavigation();
-  const markReturned = useMarkReturned();
+  const { markReturned } = useReturn(orderId);
   return (
     <Card testID={`return-${orderId}`} label={t('goodsBack.title')}>
       <Place lead={venue.address} rest={joinParts([code, venue.name])} />
@@ -23,7 +23,7 @@ export function ReturnCard({ order }) {
         />
         <CallButton whom="venue" order={order} grow />
       </Row>
-      <Button icon="checkmark" label={t('goodsBack.done')} onPress={() => markReturned(orderId)} />
+      <Button icon="checkmark" label={t('goodsBack.done')} onPress={markReturned} />
     </Card>
   );
 }

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, fonts, radii, shadows } from '../../constants/theme';
-import { useMapCredit, useTexts } from '../../hooks';
+import { useTexts } from '../../hooks';
 import { ErrorBoundary, IconButton, Text } from '../common';
 import { CAN_DRAW_MAP, MapCanvas } from './MapCanvas';
 import { mapShapes, roomOn } from './mapShapes';
@@ -9,7 +9,6 @@ import { mapShapes, roomOn } from './mapShapes';
 /** A map that fails, or that the build has no key for, leaves a plain ground and blocks nothing. */
 export function TripMap({ trip, padding, interactive = false }) {
   const { t } = useTexts();
-  const credit = useMapCredit();
   const shapes = mapShapes(trip, { onlyRide: interactive });
   const [movedByHand, setMovedByHand] = useState(false);
   const [size, setSize] = useState(null);
@@ -43,9 +42,9 @@ export function TripMap({ trip, padding, interactive = false }) {
           style={styles.recentre}
         />
       )}
-      {credit ? (
+      {trip.mapCredit ? (
         <Text variant="caption" tone="neutral" style={styles.credit}>
-          {credit}
+          {trip.mapCredit}
         </Text>
       ) : null}
     </View>

@@ -61,7 +61,7 @@ export const WORDINGS = {
     title: t('notice.reportRefused'),
     lines: [
       orderName(report.code, t),
-      report.why && t(`notice.refusal.${report.why}`, { defaultValue: t('notice.refusal.invalid') }),
+      t(`notice.refusal.${report.why}`, { defaultValue: t('notice.refusal.invalid') }),
       ...reportText(report, t),
     ],
   }),

@@ -1,11 +1,10 @@
 import { isAtOrderLimit, MAX_ACTIVE_ORDERS } from '@courier-delivery/rules';
-import { useOfferCount, useOrderCounts, useRefresh, useTexts } from '../../hooks';
+import { useOrderCounts, useRefresh, useTexts } from '../../hooks';
 import { Chip, IconButton, Row, Segments, TitleBar } from '../common';
 
 export function OrdersHeader({ tab, onSelectTab }) {
   const { t } = useTexts();
-  const { presenceOn, active, own } = useOrderCounts();
-  const offerCount = useOfferCount();
+  const { presenceOn, active, own, offers } = useOrderCounts();
   const { refreshing, refresh } = useRefresh();
   return (
     <>
@@ -32,7 +31,7 @@ export function OrdersHeader({ tab, onSelectTab }) {
         onSelect={onSelectTab}
         segments={[
           { key: 'assigned', label: t('orders.assigned'), count: own },
-          { key: 'available', label: t('orders.available'), count: offerCount },
+          { key: 'available', label: t('orders.available'), count: offers },
         ]}
       />
     </>

@@ -8,7 +8,7 @@ export function useAccount() {
   const dispatch = useDispatch();
   const ask = useDialog();
   const { t, format } = useTexts();
-  const [signingOut, run] = useBusy();
+  const { busy: signingOut, run } = useBusy();
 
   function confirm({ steps, reportChanges, active, assigned, returns, presenceOn }) {
     const unsent = steps + reportChanges;
@@ -33,5 +33,3 @@ export function useAccount() {
     signOut: () => run(() => dispatch(signOut(confirm))),
   };
 }
-
-export const useDispatchPhone = () => useSelector((state) => state.session.service?.dispatchPhone);

@@ -1,6 +1,5 @@
 import { useDispatch, useSelector } from 'react-redux';
 import { allowNotifications, setPreference } from '../../store/device/preferences';
-import { useActions } from '../common/useActions';
 
 /** The switch is on only if the system agrees. Without that, the preference still governs the chime in front. */
 export function useNotificationSetting() {
@@ -17,7 +16,8 @@ export function useNotificationSetting() {
   return { on, blocked: wanted && access === 'refused', toggle: on ? turnOff : turnOn, turnOff };
 }
 
-export const useLanguageSetting = () => ({
-  language: useSelector(({ device }) => device.language),
-  choose: useActions((language) => setPreference('language', language)),
-});
+export function useLanguageSetting() {
+  const dispatch = useDispatch();
+  const language = useSelector(({ device }) => device.language);
+  return { language, choose: (chosen) => dispatch(setPreference('language', chosen)) };
+}

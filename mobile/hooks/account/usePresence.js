@@ -24,7 +24,7 @@ export function usePresence() {
   const presence = useSelector((state) => state.session.presence);
   const on = presence !== null;
   const [refusal, setRefusal] = useState(null);
-  const [busy, run] = useBusy();
+  const { busy, run } = useBusy();
 
   const holds = useSelector((state) => refusal?.on === on && !isCauseOver(refusal.problem, state));
   if (refusal && !holds) setRefusal(null);

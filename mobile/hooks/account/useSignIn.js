@@ -5,7 +5,6 @@ import { reportError } from '../../store/device/links';
 import { signIn } from '../../store/session/signIn';
 import { readUnsentWork } from '../../store/session/unsentWork';
 import { selectOffline } from '../../store/state/device';
-import { selectSignedIn } from '../../store/state/session';
 
 export function useSignIn() {
   const dispatch = useDispatch();
@@ -43,5 +42,3 @@ export function useUnsentWork() {
   }, [dispatch, unsentSignOuts]);
   return work;
 }
-
-export const useSignedIn = () => useSelector(selectSignedIn);

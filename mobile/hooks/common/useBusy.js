@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-/** `[busy, run]`, where `run(work)` marks the time that `work` takes and ignores calls meanwhile. */
+/** `run(work)` is `busy` for as long as the work takes, and ignores calls meanwhile. */
 export function useBusy() {
   const [busy, setBusy] = useState(false);
   function run(work) {
@@ -8,5 +8,5 @@ export function useBusy() {
     setBusy(true);
     return work().finally(() => setBusy(false));
   }
-  return [busy, run];
+  return { busy, run };
 }

@@ -29,9 +29,6 @@ import { selectUnsent } from '../../store/state/outbox';
 const LASTING_KINDS = ['assigned', 'reassigned'];
 const NOTHING_UNSENT = { steps: 0, reportChanges: 0 };
 
-/** `{was, now, currency}` if dispatch has cut the pay of an order that is still to be taken, and else null. */
-export const usePayCut = (orderId) => useSelector((state) => selectPayCut(state, orderId));
-
 /** What dispatch has done to the courier's own orders. */
 function useDispatchNews() {
   const cancellations = useSelector(selectCancellations);
@@ -122,7 +119,7 @@ const selectStuck = (state) =>
 
 /** States that can't be dismissed: a pay cut on the order that is open, and trouble with the link. */
 function useStandingNotices() {
-  const payCut = usePayCut(useSelector((state) => state.device.shownOrderId));
+  const payCut = useSelector((state) => selectPayCut(state, state.device.shownOrderId));
   const offline = useSelector(selectOffline);
   const unsent = useSelector(selectStuck, shallowEqual);
   const count = unsent.steps + unsent.reportChanges;

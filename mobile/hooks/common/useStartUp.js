@@ -8,6 +8,7 @@ import { hide, preventAutoHideAsync } from 'expo-splash-screen';
 import { useEffect } from 'react';
 import { useSelector, useStore } from 'react-redux';
 import { goLive } from '../../store/live/goLive';
+import { selectSignedIn } from '../../store/state/session';
 
 const FONTS = {
   ...Ionicons.font,
@@ -24,11 +25,12 @@ export function useStartUp() {
   const store = useStore();
   const [fontsLoaded, fontError] = useFonts(FONTS);
   const restored = useSelector(({ session }) => session.status !== 'starting');
+  const signedIn = useSelector(selectSignedIn);
   const ready = restored && (fontsLoaded || fontError !== null);
 
   useEffect(() => store.dispatch(goLive(store)), [store]);
   useEffect(() => {
     if (ready) hide();
   }, [ready]);
-  return ready;
+  return { ready, signedIn };
 }

@@ -10,9 +10,9 @@ import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { chooseNextStop } from '../../store/device/course';
-import { selectActiveOrders } from '../../store/state/orderSelectors';
-import { useAssignedOrders, useReturns } from '../orders/useOrders';
-import { useNextOrderId, useTripInHand } from './usePlan';
+import { selectActiveOrders, selectAssignedOrders, selectReturns } from '../../store/state/orderSelectors';
+import { selectNextOrderId } from '../../store/state/trip';
+import { useTripInHand } from './usePlan';
 
 const findOrder = (trip, orderId) => trip.orders.find(({ id }) => id === orderId);
 
@@ -89,9 +89,9 @@ export function useLeaveCheck(order) {
 /** What follows an order that has ended, as a stop. Null if there is nothing left to do. */
 export function useWhatIsNext(ended) {
   const inHand = useSelector(selectActiveOrders);
-  const nextOrderId = useNextOrderId();
-  const toReturn = useReturns().find(({ id }) => id !== ended.id);
-  const [assigned] = useAssignedOrders();
+  const nextOrderId = useSelector(selectNextOrderId);
+  const toReturn = useSelector(selectReturns).find(({ id }) => id !== ended.id);
+  const [assigned] = useSelector(selectAssignedOrders);
 
   const next = inHand.find(({ id }) => id === nextOrderId);
   if (next) return nextStopOf(next);

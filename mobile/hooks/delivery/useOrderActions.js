@@ -5,6 +5,7 @@ import { toggleItem, togglePackageIntact } from '../../store/orders/pickupCheck'
 import { takeOrder } from '../../store/orders/take';
 import { confirmStep } from '../../store/outbox/taps';
 import { undoTap } from '../../store/outbox/undo';
+import { selectPayCut } from '../../store/state/noticeSelectors';
 import {
   selectCheck,
   selectGate,
@@ -12,27 +13,34 @@ import {
   selectUndoable,
 } from '../../store/state/orderSelectors';
 import { isDue } from '../../store/state/outbox';
-import { useActions } from '../common/useActions';
 import { useServerTime } from '../common/useServerTime';
 
-export const useTake = (orderId) => ({
-  phase: useSelector((state) => state.orders.taking[orderId]),
-  obstacle: useSelector(selectTakeObstacle),
-  take: useActions(() => takeOrder(orderId)),
-});
+/** `payCut` is `{was, now, currency}` if dispatch has cut the order's pay, and else null. */
+export function useTake(orderId) {
+  const dispatch = useDispatch();
+  const phase = useSelector((state) => state.orders.taking[orderId]);
+  const obstacle = useSelector(selectTakeObstacle);
+  const payCut = useSelector((state) => selectPayCut(state, orderId));
+  return { phase, obstacle, payCut, take: () => dispatch(takeOrder(orderId)) };
+}
 
-export const useConfirmStep = (orderId) => useActions((status) => confirmStep(orderId, status));
+export function useConfirmStep(orderId) {
+  const dispatch = useDispatch();
+  return (status) => dispatch(confirmStep(orderId, status));
+}
 
-export const usePickupCheck = (orderId) => ({
-  gate: useSelector((state) => selectGate(state, orderId)),
-  togglePackageIntact: useActions(() => togglePackageIntact(orderId)),
-});
+export function usePickupCheck(orderId) {
+  const dispatch = useDispatch();
+  const gate = useSelector((state) => selectGate(state, orderId));
+  return { gate, togglePackageIntact: () => dispatch(togglePackageIntact(orderId)) };
+}
 
 /** For one row, so that a tick redraws only that row. */
-export const useItemTick = (orderId, itemId) => ({
-  ticked: useSelector((state) => selectCheck(state, orderId).checkedItemIds.includes(itemId)),
-  toggle: useActions(() => toggleItem(orderId, itemId)),
-});
+export function useItemTick(orderId, itemId) {
+  const dispatch = useDispatch();
+  const ticked = useSelector((state) => selectCheck(state, orderId).checkedItemIds.includes(itemId));
+  return { ticked, toggle: () => dispatch(toggleItem(orderId, itemId)) };
+}
 
 /** The latest tap that can still be undone, or null. Undoing it leads back to its order. */
 export function useUndo() {

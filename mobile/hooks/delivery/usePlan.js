@@ -2,13 +2,10 @@ import { isAtStop, stageSince, visitsOf } from '@courier-delivery/rules';
 import { useDeferredValue } from 'react';
 import { useSelector } from 'react-redux';
 import { selectActiveOrders } from '../../store/state/orderSelectors';
-import { planOf, selectNextOrderId, selectTrip } from '../../store/state/trip';
+import { planOf, selectTrip } from '../../store/state/trip';
 import { useCoarseNow, useServerTime } from '../common/useServerTime';
 
 const JUST_TAKEN_MS = 30_000;
-
-/** The order whose stop is next, or null. */
-export const useNextOrderId = () => useSelector(selectNextOrderId);
 
 /** The orders in hand with their course. A tap's new stage is drawn first, and this follows a frame later. */
 export const useTripInHand = () => useDeferredValue(useSelector(selectTrip));

@@ -1,18 +1,18 @@
-import { estimateRideMeters, rideSeconds } from '@courier-delivery/rules';
+import { estimateRideMeters, pointOf, rideSeconds } from '@courier-delivery/rules';
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useSelector } from 'react-redux';
+import { selectPace } from '../../store/state/trip';
 import { useRouteQuery, useStreetsQuery } from '../../store/sync/reads';
 import { routeRemainder } from '../../utils/routeRemainder';
 
-const GRID = 200;
-const pointOf = ({ lat, lon }) => ({ lat, lon });
+const CELLS_PER_DEGREE = 200;
 
 /**
  * What remains from `from` of the last street route to `to`, or else a straight-line estimate. Null without both
  * ends. The route is asked for from `start`, which moves less often.
  */
 export function useRoute(from, to, start = from) {
-  const pace = useSelector((state) => state.session.service?.pace);
+  const pace = useSelector(selectPace);
   const ends = from && to ? { from: pointOf(start), to: pointOf(to) } : null;
   const { currentData: route } = useRouteQuery(ends ?? skipToken);
   if (!ends) return null;
@@ -21,12 +21,10 @@ export function useRoute(from, to, start = from) {
   return remainder || { meters, seconds: rideSeconds(meters, pace), line: [from, to], estimated: true };
 }
 
-export const useMapCredit = () => useSelector((state) => state.session.service?.mapCredit);
-
 /** The streets in a box, which is snapped outwards so that small moves ask for nothing new. */
 export function useStreets(box) {
-  const down = (degrees) => Math.floor(degrees * GRID) / GRID;
-  const up = (degrees) => Math.ceil(degrees * GRID) / GRID;
+  const down = (degrees) => Math.floor(degrees * CELLS_PER_DEGREE) / CELLS_PER_DEGREE;
+  const up = (degrees) => Math.ceil(degrees * CELLS_PER_DEGREE) / CELLS_PER_DEGREE;
   const snapped = box && [down(box.south), down(box.west), up(box.north), up(box.east)];
   return useStreetsQuery(snapped ?? skipToken).data;
 }

@@ -2,7 +2,7 @@ import { isActive, isTakeable, pickupStop, remainingStops } from '@courier-deliv
 import { useSelector } from 'react-redux';
 import { selectPosition } from '../../store/state/device';
 import { selectOnDuty } from '../../store/state/orderSelectors';
-import { useVisits } from './usePlan';
+import { findVisit, useVisits } from './usePlan';
 import { useRoute } from './useRoute';
 
 /** A cancelled order's one stop is the venue that its goods go back to. */
@@ -24,15 +24,14 @@ function visitsToShow(order, planned, plannedVisit) {
 export function useTrip(order) {
   const courier = useSelector(selectPosition);
   const start = useSelector(({ device }) => device.routeStart);
+  const mapCredit = useSelector(({ session }) => session.service?.mapCredit);
   const planned = useVisits();
   const [stop, following] = stopsLeft(order);
-  const plannedVisit = planned.find(
-    ({ kind, orders }) => kind === stop.kind && orders.some(({ id }) => id === order.id),
-  );
+  const plannedVisit = findVisit(planned, stop);
   const visits = visitsToShow(order, planned, plannedVisit);
   const toStop = useRoute(courier, stop.point, start);
   const onward = useRoute(stop.point, visits.length === 2 ? following?.point : undefined);
-  return { courier, stop, plannedVisit, visits, toStop, onward };
+  return { courier, stop, plannedVisit, visits, toStop, onward, mapCredit };
 }
 
 /** Why there may be no position: offDuty, denied, or else searching. */

@@ -3,7 +3,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import { selectOwnCopies } from '../../store/state/orderSelectors';
 import { refreshReads, useEarningsQuery } from '../../store/sync/reads';
 import { mondayOf, plusDays } from '../../utils/days';
-import { useStanding, useToday, useWhileOpen } from './useHistory';
+import { useLoadState, useToday, useWhileOpen } from './useHistory';
 
 const TOTALS = ['deliveries', 'presenceMinutes', 'amount', 'settled'];
 
@@ -21,7 +21,7 @@ export function useEarnings() {
   const from = plusDays(mondayOf(today), -7 * weeksBack);
   const to = plusDays(from, 6);
   const earnings = useEarningsQuery({ from, to }, useWhileOpen());
-  const standing = useStanding(earnings);
+  const loadState = useLoadState(earnings);
   const paidVersions = useSelector(selectPaidVersions);
   useEffect(() => {
     if (paidVersions) dispatch(refreshReads());
@@ -35,7 +35,7 @@ export function useEarnings() {
     to,
     isThisYear: [from, to].every((day) => day.slice(0, 4) === today.slice(0, 4)),
     isThisWeek: weeksBack === 0,
-    ...standing,
+    ...loadState,
     days: data.filter(({ date }) => date <= today),
     week: { ...Object.fromEntries(TOTALS.map((field) => [field, sum(field)])), currency: data[0]?.currency },
     earlier: () => setWeeksBack(weeksBack + 1),

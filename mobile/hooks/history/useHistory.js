@@ -5,7 +5,8 @@ import { WAITS } from '../../constants/waits';
 import { withBackoff } from '../../store/live/jobs';
 import { refreshReads } from '../../store/sync/reads';
 import { dayAt } from '../../utils/days';
-import { useInSight, useServerTime } from '../common';
+import { useInSight } from '../common/useInSight';
+import { useServerTime } from '../common/useServerTime';
 
 /** Options under which a query is read each time that its screen is opened, and now and then while it shows. */
 export function useWhileOpen() {
@@ -18,7 +19,7 @@ export function useWhileOpen() {
  * How a screen's queries stand. `outdated` is why the figures on show could not be refreshed. One that got no
  * answer is tried again, since a single dropped request brings no change of network to wait for.
  */
-export function useStanding(...queries) {
+export function useLoadState(...queries) {
   const dispatch = useDispatch();
   const inSight = useInSight();
   const error = queries.find((query) => query.error)?.error;

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useEarningsQuery, useShiftsQuery } from '../../store/sync/reads';
 import { daysOfShift, lastOfMonth, monthOf, plusMonths } from '../../utils/days';
-import { useStanding, useToday, useWhileOpen } from './useHistory';
+import { useLoadState, useToday, useWhileOpen } from './useHistory';
 
 export function useSchedule() {
   const { today, timeZone } = useToday();
@@ -13,7 +13,7 @@ export function useSchedule() {
   const month = monthOf(day);
   const shifts = useShiftsQuery(month, useWhileOpen());
   const hours = useEarningsQuery({ from: `${month}-01`, to: lastOfMonth(day) }, useWhileOpen());
-  const standing = useStanding(shifts, hours);
+  const loadState = useLoadState(shifts, hours);
 
   const shiftsByDay = {};
   for (const shift of shifts.currentData ?? []) {
@@ -28,7 +28,7 @@ export function useSchedule() {
     day,
     selectDay,
     moveMonth: (count) => selectDay(plusMonths(day, count)),
-    ...standing,
+    ...loadState,
     shiftsByDay,
     minutesLogged: hours.currentData?.find(({ date }) => date === day)?.presenceMinutes ?? 0,
   };

@@ -1,12 +1,11 @@
-import { useDeferredValue } from 'react';
-import { useDispatch, useSelector } from 'react-redux';
+import { useDeferredValue, useState } from 'react';
+import { useDispatch, useSelector, useStore } from 'react-redux';
 import { catchUp } from '../../store/live/catchUp';
 import { dismissReturn } from '../../store/orders/dismiss';
 import { selectOffersOutdated } from '../../store/state/offers';
 import { selectChosenOffers } from '../../store/state/offerSelectors';
 import { selectActiveOrders, selectAssignedOrders, selectReturns } from '../../store/state/orderSelectors';
 import { selectPresenceOn } from '../../store/state/session';
-import { useActions } from '../common/useActions';
 import { useBusy } from '../common/useBusy';
 import { usePlan } from '../delivery/usePlan';
 
@@ -15,20 +14,20 @@ function selectWhyEmpty({ device, orders }) {
   return orders.syncStatus === 'ready' ? 'noneHeld' : orders.syncStatus;
 }
 
-export const useAssignedOrders = () => useSelector(selectAssignedOrders);
-
-export const useReturns = () => useSelector(selectReturns);
-export const useMarkReturned = () => useActions(dismissReturn);
-/** Whether the order is cancelled, and its goods have yet to go back. */
-export const useMustGoBack = (orderId) => useReturns().some(({ id }) => id === orderId);
+/** `mustGoBack` while the order is cancelled, and its goods have yet to be returned. */
+export function useReturn(orderId) {
+  const dispatch = useDispatch();
+  const mustGoBack = useSelector((state) => selectReturns(state).some(({ id }) => id === orderId));
+  return { mustGoBack, markReturned: () => dispatch(dismissReturn(orderId)) };
+}
 
 /** The courier's own orders. The `active` ones come in the trip's sequence. */
 export function useHeldOrders() {
   const { stops } = usePlan();
   return {
     active: [...new Set(stops.map((stop) => stop.order))],
-    assigned: useAssignedOrders(),
-    returns: useReturns(),
+    assigned: useSelector(selectAssignedOrders),
+    returns: useSelector(selectReturns),
     whyEmpty: useSelector(selectWhyEmpty),
   };
 }
@@ -37,19 +36,27 @@ const selectActiveCount = (state) => selectActiveOrders(state).length;
 const selectOwnCount = (state) =>
   selectActiveCount(state) + selectAssignedOrders(state).length + selectReturns(state).length;
 
-/** These change with a tap on another screen, which is drawn first. */
-export const useOrderCounts = () => ({
-  presenceOn: useSelector(selectPresenceOn),
-  active: useDeferredValue(useSelector(selectActiveCount)),
-  own: useDeferredValue(useSelector(selectOwnCount)),
-});
+const selectOfferCount = (state) => (selectOffersOutdated(state) ? 0 : selectChosenOffers(state).length);
 
-export const useOfferCount = () =>
-  useSelector((state) => (selectOffersOutdated(state) ? 0 : selectChosenOffers(state).length));
+export function useOrderCounts() {
+  const presenceOn = useSelector(selectPresenceOn);
+  const offers = useSelector(selectOfferCount);
+  // These change with a tap on another screen, which is drawn first.
+  const active = useDeferredValue(useSelector(selectActiveCount));
+  const own = useDeferredValue(useSelector(selectOwnCount));
+  return { presenceOn, offers, active, own };
+}
+
+/** The tab on which Orders opens. */
+export function useFirstTab() {
+  const store = useStore();
+  const [firstTab] = useState(() => (selectOwnCount(store.getState()) > 0 ? 'assigned' : 'available'));
+  return firstTab;
+}
 
 export function useRefresh(reload) {
   const dispatch = useDispatch();
-  const [refreshing, run] = useBusy();
+  const { busy: refreshing, run } = useBusy();
   const catchUpAfresh = () => dispatch(catchUp({ afresh: true }));
   return { refreshing, refresh: () => run(reload ?? catchUpAfresh) };
 }

@@ -31,7 +31,7 @@ export function endEntries({ account, dispatch }, entries) {
 /** Adds what the courier's records hold to the store. Repeating it picks up another browser tab's work. */
 export const loadRecords = () =>
   accountThunk((scope) =>
-    scope.inTurn(async () => {
+    scope.inDiskQueue(async () => {
       const { account, clock, dispatch, getState, services } = scope;
       const { records, unreadable } = await account.records
         .load()
@@ -40,7 +40,10 @@ export const loadRecords = () =>
       const undone = new Set(stored('undone').map(({ id }) => id));
       const entries = stored('entry').map(({ value }) => value);
 
-      for (const record of records) if (RESTORE[record.kind]) dispatch(RESTORE[record.kind](record));
+      for (const record of records) {
+        const restore = RESTORE[record.kind];
+        if (restore) dispatch(restore(record));
+      }
       entries.forEach(({ seq }) => account.noteSeq(seq));
       const takenBack = entries.filter(({ undoId }) => undone.has(undoId));
       endEntries(scope, takenBack);

@@ -32,8 +32,8 @@ async function tidyOrder({ records, settled, courierId }, state, orderId) {
 
 /** Brings the disk in line with the store: newest orders in; settled entries and finished orders out. */
 export const tidyRecords = () =>
-  accountThunk(({ account, getState, inTurn, services }) =>
-    inTurn(async () => {
+  accountThunk(({ account, getState, inDiskQueue, services }) =>
+    inDiskQueue(async () => {
       const { records, settled } = account;
       const orderIds = new Set([
         ...storedOrderIds(records),

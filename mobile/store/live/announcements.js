@@ -63,7 +63,7 @@ function watchFreshOffers(store, { alert, withdraw }, clock) {
   function follow({ offers, inFront }) {
     if (inFront || !offers.some(({ id }) => id === notifiedId)) withdrawOffer();
     const fresh = offers.filter((offer) => openedAt(offer) > freshAfter);
-    // Out of sight the list isn't there to be seen, so an offer in the quiet time waits for a later beat.
+    // Out of sight the list isn't there to be seen, so an offer in the quiet time waits for a later wake-up.
     if (fresh.length === 0 || !(inFront || mayNotify())) return;
     freshAfter = Math.max(...fresh.map(openedAt));
     if (selectAtLimit(store.getState()) || (inFront && !mayRing())) return;
@@ -74,8 +74,8 @@ function watchFreshOffers(store, { alert, withdraw }, clock) {
   }
 
   const selectKey = (state) => {
-    const { inFront, beats } = state.device;
-    return { offers: selectChosenOffers(state), inFront, beats };
+    const { inFront, wakeUps } = state.device;
+    return { offers: selectChosenOffers(state), inFront, wakeUps };
   };
   return stopAll([runWhile(store, selectKey, follow), withdrawOffer]);
 }

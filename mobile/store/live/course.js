@@ -6,8 +6,8 @@ import { selectSignedIn } from '../state/session.js';
 import { runWhile } from './jobs.js';
 
 const storeCourse = (course) =>
-  accountThunk(({ account: { records }, inTurn, services }) =>
-    inTurn(() => {
+  accountThunk(({ account: { records }, inDiskQueue, services }) =>
+    inDiskQueue(() => {
       const isTripOver = course === NO_COURSE;
       const writing = isTripOver ? records.remove('course', 'trip') : records.put('course', 'trip', course);
       return writing.catch(services.crashReports.record);

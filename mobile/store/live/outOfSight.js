@@ -10,7 +10,7 @@ import { every, runWhile, stopAll } from './jobs.js';
 import { reportPosition } from './position.js';
 import { openWakeLog } from './wakeLog.js';
 
-const BEAT_MS = 15_000;
+const WAKE_UP_MS = 15_000;
 /** Fixes don't come on the dot, and one that is a little early still counts. */
 const EARLY_MS = 5000;
 const GAP_WORTH_TELLING_MINUTES = 5;
@@ -21,13 +21,13 @@ const mayHaveMissedNews = (state) =>
   (selectPresenceOn(state) && state.offers.status !== 'ready');
 
 /** Does the work of the app's timers. Fixes may come far more often than they were asked for. */
-const beat = (wakeLog) => async (dispatch, getState) => {
+const wakeUp = (wakeLog) => async (dispatch, getState) => {
   const state = getState();
-  if (state.device.inFront || !wakeLog.isDue('beat', BEAT_MS - EARLY_MS)) return;
+  if (state.device.inFront || !wakeLog.isDue('wakeUp', WAKE_UP_MS - EARLY_MS)) return;
 
-  const polls = mayHaveMissedNews(state) && wakeLog.isDue('poll', 2 * BEAT_MS - EARLY_MS);
-  wakeLog.noteAwake(polls ? ['beat', 'poll'] : ['beat']);
-  dispatch(deviceChanged({ beats: state.device.beats + 1 }));
+  const polls = mayHaveMissedNews(state) && wakeLog.isDue('poll', 2 * WAKE_UP_MS - EARLY_MS);
+  wakeLog.noteAwake(polls ? ['wakeUp', 'poll'] : ['wakeUp']);
+  dispatch(deviceChanged({ wakeUps: state.device.wakeUps + 1 }));
   await Promise.all([dispatch(reportPosition()), dispatch(polls ? catchUp() : replayOutbox())]);
 };
 
@@ -45,7 +45,7 @@ const forgetGap = (wakeLog) => (dispatch) => {
   dispatch(locationGapNoted(null));
 };
 
-/** Out of sight, Android pauses timers between the duty task's fixes. There each fix is a beat. */
+/** Out of sight, Android pauses timers between the duty task's fixes. There each fix wakes the app. */
 export function keepUpOutOfSight(store, { dutyTask }) {
   const { dispatch, getState } = store;
   const opening = dispatch(openWakeLog());
@@ -55,15 +55,15 @@ export function keepUpOutOfSight(store, { dutyTask }) {
     await dispatch(restoreSession());
     if (!selectOnDuty(getState())) return dutyTask.stop();
     if (fix) dispatch(takeFix(fix));
-    return withWakeLog(beat);
+    return withWakeLog(wakeUp);
   });
 
   function leaveFront() {
     opening.then((wakeLog) => wakeLog.noteAwake());
-    // On Android this timer would fire as a fix arrives, and take that fix's beat with the position before it.
+    // On Android this timer would fire as a fix arrives, and do that fix's work with the position before it.
     if (dutyTask.pausesTimers) return undefined;
     // On iOS timers keep running, but a phone at rest may get no fix.
-    return every(BEAT_MS, () => withWakeLog(beat));
+    return every(WAKE_UP_MS, () => withWakeLog(wakeUp));
   }
 
   return stopAll([

@@ -16,9 +16,14 @@ export function followPermissions(store) {
     if (access === 'askable' && mayAsk) await dispatch(requestPermission(name));
   }
 
+  async function checkBoth() {
+    await check('location', true);
+    await check('notifications', getState().device.notifications);
+  }
+
   return runWhile(
     store,
     (state) => state.device.inFront && selectSignedIn(state) && { onDuty: selectOnDuty(state) },
-    () => void check('location', true).then(() => check('notifications', getState().device.notifications)),
+    () => void checkBoth(),
   );
 }

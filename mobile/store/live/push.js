@@ -4,31 +4,34 @@ import { sendPushToken } from '../sync/profile.js';
 import { refreshAll } from '../sync/refresh.js';
 import { runWhile, stopAll } from './jobs.js';
 
-/** Keeps the server's `pushToken` in line with the notification toggle, and acts on push messages. */
+/** Keeps the server's `pushToken` in line with the notification toggle. */
+function keepPushToken(store, gateway, crashReports) {
+  async function register(isOn) {
+    const pushToken = isOn ? await gateway.register() : null;
+    await store.dispatch(sendPushToken(pushToken));
+  }
+
+  const selectToggleWhileOnline = ({ device }) => !device.offline && { isOn: device.notifications };
+  return runWhile(store, selectToggleWhileOnline, ({ isOn }) => {
+    register(isOn).catch(crashReports.record);
+  });
+}
+
+function followMessages(store, gateway) {
+  function receive(message) {
+    if (message.type === 'test') store.dispatch(noticeShown({ kind: 'testPush' }));
+    store.dispatch(refreshAll());
+  }
+
+  const selectIsOn = ({ device }) => device.notifications;
+  return runWhile(store, selectIsOn, () => gateway.onMessage(receive));
+}
+
 export function receivePushes(store, { createPushGateway, crashReports }) {
-  const { dispatch } = store;
-  return runWhile(
-    store,
-    (state) => selectSignedIn(state) && state.session.service !== null,
-    () => {
-      const gateway = createPushGateway({ testMessages: store.getState().session.service.demoArea !== null });
-      const register = async (on) => dispatch(sendPushToken(on ? await gateway.register() : null));
-      return stopAll([
-        runWhile(
-          store,
-          ({ device }) => !device.offline && { on: device.notifications },
-          ({ on }) => void register(on).catch(crashReports.record),
-        ),
-        runWhile(
-          store,
-          ({ device }) => device.notifications,
-          () =>
-            gateway.onMessage((message) => {
-              if (message.type === 'test') dispatch(noticeShown({ kind: 'testPush' }));
-              dispatch(refreshAll());
-            }),
-        ),
-      ]);
-    },
-  );
+  const selectKnowsService = (state) => selectSignedIn(state) && state.session.service !== null;
+  return runWhile(store, selectKnowsService, () => {
+    const isDemo = store.getState().session.service.demoArea !== null;
+    const gateway = createPushGateway({ testMessages: isDemo });
+    return stopAll([keepPushToken(store, gateway, crashReports), followMessages(store, gateway)]);
+  });
 }

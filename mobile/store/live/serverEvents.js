@@ -48,7 +48,7 @@ const connect = (store) => (dispatch, getState, runtime) => {
   });
   return stopAll([
     runWhile(store, ({ device }) => device.inFront && !device.offline, socket.hurry),
-    runWhile(store, ({ device }) => device.beats, socket.hurry),
+    runWhile(store, ({ device }) => device.wakeUps, socket.hurry),
     socket.close,
     () => dispatch(deviceChanged({ socketUp: false })),
   ]);

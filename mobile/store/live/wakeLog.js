@@ -1,5 +1,3 @@
-const RECORD = ['wakeLog', 'duty'];
-
 /** Times are the phone's own. `doneAt` has the last time of each piece of work that is rationed. */
 const EMPTY = { wokeAt: null, longestGapMs: 0, doneAt: {} };
 
@@ -11,12 +9,12 @@ export const openWakeLog =
   () =>
   async (_dispatch, _getState, { deviceRecords, services }) => {
     const { clock, crashReports } = services;
-    const stored = await deviceRecords.get(...RECORD).catch(crashReports.record);
+    const stored = await deviceRecords.get('wakeLog', 'duty').catch(crashReports.record);
     let log = { ...EMPTY, ...stored };
 
     function save(changes) {
       log = { ...log, ...changes };
-      deviceRecords.put(...RECORD, log).catch(crashReports.record);
+      deviceRecords.put('wakeLog', 'duty', log).catch(crashReports.record);
     }
 
     function longestGapMs() {

@@ -3,11 +3,11 @@ import { accountThunk } from '../runtime/accountThunk.js';
 import { correctionDismissed, ownershipSeen, refusedReportDismissed } from '../state/notices.js';
 import { cancellationDismissed, returnKey } from '../state/orders.js';
 
-/** Changes the screen at once, and the disk in its turn. If that fails, a restart merely shows the old state. */
+/** Changes the screen at once, and then the disk. If that fails, a restart merely shows the old state. */
 const remember = (action, write) =>
-  accountThunk(async ({ account, clock, dispatch, inTurn, services }) => {
+  accountThunk(async ({ account, clock, dispatch, inDiskQueue, services }) => {
     dispatch(action);
-    await inTurn(() => write(account.records, clock.now()).catch(services.crashReports.record));
+    await inDiskQueue(() => write(account.records, clock.now()).catch(services.crashReports.record));
     await dispatch(tidyRecords());
   });
 

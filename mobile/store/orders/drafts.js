@@ -5,7 +5,7 @@ import { draftChanged, draftEnded, draftKey } from '../state/drafts.js';
 const changeDraft = (action, write) =>
   accountThunk(({ account, dispatch, services }) => {
     dispatch(action);
-    return account.inTurn(() => write(account.records)).catch(services.crashReports.record);
+    return account.inDiskQueue(() => write(account.records)).catch(services.crashReports.record);
   });
 
 /** Keeps what is typed in a report through a session's end or a restart. */

@@ -9,7 +9,7 @@ export const changeChoices = (change) =>
     scope.dispatch(choicesChanged(change));
     const choices = selectChoices(scope.getState());
     if (change.venueTypes) scope.dispatch(refreshOffers());
-    return scope.inTurn(() => isSaved(scope.account.records.put('choices', 'offers', choices), scope));
+    return scope.inDiskQueue(() => isSaved(scope.account.records.put('choices', 'offers', choices), scope));
   });
 
 /** Only ids are remembered, and only as many as a list can hold. */

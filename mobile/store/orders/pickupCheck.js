@@ -6,7 +6,7 @@ import { selectCheck } from '../state/orderSelectors.js';
 
 const changeCheck = (orderId, change) =>
   accountThunk((scope) =>
-    scope.inTurn(async () => {
+    scope.inDiskQueue(async () => {
       const before = selectCheck(scope.getState(), orderId);
       const check = { ...before, ...change(before) };
       if (await isSaved(scope.account.records.put('check', orderId, check), scope)) {

@@ -71,10 +71,10 @@ function openLane({ account, dispatch, services }, orderId, { afresh }) {
  */
 export const replayOutbox = ({ afresh = false, atOnce = false } = {}) =>
   accountThunk(async (scope) => {
-    const { clock, getState, inTurn, services } = scope;
+    const { clock, getState, inDiskQueue, services } = scope;
     const mayGo = (step) => atOnce || isDue(step, clock.now());
     if (selectWithheldSteps(getState()).some(mayGo)) {
-      await inTurn(() => releaseSteps(scope, mayGo).catch(services.crashReports.record));
+      await inDiskQueue(() => releaseSteps(scope, mayGo).catch(services.crashReports.record));
     }
     const orderIds = Object.keys(getState().outbox.byOrder);
     await Promise.all(orderIds.map((orderId) => openLane(scope, orderId, { afresh })));

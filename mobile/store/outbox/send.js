@@ -22,8 +22,8 @@ const showRefusal = (entry, reply) => (dispatch, getState) => {
 };
 
 /** The server has lost an earlier step. This one's id is spent, so it waits for the redo under a new one. */
-const holdAgain = ({ account, dispatch, inTurn, services }, refused) =>
-  inTurn(async () => {
+const holdAgain = ({ account, dispatch, inDiskQueue, services }, refused) =>
+  inDiskQueue(async () => {
     const entry = { ...refused, id: services.newId() };
     await account.records.put('entry', entry.id, entry).catch(services.crashReports.record);
     dispatch(entriesQueued([entry]));

@@ -50,7 +50,7 @@ function withNextStop(entries, { dispatch, getState }) {
  */
 const queue = (describe) =>
   accountThunk(async (scope) => {
-    const { account, clock, dispatch, getState, inTurn, services } = scope;
+    const { account, clock, dispatch, getState, inDiskQueue, services } = scope;
     const now = clock.now();
     const changes = () => describe(getState(), services.newId);
     const written = [];
@@ -73,7 +73,7 @@ const queue = (describe) =>
       }
     }
 
-    await inTurn(async () => {
+    await inDiskQueue(async () => {
       await isSaved(write(), scope);
       dispatch(entriesQueued(written));
       // In the same tick, so that the request leaves before the screen is redrawn.

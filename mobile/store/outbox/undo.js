@@ -23,7 +23,7 @@ async function releaseTap(scope, steps) {
   else dispatch(entriesReleased(undoId));
 }
 
-/** Ends the wait of every tap with a step that `isWanted`. Call it in the account's turn. */
+/** Ends the wait of every tap with a step that `isWanted`. Call it in the disk's queue. */
 export async function releaseSteps(scope, isWanted) {
   const steps = selectWithheldSteps(scope.getState());
   for (const wanted of new Set(steps.filter(isWanted).map(({ undoId }) => undoId))) {
@@ -63,8 +63,8 @@ function forgetTap(scope, steps) {
 /** Takes back the tap `undoId`, and restores the next stop. Resolves to whether it did, and says so if not. */
 export const undoTap = (undoId) =>
   accountThunk(async (scope) => {
-    const { dispatch, getState, inTurn } = scope;
-    const undone = await inTurn(async () => {
+    const { dispatch, getState, inDiskQueue } = scope;
+    const undone = await inDiskQueue(async () => {
       const steps = selectUndoable(getState()).filter((step) => step.undoId === undoId);
       const takingBack = takeBack(scope, steps);
       if (!(await isSaved(takingBack, scope))) return false;

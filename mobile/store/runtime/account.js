@@ -1,17 +1,19 @@
 import pLimit from 'p-limit';
 import { openRecords } from '../storage/records.js';
 
-/** Lets a reply tell that it has been overtaken: `finish()` says whether no later entrant has finished. */
-function createRace() {
-  let entered = 0;
-  let finished = 0;
-  return function enter() {
-    entered += 1;
-    const place = entered;
-    return function finish() {
-      finished = Math.max(finished, place);
-      return finished === place;
-    };
+/** Numbers the requests for one thing, so that a slow reply can't replace that of a later request. */
+function createRequestCounter() {
+  let lastStarted = 0;
+  let lastAnswered = 0;
+  return {
+    start() {
+      lastStarted += 1;
+      return lastStarted;
+    },
+    noteAnswer(request) {
+      lastAnswered = Math.max(lastAnswered, request);
+    },
+    isOvertaken: (request) => request < lastAnswered,
   };
 }
 
@@ -23,8 +25,11 @@ export function createAccount({ courierId, token }, storage) {
     token,
     records: openRecords(storage, `courier/${courierId}`),
     // Runs storage work one piece at a time, so that each sees the disk and the store agree.
-    inTurn: pLimit(1),
-    nextSeq: () => ++lastSeq,
+    inDiskQueue: pLimit(1),
+    nextSeq() {
+      lastSeq += 1;
+      return lastSeq;
+    },
     noteSeq(seq) {
       lastSeq = Math.max(lastSeq, seq);
     },
@@ -33,7 +38,7 @@ export function createAccount({ courierId, token }, storage) {
     // Each order's running replay, and how often each entry has been sent.
     lanes: new Map(),
     attempts: new Map(),
-    raceForProfile: createRace(),
-    raceForOffers: createRace(),
+    profileRequests: createRequestCounter(),
+    offerRequests: createRequestCounter(),
   };
 }

@@ -30,9 +30,17 @@ export const accountThunk = (work) => async (storeDispatch, storeGetState, runti
     return reply;
   }
 
-  const inTurn = (piece) => account.inTurn(guarded(piece));
+  const inDiskQueue = (piece) => account.inDiskQueue(guarded(piece));
   try {
-    return await work({ account, services, clock, dispatch, getState: guarded(storeGetState), call, inTurn });
+    return await work({
+      account,
+      services,
+      clock,
+      dispatch,
+      getState: guarded(storeGetState),
+      call,
+      inDiskQueue,
+    });
   } catch (error) {
     if (error instanceof AccountChanged) return undefined;
     throw error;

@@ -12,7 +12,7 @@ import { openAccount } from './openAccount.js';
 // session lives on in a store of its own, which no screen reads. So its token sends nothing else, and the next
 // courier sees nothing of it. If the server ends that session first, the courier's next one passes it on.
 
-/** They share one entry of the keychain, so changes take turns. */
+/** They share one entry of the keychain, so changes are made one at a time. */
 const changeStored = (change) => (_dispatch, _getState, runtime) =>
   runtime.keychainQueue(async () => {
     const { keychain } = runtime.services;
@@ -87,16 +87,14 @@ const awaitEarlierOnes = (signOut) => async (dispatch, _getState, runtime) => {
   const ofCourier = [...runtime.signOuts.values()].filter(
     (each) => each.signOut.courierId === signOut.courierId,
   );
-  const earlier = ofCourier.slice(
-    0,
-    ofCourier.findIndex((each) => each.signOut === signOut),
-  );
+  const index = ofCourier.findIndex((each) => each.signOut === signOut);
+  const earlier = ofCourier.slice(0, index);
   await Promise.all(earlier.map(({ sending }) => sending));
   const stillToSend = dispatch(sendableSignOuts());
   return earlier.every((each) => !stillToSend.includes(each.signOut));
 };
 
-const sendInTurn = (unsent) => async (dispatch) => {
+const sendIfNext = (unsent) => async (dispatch) => {
   const isNext = await dispatch(awaitEarlierOnes(unsent.signOut));
   if (!isNext) return;
   const isAnswered = (await sendWithOwnSession(unsent)) || (await dispatch(sendWithNextSession(unsent)));
@@ -105,7 +103,7 @@ const sendInTurn = (unsent) => async (dispatch) => {
 
 const sendSignOut = (unsent) => async (dispatch, _getState, runtime) => {
   try {
-    await dispatch(sendInTurn(unsent));
+    await dispatch(sendIfNext(unsent));
   } catch (error) {
     runtime.services.crashReports.record(error);
   }

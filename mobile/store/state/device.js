@@ -22,7 +22,7 @@ export const deviceSlice = createSlice({
     // Location out of sight: stopped, running, failed or unsupported.
     dutyTask: 'stopped',
     // Counts the moments at which the app has woken out of sight, for jobs whose timers are paused there.
-    beats: 0,
+    wakeUps: 0,
     tappedOrderId: null,
     // The order that the top screen is about.
     shownOrderId: null,

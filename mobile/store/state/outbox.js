@@ -11,7 +11,8 @@ export const outboxSlice = createSlice({
   reducers: {
     entriesQueued(state, { payload: queued }) {
       for (const entry of queued) {
-        const entries = (state.byOrder[entry.orderId] ??= []);
+        state.byOrder[entry.orderId] ??= [];
+        const entries = state.byOrder[entry.orderId];
         if (!entries.some(({ id }) => id === entry.id)) entries.push(entry);
         entries.sort((a, b) => a.seq - b.seq);
       }

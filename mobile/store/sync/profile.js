@@ -12,19 +12,21 @@ async function keepProfile({ account, dispatch, getState, services }, change) {
 /** A change made on this phone overtakes any reply that is still on its way. */
 export const changeProfile = (change) =>
   accountThunk((scope) => {
-    const finish = scope.account.raceForProfile();
-    finish();
+    const { profileRequests } = scope.account;
+    const request = profileRequests.start();
+    profileRequests.noteAnswer(request);
     return keepProfile(scope, change);
   });
 
 /** Resolves to whether the server answered. */
 export const refreshProfile = () =>
   accountThunk(async (scope) => {
-    const finish = scope.account.raceForProfile();
+    const { profileRequests } = scope.account;
+    const request = profileRequests.start();
     const reply = await scope.call({ url: '/me' });
     if (reply.kind !== 'ok') return false;
-    const isNewest = finish();
-    if (isNewest) await keepProfile(scope, reply.data);
+    profileRequests.noteAnswer(request);
+    if (!profileRequests.isOvertaken(request)) await keepProfile(scope, reply.data);
     return true;
   });
 

@@ -87,7 +87,7 @@ function receiveOffer({ dispatch, getState }, offer) {
 /** Takes in a copy from any source. The courier's own orders go to disk first; offers never do. */
 export const receiveOrder = (order) =>
   accountThunk(async (scope) => {
-    const { account, dispatch, getState, inTurn } = scope;
+    const { account, dispatch, getState, inDiskQueue } = scope;
     const isNew = () => isNews(getState().orders, order);
     dispatch(notePayCut(order));
     if (order.status === 'available') {
@@ -95,7 +95,7 @@ export const receiveOrder = (order) =>
     } else if (order.courierId !== account.courierId) {
       await dispatch(loseOrder(order.id, order.version, order.status));
     } else if (isNew()) {
-      await inTurn(() => (isNew() ? keepOwnCopy(scope, order) : dispatch(orderReceived(order))));
+      await inDiskQueue(() => (isNew() ? keepOwnCopy(scope, order) : dispatch(orderReceived(order))));
       dispatch(tidyRecords());
     } else {
       // It may still bring newer distances.
@@ -105,8 +105,8 @@ export const receiveOrder = (order) =>
 
 /** Takes in a copy whatever its version. */
 export const rewindOrder = (order) =>
-  accountThunk(({ account, dispatch, getState, inTurn, services }) =>
-    inTurn(async () => {
+  accountThunk(({ account, dispatch, getState, inDiskQueue, services }) =>
+    inDiskQueue(async () => {
       const storedFirst = selectStoredFirst(getState(), order.id);
       await removeOrder(account.records, order.id)
         .then(() => storeOrder(account.records, order, storedFirst))

@@ -39,7 +39,7 @@ export const refreshOffers = () =>
     const { account, dispatch, getState } = scope;
     if (!selectPosition(getState()) || !selectPresenceOn(getState())) return;
 
-    const stillCounts = account.raceForOffers();
+    const request = account.offerRequests.start();
     const knownBefore = selectKnownOffers(getState()).map((offer) => offer.id);
     const { venueTypes, setAside } = selectChoices(getState());
     const hiddenTypes = VENUE_TYPES.filter((type) => !venueTypes.includes(type));
@@ -48,7 +48,8 @@ export const refreshOffers = () =>
     // What the filter hides matters only to explain an empty list, and for offers that were set aside.
     const needsHidden = wanted.kind === 'ok' && (wanted.data.length === 0 || setAside.length > 0);
     const hidden = needsHidden ? await listOffers(scope, hiddenTypes) : NO_OFFERS;
-    if (!selectPresenceOn(getState()) || !stillCounts()) return;
+    account.offerRequests.noteAnswer(request);
+    if (!selectPresenceOn(getState()) || account.offerRequests.isOvertaken(request)) return;
 
     const failure = [wanted, hidden].find(({ kind }) => kind !== 'ok');
     if (failure) {

@@ -1,4 +1,0 @@
-export * from './useAccount';
-export * from './usePreferences';
-export * from './usePresence';
-export * from './useSignIn';

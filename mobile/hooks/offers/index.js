@@ -1,4 +1,0 @@
-export * from './useAssessment';
-export * from './useListHold';
-export * from './useOffers';
-export * from './useSteadyRows';
