@@ -65,7 +65,7 @@ export const refreshOffers = () =>
 export const lookUpOrder = (orderId) =>
   accountThunk(async ({ call, dispatch, getState }) => {
     const versionBefore = getState().orders.byId[orderId]?.version ?? -1;
-    const reply = await call({ url: `/orders/${orderId}` });
+    const reply = await call({ url: `/orders/${orderId}`, params: dispatch(recentCoordinates()) });
     if (reply.kind === 'ok') await dispatch(receiveOrder(reply.data));
     else if (reply.code === 'not_found') await dispatch(loseOrder(orderId, versionBefore, reply.code));
     else return false;
