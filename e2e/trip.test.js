@@ -33,6 +33,26 @@ test('a stray arrival and a stray Delivered are undone, and the guest hears of n
   await phone.byId('outcome').getByText('Sent: the guest sees it').waitFor();
 });
 
+test('a tap just as the Undo bar goes ticks no row of the check', async (t) => {
+  const { workingCourier } = await openScene(t);
+  const { phone, order } = await workingCourier({ holding: ['accepted'], waits: { undoMs: 4000 } });
+  await phone.moveTo(guestPoint(order));
+  await phone.open(order);
+  await phone.tap('step-button');
+  await phone.button('Check the order').click();
+  const row = phone.byId(`check-item-${order.items[0].id}`);
+
+  // Inside the page, since a busy machine could miss the moment from outside.
+  const tapAsBarGoes = (element) => {
+    if (document.querySelector('[data-testid=undo-bar]') || element.ariaDisabled !== 'true') return false;
+    element.click();
+    return true;
+  };
+  await phone.page.waitForFunction(tapAsBarGoes, await row.elementHandle());
+  await row.click();
+  await phone.sees('1 of 2');
+});
+
 test('at a door where nobody answers, the courier can call, and go on to the next stop', async (t) => {
   const { workingCourier } = await openScene(t, { settings: { dispatchPhone: '+1 (202) 555-0100' } });
   const { phone, hold } = await workingCourier({ prepare: noteLinks });
