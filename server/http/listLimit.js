@@ -1,7 +1,7 @@
 import { finished } from 'node:stream/promises';
-import { setImmediate, setTimeout as sleep } from 'node:timers/promises';
+import { setTimeout as sleep } from 'node:timers/promises';
 import pLimit from 'p-limit';
-import { createKeyedQueue, LIMITS, rateLimited, SECOND } from '../common/index.js';
+import { createKeyedQueue, createPacer, LIMITS, rateLimited, SECOND } from '../common/index.js';
 
 /** A reply holds memory until it has left, so it keeps its slot, but a slow reader only for this long. */
 const SENDING_MS = SECOND;
@@ -14,8 +14,7 @@ const STALLED_MS = 30 * SECOND;
  */
 export function createListLimit() {
   const slots = pLimit(LIMITS.listsComposing);
-  // SQLite's reads never yield, so lists that began in the same pass of the event loop would hold up every call.
-  const oneInEachPass = pLimit(1);
+  const pace = createPacer();
   const enqueue = createKeyedQueue();
   const countByCourier = new Map();
   const countOf = (courierId) => countByCourier.get(courierId) ?? 0;
@@ -32,7 +31,7 @@ export function createListLimit() {
     const ended = finished(reply.raw).catch(() => {});
 
     async function send() {
-      await oneInEachPass(() => setImmediate());
+      await pace();
       if (reply.raw.destroyed) return;
       const list = await makeList();
       reply.raw.setTimeout(STALLED_MS, () => reply.raw.destroy());
