@@ -18,7 +18,7 @@ export function send(
   url,
   method,
   path,
-  { token, body, rawBody = JSON.stringify(body) ?? '', headers, agent } = {},
+  { token, body, rawBody = JSON.stringify(body) ?? '', headers, agent, signal } = {},
 ) {
   const allHeaders = {
     'content-type': 'application/json',
@@ -27,7 +27,7 @@ export function send(
     ...headers,
   };
   return new Promise((resolve, reject) => {
-    httpRequest(url + path, { method, headers: allHeaders, agent }, (reply) => {
+    httpRequest(url + path, { method, headers: allHeaders, agent, signal }, (reply) => {
       const isPacked = reply.headers['content-encoding'] === 'gzip';
       json(isPacked ? compose(reply, createGunzip()) : reply).then(
         (parsed) => resolve({ status: reply.statusCode, headers: reply.headers, body: parsed }),
