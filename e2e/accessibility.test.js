@@ -35,7 +35,9 @@ for (const language of ['en', 'es']) {
 
     async function visit(screen) {
       await phone.page.waitForTimeout(400);
+      // The app has no frames, so axe needn't open a second page to join their results.
       const { violations } = await new AxeBuilder({ page: phone.page })
+        .setLegacyMode()
         .options({ resultTypes: ['violations'] })
         .analyze();
       const serious = violations

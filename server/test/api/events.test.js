@@ -88,10 +88,12 @@ test('a change that fails leaves no event', async (t) => {
 
 test('the cursor visits every event once, even when the clock is set back', async (t) => {
   const server = await serverFor(t);
+  // Assigned, so that the day's jump brings no `untaken` event.
+  const { id: courierId } = await server.createCourier();
   const orders = [];
   for (const shift of [0, DAY, -2 * DAY, 0, 0]) {
     server.clock.advance(shift);
-    orders.push(await server.createOrder());
+    orders.push(await server.createOrder({ courierId }));
   }
   const seen = [];
   for (let page = 0; page < 4; page++) {
