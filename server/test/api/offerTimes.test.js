@@ -24,6 +24,7 @@ import { eventually } from '../support/waiting.js';
 
 /** The test calls `checkOffers` itself. */
 const NO_TIMER = { offerCheckMs: HOUR };
+const QUICK_TIMER = { offerCheckMs: 50 };
 
 const inMinutes = (server, minutes) => iso(server.clock.now() + minutes * MINUTE);
 const listed = async (courier) => ids(await courier.get('/orders?scope=available'));
@@ -35,7 +36,7 @@ async function loggedTypes(server, order) {
 }
 
 /** A courier on duty, and an order that is ready in 30 minutes. */
-async function cooking(t, settings) {
+async function cooking(t, settings = QUICK_TIMER) {
   const server = await serverFor(t, { settings });
   const courier = await onDuty(server);
   const socket = await connect(server, courier);
@@ -141,7 +142,7 @@ test('dispatch is told once of an offer that has been open for 10 minutes and is
 
 test('what fell due while no server ran is logged once, however many look at once', async (t) => {
   const clock = createTestClock();
-  const settings = await lastingDatabase();
+  const settings = { ...(await lastingDatabase()), ...QUICK_TIMER };
   const first = await serverFor(t, { settings, clock });
   const orders = await times(12, () => first.createOrder({ readyAt: inMinutes(first, 30) }));
   await first.close();

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { HOUR } from '../../common/index.js';
 import { onDuty } from './courier.js';
 import { createDatabase } from './postgresCluster.js';
 import { startTestServer } from './testServer.js';
@@ -40,6 +41,8 @@ export async function serverFor(t, { settings, ...options } = {}) {
     ...options,
     settings: {
       housekeepingMs: 50,
+      // Otherwise a test that moves the clock would race with an `untaken` event.
+      offerCheckMs: HOUR,
       ...(CLUSTER_URL && !ownDatabase && (await lastingDatabase())),
       ...settings,
     },
