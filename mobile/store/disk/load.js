@@ -45,6 +45,7 @@ export const loadRecords = () =>
         if (restore) dispatch(restore(record));
       }
       entries.forEach(({ seq }) => account.noteSeq(seq));
+      entries.forEach((entry) => account.noteWait(entry, services.clock.monotonic()));
       const takenBack = entries.filter(({ undoId }) => undone.has(undoId));
       endEntries(scope, takenBack);
       dispatch(entriesQueued(entries.filter(({ id }) => !account.settled.has(id))));

@@ -69,6 +69,7 @@ const queue = (describe) =>
       await releaseSteps(scope, (waiting) => steps.some((step) => step.orderId === waiting.orderId));
       for (const entry of withNextStop(changes().map(toEntry), scope)) {
         await writeEntry(account, getState(), entry);
+        account.noteWait(entry, services.clock.monotonic());
         written.push(entry);
       }
     }

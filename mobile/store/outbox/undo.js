@@ -1,3 +1,4 @@
+import { WAITS } from '../../constants/waits.js';
 import { chooseNextStop } from '../device/course.js';
 import { endEntries } from '../disk/load.js';
 import { isSaved, tidyRecords } from '../disk/tidy.js';
@@ -11,13 +12,14 @@ import { courseChanged, selectCourse } from '../state/trip.js';
 // only then look for the other's. Whichever way they interleave, a step is never both sent and undone.
 
 async function releaseTap(scope, steps) {
-  const { account, clock, dispatch } = scope;
+  const { account, dispatch, services } = scope;
   const [{ undoId }] = steps;
   try {
     for (const { dueAt, courseBefore, ...step } of steps) await account.records.put('entry', step.id, step);
   } catch (error) {
     // A full disk must not keep a step back for good. Once it is due, no copy can undo it anyway.
-    if (!isDue(steps[0], clock.now())) throw error;
+    // That is timed here, since a step that is due only by a wrong clock can be undone once the clock is right.
+    if (account.waitedMs(steps[0], services.clock.monotonic()) < WAITS.undoMs) throw error;
   }
   if (await account.records.get('undone', undoId)) endEntries(scope, steps);
   else dispatch(entriesReleased(undoId));

@@ -20,6 +20,7 @@ function createRequestCounter() {
 /** The one owner of what a session's work shares and no screen draws. It is dropped whole with the session. */
 export function createAccount({ courierId, token }, storage) {
   let lastSeq = 0;
+  const waitsSeenAt = new Map();
   return {
     courierId,
     token,
@@ -33,6 +34,11 @@ export function createAccount({ courierId, token }, storage) {
     noteSeq(seq) {
       lastSeq = Math.max(lastSeq, seq);
     },
+    // How long this copy of the app has known of a step's wait for an Undo, by the monotonic clock.
+    noteWait({ undoId }, now) {
+      if (undoId && !waitsSeenAt.has(undoId)) waitsSeenAt.set(undoId, now);
+    },
+    waitedMs: ({ undoId }, now) => now - waitsSeenAt.get(undoId),
     // Entries that the server has answered and that are still on disk.
     settled: new Map(),
     // Each order's running replay, and how often each entry has been sent.

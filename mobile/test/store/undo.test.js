@@ -144,3 +144,18 @@ test('a full disk fails an Undo in words, and does not keep the step back', asyn
   await world.run(replayOutbox());
   assert.equal(await onServer(world), 'delivered');
 });
+
+for (const [name, skewMs] of Object.entries({ ahead: 3_600_000, behind: -3_600_000 })) {
+  test(`on a full disk, a clock that is ${name} sends no step while it could still be undone`, async () => {
+    const world = await justTapped('at_guest', 'delivered');
+    world.phone.storageFull = true;
+    world.phone.wallSkewMs += skewMs;
+    await world.restart();
+    await world.run(replayOutbox());
+    assert.equal(await onServer(world), 'at_guest');
+
+    world.passTime(5000);
+    await world.run(replayOutbox());
+    assert.equal(await onServer(world), 'delivered');
+  });
+}
