@@ -3,6 +3,9 @@ import { notActive } from '../couriers/couriers.js';
 import { findRow, findWhere, updateRow } from '../db/rows.js';
 import { leaveDuty } from '../presence/leaveDuty.js';
 
+/** A Delivered that arrives late needs the time of the sign-out, even if that session has expired since. */
+const KEEP_SIGN_OUT_MS = 30 * DAY;
+
 export async function openSession({ db, now, settings }, courierId) {
   const token = newToken();
   const expiresAt = now + Math.round(settings.sessionDays * DAY);
@@ -11,7 +14,7 @@ export async function openSession({ db, now, settings }, courierId) {
   return token;
 }
 
-/** An ended session is kept until its expiry, so that its phone can be told why it ended. */
+/** An ended session is found until its expiry, so that its phone can be told why it ended. */
 async function readSession({ db, clock }, tokenHash) {
   const session = await findWhere(db, 'sessions', { tokenHash });
   return session?.expiresAt > clock.now() ? session : undefined;
@@ -54,4 +57,8 @@ export async function endSessions(tx, courier, { tokenHash, at = tx.now, reason 
 }
 
 export const deleteExpiredSessions = ({ db, clock }) =>
-  db.deleteFrom('sessions').where('expiresAt', '<=', clock.now()).execute();
+  db
+    .deleteFrom('sessions')
+    .where('expiresAt', '<=', clock.now())
+    .where((eb) => eb('endedAt', 'is', null).or('endedAt', '<=', clock.now() - KEEP_SIGN_OUT_MS))
+    .execute();

@@ -1,5 +1,6 @@
+import { isDutyPhone } from '../couriers/dutyPhone.js';
 import { hasActiveOrder } from '../couriers/ordersInHand.js';
-import { updateRow } from '../db/rows.js';
+import { findRow, findWhere, updateRow } from '../db/rows.js';
 
 /** When the session of the duty phone before this one was ended. Null if it wasn't. */
 async function readFormerSignOut(db, courierId) {
@@ -15,14 +16,22 @@ async function readFormerSignOut(db, courierId) {
   return former?.endedAt ?? null;
 }
 
+/** By sending an old tap, `session` has taken the duty over, unless the duty phone had made a newer one. */
+async function readDutySignOut(db, session) {
+  const courier = await findRow(db, 'couriers', session.courierId);
+  if (isDutyPhone(courier, session)) return readFormerSignOut(db, courier.id);
+  const dutySession = await findWhere(db, 'sessions', { tokenHash: courier.dutyTokenHash });
+  return courier.dutySignedOutAt ?? dutySession?.endedAt ?? null;
+}
+
 /**
- * For a Delivered that an earlier session left in the outbox. By sending it, perhaps a day later, `session` has
- * taken the duty over. A sign-out that was waiting for that order must still count, so it is handed back to
- * presence/leaveDuty.js. The courier is locked.
+ * For a Delivered that an earlier session left in the outbox, and that `session` sends, perhaps a day later.
+ * A sign-out that waited for that order must still count, so it is handed back to presence/leaveDuty.js.
+ * The courier is locked.
  */
 export async function resumeFormerSignOut({ db }, session) {
   const { courierId, createdAt } = session;
-  const signedOutAt = await readFormerSignOut(db, courierId);
+  const signedOutAt = await readDutySignOut(db, session);
   if (signedOutAt === null || signedOutAt > createdAt || (await hasActiveOrder(db, courierId))) return;
   await updateRow(db, 'couriers', courierId, { dutySignedOutAt: signedOutAt });
 }

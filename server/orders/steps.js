@@ -79,8 +79,9 @@ async function holdersStep(tx, { courier, session }, order, { nextOrderId, ...st
   const position = order.guestErasedAt === null ? step.position : undefined;
   await storeNews(tx, courier, session, { isTap: true, at: step.at, position, nextOrderId });
   if (revised.endedAt !== null) await forgetPositionOffDuty(tx, courier);
-  const endsOrder = outcome === 'advance' && step.status === 'delivered';
-  if (endsOrder && revised.endedAt < session.createdAt) await resumeFormerSignOut(tx, session);
+  // Whatever its outcome: dispatch may have ended the order while the Delivered was waiting.
+  const isLateDelivery = step.status === 'delivered' && (step.at ?? tx.now) < session.createdAt;
+  if (isLateDelivery) await resumeFormerSignOut(tx, session);
   return { outcome, order: toCourierOrder(revised, rows) };
 }
 

@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { deleteExpiredSessions } from '../../accounts/sessions.js';
 import { HOUR, MINUTE } from '../../common/time.js';
+import { findWhere } from '../../db/rows.js';
 import { CENTRE, succeeding } from '../support/client.js';
 import { connect } from '../support/listeners.js';
 import { assertRefused, cancel, confirmFor, reissue } from '../support/setup.js';
@@ -192,6 +194,31 @@ for (const hours of [5, 20]) {
     await succeeding(next.step(order, 'at_guest', after(14)));
     await succeeding(next.step(order, 'delivered', after(15)));
     await eventually(async () => assert.deepEqual(await duty(), ['off', 60]));
+  });
+}
+
+for (const [name, { tapsOn, days }] of Object.entries({
+  'the next day': { days: 1 },
+  'after a newer tap': { days: 1, tapsOn: true },
+  "after its session's expiry": { days: 30 },
+})) {
+  test(`a Delivered that comes ${name} cuts back the hours that ran on until a cancellation`, async (t) => {
+    const { server, clock, courier, order, signIn, duty } = await twoPhones(t, 'at_guest');
+    clock.advance(HOUR);
+    if (tapsOn) await succeeding(courier.call('POST', '/presence/start', {}));
+    await server.dispatch('DELETE', `/dispatch/couriers/${courier.id}/sessions`);
+    clock.advance(HOUR);
+    await server.dispatch('POST', `/dispatch/orders/${order.id}/cancel`, {});
+    assert.deepEqual(await duty(), ['off', 120]);
+    clock.advance(days * 24 * HOUR - 1.5 * HOUR);
+    await deleteExpiredSessions(server.service);
+
+    const next = await signIn();
+    await next.step(order, 'delivered', after(15));
+    await eventually(async () => {
+      const hours = await findWhere(server.service.db, 'presenceSessions', { courierId: courier.id });
+      assert.equal(Math.round((hours.endedAt - hours.startedAt) / HOUR), 1);
+    });
   });
 }
 
