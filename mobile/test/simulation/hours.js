@@ -61,6 +61,19 @@ async function handsFreeAt(world, steps) {
   return Math.max(...ends);
 }
 
+/**
+ * A late Delivered cuts the hours back, unless a step that was tapped after the sign-out comes with it. Then they
+ * may stay as they were, ending when the server had an order as over.
+ */
+async function endsLeftAlone(world, steps, signOuts, endedAt) {
+  const lateSteps = steps.filter(({ tappedAt, receivedAt }) => tappedAt <= endedAt && receivedAt > endedAt);
+  const wentOn = lateSteps.some(({ tappedAt }) => signOuts.some((at) => tappedAt > at));
+  if (!wentOn) return [];
+  const orders = await Promise.all(world.orders.map(world.onServer));
+  const freeAt = await handsFreeAt(world, steps);
+  return orders.map((order) => Date.parse(order.endedAt)).filter((end) => end >= freeAt);
+}
+
 function signOutsSent({ requests }) {
   return requests
     .filter(({ url }) => url === '/auth/logout' || url === '/presence/stop')
@@ -79,7 +92,8 @@ export async function checkHours(world, presenceId, steps) {
   const freeAt = await handsFreeAt(world, steps);
   const endAfter = (signedOutAt) => Math.max(signedOutAt, freeAt);
 
-  const possibleEnds = [...dutySignOuts.map(({ at }) => at), ...signOutsSent(world.network)].map(endAfter);
+  const signOuts = [...dutySignOuts.map(({ at }) => at), ...signOutsSent(world.network)];
+  const possibleEnds = [...signOuts.map(endAfter), ...(await endsLeftAlone(world, steps, signOuts, endedAt))];
   assert.ok(
     !closed || possibleEnds.some((end) => Math.abs(end - endedAt) < SLACK_MS),
     'hours end only at a sign-out, or with the last order after one',
