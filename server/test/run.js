@@ -3,7 +3,10 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { readdirSync } from 'node:fs';
 import { basename, dirname, join } from 'node:path';
-import { startPostgres } from './support/postgresCluster.js';
+import { Kysely, PostgresDialect } from 'kysely';
+import pg from 'pg';
+import { migrate } from '../db/migrate.js';
+import { createDatabase, startPostgres } from './support/postgresCluster.js';
 import { obtainPostgres } from './support/postgresPrograms.js';
 
 const ON_BOTH = ['api', 'faults'];
@@ -32,6 +35,17 @@ async function runTests(title, files, env) {
   if (code !== 0) process.exitCode = 1;
 }
 
+/** Makes a database for tests to copy, so that each needn't run the migrations. Returns its name. */
+async function createTemplate(clusterUrl) {
+  const databaseUrl = await createDatabase(clusterUrl);
+  const db = new Kysely({
+    dialect: new PostgresDialect({ pool: new pg.Pool({ connectionString: databaseUrl }) }),
+  });
+  await migrate(db);
+  await db.destroy();
+  return basename(databaseUrl);
+}
+
 async function runOnPostgres(files) {
   let programs;
   try {
@@ -45,6 +59,7 @@ async function runOnPostgres(files) {
   try {
     await runTests('PostgreSQL', files, {
       TEST_DATABASE_URL: postgres.url,
+      TEST_TEMPLATE: await createTemplate(postgres.url),
       TEST_POSTGRES: JSON.stringify(programs),
     });
   } finally {

@@ -20,10 +20,10 @@ export async function runSql(connectionString, text) {
   }
 }
 
-/** Makes an empty database in the cluster at `clusterUrl`, and returns its address. */
-export async function createDatabase(clusterUrl) {
+/** Makes a database in the cluster at `clusterUrl`, empty or as a copy of `template`, and returns its address. */
+export async function createDatabase(clusterUrl, template = 'template1') {
   const name = `test_${randomUUID().replaceAll('-', '')}`;
-  await runSql(clusterUrl, `create database ${name}`);
+  await runSql(clusterUrl, `create database ${name} template ${template}`);
   return new URL(name, clusterUrl).href;
 }
 

@@ -22,6 +22,10 @@ export function temporaryFolder() {
 export const lastingDatabase = async () =>
   CLUSTER_URL ? { databaseUrl: await createDatabase(CLUSTER_URL) } : { dataDir: temporaryFolder() };
 
+const migratedDatabase = async () => ({
+  databaseUrl: await createDatabase(CLUSTER_URL, process.env.TEST_TEMPLATE),
+});
+
 /** Notes every reply that differs from what the OpenAPI description promises. */
 function checkReplies(app, mismatches) {
   app.addHook('preSerialization', async (request, reply, body) => {
@@ -43,7 +47,7 @@ export async function serverFor(t, { settings, ...options } = {}) {
       housekeepingMs: 50,
       // Otherwise a test that moves the clock would race with an `untaken` event.
       offerCheckMs: HOUR,
-      ...(CLUSTER_URL && !ownDatabase && (await lastingDatabase())),
+      ...(CLUSTER_URL && !ownDatabase && (await migratedDatabase())),
       ...settings,
     },
     prepare({ app }) {
