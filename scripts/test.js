@@ -41,11 +41,11 @@ const SET_UP = {
   chromium: { needs: ['packages'], run: installChromiumIfMissing },
 };
 
-// The browser's tests often wait, so the other tests run beside them, in turn. Lint and the bundles have no
-// time limits, and fill the gaps.
+// The browser's tests often wait, so the other tests run beside them, in turn. Lint has no time limit, and
+// fills the gaps.
 const CHECKS = {
   lint: { needs: ['packages'], lowPriority: true, run: lint },
-  bundles: { needs: ['packages'], after: ['lint'], lowPriority: true, run: exportBundles },
+  bundles: { needs: ['packages'], run: exportBundles },
   browser: { needs: ['sqlite', 'web', 'chromium'], run: (options) => runTestsIn(['e2e'], 2, options) },
   logic: { needs: ['sqlite'], run: (options) => runTestsIn(LOGIC_FOLDERS, 2, options) },
   server: {
