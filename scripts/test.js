@@ -27,11 +27,10 @@ async function lint(options) {
 }
 
 function exportBundles(options) {
+  // The app has no file for one phone system alone, so CI saves the time of the second bundle.
+  const platforms = process.env.CI ? ['--platform=android'] : ['--platform=android', '--platform=ios'];
   const output = `--output-dir=${join(ROOT, '.cache/bundles')}`;
-  return runExpo(
-    ['export', '--platform=android', '--platform=ios', '--no-bytecode', '--no-minify', output],
-    options,
-  );
+  return runExpo(['export', ...platforms, '--no-bytecode', '--no-minify', output], options);
 }
 
 const SET_UP = {
