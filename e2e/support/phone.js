@@ -23,6 +23,18 @@ function noteFixes() {
     );
 }
 
+/**
+ * Runs in the page. A card that moves ignores taps for a moment, and may move just after Playwright has found it
+ * enabled. Playwright tries again if its click misses, so a click is made to miss whatever is disabled.
+ */
+function missDisabledControls() {
+  const sheet = new CSSStyleSheet();
+  sheet.replaceSync(
+    '#root :is([aria-disabled=true], [aria-disabled=true] *) { pointer-events: none !important }',
+  );
+  document.adoptedStyleSheets = [sheet];
+}
+
 /** A browser's storage with the courier's session already in it. */
 function storageOf(server, { id, token }) {
   const session = { name: 'session', value: JSON.stringify({ courierId: id, token }) };
@@ -48,6 +60,7 @@ export async function openPhone(browser, server, { path = '', signedInAs, waits,
   const crashes = [];
   page.on('pageerror', (error) => crashes.push(error.stack || error.message));
   await page.addInitScript(noteFixes);
+  await page.addInitScript(missDisabledControls);
   await page.addInitScript((given) => (window.TEST_WAITS = given), waits);
   // A chime that is still loading when a test cuts the network would count as a crash.
   await page.addInitScript(() => (HTMLMediaElement.prototype.play = async () => {}));
