@@ -12,11 +12,19 @@ after(() => browser.close());
 /** Runs in the page. A session that was seeded has no profile until the server has given one. */
 const hasProfile = () => Object.keys(localStorage).some((key) => key.includes('/profile/'));
 
+/** A wait that timed out doesn't say what was there instead. */
+async function printScreens(phones) {
+  for (const { page } of phones.filter((phone) => !phone.page.isClosed())) {
+    console.log(`On screen:\n${await page.locator('body').ariaSnapshot()}`);
+  }
+}
+
 /** A server of the test's own, and browsers on it. An uncaught error in any page fails the test. */
 export async function openScene(test, serverOptions) {
   const server = await startTestServer(serverOptions);
   const phones = [];
   test.after(async () => {
+    if (!test.passed) await printScreens(phones);
     await Promise.all(phones.map((phone) => phone.context.close()));
     await server.close();
     assert.deepEqual(

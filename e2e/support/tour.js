@@ -123,7 +123,7 @@ async function takeThreeOrders({ server, phone, texts, orders, visit }) {
     await phone.byId('just-taken').filter({ hasText: order.code }).waitFor();
   }
 
-  await phone.tap(`order-${orders.groceries.id}`);
+  await phone.tapCard(orders.groceries);
   await phone.sees(texts.detail.routed);
   await visit('offer');
   await take(orders.groceries);
