@@ -1,9 +1,7 @@
-import { endEntries } from '../disk/load.js';
-import { tidyRecords } from '../disk/tidy.js';
 import { accountThunk } from '../runtime/accountThunk.js';
 import { isDue, selectEntries, selectWithheldSteps } from '../state/outbox.js';
 import { isApplied, nextToSend } from './entries.js';
-import { sendEntry } from './send.js';
+import { sendEntry, settleEntry } from './send.js';
 import { releaseSteps } from './undo.js';
 
 /** A request that has hung this long is left to its timeout while a new one overtakes it. */
@@ -17,12 +15,10 @@ const FAILING_REPORT_WAIT_MS = 2000;
  * comes, though the socket brings the order. Returns whether it did.
  */
 function endIfApplied(scope, entry) {
-  const { account, dispatch, getState } = scope;
+  const { account, getState } = scope;
   const order = getState().orders.byId[entry.orderId];
   if (!account.attempts.has(entry.id) || !isApplied(entry, order)) return false;
-  account.attempts.delete(entry.id);
-  endEntries(scope, [entry]);
-  dispatch(tidyRecords());
+  settleEntry(scope, entry);
   return true;
 }
 

@@ -29,6 +29,12 @@ const holdAgain = ({ account, dispatch, inDiskQueue, services }, refused) =>
     dispatch(entriesQueued([entry]));
   });
 
+export function settleEntry(scope, entry) {
+  scope.account.attempts.delete(entry.id);
+  endEntries(scope, [entry]);
+  scope.dispatch(tidyRecords());
+}
+
 /** Sends one entry. Resolves to whether it is settled, which only our API's own yes or no can do. */
 export const sendEntry = (entry) =>
   accountThunk(async (scope) => {
@@ -57,8 +63,6 @@ export const sendEntry = (entry) =>
 
     if (reply.kind === 'refused') dispatch(showRefusal(entry, reply));
     if (entry.nextOrderId !== undefined && reply.kind === 'ok') dispatch(nextStopReported(entry.nextOrderId));
-    account.attempts.delete(entry.id);
-    endEntries(scope, [entry]);
-    dispatch(tidyRecords());
+    settleEntry(scope, entry);
     return true;
   });
