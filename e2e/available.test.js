@@ -58,7 +58,7 @@ test('with an order in hand, cards say what they do to it, and a warning blocks 
   assert.match(await cardOf(phone, farAway).innerText(), /€[\d.]+\/h[^]*About \d+ min late\s+\+\d+ min/);
   assert.equal(await sameVenueColour(phone, alongside), GREEN);
 
-  await cardOf(phone, farAway).click();
+  await phone.tapCard(farAway);
   const sum = await phone.byId('rate').innerText();
   const [added, without, ...stops] = sum
     .match(/(?<=^−?)\d+(?= min$)/gm)
@@ -190,7 +190,7 @@ test('at the limit and offline, the disabled button says why', async (t) => {
   const { server, phone, orders } = await choosing(t, { holding: ['accepted', 'accepted', 'accepted'] });
   const offer = await server.createOrder();
   await phone.sees('Finish an order first');
-  await cardOf(phone, offer).click();
+  await phone.tapCard(offer);
   await phone.sees('You hold 3 orders. Finish one first.');
   assert.equal(await phone.byId('step-button').isDisabled(), true);
 
@@ -248,7 +248,7 @@ test("on streets, a card's figures are the route's from its first frame, and Ord
   assert.match(card, new RegExp(`${Math.round(meters / 10) * 10} m to the venue\\s+Ready in 9 min`));
   assert.doesNotMatch(card, /Estimated/);
 
-  await cardOf(phone, order).click();
+  await phone.tapCard(order);
   await phone.sees('Maria');
   for (const figure of [/€[\d.]+\/h/, /\d+ min (to spare|late)|Tight/])
     await phone.sees(new RegExp(card.match(figure)[0]));
@@ -358,7 +358,7 @@ test('a filter reaches past a hundred nearer offers, and neither it nor presence
   await phone.tap(`set-aside-${shop.id}`);
   await phone.sees('Nothing is set aside');
   await phone.button('Back to available orders').click();
-  await cardOf(phone, darkStore).click();
+  await phone.tapCard(darkStore);
   await phone.tap('tab-settings');
   await phone.tap('presence-switch');
   await phone.sees('Turn on to see and take orders');

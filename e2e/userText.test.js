@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { orderAt } from './support/fleet.js';
-import { cardOf, choosing } from './support/offerList.js';
+import { choosing } from './support/offerList.js';
 
 const LINK = `https://maps.example/${'a1B2c3'.repeat(12)}`;
 const ADDRESS = 'הרצל 4B, חיפה';
@@ -55,7 +55,7 @@ test("users' text wraps and keeps its own direction, on the card, on Order detai
   await assertReadsRightToLeft(/on to .*הרצל/);
   await assertWraps(1);
 
-  await cardOf(phone, order).click();
+  await phone.tapCard(order);
   await phone.sees(/door code 2580/);
   await assertReadsRightToLeft(ADDRESS);
   await assertWraps(4);
