@@ -58,7 +58,7 @@ export const offers = {
   verdict: {
     spare: '%{time} de margen',
     tight: 'Muy justo',
-    late: 'Unos %{time} tarde',
+    late: 'Aprox. %{time} tarde',
     fits: 'Todo a tiempo',
     delays: 'Deja %{delayed} tarde',
     bothLate: '%{time} tarde. Deja %{delayed} tarde',
