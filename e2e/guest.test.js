@@ -5,6 +5,7 @@ import { after, test } from 'node:test';
 import { guestPoint } from '../rules/index.js';
 import { launchChromium } from '../scripts/support/chromium.js';
 import { offset } from '../server/common/geo.js';
+import { DAY } from '../server/common/time.js';
 import { onDuty } from '../server/test/support/courier.js';
 import { cancel } from '../server/test/support/setup.js';
 import { stoppedScene } from '../server/test/support/stoppedScene.js';
@@ -175,4 +176,22 @@ test('the page notices a stream that has died silently, says so, and catches up'
   await sees('Reconnecting');
   await page.locator('body[data-status=picked_up]').waitFor();
   assert.equal(await isShown('warning'), false);
+});
+
+test('a dropped stream costs one call to reopen, and a link that expires while open says so', async (t) => {
+  const { server, taken } = await stoppedScene(t, { settings: { guestRefreshMs: 100 } });
+  const order = await taken();
+  const { page, sees } = await openPage(t, server, order);
+  await cancel(server, order);
+  await sees('Order cancelled');
+  const calls = [];
+  page.on('request', (request) => calls.push(request.resourceType()));
+
+  const reopened = page.waitForResponse(/\/events$/);
+  server.app.server.closeAllConnections();
+  await reopened;
+  assert.deepEqual(calls, ['eventsource']);
+
+  server.clock.advance(DAY);
+  await page.locator('body[data-status=expired]').waitFor();
 });

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { LIMITS } from '../common/index.js';
 import { Courier, id, instant, PresenceSession, record, route, text, withPosition } from '../http/index.js';
+import { createPacer } from '../http/pacer.js';
 import { reportPosition } from '../orders/phoneNews.js';
 import { readMe, updateMe } from './me.js';
 import { credentials } from './passwords.js';
@@ -50,8 +51,14 @@ export async function accountRoutes(app, { service }) {
     reply: Me,
     handler: ({ session, body }) => updateMe(service, session, body),
   });
+  // Positions are most of a fleet's calls, and what a courier is waiting for must get in between them.
+  const pace = createPacer();
   route(app, 'POST /me/position', "Report a position or the next stop. The duty phone's newest wins", {
     body: positionReport,
-    handler: ({ session, body }) => reportPosition(service, session, body),
+    async handler({ session, body }, reply) {
+      const isAwaited = await pace(reply);
+      // A phone that has given up waiting will soon send a newer one.
+      if (isAwaited) await reportPosition(service, session, body);
+    },
   });
 }

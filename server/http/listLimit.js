@@ -1,7 +1,8 @@
 import { finished } from 'node:stream/promises';
 import { setTimeout as sleep } from 'node:timers/promises';
 import pLimit from 'p-limit';
-import { createKeyedQueue, createPacer, LIMITS, rateLimited, SECOND } from '../common/index.js';
+import { createKeyedQueue, LIMITS, rateLimited, SECOND } from '../common/index.js';
+import { createPacer } from './pacer.js';
 
 /** A reply holds memory until it has left, so it keeps its slot, but a slow reader only for this long. */
 const SENDING_MS = SECOND;
@@ -31,8 +32,8 @@ export function createListLimit() {
     const ended = finished(reply.raw).catch(() => {});
 
     async function send() {
-      await pace();
-      if (reply.raw.destroyed) return;
+      const isAwaited = await pace(reply);
+      if (!isAwaited) return;
       const list = await makeList();
       reply.raw.setTimeout(STALLED_MS, () => reply.raw.destroy());
       reply.send(list);

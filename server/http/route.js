@@ -13,6 +13,6 @@ export function route(app, name, summary, { handler, reply, options, ...request 
     method,
     url,
     schema: { summary, ...(url.includes(':id') && { params: idParams }), ...request, response },
-    handler: reply ? handler : (call) => handler(call).then(() => ({ ok: true })),
+    handler: reply ? handler : (...call) => handler(...call).then(() => ({ ok: true })),
   });
 }

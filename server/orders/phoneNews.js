@@ -1,4 +1,3 @@
-import { createPacer } from '../common/index.js';
 import { lockCourier } from '../couriers/couriers.js';
 import { dutyPhoneChanges, isDutyPhone } from '../couriers/dutyPhone.js';
 import { nextStopChanges } from '../couriers/nextStop.js';
@@ -6,9 +5,6 @@ import { isOnDuty, outranksStored, positionColumns } from '../couriers/position.
 import { findRow, updateRow } from '../db/rows.js';
 import { courseChanges } from './course.js';
 import { readActiveOrders } from './queries.js';
-
-/** Positions are most of a fleet's calls, and offers and steps must get in between them. */
-const pacePositions = createPacer();
 
 /** A position competes only with those of the same phone: another phone may be somewhere else. */
 function positionChanges(tx, courier, session, position) {
@@ -50,13 +46,12 @@ export async function storeNews(tx, courier, session, news) {
   return updateRow(tx.db, 'couriers', courier.id, { ...changes, ...steered });
 }
 
-export async function reportPosition(service, session, news) {
+export function reportPosition(service, session, news) {
   async function store(tx) {
     const locked = await lockCourier(tx, session.courierId);
     const courier = await storeNews(tx, locked, session, news);
     return placedByPhone(tx, courier, session, news.position);
   }
-  await pacePositions();
   // The next position soon replaces one that a power cut has lost.
   return service.transactFor(session.courierId, store, { synced: false });
 }

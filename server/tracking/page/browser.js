@@ -143,7 +143,7 @@ function listen() {
   if (!tracking || tracking.status === 'delivered') return;
   stream = new EventSource(`${trackingUrl}/events`);
   stream.onmessage = onNews;
-  stream.onerror = onStreamLost;
+  stream.onerror = onStreamError;
   expectNews();
 }
 
@@ -159,12 +159,14 @@ function onStreamLost() {
   stopListening();
   isConnected = false;
   render();
-  setTimer(reconnect, RETRY_MS * (0.5 + Math.random()));
+  setTimer(listen, RETRY_MS * (0.5 + Math.random()));
 }
 
-async function reconnect() {
-  listen();
-  // A stream's error doesn't say whether the link has expired, so a plain call asks.
+async function onStreamError() {
+  const wasRefused = stream.readyState === EventSource.CLOSED;
+  onStreamLost();
+  if (!wasRefused) return;
+  // A refusal doesn't say whether the link has expired, so a plain call asks.
   const reply = await fetch(trackingUrl).catch(() => null);
   if (reply?.status !== 404) return;
   stopListening();
