@@ -27,8 +27,7 @@ async function lint(options) {
 }
 
 function exportBundles(options) {
-  // The app has no file for one phone system alone, so CI saves the time of the second bundle.
-  const platforms = process.env.CI ? ['--platform=android'] : ['--platform=android', '--platform=ios'];
+  const platforms = ['--platform=android', '--platform=ios'];
   const output = `--output-dir=${join(ROOT, '.cache/bundles')}`;
   return runExpo(['export', ...platforms, '--no-bytecode', '--no-minify', output], options);
 }
@@ -40,8 +39,8 @@ const SET_UP = {
   chromium: { needs: ['packages'], run: installChromiumIfMissing },
 };
 
-// The browser's tests often wait, so the other tests run beside them, in turn. Lint has no time limit, and
-// fills the gaps.
+// The browser's tests often wait, so the other tests run beside them, in two lines. Lint has no time
+// limit, and fills the gaps.
 const CHECKS = {
   lint: { needs: ['packages'], lowPriority: true, run: lint },
   bundles: { needs: ['packages'], run: exportBundles },
@@ -54,7 +53,7 @@ const CHECKS = {
   },
   native: {
     needs: ['sqlite'],
-    after: ['server'],
+    after: ['bundles'],
     run: (options) => runNode('mobile/test/native/run.js', ['--maxWorkers=2'], options),
   },
 };

@@ -13,24 +13,11 @@ const ON_BOTH = ['api', 'faults'];
 const ALL_API = join(import.meta.dirname, 'allApi.js');
 const wanted = process.argv.slice(2);
 
-/** With no arguments, only the files that lean most on the database are repeated on PostgreSQL, to save time. */
-const USUAL_ON_POSTGRES = [
-  'postgres',
-  'storedFormat',
-  'available',
-  'erasing',
-  'events',
-  'offerTimes',
-  'steps',
-  'take',
-  'transactions',
-];
-
-const testsIn = (folders, words) =>
+const testsIn = (folders) =>
   folders
     .flatMap((folder) => readdirSync(join(import.meta.dirname, folder)).map((file) => join(folder, file)))
     .filter((file) => file.endsWith('.test.js'))
-    .filter((file) => words.length === 0 || words.some((word) => file.includes(word)))
+    .filter((file) => wanted.length === 0 || wanted.some((word) => file.includes(word)))
     .map((file) => join(import.meta.dirname, file));
 
 async function runTests(title, files, env) {
@@ -78,8 +65,8 @@ async function runOnPostgres(files) {
   }
 }
 
-const onSqlite = testsIn([...ON_BOTH, 'sqlite', 'standalone'], wanted);
-const onPostgres = testsIn([...ON_BOTH, 'postgres'], wanted.length > 0 ? wanted : USUAL_ON_POSTGRES);
+const onSqlite = testsIn([...ON_BOTH, 'sqlite', 'standalone']);
+const onPostgres = testsIn([...ON_BOTH, 'postgres']);
 if (onSqlite.length + onPostgres.length === 0) throw new Error(`No test file matches ${wanted.join(' or ')}`);
 if (onSqlite.length > 0) await runTests('SQLite', onSqlite, { TEST_DATABASE_URL: '' });
 if (onPostgres.length > 0) await runOnPostgres(onPostgres);
