@@ -195,3 +195,16 @@ test('a dropped stream costs one call to reopen, and a link that expires while o
   server.clock.advance(DAY);
   await page.locator('body[data-status=expired]').waitFor();
 });
+
+test('a stream that never opens is given up after 10 seconds, and opened afresh', async (t) => {
+  const { server, courier, taken } = await stoppedScene(t);
+  const order = await taken();
+  const { page, sees, isShown } = await openPage(t, server, order);
+  await page.route(/\/events$/, () => {}, { times: 1 });
+  await Promise.all([page.waitForRequest(/\/events$/), page.reload()]);
+  await courier.bringTo(order, 'at_venue');
+
+  await page.clock.fastForward(10_000);
+  assert.equal(await isShown('warning'), true);
+  await sees('Your order is being collected');
+});

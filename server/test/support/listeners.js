@@ -32,8 +32,9 @@ export async function connect(server, { token }, options) {
 }
 
 /** Opens a guest's event stream, and calls `onTracking` with each event. Resolves to the HTTP reply. */
-export async function streamTracking(url, trackingToken, onTracking) {
-  const [reply] = await once(get(`${url}/track/${trackingToken}/events`, { agent: false }), 'response');
+export async function streamTracking(url, trackingToken, onTracking, signal) {
+  const request = get(`${url}/track/${trackingToken}/events`, { agent: false, signal });
+  const [reply] = await once(request, 'response');
   createInterface({ input: reply })
     .on('line', (line) => line.startsWith('data: ') && onTracking(JSON.parse(line.slice(6))))
     // A cut stream also closes, which is what callers look at.

@@ -2,6 +2,8 @@
 
 const MINUTE = 60_000;
 const RETRY_MS = 3000;
+/** Left alone, a connection that a busy server has ignored is tried again ever more rarely. */
+const OPENING_MS = 10_000;
 const TICK_MS = 5000;
 
 const byId = (id) => document.getElementById(id);
@@ -144,7 +146,7 @@ function listen() {
   stream = new EventSource(`${trackingUrl}/events`);
   stream.onmessage = onNews;
   stream.onerror = onStreamError;
-  expectNews();
+  setTimer(onStreamLost, OPENING_MS);
 }
 
 function onNews({ data }) {
