@@ -19,11 +19,14 @@ function judgeInSlices(offers, trip, onDone) {
   return () => clearTimeout(timer);
 }
 
-function mayShowAtOnce(offers, trip, judged) {
+/** The newest pair that needs little judging. It is `judged` itself if there is none. */
+function newestCheapPair(offers, trip, judged) {
   // With nothing to show meanwhile, the list would say that it is empty.
-  if (judged.offers.length === 0) return true;
-  const unjudged = trip === judged.trip ? offers.filter((offer) => !judged.offers.includes(offer)) : offers;
-  return unjudged.length <= MOST_AT_ONCE;
+  if (judged.offers.length === 0 || offers.length <= MOST_AT_ONCE) return { offers, trip };
+  if (offers === judged.offers) return judged;
+  // A few arrivals don't wait for the whole list to catch up with the trip, or they would all be drawn at once.
+  const arrivals = offers.filter((offer) => !judged.offers.includes(offer));
+  return arrivals.length <= MOST_AT_ONCE ? { offers, trip: judged.trip } : judged;
 }
 
 /**
@@ -35,7 +38,8 @@ export function useJudgedOffers(offers, { covered }) {
   const [judged, setJudged] = useState({ offers, trip: latestTrip });
   const trip = covered ? judged.trip : latestTrip;
   const isBehind = judged.offers !== offers || judged.trip !== trip;
-  if (isBehind && mayShowAtOnce(offers, trip, judged)) setJudged({ offers, trip });
+  const pair = isBehind ? newestCheapPair(offers, trip, judged) : judged;
+  if (pair !== judged) setJudged(pair);
 
   useEffect(() => {
     if (!isBehind) return undefined;
