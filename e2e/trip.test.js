@@ -45,6 +45,8 @@ test('a tap just as the Undo bar goes ticks no row of the check', async (t) => {
   // Inside the page, since a busy machine could miss the moment from outside.
   const tapAsBarGoes = (element) => {
     if (document.querySelector('[data-testid=undo-bar]') || element.ariaDisabled !== 'true') return false;
+    // A click with no finger down would count as a screen reader's.
+    element.dispatchEvent(new PointerEvent('pointerdown', { bubbles: true }));
     element.click();
     return true;
   };

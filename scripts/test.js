@@ -1,4 +1,5 @@
 import { readdirSync } from 'node:fs';
+import { availableParallelism } from 'node:os';
 import { join } from 'node:path';
 import {
   buildSqliteIfMissing,
@@ -10,6 +11,7 @@ import { runStages } from './support/stages.js';
 import { buildWebIfStale } from './support/webBuild.js';
 
 const LOGIC_FOLDERS = ['rules/test', 'mobile/test/store', 'mobile/test/simulation', 'mobile/test/config'];
+const HAS_SPARE_CORES = availableParallelism() > 2;
 
 function runTestsIn(folders, filesAtOnce, options) {
   const files = folders.flatMap((folder) =>
@@ -39,8 +41,8 @@ const SET_UP = {
   chromium: { needs: ['packages'], run: installChromiumIfMissing },
 };
 
-// The browser's tests often wait, so the other tests run beside them, in two lines. Lint has no time
-// limit, and fills the gaps.
+// The browser's tests often wait, so the other tests run beside them, in turn. Lint has no time limit, and
+// fills the gaps.
 const CHECKS = {
   lint: { needs: ['packages'], lowPriority: true, run: lint },
   bundles: { needs: ['packages'], run: exportBundles },
@@ -53,7 +55,7 @@ const CHECKS = {
   },
   native: {
     needs: ['sqlite'],
-    after: ['bundles'],
+    after: [HAS_SPARE_CORES ? 'bundles' : 'server'],
     run: (options) => runNode('mobile/test/native/run.js', ['--maxWorkers=2'], options),
   },
 };
