@@ -59,6 +59,8 @@ export async function startPostgres({ bin, libraryPath }, { durable = false } = 
     listen_addresses: '127.0.0.1',
     unix_socket_directories: '',
     fsync: durable,
+    // It would keep visiting the hundreds of databases that tests leave behind.
+    autovacuum: durable,
     max_connections: 200,
   };
   const flags = Object.entries(settings).flatMap(([name, value]) => ['-c', `${name}=${value}`]);
