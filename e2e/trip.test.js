@@ -35,7 +35,7 @@ test('a stray arrival and a stray Delivered are undone, and the guest hears of n
 
 test('a tap just as the Undo bar goes ticks no row of the check', async (t) => {
   const { workingCourier } = await openScene(t);
-  const { phone, order } = await workingCourier({ holding: ['accepted'], waits: { undoMs: 4000 } });
+  const { phone, order } = await workingCourier({ holding: ['accepted'], waits: { undoMs: 8000 } });
   await phone.moveTo(guestPoint(order));
   await phone.open(order);
   await phone.tap('step-button');
