@@ -11,8 +11,8 @@ const runNode = (args, env) =>
   spawnSync(process.execPath, args, { encoding: 'utf8', env: { ...process.env, ...env } });
 
 test('no story loses, repeats or reorders a tap', () => {
-  const { stdout, stderr } = runNode([here('run.js'), '50']);
-  assert.match(stdout, /^50 stories held/, stderr);
+  const { stdout, stderr } = runNode([here('run.js'), '200']);
+  assert.match(stdout, /^200 stories held/, stderr);
 });
 
 const regressions = JSON.parse(readFileSync(here('regressions.json')));
