@@ -3,9 +3,8 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { readdirSync } from 'node:fs';
 import { basename, dirname, join } from 'node:path';
-import { Kysely, PostgresDialect } from 'kysely';
-import pg from 'pg';
-import { migrate } from '../db/migrate.js';
+import { readSettings } from '../assembly/settings.js';
+import { openDatabase } from '../db/database.js';
 import { createDatabase, startPostgres } from './support/postgresCluster.js';
 import { obtainPostgres } from './support/postgresPrograms.js';
 
@@ -36,11 +35,8 @@ async function runTests(title, files, env) {
 /** Makes a database for tests to copy, so that each needn't run the migrations. Returns its name. */
 async function createTemplate(clusterUrl) {
   const databaseUrl = await createDatabase(clusterUrl);
-  const db = new Kysely({
-    dialect: new PostgresDialect({ pool: new pg.Pool({ connectionString: databaseUrl }) }),
-  });
-  await migrate(db);
-  await db.destroy();
+  const database = await openDatabase(readSettings({ DATABASE_URL: databaseUrl }));
+  await database.close();
   return basename(databaseUrl);
 }
 
