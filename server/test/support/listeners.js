@@ -24,7 +24,13 @@ export async function openSocket({ url }, options) {
   };
 }
 
+/** On PostgreSQL a call may be answered before its event is heard. Events come in commit order. */
+async function hearEarlierEvents({ committed, transact }) {
+  await Promise.all([once(committed, 'marker'), transact((tx) => tx.emit({ type: 'marker' }))]);
+}
+
 export async function connect(server, { token }, options) {
+  if (server.service) await hearEarlierEvents(server.service);
   const connection = await openSocket(server, options);
   connection.say({ token });
   await connection.next('ready');
