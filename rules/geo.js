@@ -41,3 +41,6 @@ export function placeInside(area, point) {
   if (isInside(area, point)) return point;
   return { ...point, ...centreOf(area) };
 }
+
+/** A failed fix or address look-up gives 0,0, which is in the ocean. */
+export const isAtZero = ({ lat, lon }) => lat === 0 && lon === 0;

@@ -47,3 +47,10 @@ export const dueAt = (order, now) =>
 export const takenAt = (order, now) => (order.acceptedAt ? Math.min(Date.parse(order.acceptedAt), now) : now);
 
 export const readyAt = (order) => (order.readyAt ? Date.parse(order.readyAt) : -Infinity);
+
+const CONFIRM_AHEAD_MS = 60 * 60_000;
+
+/** Confirming an assignment starts its timer, so it can't be done long before the order is ready. */
+export const confirmableAt = (order) => readyAt(order) - CONFIRM_AHEAD_MS;
+
+export const promisedAt = (order) => (order.promisedAt ? Date.parse(order.promisedAt) : Infinity);

@@ -2,7 +2,7 @@ import { isOver } from '@courier-delivery/rules';
 import { BackBar, StateMessage } from '../components/common';
 import { NextAction } from '../components/delivery/NextAction';
 import { OrderEnding } from '../components/delivery/OrderEnding';
-import { OrderSheet } from '../components/delivery/OrderSheet';
+import { RunningOrder } from '../components/delivery/RunningOrder';
 import { ReportProblemButton } from '../components/reports/ReportProblemButton';
 import { Screen } from '../components/Screen';
 import { useDeferredOrder, useFollowNextStop, useFollowReissue, useOpenOrder, useTexts } from '../hooks';
@@ -34,7 +34,7 @@ export function OrderDetailScreen({ route }) {
       }
       footer={<NextAction order={order} />}
     >
-      {isOver(order.status) ? <OrderEnding order={order} /> : <OrderSheet order={order} />}
+      {isOver(order.status) ? <OrderEnding order={order} /> : <RunningOrder order={order} />}
     </Screen>
   );
 }

@@ -17,7 +17,7 @@ async function openMap(settings, map, log) {
 export async function openService({ settings, clock, passwords, map, demo, log }) {
   const locate = demo?.locate ?? ((point) => point);
   const database = await openDatabase(settings);
-  const { db, committed, purgeErased } = database;
+  const { db, committed, flushErased } = database;
   const streets = await openMap(settings, map, log).catch(async (error) => {
     await database.close();
     throw error;
@@ -45,7 +45,7 @@ export async function openService({ settings, clock, passwords, map, demo, log }
     transact,
     transactFor,
     /** Clears what has been erased from SQLite's files. Call it after the erasing transaction. */
-    purgeErased,
+    flushErased,
     streets,
     learned,
     locate,

@@ -13,6 +13,8 @@ const CONFLICTS = {
   already_taken: 'Order already taken',
   order_limit: 'The courier already holds the most orders allowed',
   pay_cut: 'The order now pays less than the courier saw',
+  door_moved: "The guest's pin is no longer where the courier saw it",
+  too_early: 'An assignment can be confirmed from an hour before the order is ready',
   presence_off: 'Presence is off',
   cancelled: 'Order cancelled by dispatch',
   wrong_step: "That step doesn't follow the order's present status",

@@ -32,5 +32,5 @@ export async function openDatabase(settings) {
     throw new SetupError(`Can't open the database ${place}: ${error.message || error.code}`);
   }
   const { db, transact } = createTransactions(engine);
-  return { db, transact, committed, purgeErased: engine.purgeErased, close: engine.close };
+  return { db, transact, committed, flushErased: engine.flushErased, close: engine.close };
 }

@@ -3,8 +3,14 @@ import { SetupError } from '../common/index.js';
 import * as first from './migrations/0001-first-release.js';
 import * as second from './migrations/0002-back-office.js';
 import * as third from './migrations/0003-busy-day.js';
+import * as fourth from './migrations/0004-said-by-taps.js';
 
-const migrations = { '0001-first-release': first, '0002-back-office': second, '0003-busy-day': third };
+const migrations = {
+  '0001-first-release': first,
+  '0002-back-office': second,
+  '0003-busy-day': third,
+  '0004-said-by-taps': fourth,
+};
 
 /** Brings the schema up to date, all or nothing. Processes that start together take turns. */
 export async function migrate(db) {

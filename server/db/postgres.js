@@ -75,7 +75,7 @@ export async function openPostgres({ databaseUrl, databaseSilenceMs }, deliver) 
     lockLog: (trx) => sql`select pg_advisory_xact_lock(${LOG_LOCK})`.execute(trx),
 
     // Old versions of rows stay until PostgreSQL vacuums them.
-    async purgeErased() {},
+    async flushErased() {},
 
     async close() {
       await listener.close();

@@ -133,7 +133,7 @@ export function openSqlite(dataDir, deliver) {
     // With one writer, transactions already commit in the order in which they write.
     async lockLog() {},
 
-    async purgeErased() {
+    async flushErased() {
       await purger?.purge();
     },
 

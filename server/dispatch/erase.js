@@ -97,6 +97,6 @@ export async function eraseGuest(service, orderId) {
     const { replacedBy } = await service.transactFor(order.courierId, (tx) => erase(tx, order));
     order = replacedBy && (await findRow(service.db, 'orders', replacedBy));
   }
-  await service.purgeErased();
+  await service.flushErased();
   return lookUpOrder(service, orderId);
 }

@@ -1,12 +1,13 @@
-import { reviewCourse } from '../orders/course.js';
-import { endFinishedDuties } from '../presence/leaveDuty.js';
+import { lockCourier } from '../couriers/couriers.js';
+import { forgetPositionOffDuty } from '../couriers/position.js';
 
 /**
- * A change by dispatch may give the holder another next stop, or end the last order that kept them on duty.
- * This locks the courier, so it follows the change's own transaction.
+ * Dispatch may have ended the last order that kept its holder on duty. This locks the courier, so it follows the
+ * change's own transaction.
  */
 export async function reviewHolder(service, { courierId, acceptedAt }) {
   if (acceptedAt === null) return;
-  await reviewCourse(service, courierId);
-  await endFinishedDuties(service);
+  await service.transactFor(courierId, async (tx) =>
+    forgetPositionOffDuty(tx, await lockCourier(tx, courierId)),
+  );
 }

@@ -1,4 +1,4 @@
-import { guestPoint, metersBetween } from '../../rules/index.js';
+import { guestPoint, isAtZero, metersBetween } from '../../rules/index.js';
 import { conflict, DAY, invalid } from '../common/index.js';
 import { venuePoint, viewOrderAsDispatch } from '../orders/views.js';
 
@@ -11,8 +11,6 @@ export function refusalAsOver(tx, order, done) {
   if (order.status === 'cancelled') return refusal(tx, order, order.replacedBy ? 'replaced' : 'cancelled');
   return refusal(tx, order, 'wrong_step', `A delivered order can't be ${done}`);
 }
-
-const isAtZero = ({ lat, lon }) => lat === 0 && lon === 0;
 
 function likelyCause(venue, guest, isNear) {
   if (isAtZero(guest)) return 'the guest is at 0,0, which usually means a failed address look-up';

@@ -41,7 +41,7 @@ export async function storeNews(tx, courier, session, news) {
   const activeOrders = await readActiveOrders(tx.db, courier.id);
   const headed = nextStopChanges(tx, courier, activeOrders, { nextOrderId, at });
   if ('lat' in moved || 'nextOrderId' in headed) tx.emit({ type: 'courierMoved', courierId: courier.id });
-  const changes = { ...duty, ...moved, ...headed };
+  const changes = { ...duty, ...moved, ...headed, heardAt: tx.now };
   const steered = await courseChanges(tx, { ...courier, ...changes }, activeOrders, at);
   return updateRow(tx.db, 'couriers', courier.id, { ...changes, ...steered });
 }

@@ -5,7 +5,6 @@ import { lockCourier } from '../couriers/couriers.js';
 import { forgetPositionOffDuty } from '../couriers/position.js';
 import { findRow, lockRow } from '../db/rows.js';
 import { reviseOrder } from './changes.js';
-import { resumeFormerSignOut } from './lateDelivery.js';
 import { storeNews } from './phoneNews.js';
 import { readEvents, readReports } from './queries.js';
 import { advancesOf, isHeldBy, isRefusal, itemsOf, toCourierOrder } from './views.js';
@@ -79,9 +78,6 @@ async function holdersStep(tx, { courier, session }, order, { nextOrderId, ...st
   const position = order.guestErasedAt === null ? step.position : undefined;
   await storeNews(tx, courier, session, { isTap: true, at: step.at, position, nextOrderId });
   if (revised.endedAt !== null) await forgetPositionOffDuty(tx, courier);
-  // Whatever its outcome: dispatch may have ended the order while the Delivered was waiting.
-  const isLateDelivery = step.status === 'delivered' && (step.at ?? tx.now) < session.createdAt;
-  if (isLateDelivery) await resumeFormerSignOut(tx, session);
   return { outcome, order: toCourierOrder(revised, rows) };
 }
 

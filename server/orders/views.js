@@ -90,6 +90,7 @@ const toOrder = (order, { events, reports }, toEvent) => ({
   createdAt: toIso(order.createdAt),
   readyAt: toIso(order.readyAt),
   offerAt: toIso(order.offerAt),
+  promisedAt: toIso(order.promisedAt),
   acceptedAt: toIso(order.acceptedAt),
   deadlineAt: toIso(deadlineOf(order)),
   endedAt: toIso(order.endedAt),
@@ -145,7 +146,6 @@ export async function viewOrdersAsDispatch(db, orders) {
   return orders.map((order) => ({
     ...toOrder(order, rows, toStatusEvent),
     ...(order.guestErasedAt === null ? guestDetails(order) : NO_GUEST),
-    promisedAt: toIso(order.promisedAt),
     ...lineageOf(order),
     trackingToken: order.formerTrackingToken ?? order.trackingToken,
     pickupCheck: pickupCheckOf(order, rows.events),

@@ -1,4 +1,4 @@
-import { isOver, isTakeable, MAX_ACTIVE_ORDERS, nextStatus, nextStopOf } from '@courier-delivery/rules';
+import { isOver, isTakeable, nextStatus, nextStopOf } from '@courier-delivery/rules';
 import { useNavigation } from '@react-navigation/native';
 import {
   useChooseNextStop,
@@ -6,34 +6,12 @@ import {
   useIsStacked,
   useNewest,
   usePickupCheck,
-  useTake,
   useTexts,
   useWhatIsNext,
 } from '../../hooks';
 import { joinParts } from '../../utils/userText';
+import { TakeButton } from '../offers/TakeButton';
 import { StepButton } from './StepButton';
-
-/** Enough to swallow a double tap on the card, without costing a race for the order. */
-const TAKE_REST_MS = 350;
-/** Enough to read that the pay has fallen. */
-const PAY_CUT_REST_MS = 2000;
-
-function Take({ order }) {
-  const { t } = useTexts();
-  const { phase, obstacle, payCut, take } = useTake(order.id);
-  const blocked = !phase && obstacle !== null;
-  return (
-    <StepButton
-      step={`take ${payCut?.now}`}
-      restMs={payCut ? PAY_CUT_REST_MS : TAKE_REST_MS}
-      label={phase ? t(`take.${phase}`) : t('step.accepted')}
-      busy={Boolean(phase)}
-      disabled={blocked}
-      hint={blocked && t(`take.${obstacle}`, { limit: MAX_ACTIVE_ORDERS })}
-      onPress={take}
-    />
-  );
-}
 
 /** With several orders in hand, a step's button says which one it confirms, and where. */
 function useButtonDetail(order) {
@@ -116,6 +94,6 @@ export function PickedUpButton({ order }) {
 /** Order detail's one primary button. */
 export function NextAction({ order: shown }) {
   const order = useNewest(shown);
-  if (isTakeable(order.status)) return <Take order={order} />;
+  if (isTakeable(order.status)) return <TakeButton order={order} />;
   return isOver(order.status) ? <LeadOn order={order} /> : <Confirm order={order} />;
 }

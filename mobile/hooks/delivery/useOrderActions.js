@@ -15,13 +15,18 @@ import {
 import { isDue } from '../../store/state/outbox';
 import { useServerTime } from '../common/useServerTime';
 
-/** `payCut` is `{was, now, currency}` if dispatch has cut the order's pay, and else null. */
+/** `setbackKey` changes whenever dispatch makes the order worse than the courier saw it. It is null until then. */
 export function useTake(orderId) {
   const dispatch = useDispatch();
   const phase = useSelector((state) => state.orders.taking[orderId]);
   const obstacle = useSelector(selectTakeObstacle);
   const payCut = useSelector((state) => selectPayCut(state, orderId));
-  return { phase, obstacle, payCut, take: () => dispatch(takeOrder(orderId)) };
+  return {
+    phase,
+    obstacle,
+    setbackKey: payCut && `pay ${payCut.now}`,
+    take: () => dispatch(takeOrder(orderId)),
+  };
 }
 
 export function useConfirmStep(orderId) {

@@ -1,3 +1,4 @@
+import { isStep } from '../state/outbox.js';
 import { openRecords } from '../storage/records.js';
 import { sendableSignOuts } from './unsentSignOuts.js';
 
@@ -7,7 +8,7 @@ async function countUnsent(records) {
   for (const id of records.idsOf('entry')) {
     const entry = await records.get('entry', id);
     const isUndone = entry?.undoId && (await records.get('undone', entry.undoId));
-    if (entry && !isUndone) counts[entry.kind === 'step' ? 'steps' : 'reportChanges'] += 1;
+    if (entry && !isUndone) counts[isStep(entry) ? 'steps' : 'reportChanges'] += 1;
   }
   return counts;
 }

@@ -38,13 +38,16 @@ export const outboxSlice = createSlice({
 export const { entriesQueued, entriesReleased, entriesEnded, sendingStalled } = outboxSlice.actions;
 
 const NO_ENTRIES = [];
+/** A door's tap counts as a step. Every other entry changes a report. */
+export const isStep = (entry) => entry.kind === 'step' || entry.kind === 'door';
+
 export const selectEntries = (state, orderId) => state.outbox.byOrder[orderId] ?? NO_ENTRIES;
 export const selectAllEntries = (state) => Object.values(state.outbox.byOrder).flat();
 export const selectWaitingCount = (state) => selectAllEntries(state).length;
 export const selectWithheldSteps = (state) => selectAllEntries(state).filter((entry) => entry.dueAt);
 
 export function selectUnsent(state) {
-  const steps = selectAllEntries(state).filter((entry) => entry.kind === 'step').length;
+  const steps = selectAllEntries(state).filter(isStep).length;
   return { steps, reportChanges: selectWaitingCount(state) - steps };
 }
 

@@ -77,7 +77,7 @@ function checkSteps(stored, records, taps, { clockJumped, undone, undoAsked }) {
 function checkReports(stored, taps, refusedReports) {
   const closedUnseen = stored.status === 'delivered' && stored.events.at(-1).byDispatch;
   const expected = new Map();
-  for (const { id, kind, reportId, reason, comment } of taps.filter((tap) => tap.kind !== 'step')) {
+  for (const { id, kind, reportId, reason, comment } of taps.filter((tap) => tap.reportId)) {
     if (closedUnseen && refusedReports[id])
       assert.equal(refusedReports[id].comment, comment, 'a refused report keeps its text');
     else if (kind === 'deleteReport') expected.delete(reportId);
@@ -95,6 +95,7 @@ const stepsOnRecord = ({ service }, { id }) =>
     .where('orderId', '=', id)
     .where('status', '!=', 'accepted')
     .where('byDispatch', '=', 0)
+    .where('door', 'is', null)
     .orderBy(sql`rowid`)
     .execute();
 

@@ -15,7 +15,7 @@ function openEmpty(t) {
 }
 
 test('a purge clears what moved rows left behind, in a file of several slices, and changes no row', async (t) => {
-  const { run, file, purgeErased } = openEmpty(t);
+  const { run, file, flushErased } = openEmpty(t);
   async function holdsName() {
     await run('pragma wal_checkpoint(truncate)');
     return readFileSync(file).includes('Forgotten');
@@ -31,7 +31,7 @@ test('a purge clears what moved rows left behind, in a file of several slices, a
   const rows = await run('select * from guests');
   assert.equal(await holdsName(), true);
 
-  await purgeErased();
+  await flushErased();
 
   assert.equal(await holdsName(), false);
   assert.deepEqual(await run('pragma integrity_check'), [{ integrity_check: 'ok' }]);
@@ -41,14 +41,14 @@ test('a purge clears what moved rows left behind, in a file of several slices, a
 });
 
 test('a purge is refused while a backup is reading, and works afterwards', async (t) => {
-  const { run, file, purgeErased } = openEmpty(t);
+  const { run, file, flushErased } = openEmpty(t);
   await run("create table guests as select 'Forgotten' as name");
   const backup = new Sqlite(file, { readonly: true });
   backup.exec('begin; select * from guests');
   await run('delete from guests');
 
-  await assert.rejects(purgeErased(), { status: 503 });
+  await assert.rejects(flushErased(), { status: 503 });
   backup.close();
-  await purgeErased();
+  await flushErased();
   for (const path of [file, `${file}-wal`]) assert.ok(!readFileSync(path).includes('Forgotten'));
 });

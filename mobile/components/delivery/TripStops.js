@@ -99,7 +99,7 @@ function AlsoHere({ visit, open }) {
 }
 
 /** The whole trip as numbered stops. The one that the open order needs next is given in full. */
-export function TripCard({ order }) {
+export function TripStops({ order }) {
   const visits = useVisits();
   const own = findVisit(visits, nextStopOf(order));
   const isRow = (visit) => Boolean(visit) && visit !== own;

@@ -11,7 +11,7 @@ import { JustTaken } from './JustTaken';
 import { ProgressCard } from './ProgressCard';
 import { StopCard } from './StopCard';
 import { TimelineCard } from './TimelineCard';
-import { TripCard } from './TripCard';
+import { TripStops } from './TripStops';
 import { WayOn } from './WayOn';
 
 /** The order's next stop, among those of the other orders in hand, and then its other stop. */
@@ -21,11 +21,11 @@ function Stops({ order, isStacked }) {
   const visit = findVisit(visits, stop);
   const otherStop = isPickedUp(order) ? pickupStop(order) : handoverStop(order);
   // A door that was left is not one of the trip's stops.
-  const isInTripCard = isStacked && visit;
+  const isAmongTripStops = isStacked && visit;
   return (
     <>
-      {!isInTripCard && <StopCard order={order} kind={stop.kind} visit={visit} />}
-      {isStacked && <TripCard order={order} />}
+      {!isAmongTripStops && <StopCard order={order} kind={stop.kind} visit={visit} />}
+      {isStacked && <TripStops order={order} />}
       <StopCard
         order={order}
         kind={otherStop.kind}
@@ -36,7 +36,7 @@ function Stops({ order, isStacked }) {
 }
 
 /** An order that is not over: the map above, and a sheet of cards below that leads with what matters now. */
-export function OrderSheet({ order }) {
+export function RunningOrder({ order }) {
   const { page, onMapLayout, isShortPhone } = useLeadingScroll(order.status);
   const isStacked = useIsStacked(order.id);
   const isOffer = isTakeable(order.status);
