@@ -33,9 +33,11 @@ function watchLink(service, { token, news, onIdle }) {
     const frame = `data: ${JSON.stringify(tracking)}\n\n`;
     const isNewToAll = ![...streams.values()].includes(frame);
     if (isNewToAll) heartbeat.refresh();
+    // A stream has no headers after its first, so each event's id gives the server's time.
+    const event = `id: ${service.clock.now()}\n${frame}`;
     for (const [stream, lastFrame] of streams) {
       if (stream.writableLength > LIMITS.unreadBytes) stream.destroy();
-      else if (frame !== lastFrame && !stream.writableEnded) stream.write(frame);
+      else if (frame !== lastFrame && !stream.writableEnded) stream.write(event);
       streams.set(stream, frame);
     }
   }

@@ -9,7 +9,6 @@ const TICK_MS = 5000;
 const byId = (id) => document.getElementById(id);
 const start = JSON.parse(byId('start').textContent);
 const { words, phone } = start;
-const clockOffset = start.now - Date.now();
 const trackingUrl = location.pathname.replace('/t/', '/track/').replace(/\/$/, '');
 const clock = new Intl.DateTimeFormat([], { hour: 'numeric', minute: '2-digit' });
 const clockTime = (time) => clock.format(new Date(time));
@@ -17,6 +16,7 @@ const fill = (text, value) => text.replace('{}', value);
 
 /** Null if the link doesn't work. */
 let tracking = start.tracking;
+let clockOffset = start.now - Date.now();
 let isConnected = true;
 /** The arrival on the screen, `{from, to}` in whole minutes. They are equal once the window is narrow. */
 let shownArrival = null;
@@ -149,7 +149,8 @@ function listen() {
   setTimer(onStreamLost, OPENING_MS);
 }
 
-function onNews({ data }) {
+function onNews({ data, lastEventId: serverTime }) {
+  clockOffset = Number(serverTime) - Date.now();
   tracking = JSON.parse(data);
   isConnected = true;
   render();
