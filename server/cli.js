@@ -6,6 +6,8 @@ import { startServer } from './assembly/start.js';
 import { SetupError } from './common/index.js';
 import { VERSION } from './common/version.js';
 import { backUp } from './db/backup.js';
+import { compact } from './db/compact.js';
+import { moveToPostgres } from './db/moveToPostgres.js';
 import { startDemo } from './demo/demo.js';
 
 // On a large machine V8 lets garbage grow to three times what is in use.
@@ -51,6 +53,18 @@ function backup(file) {
   console.log(`Saved a copy of the database as ${file}`);
 }
 
+async function compactFile() {
+  const settings = readSettings(process.env);
+  await compact(settings);
+  console.log(`Compacted the database in ${settings.dataDir}`);
+}
+
+async function move() {
+  const settings = readSettings(process.env);
+  const rowCount = await moveToPostgres(settings);
+  console.log(`Copied ${rowCount} rows to DATABASE_URL. The database in ${settings.dataDir} is as it was.`);
+}
+
 const timestamp = new Date().toISOString().slice(0, 19).replaceAll(':', '');
 const program = new Command('courier-delivery')
   .description('The server of the courier app. Settings come from the environment: see docs/server.md.')
@@ -66,6 +80,14 @@ program
   .description('copy the SQLite database in DATA_DIR, even while the server runs')
   .argument('[file]', 'the new file to write', `courier-${timestamp}.sqlite`)
   .action(backup);
+program
+  .command('compact')
+  .description("rewrite a stopped server's SQLite file, which clears what erasing left in it")
+  .action(compactFile);
+program
+  .command('move-to-postgres')
+  .description("copy a stopped server's SQLite database to the empty one at DATABASE_URL")
+  .action(move);
 
 try {
   await program.parseAsync();

@@ -2,9 +2,9 @@ import { closeSync, existsSync, fsyncSync, mkdirSync, openSync, renameSync, rmSy
 import { dirname } from 'node:path';
 import Sqlite from 'better-sqlite3';
 import { SetupError } from '../common/index.js';
-import { databaseFile } from './sqlite.js';
+import { findDatabase } from './dataFolder.js';
 
-function writeSnapshot(source, file) {
+export function writeSnapshot(source, file) {
   const output = openSync(file, 'wx', 0o600);
   const database = new Sqlite(source, { readonly: true });
   try {
@@ -20,8 +20,7 @@ function writeSnapshot(source, file) {
 /** Writes a consistent copy of a live SQLite database. A copy that fails leaves no file behind. */
 export function backUp({ databaseUrl, dataDir }, file) {
   if (databaseUrl) throw new SetupError('DATABASE_URL is set. Back PostgreSQL up with pg_dump.');
-  const source = databaseFile(dataDir);
-  if (!existsSync(source)) throw new SetupError(`There is no database at ${source}. Check DATA_DIR.`);
+  const source = findDatabase(dataDir);
   if (existsSync(file)) throw new SetupError(`${file} already exists. Name a new file.`);
 
   const partial = `${file}.${process.pid}.partial`;

@@ -34,7 +34,8 @@ export function createGroupCommit(db, connection) {
     const skipsSync = batch.every((job) => !job.synced);
     if (skipsSync) connection.exec('pragma synchronous = NORMAL');
     try {
-      run('begin');
+      // A transaction that has already read can't wait for another program's write, and would fail at once.
+      run('begin immediate');
       for (const job of batch) answers.push(await runJob(trx, job));
       run('commit');
       return answers;

@@ -1,5 +1,5 @@
 import { Socket } from 'node:net';
-import { Kysely, PostgresDialect, sql } from 'kysely';
+import { Kysely, PostgresAdapter, PostgresDialect, sql } from 'kysely';
 import pg from 'pg';
 import { migrate } from './migrate.js';
 import { announce, listenForEvents } from './postgresEvents.js';
@@ -28,15 +28,50 @@ function socketWithSilenceLimit(silenceMs) {
   return socket.setTimeout(silenceMs, () => socket.destroy());
 }
 
-function connect(poolOptions) {
+const connectionTo = (databaseUrl) => ({
+  connectionString: databaseUrl,
+  connectionTimeoutMillis: 3000,
+  keepAlive: true,
+});
+
+function connect(poolOptions, Dialect = PostgresDialect) {
   const pool = new pg.Pool({ ...poolOptions, types });
   pool.on('error', ignore);
   pool.on('connect', (client) => client.on('error', ignore));
-  return new Kysely({ dialect: new PostgresDialect({ pool }) });
+  return new Kysely({ dialect: new Dialect({ pool }) });
+}
+
+/** Kysely's migrator would otherwise commit a transaction of its own, and the surrounding one with it. */
+class NeverCommittingAdapter extends PostgresAdapter {
+  get supportsTransactionalDdl() {
+    return false;
+  }
+}
+
+class NeverCommittingDialect extends PostgresDialect {
+  createAdapter() {
+    return new NeverCommittingAdapter();
+  }
+}
+
+/** Runs `work(db)` all or nothing, migrations included, and with no time limit. */
+export async function inOneTransaction(databaseUrl, work) {
+  const db = connect(connectionTo(databaseUrl), NeverCommittingDialect);
+  try {
+    return await db.connection().execute(async (session) => {
+      await sql`begin`.execute(session);
+      const result = await work(session);
+      await sql`commit`.execute(session);
+      return result;
+    });
+  } finally {
+    // Disconnecting rolls back whatever hasn't been committed.
+    await db.destroy();
+  }
 }
 
 export async function openPostgres({ databaseUrl, databaseSilenceMs }, deliver) {
-  const connection = { connectionString: databaseUrl, connectionTimeoutMillis: 3000, keepAlive: true };
+  const connection = connectionTo(databaseUrl);
   const listener = await listenForEvents(connection, deliver);
   const db = connect({
     ...connection,

@@ -34,7 +34,7 @@ export async function findWhere(db, table, match) {
 
 export const findRow = (db, table, id) => findWhere(db, table, { id: id ?? null });
 
-/** `changes` are plain values, and an undefined one is left out. Gives the row as it then is. */
+/** An undefined one of `changes` is left out. Gives the row as it then is. */
 export async function updateRow(db, table, id, changes) {
   const columns = Object.keys(changes).filter((column) => changes[column] !== undefined);
   const [row] = await runCached(db, {

@@ -1,16 +1,13 @@
-import { appendFileSync, chmodSync, mkdirSync, statSync } from 'node:fs';
-import { join } from 'node:path';
 import Sqlite from 'better-sqlite3';
 import { Kysely, SqliteAdapter, SqliteDialect, SqliteQueryCompiler } from 'kysely';
 import { Lru } from 'toad-cache';
-import { SetupError } from '../common/index.js';
+import { createCheckpoints } from './checkpoints.js';
+import { claimFolder, databaseFile } from './dataFolder.js';
 import { createGroupCommit } from './groupCommit.js';
 import { migrate } from './migrate.js';
-import { openPurger } from './purge.js';
 
 export const IN_MEMORY = ':memory:';
-export const databaseFile = (dataDir) => join(dataDir, 'courier.sqlite');
-const lockFile = (dataDir) => join(dataDir, 'server.lock');
+export { databaseFile };
 
 /** SQLite can roll a schema change back, though Kysely assumes that it can't. */
 class Adapter extends SqliteAdapter {
@@ -33,30 +30,6 @@ class Dialect extends SqliteDialect {
 
   createAdapter() {
     return new Adapter();
-  }
-}
-
-/** The lock is the operating system's, so a killed server leaves none behind. */
-function lockFolder(dataDir) {
-  mkdirSync(dataDir, { recursive: true, mode: 0o700 });
-  const lock = new Sqlite(lockFile(dataDir), { timeout: 0 });
-  try {
-    lock.pragma('journal_mode = MEMORY');
-    lock.exec('begin exclusive');
-    return lock;
-  } catch (error) {
-    lock.close();
-    if (error.code !== 'SQLITE_BUSY') throw error;
-    throw new SetupError(`Another server is using ${dataDir}. To run several, set DATABASE_URL.`);
-  }
-}
-
-/** The folder may have been there already, and open to all. SQLite gives new files the database's own mode. */
-function makePrivate(dataDir) {
-  const file = databaseFile(dataDir);
-  appendFileSync(file, '', { mode: 0o600 });
-  for (const path of [file, `${file}-wal`, `${file}-shm`, lockFile(dataDir)]) {
-    if (statSync(path, { throwIfNoEntry: false })?.mode & 0o077) chmodSync(path, 0o600);
   }
 }
 
@@ -111,13 +84,12 @@ function withStatementCache(connection) {
 
 export function openSqlite(dataDir, deliver) {
   const isOnDisk = dataDir !== IN_MEMORY;
-  const lock = isOnDisk ? lockFolder(dataDir) : null;
-  if (isOnDisk) makePrivate(dataDir);
+  const lock = isOnDisk ? claimFolder(dataDir) : null;
   const connection = connect(isOnDisk ? databaseFile(dataDir) : IN_MEMORY);
   const cached = withStatementCache(connection);
   const db = new Kysely({ dialect: new Dialect({ database: cached }) });
   const commit = createGroupCommit(db, cached);
-  const purger = isOnDisk ? openPurger(databaseFile(dataDir), db, connection) : null;
+  const checkpoints = createCheckpoints(db, connection);
 
   return {
     db,
@@ -133,13 +105,11 @@ export function openSqlite(dataDir, deliver) {
     // With one writer, transactions already commit in the order in which they write.
     async lockLog() {},
 
-    async flushErased() {
-      await purger?.purge();
-    },
+    flushErased: checkpoints.request,
 
     async close() {
       await db.destroy();
-      await purger?.close();
+      checkpoints.stop();
       lock?.close();
     },
   };

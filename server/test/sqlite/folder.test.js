@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { test } from 'node:test';
 import { sql } from 'kysely';
 import { LIMITS } from '../../common/limits.js';
-import { databaseFile } from '../../db/sqlite.js';
+import { databaseFile } from '../../db/dataFolder.js';
 import { send } from '../support/client.js';
 import { CLI, launch, launchServer, programFor } from '../support/program.js';
 import { assertRefused, ids, lookUp, scene, serverFor, temporaryFolder } from '../support/setup.js';

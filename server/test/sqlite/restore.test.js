@@ -2,7 +2,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { backUp } from '../../db/backup.js';
-import { databaseFile } from '../../db/sqlite.js';
+import { databaseFile } from '../../db/dataFolder.js';
 import { receiverFor } from '../support/receiver.js';
 import { cancel, correct, ids, readLog, serverFor, temporaryFolder } from '../support/setup.js';
 import { eventually } from '../support/waiting.js';

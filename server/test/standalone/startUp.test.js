@@ -3,7 +3,7 @@ import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { test } from 'node:test';
 import { readSettings } from '../../assembly/settings.js';
-import { databaseFile } from '../../db/sqlite.js';
+import { databaseFile } from '../../db/dataFolder.js';
 import { launch } from '../support/program.js';
 import { serverFor, temporaryFolder } from '../support/setup.js';
 import { writeMapFile } from '../support/smallMap.js';
@@ -65,6 +65,10 @@ test('whatever stops the program from starting is told in one line', async (t) =
     ['demo', { DATA_DIR: databaseFile(damaged), DISPATCH_KEY: '' }, /Can't keep the demo's data/],
     ['serve', { DATABASE_URL: closedDatabase }, /Can't open the database at DATABASE_URL/],
     ['backup', {}, /There is no database/],
+    ['compact', { DATA_DIR: damaged }, /Can't compact .*not a database/],
+    ['compact', { DATABASE_URL: closedDatabase }, /Compact PostgreSQL with VACUUM FULL/],
+    ['move-to-postgres', {}, /Set DATABASE_URL/],
+    ['move-to-postgres', { DATA_DIR: damaged, DATABASE_URL: closedDatabase }, /Can't move .*ECONNREFUSED/],
   ];
   for (const [command, env, message] of cases) {
     const { code, stderr } = await launch([command], {
