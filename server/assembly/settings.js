@@ -45,7 +45,7 @@ const environment = z.object({
   OFFER_LEAD_MINUTES: numberBetween(0, 1440).default(10),
   EXTRA_ALLOWANCE_MINUTES: numberBetween(0, 240).int('must be a whole number').default(0),
   MAX_TRIP_KM: numberBetween(0.1, 20_000).default(50),
-  DISPATCH_PHONE: phone.optional(),
+  DISPATCH_PHONE: phone.regex(/\d/, 'must hold a phone number such as +358 40 123 4567').optional(),
   WEBHOOK_URL: z.url({ protocol: /^https?$/, error: 'must be an http:// or https:// address' }).optional(),
   WEBHOOK_SECRET: z
     .templateLiteral(['whsec_', z.base64().min(1)], 'must be whsec_ and then base64')

@@ -6,6 +6,7 @@ export const LIMITS = {
   nameLength: 200,
   addressLength: 300,
   noteLength: 1000,
+  phoneLength: 100,
   pushTokenLength: 4096,
   itemLines: 200,
   itemQuantity: 999,
@@ -25,12 +26,17 @@ export const LIMITS = {
   offersPublishing: 4,
   offersComposing: 2,
   offersWaiting: 50,
+  ordersPerCheck: 200,
+  ordersChecking: 4,
   listsPerCourier: 4,
   listsComposing: 8,
   listsWaiting: 10_000,
   mapCallsPerMinute: 300,
   streetPoints: 40_000,
 };
+
+/** A courier who is silent for this long is always reported, to dispatch and to guests. */
+export const LONG_SILENCE_MS = 10 * MINUTE;
 
 export const TIMINGS = {
   housekeepingMs: SECOND,

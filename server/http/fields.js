@@ -10,11 +10,11 @@ export const storable = z
 export const text = (most) => storable.trim().min(1, 'must not be empty').max(most);
 export const name = text(LIMITS.nameLength);
 export const address = text(LIMITS.addressLength);
-export const phone = text(40)
+/** Any text: a number with an extension, or two numbers, must not get an order refused. */
+export const phone = text(LIMITS.phoneLength)
   // A number copied from a phone's contacts comes with invisible marks and typographic dashes.
   .overwrite((value) => value.replace(/\p{Cf}/gu, '').replace(/\p{Pd}/gu, '-'))
-  .trim()
-  .regex(/^[+(\d][\d\s()./-]*\d$/, 'must be a phone number such as +358 40 123 4567');
+  .trim();
 export const id = z.string().regex(/^[\w-]{1,64}$/, 'must be an id, such as a UUID');
 export const idParams = z.object({ id });
 

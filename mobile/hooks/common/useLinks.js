@@ -1,3 +1,4 @@
+import { diallingLink } from '@courier-delivery/rules';
 import { useDispatch, useSelector } from 'react-redux';
 import {
   openDialler,
@@ -18,11 +19,15 @@ export function useLinks() {
   };
 }
 
-/** The function that calls the order's `guest` or `venue`, or `dispatch`. Null if the number isn't known. */
+/**
+ * The `number` of the order's `guest` or `venue`, or of `dispatch`, as it was written. `dial` calls it, and is null
+ * unless it is one plain number.
+ */
 export function usePhoneCall(whom, order) {
   const dispatch = useDispatch();
   const dispatchPhone = useSelector((state) => state.session.service?.dispatchPhone);
   const numbers = { guest: order?.guestPhone, venue: order?.venue.phone, dispatch: dispatchPhone };
   const number = numbers[whom];
-  return number ? () => dispatch(openDialler(number)) : null;
+  const isDiallable = number && diallingLink(number);
+  return { number, dial: isDiallable ? () => dispatch(openDialler(number)) : null };
 }
