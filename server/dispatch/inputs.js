@@ -73,5 +73,10 @@ const eventId = z.string().regex(/^\d{1,16}$/, "must be an event's id");
 
 export const page = only({ limit, after: after(id) });
 export const eventPage = only({ limit, after: after(eventId.transform(Number)) });
-const orderFilters = { status: optional(oneOf(STATUSES)), courierId: optional(id), externalId };
+const orderFilters = {
+  status: optional(oneOf(STATUSES)),
+  courierId: optional(id),
+  externalId,
+  code: optional(name.toUpperCase()),
+};
 export const orderPage = only({ ...page.shape, ...orderFilters });

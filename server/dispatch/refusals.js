@@ -31,9 +31,11 @@ export function checkTrip({ maxTripKm }, order, field = 'guestLat') {
   throw invalid(field, `${distance}, and MAX_TRIP_KM is ${maxTripKm}: ${likelyCause(venue, guest, isNear)}`);
 }
 
-export function checkTimes({ readyAt, promisedAt }, now) {
-  if (readyAt > now + DAY) {
+export function checkTimes(times, now) {
+  if (times.readyAt > now + DAY) {
     throw invalid('readyAt', 'is over a day away. Check its date, or publish the order later');
   }
-  if (promisedAt > now + 2 * DAY) throw invalid('promisedAt', 'is over two days away. Check its date');
+  if (times.promisedAt > now + 2 * DAY) throw invalid('promisedAt', 'is over two days away. Check its date');
+  const past = ['readyAt', 'promisedAt'].find((field) => (times[field] ?? now) < now - DAY);
+  if (past) throw invalid(past, 'is over a day in the past. Check its date');
 }

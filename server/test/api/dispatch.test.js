@@ -1,9 +1,21 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
+import { HOUR } from '../../common/time.js';
 import { CENTRE } from '../support/client.js';
 import { onDuty } from '../support/courier.js';
-import { assertRefused, assign, cancel, correct, ids, scene, serverFor, times } from '../support/setup.js';
+import {
+  assertRefused,
+  assign,
+  cancel,
+  correct,
+  ids,
+  iso,
+  reissue,
+  scene,
+  serverFor,
+  times,
+} from '../support/setup.js';
 
 const item = (weightKg, overrides) => ({ name: 'Rice', quantity: 1, weightKg, ...overrides });
 
@@ -24,6 +36,9 @@ test('what people really type is understood', async (t) => {
   }
   const pasted = await server.createOrder({ guestPhone: '\u202a+1 (555) 010\u20119999\u202c' });
   assert.equal(pasted.guestPhone, '+1 (555) 010-9999');
+  for (const guestPhone of ['555-0123 x9', '040 555 0123 / 050 555 0199', 'ring the bell']) {
+    assert.equal((await server.createOrder({ guestPhone })).guestPhone, guestPhone);
+  }
   const venue = await server.createVenue({ type: ' Restaurant', name: ' Luna ' });
   assert.deepEqual([venue.type, venue.name], ['restaurant', 'Luna']);
 });
@@ -70,6 +85,14 @@ test('a trip or a time that must be a mistake is refused with its likely cause',
   const server = await serverFor(t);
   const publish = (guestLat, guestLon) => server.createOrder({ guestLat, guestLon });
   await assert.rejects(server.createOrder({ readyAt: '2172-01-06T10:00Z' }), /400.*readyAt: is over a day/);
+  for (const field of ['readyAt', 'promisedAt']) {
+    const hoursAgo = (hours) => ({ [field]: iso(server.clock.now() - hours * HOUR) });
+    const refusal = new RegExp(`400.*${field}: is over a day in the past`);
+    const order = await server.createOrder(hoursAgo(23));
+    await assert.rejects(server.createOrder(hoursAgo(25)), refusal);
+    await assert.rejects(correct(server, order, hoursAgo(25)), refusal);
+    await assert.rejects(reissue(server, order, hoursAgo(25)), refusal);
+  }
   await assert.rejects(publish(0, 0), /400.*guestLat: the guest is \d+ km.*0,0/);
   await assert.rejects(publish(CENTRE.lon, CENTRE.lat), /400.*swapped/);
   await assert.rejects(publish(CENTRE.lat + 0.46, CENTRE.lon), /400.*52 km.*MAX_TRIP_KM is 50/);
@@ -100,6 +123,20 @@ test('an order needs a known venue, and an assignee who is known and active', as
   await assert.rejects(server.createOrder({ courierId: randomUUID() }), /404.*No such courier/);
   await assert.rejects(server.createOrder({ courierId: inactive.id }), /400.*not active/);
   assert.deepEqual(await server.dispatch('GET', '/dispatch/orders'), []);
+});
+
+test('orders are found by their code as it is typed, reissued and finished ones too', async (t) => {
+  const { server, order } = await scene(t, 'accepted');
+  await server.createOrder();
+  const successor = await reissue(server, order);
+  const found = async (query) => ids(await server.dispatch('GET', `/dispatch/orders?${query}`));
+
+  assert.deepEqual(
+    (await found(`code=%20${order.code.toLowerCase()}`)).sort(),
+    ids([order, successor]).sort(),
+  );
+  assert.deepEqual(await found(`code=${order.code}&status=available`), [successor.id]);
+  assert.deepEqual(await found('code=0000'), []);
 });
 
 test('an order can be reassigned until it is confirmed', async (t) => {
