@@ -17,23 +17,27 @@ function visitsInMinutes(plan, now) {
   return visits;
 }
 
-function minutesAtCounters(visits) {
-  const pickups = visits.filter(({ kind }) => kind === 'pickup');
-  return pickups.reduce((sum, { stayMinutes }) => sum + stayMinutes, 0);
+const totalOf = ({ stops }, part) => stops.reduce((sum, stop) => sum + stop[part], 0);
+
+/** The riding and the stops that an offer adds, with no waiting for a kitchen. */
+function addedWorkMs({ withOffer, without }) {
+  const added = (part) => Math.max(0, totalOf(withOffer, part) - totalOf(without, part));
+  return added('rideMs') + added('stayMs');
 }
 
 /**
- * An offer's pay over the time that it adds to the trip, from the plans with and without it. `waitMinutes` of the
- * `addedMinutes` are spent at counters. `payPerHour` uses the minutes as shown, so that a courier can check it.
+ * An offer's pay over the time that it adds to the trip, from the plans with and without it. An offer that
+ * `fillsWait` delays the trip's end by less than its riding and stops take, and is rated by those.
+ * `payPerHour` uses the minutes as shown, so that a courier can check it.
  */
-export function rateOf(offer, { withOffer, without }, now) {
-  const visits = visitsInMinutes(withOffer, now);
-  const addedMinutes = Math.max(1, toMinutes(withOffer.finishAt - without.finishAt));
-  const addedWait = minutesAtCounters(visits) - minutesAtCounters(visitsInMinutes(without, now));
+export function rateOf(offer, plans, now) {
+  const laterMinutes = toMinutes(plans.withOffer.finishAt - plans.without.finishAt);
+  const workMinutes = toMinutes(addedWorkMs(plans));
+  const addedMinutes = Math.max(1, laterMinutes, workMinutes);
   return {
     addedMinutes,
-    waitMinutes: Math.min(Math.max(0, addedWait), addedMinutes),
+    fillsWait: addedMinutes > laterMinutes,
     payPerHour: (Number(offer.payout) * 60) / addedMinutes,
-    visits,
+    visits: visitsInMinutes(plans.withOffer, now),
   };
 }

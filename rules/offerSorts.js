@@ -1,18 +1,24 @@
+import { summariseItems } from './allowance.js';
 import { isAtOrderLimit } from './limits.js';
 import { offerFigures } from './offerFigures.js';
 import { isPickedUp } from './stops.js';
 import { judgeOffer } from './verdict.js';
 
 /**
- * All that a card says of an offer and that a sort goes by: the `offer`, its figures, its `verdict`, and whether
- * a bag of the trip is still to be collected at the `sameVenue`. `trip` is `{held, from, now, pace, course}`.
+ * All that is said of an offer and that a sort goes by: the `offer`, its figures, its `verdict`, the `gramsInHand`
+ * that it comes on top of, and whether a bag of the trip is still to be collected at the `sameVenue`.
+ * `trip` is `{held, from, now, pace, course}`.
  */
 export function assessOffer(offer, trip) {
   // At the limit an offer can't join this trip, so it is judged as a trip of its own.
   const held = isAtOrderLimit(trip.held.length) ? [] : trip.held;
+  const figures = offerFigures(offer, trip.from);
   return {
     offer,
-    ...offerFigures(offer, trip.from),
+    ...figures,
+    // The verdict and the rate rest on the rides to the stops in hand as well.
+    estimated: figures.estimated || held.some((order) => offerFigures(order, trip.from).estimated),
+    gramsInHand: summariseItems(held.flatMap((order) => order.items)).grams,
     verdict: judgeOffer({ ...trip, offer, held }),
     sameVenue: held.some((order) => order.venue.id === offer.venue.id && !isPickedUp(order)),
   };

@@ -3,7 +3,7 @@ import { rideMetersAmong } from './distances.js';
 import { rateOf } from './offerRate.js';
 import { withDefaults } from './pace.js';
 import { spreadOf } from './spread.js';
-import { dueAt } from './stops.js';
+import { dueAt, promisedAt } from './stops.js';
 import { handoverAt, handoverOf, planTrip } from './trip.js';
 
 const MINUTE = 60_000;
@@ -34,6 +34,18 @@ function delayedOrders(orders, { withOffer, without }, trip) {
   return delayed.sort((a, b) => b.minutes - a.minutes);
 }
 
+/** The guests whose doors the plan reaches after their promise, the latest first. */
+function lateGuestsOf(orders, plan) {
+  const lateGuests = [];
+  for (const order of orders) {
+    const lateMs = handoverOf(plan, order.id).arriveAt - promisedAt(order);
+    // Once the courier has been at a door, its promise is no longer at stake.
+    if (lateMs > 0 && order.status !== 'at_guest')
+      lateGuests.push({ code: order.code, minutes: toMinutes(lateMs) });
+  }
+  return lateGuests.sort((a, b) => b.minutes - a.minutes);
+}
+
 function outcomeOf({ offer, others, delayed }, plan, trip) {
   const isLate = (order) => latenessMs(plan, order, trip) >= LATE_FROM_MS;
   const isTight = (order) => -latenessMs(plan, order, trip) < safeMarginMs(plan, order, trip);
@@ -52,7 +64,7 @@ function outcomeOf({ offer, others, delayed }, plan, trip) {
 
 /**
  * Can the courier make `offer` on top of the `held` orders, and is it worth it? Null with no position.
- * `course` is the trip's (course.js), and the other arguments are planTrip's.
+ * `course` is the trip's (course.js), and the other arguments are planTrip's. The `kind` goes by timers alone:
  *
  * | kind        | means                                                  |
  * | ----------- | ------------------------------------------------------ |
@@ -67,7 +79,8 @@ function outcomeOf({ offer, others, delayed }, plan, trip) {
  * Every verdict also has:
  *
  * - `delayed`, each order that it makes late or later, as `{code, minutes}` past its deadline;
- * - the `addedMinutes`, `waitMinutes` and `payPerHour` of its rate, and the `visits` of the trip (offerRate.js).
+ * - `lateGuests`, each order whose promise the trip misses, the offer included, as `{code, minutes}` past it;
+ * - the `addedMinutes`, `fillsWait` and `payPerHour` of its rate, and the `visits` of the trip (offerRate.js).
  */
 export function judgeOffer({ offer, held, from, now, pace, course = NO_COURSE, rideMeters }) {
   if (!from) return null;
@@ -90,5 +103,13 @@ export function judgeOffer({ offer, held, from, now, pace, course = NO_COURSE, r
     ...outcomeOf({ offer, others, delayed }, withOffer, trip),
     ...rateOf(offer, { withOffer, without }, now),
     delayed,
+    lateGuests: lateGuestsOf([offer, ...others], withOffer),
   };
+}
+
+/** Red if the offer hurts an order in hand, green if every timer and promise is safe, and else amber. */
+export function colourOf({ kind, delayed, lateGuests }) {
+  if (delayed.length > 0) return 'red';
+  const areTimersSafe = kind === 'spare' || kind === 'fits';
+  return areTimersSafe && lateGuests.length === 0 ? 'green' : 'amber';
 }
