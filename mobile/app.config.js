@@ -4,9 +4,12 @@ const {
   API_URL = '',
   JOIN_URL = '',
   FORGOT_PASSWORD_URL = '',
+  PRIVACY_URL = '',
   APP_ID = 'app.courierdelivery.courier',
   BUILD_NUMBER = '1',
   GOOGLE_MAPS_API_KEY,
+  GOOGLE_MAPS_API_KEY_ANDROID,
+  GOOGLE_MAPS_API_KEY_IOS,
   GOOGLE_SERVICES_JSON,
   GOOGLE_SERVICE_INFO_PLIST,
 } = process.env;
@@ -15,7 +18,7 @@ const BRAND = '#FA6205';
 /** Google Play's limit. */
 const HIGHEST_BUILD_NUMBER = 2_100_000_000;
 
-for (const [name, value] of Object.entries({ API_URL, JOIN_URL, FORGOT_PASSWORD_URL })) {
+for (const [name, value] of Object.entries({ API_URL, JOIN_URL, FORGOT_PASSWORD_URL, PRIVACY_URL })) {
   if (value && !/^https?:\/\/\S+$/.test(value.trim())) {
     throw new Error(`${name} must start with http:// or https://, but is "${value}".`);
   }
@@ -28,6 +31,10 @@ if (!/^[1-9]\d*$/.test(BUILD_NUMBER) || Number(BUILD_NUMBER) > HIGHEST_BUILD_NUM
 if (Boolean(GOOGLE_SERVICES_JSON) !== Boolean(GOOGLE_SERVICE_INFO_PLIST)) {
   throw new Error('Set both GOOGLE_SERVICES_JSON and GOOGLE_SERVICE_INFO_PLIST, or neither.');
 }
+
+// Google lets a key be restricted to Android or to iOS, but not to both.
+const androidGoogleMapsApiKey = GOOGLE_MAPS_API_KEY_ANDROID || GOOGLE_MAPS_API_KEY;
+const iosGoogleMapsApiKey = GOOGLE_MAPS_API_KEY_IOS || GOOGLE_MAPS_API_KEY;
 
 // Firebase's plugins fail without its files. react-native.config.js then leaves its native code out too.
 const hasFirebase = Boolean(GOOGLE_SERVICES_JSON);
@@ -77,7 +84,9 @@ export default {
     apiUrl: API_URL.trim().replace(/\/+$/, ''),
     joinUrl: JOIN_URL.trim(),
     forgotPasswordUrl: FORGOT_PASSWORD_URL.trim(),
-    hasMapsKey: Boolean(GOOGLE_MAPS_API_KEY),
+    privacyUrl: PRIVACY_URL.trim(),
+    hasAndroidMapsKey: Boolean(androidGoogleMapsApiKey),
+    hasIosMapsKey: Boolean(iosGoogleMapsApiKey),
     hasFirebase,
   },
   plugins: [
@@ -85,6 +94,7 @@ export default {
     './plugins/withoutDataTransfer.cjs',
     './plugins/withReleaseSigning.cjs',
     './plugins/withReleaseCheck.cjs',
+    './plugins/withMoreMetaspace.cjs',
     // Built with Xcode 27, an app without scenes stops at launch. Listed before Firebase, it runs after it.
     ['expo-build-properties', { ios: { enableSceneSupport: true, ...(hasFirebase && firebaseLinking) } }],
     ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 200, backgroundColor: BRAND }],
@@ -109,10 +119,7 @@ export default {
     ['expo-notifications', { icon: './assets/mark.png', color: BRAND }],
     ['expo-localization', { supportedLocales: ['en', 'es'] }],
     'expo-background-task',
-    [
-      'react-native-maps',
-      { androidGoogleMapsApiKey: GOOGLE_MAPS_API_KEY, iosGoogleMapsApiKey: GOOGLE_MAPS_API_KEY },
-    ],
+    ['react-native-maps', { androidGoogleMapsApiKey, iosGoogleMapsApiKey }],
     ...(hasFirebase ? firebasePlugins : []),
   ],
 };

@@ -9,5 +9,6 @@ if (!API_URL) throw new Error('This build has no server address. Set API_URL and
 
 export const JOIN_URL = extra.joinUrl;
 export const FORGOT_PASSWORD_URL = extra.forgotPasswordUrl;
-export const HAS_MAPS_KEY = extra.hasMapsKey;
+export const PRIVACY_URL = extra.privacyUrl;
+export const HAS_MAPS_KEY = Platform.OS === 'ios' ? extra.hasIosMapsKey : extra.hasAndroidMapsKey;
 export const HAS_FIREBASE = extra.hasFirebase;

@@ -8,7 +8,7 @@ gradle.taskGraph.whenReady { graph ->
     if (!graph.hasTask(':app:packageRelease') && !graph.hasTask(':app:bundleRelease')) return
     def settingsCheck = providers.exec {
         workingDir(projectRoot)
-        commandLine(${JSON.stringify(['node', SCRIPT, ...flags])})
+        commandLine(${JSON.stringify(['node', SCRIPT, 'android', ...flags])})
         ignoreExitValue = true
     }
     if (settingsCheck.result.get().exitValue != 0) {
@@ -21,7 +21,7 @@ const xcodeCheck = (flags) => `case "$CONFIGURATION" in *Debug*) exit 0 ;; esac
 cd "$PROJECT_DIR"
 . ./.xcode.env
 if [ -f .xcode.env.local ]; then . ./.xcode.env.local; fi
-"$NODE_BINARY" ../${SCRIPT} ${flags.join(' ')}
+"$NODE_BINARY" ../${SCRIPT} ios ${flags.join(' ')}
 `;
 
 function withGradleCheck(config, flags) {

@@ -19,7 +19,9 @@ const TASK = 'on-duty';
  * On Android each fix is a job. From Android 16 an app's jobs get about 30 minutes a day, and then fixes stop
  * coming. At this length, the fixes of a 16-hour shift take 19 minutes.
  */
-const LONGEST_JOB_MS = 300;
+const USUAL_JOB_MS = 300;
+/** The job's wake lock ends with it, and a sleeping phone may not finish a request. Unsent steps are worth more. */
+const EXTRA_SENDING_MS = 2700;
 
 function optionsFor({ delivering, language }) {
   const { t } = textsFor(language);
@@ -52,11 +54,16 @@ async function stop() {
   if (await hasStartedLocationUpdatesAsync(TASK)) await stopLocationUpdatesAsync(TASK);
 }
 
-/** Requests that are under way go on after the job has ended. */
-function runJob(work, locations) {
+async function waitOutJob(hasUnsent) {
+  await clock.sleep(USUAL_JOB_MS);
+  if (await hasUnsent()) await clock.sleep(EXTRA_SENDING_MS);
+}
+
+/** Requests that are under way go on after the job has ended, for as long as the phone stays awake. */
+function runJob({ work, hasUnsent }, locations) {
   const newest = locations?.at(-1);
   const working = work(newest && toFix(newest)).catch(crashReports.record);
-  return Promise.race([working, clock.sleep(LONGEST_JOB_MS)]);
+  return Promise.race([working, waitOutJob(hasUnsent)]);
 }
 
 const oneAtATime = pLimit(1);
@@ -65,7 +72,7 @@ const oneAtATime = pLimit(1);
 export const dutyTask = {
   pausesTimers: Platform.OS === 'android',
   /** Call at module scope: the system may start the app for this alone. An error comes as a missing fix. */
-  onFix: (work) => defineTask(TASK, ({ data }) => runJob(work, data?.locations)),
+  onFix: (job) => defineTask(TASK, ({ data }) => runJob(job, data?.locations)),
   /** Starts the task or changes it, which Android allows only in front. Resolves to running or failed. */
   start: (needs) => oneAtATime(() => start(needs)).catch(() => 'failed'),
   stop: () => oneAtATime(stop).catch(crashReports.record),

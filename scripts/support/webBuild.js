@@ -5,7 +5,7 @@ import { ROOT, runExpo } from './run.js';
 
 const WEB = join(ROOT, 'web');
 const STAMP = join(WEB, '.built-from');
-const SETTINGS = ['API_URL', 'JOIN_URL', 'FORGOT_PASSWORD_URL'];
+const SETTINGS = ['API_URL', 'JOIN_URL', 'FORGOT_PASSWORD_URL', 'PRIVACY_URL'];
 const NOT_SOURCES = ['node_modules', 'test', 'android', 'ios', '.expo'];
 
 function sourcesIn(path) {

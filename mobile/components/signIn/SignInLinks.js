@@ -1,37 +1,21 @@
 import { StyleSheet, View } from 'react-native';
 import { FORGOT_PASSWORD_URL, JOIN_URL } from '../../constants/config';
 import { layout } from '../../constants/theme';
-import { useDialog } from '../../context/DialogContext';
-import { useLinks, useTexts } from '../../hooks';
-import { Text, Touchable } from '../common';
-
-const LINKS = { forgot: FORGOT_PASSWORD_URL, join: JOIN_URL };
+import { useTexts } from '../../hooks';
+import { PageLink } from './PageLink';
+import { PrivacyLink } from './PrivacyLink';
 
 export function SignInLinks() {
   const { t } = useTexts();
-  const { openPage } = useLinks();
-  const ask = useDialog();
-  const explain = (title) => ask({ title, lines: [t('signIn.noLink')], confirm: t('common.ok') });
-
   return (
     <View style={styles.links}>
-      {Object.entries(LINKS).map(([name, url]) => (
-        <Touchable
-          key={name}
-          role="link"
-          onPress={() => (url ? openPage(url) : explain(t(`signIn.${name}`)))}
-          style={layout.centred}
-        >
-          <Text variant="strong" style={styles.link}>
-            {t(`signIn.${name}`)}
-          </Text>
-        </Touchable>
-      ))}
+      <PageLink label={t('signIn.forgot')} url={FORGOT_PASSWORD_URL} />
+      <PageLink label={t('signIn.join')} url={JOIN_URL} />
+      <PrivacyLink />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   links: { ...layout.wrap, justifyContent: 'space-evenly', columnGap: 20, rowGap: 0 },
-  link: { textDecorationLine: 'underline' },
 });

@@ -4,6 +4,7 @@ import { restoreSession } from '../session/signIn.js';
 import { deviceChanged } from '../state/device.js';
 import { locationGapNoted } from '../state/notices.js';
 import { selectOnDuty } from '../state/orderSelectors.js';
+import { selectWaitingCount } from '../state/outbox.js';
 import { selectPresenceOn } from '../state/session.js';
 import { catchUp } from './catchUp.js';
 import { every, runWhile, stopAll } from './jobs.js';
@@ -51,12 +52,19 @@ export function keepUpOutOfSight(store, { dutyTask }) {
   const opening = dispatch(openWakeLog());
   const withWakeLog = async (work) => dispatch(work(await opening));
 
-  dutyTask.onFix(async (fix) => {
+  async function work(fix) {
     await dispatch(restoreSession());
     if (!selectOnDuty(getState())) return dutyTask.stop();
     if (fix) dispatch(takeFix(fix));
     return withWakeLog(wakeUp);
-  });
+  }
+
+  async function hasUnsent() {
+    await dispatch(restoreSession());
+    return selectWaitingCount(getState()) > 0;
+  }
+
+  dutyTask.onFix({ work, hasUnsent });
 
   function leaveFront() {
     opening.then((wakeLog) => wakeLog.noteAwake());

@@ -26,6 +26,13 @@ function openReader(t, dataDir) {
   return reader.exec('begin; select * from orders');
 }
 
+/** A row that moves can leave a copy of itself behind. That is rare, so this makes sure of one. */
+function leaveStrayCopy(dataDir, text) {
+  const connection = new Sqlite(databaseFile(dataDir));
+  connection.pragma('secure_delete = OFF');
+  connection.exec(`create table strays as select '${text}'; drop table strays`).close();
+}
+
 async function serverWithGuests(t, count) {
   const dataDir = temporaryFolder();
   const server = await serverFor(t, { settings: { dataDir } });
@@ -60,6 +67,8 @@ test('400 erasures beside another writer leave a sound file, and compact leaves 
   assert.deepEqual((await sql`pragma integrity_check`.execute(db)).rows, [{ integrity_check: 'ok' }]);
 
   await server.close();
+  leaveStrayCopy(dataDir, 'Forgotten');
+  assert.deepEqual(filesWith(dataDir, 'Forgotten'), ['courier.sqlite']);
   assert.equal((await launch(['compact'], { DATA_DIR: dataDir }).ended).code, 0);
   assert.deepEqual(filesWith(dataDir, 'Forgotten'), []);
   assert.deepEqual(filesWith(dataDir, 'Remembered'), ['courier.sqlite']);
