@@ -72,7 +72,10 @@ export default [
   js.configs.recommended,
   ...expo.map((config) => ({ ...config, files: ['mobile/**/*.js'] })),
   { files: ['**/*.{js,cjs}'], languageOptions: { globals: globals.node } },
-  { files: ['e2e/**', 'bench/app/**', 'scripts/**'], languageOptions: { globals: globals.browser } },
+  {
+    files: ['e2e/**', 'bench/app/**', 'scripts/**', 'server/demo/page/**'],
+    languageOptions: { globals: globals.browser },
+  },
   { files: ['mobile/test/native/**'], languageOptions: { globals: globals.jest } },
   // The compiler silently skips what it can't read, and that then redraws in full every time.
   {

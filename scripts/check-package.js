@@ -55,6 +55,16 @@ async function checkWebApp({ url }) {
   }
 }
 
+/** Fetches the demo's page, what it loads, and its phone. */
+async function checkDemoPage({ url }) {
+  const parts = [...(await download(`${url}/demo`)).matchAll(/"(\/demo\/[^"]+)"/g)];
+  assert.ok(parts.length > 0, "The demo's page loads nothing");
+  for (const [, part] of parts) await download(url + part);
+  const [, font] = /url\("(.+?)"\)/.exec(await download(`${url}/demo/fonts.css`));
+  await download(url + font);
+  assert.match(await download(`${url}/demo/phone`), /standIns\.js/);
+}
+
 async function checkDelivery(server) {
   const courier = actAs({}, await server.signIn({ login: DEMO_COURIERS[0].login, password: DEMO_PASSWORD }));
   await succeeding(courier.call('POST', '/presence/start', CENTRE));
@@ -75,9 +85,10 @@ for (const name of process.argv.length > 2 ? process.argv.slice(2) : Object.keys
   const server = await launchServer(['demo'], { DATA_DIR: dataDir }, [program]);
   try {
     await checkWebApp(server);
+    await checkDemoPage(server);
     await checkDelivery(server);
   } finally {
     await server.stop();
   }
-  console.log(`Installed from ${name}: the demo serves the app, and an order was delivered.`);
+  console.log(`Installed from ${name}: the demo serves its page and the app, and an order was delivered.`);
 }

@@ -11,8 +11,8 @@ async function openMap(settings, map, log) {
 }
 
 /**
- * Opens what every use case is given. `demo`, when present, is `{area, locate(point)}`, and moves far-off
- * couriers into the demo's town.
+ * Opens what every use case is given. `demo`, when present, is `{area, locate(point), learned}`. It moves
+ * far-off couriers into the demo's town, and has figures of its own to estimate from.
  */
 export async function openService({ settings, clock, passwords, map, demo, log }) {
   const locate = demo?.locate ?? ((point) => point);
@@ -33,7 +33,8 @@ export async function openService({ settings, clock, passwords, map, demo, log }
       queueKey: courierId,
     });
 
-  const learned = await openLearned({ db, committed, transact, streets, clock, settings }, log);
+  const learned =
+    demo?.learned ?? (await openLearned({ db, committed, transact, streets, clock, settings }, log));
 
   return {
     settings,

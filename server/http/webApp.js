@@ -3,13 +3,13 @@ import { fileURLToPath } from 'node:url';
 import helmet from '@fastify/helmet';
 import staticFiles from '@fastify/static';
 
-const WEB_DIR = fileURLToPath(new URL('../../web', import.meta.url));
+export const WEB_DIR = fileURLToPath(new URL('../../web', import.meta.url));
 const HASHED_NAME = /[.-][0-9a-f]{20,}[.@]/;
 
 const sameHostSockets = (host = '') => (/^[\w.:-]+$/.test(host) ? `ws://${host} wss://${host}` : '');
 
 // Nothing upgrades to HTTPS: a phone opens the demo over plain HTTP, and TLS is the proxy's job.
-const SECURITY_HEADERS = {
+export const securityHeaders = (directives) => ({
   strictTransportSecurity: false,
   contentSecurityPolicy: {
     useDefaults: false,
@@ -23,14 +23,15 @@ const SECURITY_HEADERS = {
       baseUri: ["'self'"],
       objectSrc: ["'none'"],
       frameAncestors: ["'none'"],
+      ...directives,
     },
   },
-};
+});
 
 /** Serves the built web app at `/`, if it has been built. */
 export async function webApp(app, { root = WEB_DIR }) {
   if (!existsSync(root)) return;
-  await app.register(helmet, SECURITY_HEADERS);
+  await app.register(helmet, securityHeaders());
   await app.register(staticFiles, {
     root,
     cacheControl: false,
