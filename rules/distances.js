@@ -55,7 +55,8 @@ export function rideMetersAmong(orders) {
       const meters = order.legs.meters[index];
       if (meters === null) return;
       from.onward.set(to, meters);
-      if (from === ends[0]) to.approaches.push({ from, meters });
+      // A courier who has just left a stop is nearer to it than to where they were measured.
+      to.approaches.push({ from, meters });
     });
   }
 

@@ -20,6 +20,16 @@ function rideToVenue(offer, from) {
   };
 }
 
+const COMPASS = ['north', 'northEast', 'east', 'southEast', 'south', 'southWest', 'west', 'northWest'];
+
+/** Which way the guest lies from the venue, as the nearest of the eight points of the compass. */
+export function directionToGuest({ venue, guestLat, guestLon }) {
+  const northward = guestLat - venue.lat;
+  const eastward = (guestLon - venue.lon) * Math.cos((venue.lat * Math.PI) / 180);
+  const turns = Math.atan2(eastward, northward) / (2 * Math.PI);
+  return COMPASS.at(Math.round(turns * COMPASS.length));
+}
+
 /** An offer's pay and distances, for a courier at `from`. Those that need a position are null without one. */
 export function offerFigures(offer, from) {
   const pay = Number(offer.payout);

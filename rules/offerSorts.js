@@ -25,7 +25,7 @@ export function assessOffer(offer, trip) {
 }
 
 /** Whether an assessed offer makes an order in hand late by its deadline, or later. */
-export const delaysOthers = ({ verdict }) => verdict !== null && verdict.delayed.length > 0;
+const delaysOthers = ({ verdict }) => verdict !== null && verdict.delayed.length > 0;
 
 const payPerHour = ({ verdict }) => verdict?.payPerHour ?? 0;
 

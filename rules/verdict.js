@@ -34,14 +34,15 @@ function delayedOrders(orders, { withOffer, without }, trip) {
   return delayed.sort((a, b) => b.minutes - a.minutes);
 }
 
-/** The guests whose doors the plan reaches after their promise, the latest first. */
-function lateGuestsOf(orders, plan) {
+/** The guests whose doors the trip reaches after their promise, the latest first. */
+function lateGuestsOf(orders, { withOffer, without }) {
   const lateGuests = [];
   for (const order of orders) {
-    const lateMs = handoverOf(plan, order.id).arriveAt - promisedAt(order);
+    const { arriveAt } = handoverOf(withOffer, order.id);
     // Once the courier has been at a door, its promise is no longer at stake.
-    if (lateMs > 0 && order.status !== 'at_guest')
-      lateGuests.push({ code: order.code, minutes: toMinutes(lateMs) });
+    if (arriveAt <= promisedAt(order) || order.status === 'at_guest') continue;
+    const isLateAnyway = handoverOf(without, order.id)?.arriveAt >= arriveAt;
+    lateGuests.push({ code: order.code, minutes: toMinutes(arriveAt - promisedAt(order)), isLateAnyway });
   }
   return lateGuests.sort((a, b) => b.minutes - a.minutes);
 }
@@ -79,7 +80,8 @@ function outcomeOf({ offer, others, delayed }, plan, trip) {
  * Every verdict also has:
  *
  * - `delayed`, each order that it makes late or later, as `{code, minutes}` past its deadline;
- * - `lateGuests`, each order whose promise the trip misses, the offer included, as `{code, minutes}` past it;
+ * - `lateGuests`, each order whose promise the trip misses, the offer included, as `{code, minutes}` past it,
+ *   with whether it `isLateAnyway`, and no later for the offer;
  * - the `addedMinutes`, `fillsWait` and `payPerHour` of its rate, and the `visits` of the trip (offerRate.js).
  */
 export function judgeOffer({ offer, held, from, now, pace, course = NO_COURSE, rideMeters }) {
@@ -103,7 +105,7 @@ export function judgeOffer({ offer, held, from, now, pace, course = NO_COURSE, r
     ...outcomeOf({ offer, others, delayed }, withOffer, trip),
     ...rateOf(offer, { withOffer, without }, now),
     delayed,
-    lateGuests: lateGuestsOf([offer, ...others], withOffer),
+    lateGuests: lateGuestsOf([offer, ...others], { withOffer, without }),
   };
 }
 

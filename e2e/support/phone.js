@@ -125,11 +125,10 @@ export function movesOn(page) {
       await moves.tapCard(order);
       await byId('step-button').waitFor();
     },
-    /** A card that moves while the finger is down ignores the tap. A courier then taps once more. */
     async tapCard(order) {
       const card = byId(`order-${order.id}`);
       await card.click();
-      await card.waitFor({ state: 'detached', timeout: 10_000 }).catch(() => card.click());
+      await card.waitFor({ state: 'detached' });
     },
     async tickAll(order) {
       for (const item of order.items) await tap(`check-item-${item.id}`);

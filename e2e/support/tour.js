@@ -109,7 +109,7 @@ async function startShift({ phone, texts, courier, orders, visit }) {
   await phone.signIn(courier);
   await phone.sees(texts.state.presenceOff.title);
   await visit('presence-off');
-  await phone.turnPresenceOn();
+  await phone.tap('presence-on');
   await phone.byId(`order-${orders.groceries.id}`).waitFor();
   await visit('available');
   await phone.tap('sort-and-filter');
@@ -124,7 +124,7 @@ async function takeThreeOrders({ server, phone, texts, orders, visit }) {
   }
 
   await phone.tapCard(orders.groceries);
-  await phone.sees(texts.detail.routed);
+  await phone.sees(texts.rate.show);
   await visit('offer');
   await take(orders.groceries);
   await visit('accepted');

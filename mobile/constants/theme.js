@@ -39,6 +39,7 @@ export const typeScale = {
   body: { fontFamily: fonts.regular, fontSize: 15, lineHeight: 21 },
   strong: { fontFamily: fonts.bold, fontSize: 14, lineHeight: 19 },
   small: { fontFamily: fonts.semiBold, fontSize: 13, lineHeight: 18 },
+  note: { fontFamily: fonts.semiBold, fontSize: 12, lineHeight: 16 },
   caption: { fontFamily: fonts.bold, fontSize: 12, lineHeight: 16 },
   label: {
     fontFamily: fonts.extraBold,
@@ -66,6 +67,14 @@ export const layout = StyleSheet.create({
     flexWrap: 'wrap',
     justifyContent: 'space-between',
     alignItems: 'flex-start',
+  },
+  // Words at both ends of a line. Those that don't fit go on to the next.
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    alignItems: 'baseline',
+    columnGap: 6,
   },
   sheet: {
     borderTopLeftRadius: radii.sheet,

@@ -1,3 +1,5 @@
+import { isSameDay } from 'date-fns/isSameDay';
+
 /** Some languages would write midnight as 24:00, or noon as 0:00 PM, for a plain `hour12`. */
 function hourCycleFor(hour12) {
   if (hour12 === undefined) return undefined;
@@ -9,6 +11,7 @@ export function createFormats({ tag, timeZone, hour12, t }) {
   const oneDecimal = new Intl.NumberFormat(tag, { minimumFractionDigits: 1, maximumFractionDigits: 1 });
   const upToOneDecimal = new Intl.NumberFormat(tag, { maximumFractionDigits: 1 });
   const moneyFormats = {};
+  const wholeMoneyFormats = {};
 
   function timeFormat(options) {
     const format = new Intl.DateTimeFormat(tag, {
@@ -31,11 +34,23 @@ export function createFormats({ tag, timeZone, hour12, t }) {
     return moneyFormats[currency].format(Number(amount));
   }
 
+  function perHour(amount, currency) {
+    const wholeUnits = { minimumFractionDigits: 0, maximumFractionDigits: 0 };
+    wholeMoneyFormats[currency] ??= new Intl.NumberFormat(tag, {
+      style: 'currency',
+      currency,
+      ...wholeUnits,
+    });
+    return t('units.perHour', { amount: wholeMoneyFormats[currency].format(amount) });
+  }
+
+  const time = timeFormat();
+  const dayAndTime = timeFormat({ weekday: 'short', day: 'numeric', month: 'short' });
   const hours = (minutes) => t('units.hours', { hours: Math.floor(minutes / 60), minutes: minutes % 60 });
 
   return {
     money,
-    perHour: (amount, currency) => t('units.perHour', { amount: money(amount, currency) }),
+    perHour,
     distance(meters) {
       const rounded = Math.round(meters / 10) * 10;
       if (rounded < 1000) return t('units.meters', { value: rounded });
@@ -54,7 +69,9 @@ export function createFormats({ tag, timeZone, hour12, t }) {
         .filter(([, count]) => count > 0)
         .map(([kind, count]) => t(`units.${kind}`, { count }))
         .join(t('units.and')),
-    time: timeFormat(),
+    time,
+    /** A time, with its day unless that is the day of `now`. */
+    moment: (instant, now) => (isSameDay(instant, now) ? time(instant) : dayAndTime(instant)),
     shiftTime: timeFormat({ timeZone }),
     longDay: dayFormat({ weekday: 'long', day: 'numeric', month: 'long' }),
     shortDay: dayFormat({ weekday: 'short', day: 'numeric', month: 'short' }),

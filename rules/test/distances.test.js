@@ -45,6 +45,11 @@ test('a courier who has ridden part of the way has that share left, by the neare
   assert.ok(Math.abs(rideMeters(at(4), VENUE) - 0.6 * twiceStraight(COURIER, VENUE)) < 0.01);
 });
 
+test('a courier who has just left a stop rides on from there, and not from where they were measured', () => {
+  const rideMeters = rideMetersAmong([orderWith((from) => (from === VENUE ? 5000 : 1000))]);
+  assert.ok(Math.abs(rideMeters(at(11), GUEST) - 0.9 * 5000) < 0.01);
+});
+
 test('a long way round from just beside the venue does not grow as the courier rides off', () => {
   const rideMeters = rideMetersAmong([orderWith(() => 400, [at(9.9), VENUE, GUEST])]);
   const anywhere = fc.tuple(fc.integer({ min: -50, max: 50 }), fc.integer({ min: -50, max: 50 }));

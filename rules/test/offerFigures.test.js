@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { offerFigures } from '../index.js';
+import { directionToGuest, offerFigures } from '../index.js';
 import { offer, spot } from './road.js';
 
 const points = [spot(0), spot(2), spot(8)].map(({ lat, lon }) => [lat, lon]);
@@ -39,4 +39,23 @@ test('an order that was measured with no position, or with no map, has a distanc
   const legs = { points: [null, ...points.slice(1)], meters: [1500] };
   assert.deepEqual(toVenue({ ...routed, toVenueMeters: null, legs }, spot(0)), [700, 'estimated']);
   assert.deepEqual(toVenue({ ...routed, estimated: true, legs: {} }, spot(1)), [350, 'estimated']);
+});
+
+test('the direction to the guest is the nearest of eight, where a degree of longitude is short too', () => {
+  const venue = { lat: 60, lon: 25 };
+  const towards = ([north, east]) => directionToGuest({ venue, guestLat: 60 + north, guestLon: 25 + east });
+  const aroundTheVenue = [
+    [0.01, 0.006],
+    [0.01, 0.02],
+    [0, 0.01],
+    [-0.01, 0.02],
+    [-0.01, -0.001],
+    [-0.01, -0.02],
+    [0, -0.01],
+    [0.01, -0.02],
+  ];
+  assert.equal(
+    aroundTheVenue.map(towards).join(' '),
+    'north northEast east southEast south southWest west northWest',
+  );
 });

@@ -76,11 +76,15 @@ test('a promise is about reaching the door, and counts for the orders in hand to
   // The door is reached at 11, and the bag handed over at 13.
   const alone = offer('A', 2, 8, 19);
   assert.deepEqual(judge(promised(alone, 11), []).lateGuests, []);
-  assert.deepEqual(judge(promised(alone, 7), []).lateGuests, [{ code: 'A', minutes: 4 }]);
+  assert.deepEqual(judge(promised(alone, 7), []).lateGuests, [
+    { code: 'A', minutes: 4, isLateAnyway: false },
+  ]);
 
   const second = offer('B', 2, 9, 30);
   const riding = promised(held('A', 'accepted', 2, 8, 30), 11);
-  assert.deepEqual(judge(second, [riding]).lateGuests, [{ code: 'A', minutes: 1 }]);
+  assert.deepEqual(judge(second, [riding]).lateGuests, [{ code: 'A', minutes: 1, isLateAnyway: false }]);
+  const overdue = promised(held('A', 'picked_up', 0, 1, 30), -5);
+  assert.deepEqual(judge(second, [overdue]).lateGuests, [{ code: 'A', minutes: 6, isLateAnyway: true }]);
   const atDoor = promised(held('A', 'at_guest', 2, 0, 30), -5);
   assert.deepEqual(judge(second, [atDoor]).lateGuests, []);
 });

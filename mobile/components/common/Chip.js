@@ -3,12 +3,11 @@ import { layout, radii, tones } from '../../constants/theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
-/** A `roomy` chip has a large one's shape and a small one's letters, for words that may need two lines. */
-export function Chip({ label, icon, tone = 'neutral', large, roomy }) {
+export function Chip({ label, icon, tone = 'neutral', large }) {
   const { color, tint } = tones[tone];
   return (
-    <View style={[styles.chip, large && styles.large, roomy && styles.roomy, { backgroundColor: tint }]}>
-      {icon ? <Icon name={icon} size={large || roomy ? 18 : 14} color={color} /> : null}
+    <View style={[styles.chip, large && styles.large, { backgroundColor: tint }]}>
+      {icon ? <Icon name={icon} size={large ? 18 : 14} color={color} /> : null}
       <Text variant={large ? 'strong' : 'caption'} color={color} style={styles.label}>
         {label}
       </Text>
@@ -27,6 +26,5 @@ const styles = StyleSheet.create({
     paddingVertical: 4,
   },
   large: { paddingHorizontal: 11, paddingVertical: 6 },
-  roomy: { minHeight: 30 },
   label: { flexShrink: 1 },
 });

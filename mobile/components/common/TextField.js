@@ -60,8 +60,10 @@ const styles = StyleSheet.create({
 export function FieldError({ error }) {
   if (!error) return null;
   return (
-    <Text role="alert" variant="small" tone="bad">
-      {error.message}
-    </Text>
+    <View role="alert" aria-live="polite">
+      <Text variant="small" tone="bad">
+        {error.message}
+      </Text>
+    </View>
   );
 }

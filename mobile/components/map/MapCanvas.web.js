@@ -33,7 +33,7 @@ function drawPin({ color, label = '' }) {
   const pin = Object.assign(document.createElement('div'), { textContent: label });
   pin.style.cssText = `box-sizing: border-box; width: ${width}px; height: ${height}px; transform: translate(-50%, -50%);
     border: 3px solid ${colors.card}; border-radius: ${height}px; background: ${color}; text-align: center;
-    color: ${color === colors.ink ? colors.card : colors.ink}; font: 13px/22px ${fonts.extraBold}`;
+    color: ${color === colors.brand ? colors.ink : colors.card}; font: 13px/22px ${fonts.extraBold}`;
   return pin;
 }
 

@@ -1,22 +1,34 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useLinks, useOfferChoices, useOfferListState, useRefresh, useTexts } from '../../hooks';
-import { Page, PullToRefresh, StateMessage } from '../common';
+import { useLinks, useOfferChoices, useOfferListState, usePresence, useRefresh, useTexts } from '../../hooks';
+import { Banner, Page, PullToRefresh, StateMessage } from '../common';
+import { SystemSettingsBanner } from '../settings/SystemSettingsBanner';
 import { OfferChoicesSheet } from './OfferChoicesSheet';
 import { OfferRows } from './OfferRows';
 import { OfferToolbar } from './OfferToolbar';
 
+function PresenceOff() {
+  const { t } = useTexts();
+  const { problem, busy, toggle } = usePresence();
+  const turnOn = { testID: 'presence-on', label: t('offers.turnPresenceOn'), busy, onPress: toggle };
+  const Problem = problem === 'locationNeeded' ? SystemSettingsBanner : Banner;
+  return (
+    <>
+      {problem ? <Problem title={t(`settings.problem.${problem}`)} /> : null}
+      <StateMessage state="presenceOff" action={turnOn} />
+    </>
+  );
+}
+
 /** Says why no offer is shown, and what to do about it. */
 function NoOffers({ onShowSetAside }) {
   const { t } = useTexts();
-  const navigation = useNavigation();
   const { state, setAsideCount: count } = useOfferListState();
   const { clearFilters } = useOfferChoices();
   const { openSystemSettings } = useLinks();
   const { refresh } = useRefresh();
+  if (state === 'presenceOff') return <PresenceOff />;
 
   const actions = {
-    presenceOff: { label: t('offers.goToSettings'), onPress: () => navigation.navigate('Settings') },
     locationNeeded: { label: t('common.openSettings'), onPress: openSystemSettings },
     filtered: { label: t('offers.clearFilters'), onPress: clearFilters },
     allSetAside: { label: t('offers.showSetAside', { count }), onPress: () => onShowSetAside(true) },

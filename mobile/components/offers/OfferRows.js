@@ -1,18 +1,13 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useRef } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
-import { radii, shadows, sizes } from '../../constants/theme';
+import { useRef } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { radii, shadows } from '../../constants/theme';
 import { useListHold, useListMoves, useOfferChoices, useOffers, useSteadyRows, useTexts } from '../../hooks';
 import { Banner, Button, Fill, PullToRefresh, Steady } from '../common';
 import { OfferCard } from './OfferCard';
 
+const TOOLBAR = 'toolbar';
 const keyOf = (row) => row.order.id;
-
-/** It floats, so that no row moves for it. When it goes, a tap meant for it must not open the card beneath. */
-function Floating({ onGone, style, children }) {
-  useEffect(() => onGone, [onGone]);
-  return <Steady style={[styles.floating, style]}>{children}</Steady>;
-}
 
 /** The live list, which holds still under a thumb, while scrolled, while out of date and while another screen covers it. */
 export function OfferRows({ showingSetAside, header, empty, onOpen }) {
@@ -21,26 +16,28 @@ export function OfferRows({ showingSetAside, header, empty, onOpen }) {
   const focused = useIsFocused();
   const { moveAside } = useOfferChoices();
   const { offers, trip, movedOut, whyOutdated } = useOffers(showingSetAside);
-  const { frozen, scrolled, touchHandlers, onScroll } = useListHold();
-  const { moves, noteMove, onResize } = useListMoves();
+  const { frozen, scrolled, touchHandlers, noteOffset } = useListHold();
   const { rows, waitingCount, isBehind, startAfresh } = useSteadyRows(offers, {
     frozen: frozen || !focused || whyOutdated !== null,
     movedOut,
   });
+  const { placeOf, onRowLayout, onScroll, noteJump, frame } = useListMoves([TOOLBAR, ...rows.map(keyOf)]);
   // At the top, the list catches up by itself as soon as the thumb has gone.
   const showsPill = !whyOutdated && (waitingCount > 0 || (scrolled && isBehind));
 
   function showLatest() {
     startAfresh();
+    if (scrolled) noteJump();
     list.current.scrollToOffset({ offset: 0, animated: false });
   }
 
-  const renderRow = ({ item, index }) => (
-    <Steady
-      place={`${moves} ${rows.slice(0, index).map(keyOf)}`}
-      onLayout={onResize(keyOf(item))}
-      style={styles.row}
-    >
+  function followScroll(event) {
+    noteOffset(event.nativeEvent.contentOffset.y);
+    onScroll(event);
+  }
+
+  const renderRow = ({ item }) => (
+    <Steady place={placeOf(keyOf(item))} onLayout={onRowLayout(keyOf(item))} style={styles.row}>
       <OfferCard
         offer={item.order}
         trip={trip}
@@ -54,7 +51,7 @@ export function OfferRows({ showingSetAside, header, empty, onOpen }) {
   );
 
   return (
-    <Fill onLayout={onResize('list')}>
+    <Fill {...frame}>
       <Fill {...touchHandlers}>
         <FlatList
           ref={list}
@@ -62,27 +59,27 @@ export function OfferRows({ showingSetAside, header, empty, onOpen }) {
           data={rows}
           keyExtractor={keyOf}
           renderItem={renderRow}
-          ListHeaderComponent={header}
+          ListHeaderComponent={<View onLayout={onRowLayout(TOOLBAR)}>{header}</View>}
           ListEmptyComponent={empty}
           refreshControl={<PullToRefresh />}
-          onScroll={onScroll}
-          initialNumToRender={4}
+          onScroll={followScroll}
+          initialNumToRender={5}
           maxToRenderPerBatch={2}
-          windowSize={5}
+          windowSize={3}
           contentContainerStyle={styles.content}
         />
       </Fill>
       {whyOutdated && rows.length > 0 && (
-        <Floating onGone={noteMove} style={styles.message}>
+        <View style={[styles.floating, styles.message]}>
           <Banner
             icon="cloud-offline"
             title={t(`state.${whyOutdated}.title`)}
             lines={[t('offers.outdated')]}
           />
-        </Floating>
+        </View>
       )}
       {showsPill && (
-        <Floating onGone={noteMove}>
+        <Steady style={styles.floating}>
           <Button
             testID="new-offers"
             kind="primary"
@@ -91,17 +88,18 @@ export function OfferRows({ showingSetAside, header, empty, onOpen }) {
             onPress={showLatest}
             style={styles.pill}
           />
-        </Floating>
+        </Steady>
       )}
     </Fill>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, padding: sizes.gutter, paddingTop: 12 },
+  content: { flexGrow: 1, paddingHorizontal: 12, paddingBottom: 4 },
   // Not a gap, which FlatList leaves out of its measurements.
-  row: { paddingTop: sizes.gap },
-  floating: { position: 'absolute', top: 8, alignSelf: 'center' },
+  row: { paddingBottom: 8 },
+  // So that no row moves for it.
+  floating: { position: 'absolute', top: 4, alignSelf: 'center' },
   message: { left: 12, right: 12 },
   pill: { borderRadius: radii.round, paddingHorizontal: 20, ...shadows.raised },
 });

@@ -1,11 +1,12 @@
+import { useState } from 'react';
 import { View } from 'react-native';
 import { layout } from '../../constants/theme';
 import { assessOnce, useReadiness, useTexts, useTripForOffers } from '../../hooks';
-import { Card, Chip, Hint, Row, Text } from '../common';
+import { Card, Chip, Hint, Icon, Row, Text, Touchable } from '../common';
 import { StatusChip } from '../orders/StatusChip';
-import { RateCard } from './RateCard';
-import { SameVenueChip } from './SameVenueChip';
-import { VerdictChip } from './VerdictChip';
+import { LoadWarnings, useRateWords } from './OfferFace';
+import { RateSum } from './RateSum';
+import { Verdict } from './Verdict';
 
 function Distances({ toVenueMeters, toGuestMeters, estimated }) {
   const { t, format } = useTexts();
@@ -17,7 +18,32 @@ function Distances({ toVenueMeters, toGuestMeters, estimated }) {
           ? t('detail.tripFromVenue', { toGuest })
           : t('detail.trip', { toVenue: format.distance(toVenueMeters), toGuest })}
       </Text>
-      <Hint>{t(estimated ? 'detail.estimated' : 'detail.routed')}</Hint>
+      <Hint>{estimated && t('offers.estimated')}</Hint>
+    </View>
+  );
+}
+
+/** The rate, with its sum behind a tap. */
+function Rate({ assessment }) {
+  const { t } = useTexts();
+  const [isOpen, setOpen] = useState(false);
+  const words = useRateWords(assessment);
+  if (!words) return null;
+  return (
+    <View>
+      <Touchable
+        testID="show-rate"
+        aria-expanded={isOpen}
+        onPress={() => setOpen(!isOpen)}
+        style={layout.row}
+      >
+        <View style={[layout.line, layout.fill]}>
+          <Text variant="heading">{words}</Text>
+          <Hint>{t('rate.show')}</Hint>
+        </View>
+        <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} />
+      </Touchable>
+      {isOpen && <RateSum offer={assessment.offer} verdict={assessment.verdict} />}
     </View>
   );
 }
@@ -27,29 +53,28 @@ export function OfferSummary({ order }) {
   const { t, format } = useTexts();
   const readiness = useReadiness(order);
   const assessment = assessOnce(order, useTripForOffers());
-  const { verdict } = assessment;
-  const allowance = format.duration(order.allowanceMinutes);
   return (
-    <>
-      <Card>
+    <Card gap={8}>
+      <View>
         <View style={layout.spread}>
-          <View>
-            <Text variant="title">{format.money(order.payout, order.currency)}</Text>
-            {verdict && <Text variant="strong">{format.perHour(verdict.payPerHour, order.currency)}</Text>}
-          </View>
+          <Text variant="title">{format.money(order.payout, order.currency)}</Text>
           <StatusChip status={order.status} />
         </View>
-        <Row wrap>
-          <VerdictChip large verdict={verdict} />
-          <Chip icon="timer-outline" label={t('offers.allowed', { time: allowance })} />
-          {readiness && (
-            <Chip tone="warn" icon="hourglass" label={t(`offers.${readiness.kind}`, readiness)} />
-          )}
-          <SameVenueChip assessment={assessment} />
-        </Row>
-        <Distances {...assessment} />
-      </Card>
-      {verdict && <RateCard offer={order} verdict={verdict} />}
-    </>
+        <Rate assessment={assessment} />
+      </View>
+      <Row wrap>
+        <Verdict inFull offer={order} verdict={assessment.verdict} />
+      </Row>
+      <Distances {...assessment} />
+      <Row wrap>
+        <Chip
+          icon="timer-outline"
+          label={t('offers.allowed', { time: format.duration(order.allowanceMinutes) })}
+        />
+        {readiness && <Chip icon="hourglass" label={t(`offers.${readiness.kind}`, readiness)} />}
+        {assessment.sameVenue && <Chip icon="git-merge" label={t('offers.sameVenue')} />}
+        <LoadWarnings {...assessment} />
+      </Row>
+    </Card>
   );
 }

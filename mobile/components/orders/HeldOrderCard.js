@@ -1,6 +1,6 @@
 import { nextStopOf } from '@courier-delivery/rules';
 import { findVisit, usePlaceInTrip, useTexts, useVisits } from '../../hooks';
-import { Card, CardFooter, Chip, Fill, Label, Row, Text } from '../common';
+import { Card, CardFooter, Fill, Label, Row, Text } from '../common';
 import { Countdown } from '../delivery/Countdown';
 import { StopNumber } from '../delivery/StopNumber';
 import { StopTime } from '../delivery/StopTime';
@@ -29,24 +29,14 @@ function NextNeed({ order }) {
 }
 
 export function HeldOrderCard({ order, onOpen }) {
-  const { t, format } = useTexts();
-  const assigned = order.status === 'assigned';
   return (
     <Card testID={`order-${order.id}`} onPress={() => onOpen(order.id)}>
       <VenueHeading venue={order.venue} code={order.code}>
-        {assigned ? (
-          <Text variant="figure">{format.money(order.payout, order.currency)}</Text>
-        ) : (
-          <Countdown order={order} variant="figure" />
-        )}
+        <Countdown order={order} variant="figure" />
       </VenueHeading>
       <NextNeed order={order} />
       <CardFooter>
-        {assigned ? (
-          <Chip tone="warn" icon="hand-right" label={t('orders.confirmHint')} />
-        ) : (
-          <StatusChip status={order.status} />
-        )}
+        <StatusChip status={order.status} />
         <LoadMarks items={order.items} />
       </CardFooter>
     </Card>

@@ -2,31 +2,32 @@ import { Fragment } from 'react';
 import { useHeldOrders, useListMoves, useRefresh, useTexts } from '../../hooks';
 import { Fill, Label, Page, PullToRefresh, StateMessage, Steady } from '../common';
 import { ReturnCard } from '../delivery/ReturnCard';
+import { AssignmentCard } from '../offers/AssignmentCard';
 import { HeldOrderCard } from './HeldOrderCard';
 
 export function HeldOrderList({ onOpen, onSeeAvailable }) {
   const { t } = useTexts();
   const { active, assigned, returns, whyEmpty } = useHeldOrders();
   const { refresh } = useRefresh();
-  const { moves, onResize } = useListMoves();
   const sections = [
     { title: t('orders.inHand'), orders: active, Item: HeldOrderCard },
     { title: t('orders.toReturn'), orders: returns, Item: ReturnCard },
-    { title: t('orders.toConfirm'), orders: assigned, Item: HeldOrderCard },
+    { title: t('orders.toConfirm'), orders: assigned, Item: AssignmentCard },
   ].filter(({ orders }) => orders.length > 0);
   const seeAvailable = { label: t('offers.seeAvailable'), onPress: onSeeAvailable };
   const rows = sections.flatMap(({ title, orders }) => [title, ...orders.map(({ id }) => id)]);
-  // A card has moved if the list has, or anything above it has changed.
-  const placeOf = (order) => `${moves} ${rows.slice(0, rows.indexOf(order.id))}`;
+  const { placeOf, onRowLayout, onScroll, frame } = useListMoves(rows);
 
   return (
-    <Fill onLayout={onResize('list')}>
-      <Page refreshControl={<PullToRefresh />}>
+    <Fill {...frame}>
+      <Page refreshControl={<PullToRefresh />} onScroll={onScroll} scrollEventThrottle={50}>
         {sections.map(({ title, orders, Item }) => (
           <Fragment key={title}>
-            <Label onGrey>{title}</Label>
+            <Label onGrey onLayout={onRowLayout(title)}>
+              {title}
+            </Label>
             {orders.map((order) => (
-              <Steady key={order.id} place={placeOf(order)} onLayout={onResize(order.id)}>
+              <Steady key={order.id} place={placeOf(order.id)} onLayout={onRowLayout(order.id)}>
                 <Item order={order} onOpen={onOpen} />
               </Steady>
             ))}

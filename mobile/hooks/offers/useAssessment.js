@@ -1,4 +1,4 @@
-import { assessOffer, isAtOrderLimit } from '@courier-delivery/rules';
+import { assessOffer, confirmableAt, isAtOrderLimit } from '@courier-delivery/rules';
 import { lruMemoize, weakMapMemoize } from '@reduxjs/toolkit';
 import { useSelector } from 'react-redux';
 import { selectPosition } from '../../store/state/device';
@@ -33,11 +33,13 @@ function selectWhyNoVerdict(state) {
   return state.device.locationDenied ? 'locationNeeded' : 'noPosition';
 }
 
-/** The verdict to show, or `{kind}` for the reason why there is none. */
-export function useShownVerdict(verdict) {
-  const reason = useSelector(selectWhyNoVerdict);
-  if (reason) return { kind: reason };
-  return verdict ?? { kind: 'noPosition' };
+export const useWhyNoVerdict = () => useSelector(selectWhyNoVerdict);
+
+/** When an assignment can first be confirmed, in words. Null once it can, and for any other order. */
+export function useConfirmableFrom(order) {
+  const { format } = useTexts();
+  const from = order.status === 'assigned' ? confirmableAt(order) : -Infinity;
+  return useServerTime((now) => (now < from ? format.moment(from, now) : null));
 }
 
 /** `{kind, time}` for an order that isn't ready yet or has waited long for a courier, and else null. */

@@ -30,6 +30,6 @@ export function useListHold() {
       onPointerUp: lift,
       onPointerLeave: lift,
     },
-    onScroll: ({ nativeEvent }) => setScrolled(nativeEvent.contentOffset.y > SCROLLED_FROM),
+    noteOffset: (offset) => setScrolled(offset > SCROLLED_FROM),
   };
 }

@@ -1,3 +1,4 @@
+import { readyAt } from '@courier-delivery/rules';
 import { useDeferredValue, useState } from 'react';
 import { useDispatch, useSelector, useStore } from 'react-redux';
 import { catchUp } from '../../store/live/catchUp';
@@ -8,6 +9,8 @@ import { selectActiveOrders, selectAssignedOrders, selectReturns } from '../../s
 import { selectPresenceOn } from '../../store/state/session';
 import { useBusy } from '../common/useBusy';
 import { usePlan } from '../delivery/usePlan';
+
+const byReadyTime = (a, b) => Math.max(0, readyAt(a)) - Math.max(0, readyAt(b));
 
 function selectWhyEmpty({ device, orders }) {
   if (device.offline) return 'offline';
@@ -21,12 +24,13 @@ export function useReturn(orderId) {
   return { mustGoBack, markReturned: () => dispatch(dismissReturn(orderId)) };
 }
 
-/** The courier's own orders. The `active` ones come in the trip's sequence. */
+/** The courier's own orders. The `active` ones come in the trip's sequence, and the `assigned` as they are ready. */
 export function useHeldOrders() {
   const { stops } = usePlan();
+  const assigned = useSelector(selectAssignedOrders);
   return {
     active: [...new Set(stops.map((stop) => stop.order))],
-    assigned: useSelector(selectAssignedOrders),
+    assigned: [...assigned].sort(byReadyTime),
     returns: useSelector(selectReturns),
     whyEmpty: useSelector(selectWhyEmpty),
   };

@@ -2,7 +2,7 @@ import { isActive, metersBetween } from '@courier-delivery/rules';
 import { recentCoordinates } from '../device/position.js';
 import { selectPosition } from '../state/device.js';
 import { selectNeedsRefill } from '../state/offerSelectors.js';
-import { selectAssignedOrders } from '../state/orderSelectors.js';
+import { selectActiveOrders, selectAssignedOrders } from '../state/orderSelectors.js';
 import { selectPresenceOn } from '../state/session.js';
 import { refreshOffers, refreshOwnOrders } from '../sync/refresh.js';
 import { every, runWhile, stopAll } from './jobs.js';
@@ -24,9 +24,11 @@ function isWorthRefetching(fetchedFrom, position) {
   return hasBecomePrecise || metersBetween(fetchedFrom, position) >= REFETCH_AFTER_METERS;
 }
 
+/** An offer is judged with the rides to the stops in hand, so both are measured from the same place. */
 const measureAgain = () => (dispatch, getState) => {
   dispatch(refreshOffers());
-  if (selectAssignedOrders(getState()).length === 0) return;
+  const ownOrders = [...selectActiveOrders(getState()), ...selectAssignedOrders(getState())];
+  if (ownOrders.length === 0) return;
   const coordinates = dispatch(recentCoordinates());
   dispatch(refreshOwnOrders(coordinates));
 };
@@ -40,7 +42,7 @@ function refetchOnMoving(store) {
   });
 }
 
-/** Keeps the Available list full, and its figures true to where the courier is. */
+/** Keeps the Available list full, and the figures of both lists true to where the courier is. */
 export function keepOffersCurrent(store) {
   return stopAll([
     runWhile(store, isChoosing, () => refetchOnMoving(store)),

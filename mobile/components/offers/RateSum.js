@@ -1,7 +1,7 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useTexts } from '../../hooks';
 import { joinParts } from '../../utils/userText';
-import { Card, CardFooter, Fill, Hint, Row, Text } from '../common';
+import { CardFooter, Fill, Hint, Row, Text } from '../common';
 import { StopDot } from '../orders/StopDot';
 
 /** One line of the sum. */
@@ -37,27 +37,23 @@ function VisitRow({ visit, offer, isStacked }) {
 }
 
 /** How an offer's pay per hour is made up, stop by stop. With orders in hand, that is the whole trip. */
-export function RateCard({ offer, verdict }) {
+export function RateSum({ offer, verdict }) {
   const { t, format } = useTexts();
-  const { visits, addedMinutes, waitMinutes, payPerHour } = verdict;
+  const { visits, addedMinutes, fillsWait, payPerHour } = verdict;
   const isStacked = visits.some(({ orders }) => orders.some(({ id }) => id !== offer.id));
   const tripMinutes = visits.reduce((sum, visit) => sum + visit.rideMinutes + visit.stayMinutes, 0);
   const added = format.duration(addedMinutes);
   return (
-    <Card testID="rate" label={t('rate.title')}>
+    <View testID="rate" style={styles.rows}>
       {visits.map((visit) => (
         <VisitRow key={visit.number} visit={visit} offer={offer} isStacked={isStacked} />
       ))}
       <CardFooter style={styles.sum}>
-        {isStacked && (
+        {isStacked && !fillsWait && (
           <TimeRow label={t('rate.without')} time={`−${format.duration(tripMinutes - addedMinutes)}`} />
         )}
-        <TimeRow
-          label={t('rate.added')}
-          hint={waitMinutes > 0 && t('rate.waiting', { time: format.duration(waitMinutes) })}
-          time={added}
-        />
-        <Text variant="heading">
+        <TimeRow label={t('rate.added')} hint={fillsWait && t('rate.fillsWait')} time={added} />
+        <Text variant="strong">
           {t('rate.result', {
             pay: format.money(offer.payout, offer.currency),
             time: added,
@@ -65,10 +61,11 @@ export function RateCard({ offer, verdict }) {
           })}
         </Text>
       </CardFooter>
-    </Card>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  rows: { gap: 10, paddingBottom: 10 },
   sum: { flexDirection: 'column', flexWrap: 'nowrap', alignItems: 'stretch' },
 });
