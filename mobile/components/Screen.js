@@ -6,6 +6,7 @@ import { colors, layout, sizes } from '../constants/theme';
 import { BAR_GROWTH, Steady, TextGrowth } from './common';
 import { Notices } from './notices/Notices';
 import { UndoBar } from './notices/UndoBar';
+import { DutyNotice } from './settings/DutyNotice';
 
 /**
  * Notices sit between the content and the footer, so that neither a row nor the step button moves for one.
@@ -26,6 +27,7 @@ export function Screen({ header, footer, children }) {
       <Steady place={undoBarHeight} atMount={false} style={layout.fill}>
         {children}
       </Steady>
+      {focused && <DutyNotice />}
       {focused && <Notices />}
       {footer ? <View style={styles.footer}>{footer}</View> : null}
     </KeyboardAvoidingView>

@@ -3,6 +3,7 @@ import { LIMITS } from '../common/index.js';
 import { Courier, id, instant, PresenceSession, record, route, text, withPosition } from '../http/index.js';
 import { createPacer } from '../http/pacer.js';
 import { reportPosition } from '../orders/phoneNews.js';
+import { endedBy } from '../presence/routes.js';
 import { readMe, updateMe } from './me.js';
 import { credentials } from './passwords.js';
 import { signIn, signOut } from './signIn.js';
@@ -11,6 +12,8 @@ import { createSignInThrottle } from './throttle.js';
 const Me = record('Me', {
   courier: Courier,
   presence: PresenceSession.nullable(),
+  presenceEndedBy: endedBy,
+  isDutyPhone: z.boolean(),
   service: z.strictObject({
     timeZone: z.string(),
     currency: z.string(),
@@ -30,8 +33,8 @@ const positionReport = withPosition({ at: instant.nullish(), nextOrderId: id.nul
 export async function signInRoutes(app, { service }) {
   const startAttempt = createSignInThrottle(app);
   route(app, 'POST /auth/login', 'Sign in. An account that is not active gets no token', {
-    body: z.object(credentials),
-    reply: Me.partial({ presence: true, service: true }).extend({ token: z.string().nullable() }),
+    body: z.object({ ...credentials, phoneId: id.nullish() }),
+    reply: Me.partial().extend({ token: z.string().nullable(), courier: Courier }),
     handler: (request) =>
       signIn(service, request.body, (passwordHash) => startAttempt(request, passwordHash)),
   });
@@ -44,9 +47,9 @@ export async function accountRoutes(app, { service }) {
   });
   route(app, 'GET /me', 'The courier, their presence and the service', {
     reply: Me,
-    handler: ({ session }) => readMe(service, session.courierId),
+    handler: ({ session }) => readMe(service, session.courierId, session.phoneId),
   });
-  route(app, 'PATCH /me', 'Set or clear the push token', {
+  route(app, 'PATCH /me', "Set or clear this phone's push token", {
     body: z.object({ pushToken: text(LIMITS.pushTokenLength).nullish() }),
     reply: Me,
     handler: ({ session, body }) => updateMe(service, session, body),

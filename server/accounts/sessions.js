@@ -1,17 +1,24 @@
 import { ApiError, DAY, hashToken, newToken, unauthorized } from '../common/index.js';
 import { notActive } from '../couriers/couriers.js';
+import { findDutySession, isDutyPhone } from '../couriers/dutyPhone.js';
 import { findRow, findWhere, updateRow } from '../db/rows.js';
 import { leaveDuty } from '../presence/leaveDuty.js';
+import { closePresence } from '../presence/presence.js';
 
-/** A Delivered that arrives late needs the time of the sign-out, even if that session has expired since. */
-const KEEP_SIGN_OUT_MS = 30 * DAY;
-
-export async function openSession({ db, now, settings }, courierId) {
+/** Gives `{token, session}`. A sign-in that names no phone counts as a phone of its own. */
+export async function openSession({ db, now, settings }, courierId, phoneId) {
   const token = newToken();
-  const expiresAt = now + Math.round(settings.sessionDays * DAY);
-  const session = { tokenHash: hashToken(token), courierId, createdAt: now, expiresAt };
+  const tokenHash = hashToken(token);
+  const session = {
+    tokenHash,
+    courierId,
+    phoneId: phoneId ?? tokenHash,
+    pushToken: null,
+    createdAt: now,
+    expiresAt: now + Math.round(settings.sessionDays * DAY),
+  };
   await db.insertInto('sessions').values(session).execute();
-  return token;
+  return { token, session };
 }
 
 /** An ended session is found until its expiry, so that its phone can be told why it ended. */
@@ -36,29 +43,30 @@ export async function requireSession(service, tokenHash) {
   throw new ApiError(401, 'unauthorized', 'Sign in again', { endedBecause: session.endedBecause });
 }
 
-/**
- * Ends the locked courier's session with `tokenHash`, or all of theirs, as of the time `at`. A phone that is
- * signed out gets no pushes, and its next call is told the `reason`.
- */
-export async function endSessions(tx, courier, { tokenHash, at = tx.now, reason = null } = {}) {
-  const isEnded = (someHash) => !tokenHash || someHash === tokenHash;
-  await leaveDuty(tx, courier, at, (dutyPhone) => isEnded(dutyPhone.tokenHash));
+/** Ends the locked courier's session with `tokenHash`, or all of theirs. A phone's next call is told the `reason`. */
+async function endSessions(tx, courier, { tokenHash, reason = null }) {
   await tx.db
     .updateTable('sessions')
-    .set({ endedAt: at, endedBecause: reason })
+    .set({ endedAt: tx.now, endedBecause: reason, pushToken: null })
     .where('courierId', '=', courier.id)
     .where('endedAt', 'is', null)
     .$if(Boolean(tokenHash), (query) => query.where('tokenHash', '=', tokenHash))
     .execute();
-  if (isEnded(courier.pushTokenOwner)) {
-    await updateRow(tx.db, 'couriers', courier.id, { pushToken: null, pushTokenOwner: null });
-  }
+  const dutySession = await findDutySession(tx, courier);
+  await updateRow(tx.db, 'couriers', courier.id, { pushToken: dutySession?.pushToken ?? null });
   tx.emit({ type: 'sessionsEnded', courierId: courier.id, tokenHash });
 }
 
+/** Signs one of the locked courier's phones out, as of the time `at`. */
+export async function endSession(tx, courier, session, at) {
+  await leaveDuty(tx, courier, at, (presence) => isDutyPhone(presence, session));
+  await endSessions(tx, courier, { tokenHash: session.tokenHash });
+}
+
+export async function endAllSessions(tx, courier, reason) {
+  await closePresence(tx, courier, 'sign_out');
+  await endSessions(tx, courier, { reason });
+}
+
 export const deleteExpiredSessions = ({ db, clock }) =>
-  db
-    .deleteFrom('sessions')
-    .where('expiresAt', '<=', clock.now())
-    .where((eb) => eb('endedAt', 'is', null).or('endedAt', '<=', clock.now() - KEEP_SIGN_OUT_MS))
-    .execute();
+  db.deleteFrom('sessions').where('expiresAt', '<=', clock.now()).execute();

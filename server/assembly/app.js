@@ -17,7 +17,6 @@ import { readRequests } from '../http/requests.js';
 import { webApp } from '../http/webApp.js';
 import { acceptSockets, socketRoutes } from '../live/routes.js';
 import { orderRoutes } from '../orders/routes.js';
-import { endFinishedDuties } from '../presence/leaveDuty.js';
 import { closeOverlongPresence } from '../presence/presence.js';
 import { presenceRoutes } from '../presence/routes.js';
 import { reportRoutes } from '../reports/routes.js';
@@ -80,7 +79,6 @@ export function addRoutes(app, service) {
   app.addHook('onReady', async () => {
     // Every process may do this: a second attempt finds nothing to do.
     async function keepHouse() {
-      await endFinishedDuties(service);
       await closeOverlongPresence(service);
       await deleteExpiredSessions(service);
     }

@@ -5,20 +5,40 @@ import { selectWhere } from '../db/rows.js';
 
 export const MAX_PRESENCE_MS = MAX_PRESENCE_MINUTES * MINUTE;
 
-/**
- * The session on a courier's row, or null. One that has run past the limit reads as ended at the limit, so
- * nothing depends on the server having been up at that moment.
- */
+/** A session that has run past the limit reads as ended there, so nothing depends on the server having been up. */
+export function endAtLimit(presence, now) {
+  const limit = presence.startedAt + MAX_PRESENCE_MS;
+  const isOverlong = presence.endedAt === null && now >= limit;
+  return isOverlong ? { ...presence, endedAt: limit, endedBy: 'limit' } : presence;
+}
+
+/** The session on a courier's row, or null. */
 export function currentPresenceOf(courier, now) {
-  const { presenceId: id, presenceStartedAt: startedAt, presenceRenewedAt: renewedAt } = courier;
-  const limit = startedAt + MAX_PRESENCE_MS;
-  return id && { id, courierId: courier.id, startedAt, renewedAt, endedAt: now >= limit ? limit : null };
+  const { presenceId: id, presenceStartedAt: startedAt, dutyPhoneId, dutyClaimedAt } = courier;
+  const open = {
+    id,
+    courierId: courier.id,
+    startedAt,
+    endedAt: null,
+    endedBy: null,
+    dutyPhoneId,
+    dutyClaimedAt,
+  };
+  return id && endAtLimit(open, now);
 }
 
 export function openPresenceOf(courier, now) {
   const presence = currentPresenceOf(courier, now);
   return presence?.endedAt === null ? presence : null;
 }
+
+/** The courier's newest session, open or closed, if there has ever been one. */
+export const findLastPresence = async (db, courier, now) =>
+  currentPresenceOf(courier, now) ??
+  selectWhere(db, 'presenceSessions', { courierId: courier.id })
+    .orderBy('startedAt', 'desc')
+    .limit(1)
+    .executeTakeFirst();
 
 /** The courier's sessions that touch the time from `start` to `end`, the current one included. */
 export async function presenceBetween(db, courier, { start, end, now }) {

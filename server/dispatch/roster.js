@@ -1,12 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { isActive } from '../../rules/index.js';
-import { endSessions } from '../accounts/sessions.js';
+import { endAllSessions } from '../accounts/sessions.js';
 import { conflict, toIso } from '../common/index.js';
 import { findCourierByLogin, lockCourier, loginKey, toCourier } from '../couriers/couriers.js';
 import { readOrdersInHandOf } from '../couriers/ordersInHand.js';
 import { openPresenceOf, toPresenceSession } from '../couriers/presencePeriods.js';
 import { orNotFound, readPage, updateRow } from '../db/rows.js';
-import { closePresence } from '../presence/presence.js';
 
 /** The columns for whichever of a courier's fields are given. */
 const toColumns = async ({ passwords }, { password, active, ...fields }) => ({
@@ -48,32 +47,22 @@ export async function createCourier(service, fields) {
   return toCourier(courier);
 }
 
-async function endAllSessions(tx, id) {
-  const courier = orNotFound(await lockCourier(tx, id), 'courier');
-  await endSessions(tx, courier);
-}
-
-/** Even an order in hand doesn't keep a deactivated courier's presence on. */
-async function standDown(tx, id) {
-  await endAllSessions(tx, id);
-  await closePresence(tx, await lockCourier(tx, id));
-}
-
 /** The reply lists the orders that the courier still holds, which dispatch must deal with after a deactivation. */
 export async function updateCourier(service, id, fields) {
   const columns = await toColumns(service, fields);
   return service.transactFor(id, async (tx) => {
     const before = orNotFound(await lockCourier(tx, id), 'courier');
     if (fields.login) await checkLoginIsFree(tx.db, fields.login, id);
-    if (fields.password) await endSessions(tx, before, { reason: 'password_changed' });
-    if (fields.active === false) await standDown(tx, id);
+    if (fields.password) await endAllSessions(tx, before, 'password_changed');
+    else if (fields.active === false) await endAllSessions(tx, before);
     const courier = await updateRow(tx.db, 'couriers', id, { active: before.active, ...columns });
     const [described] = await describeCouriers(tx, [courier]);
     return described;
   });
 }
 
-export const signOutEverywhere = (service, id) => service.transactFor(id, (tx) => endAllSessions(tx, id));
+export const signOutEverywhere = (service, id) =>
+  service.transactFor(id, async (tx) => endAllSessions(tx, orNotFound(await lockCourier(tx, id), 'courier')));
 
 export const listCouriers = async (service, page) =>
   describeCouriers(service, await readPage(service.db, 'couriers', page));

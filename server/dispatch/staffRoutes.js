@@ -1,7 +1,20 @@
 import { z } from 'zod';
-import { listPayroll } from '../earnings/earnings.js';
+import { listPayroll, rangeOf } from '../earnings/earnings.js';
 import { dateRange, Payroll } from '../earnings/routes.js';
-import { Courier, id, only, optional, patchOf, PresenceSession, record, route, time } from '../http/index.js';
+import {
+  Courier,
+  id,
+  instant,
+  only,
+  optional,
+  patchOf,
+  PresenceSession,
+  record,
+  route,
+  time,
+} from '../http/index.js';
+import { correctPresence, listPresence } from '../presence/review.js';
+import { endedBy } from '../presence/routes.js';
 import { month, Shift } from '../shifts/routes.js';
 import { createShift, deleteShift, listShifts } from '../shifts/shifts.js';
 import { courierFields, newShift, page } from './inputs.js';
@@ -13,6 +26,8 @@ const DispatchCourier = record('DispatchCourier', {
   position: z.strictObject({ lat: z.number(), lon: z.number(), at: time }).nullable(),
   heldOrderIds: z.array(z.string()),
 });
+
+const DispatchPresence = record('DispatchPresence', { ...PresenceSession.shape, endedBy });
 
 export async function staffRoutes(app, { service }) {
   route(app, 'POST /dispatch/couriers', 'Add a courier', {
@@ -47,6 +62,22 @@ export async function staffRoutes(app, { service }) {
   route(app, 'DELETE /dispatch/shifts/:id', 'Withdraw a shift', {
     reply: Shift,
     handler: ({ params }) => deleteShift(service, params.id),
+  });
+
+  route(
+    app,
+    'GET /dispatch/presence',
+    'A page of the presence sessions that overlap some days, earliest first',
+    {
+      querystring: only({ ...dateRange, courierId: optional(id), ...page.shape }),
+      reply: z.array(DispatchPresence),
+      handler: ({ query }) => listPresence(service, rangeOf(service, query), query),
+    },
+  );
+  route(app, 'PATCH /dispatch/presence/:id', 'Correct a presence session, or confirm it as it is', {
+    body: patchOf({ startedAt: optional(instant), endedAt: optional(instant) }, DispatchPresence),
+    reply: DispatchPresence,
+    handler: ({ params, body }) => correctPresence(service, params.id, body),
   });
 
   route(app, 'GET /dispatch/earnings', "Each courier's deliveries, presence and pay, both ends included", {

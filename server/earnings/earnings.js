@@ -11,7 +11,8 @@ function minutesWithin(span, { startedAt, endedAt }, now) {
   return minutesBy(span.end) - minutesBy(span.start);
 }
 
-function rangeOf({ clock, settings }, { from, to }) {
+/** The days from `from` to `to` in the service's time zone, as `{days, start, end, now}`. */
+export function rangeOf({ clock, settings }, { from, to }) {
   const count = (Date.parse(to) - Date.parse(from)) / DAY + 1;
   if (count < 1) throw invalid('to', 'must not be before from');
   if (count > LIMITS.earningsDays) {
@@ -32,7 +33,9 @@ const selectPayments = (db, courier, range, columns) =>
 
 const totalOf = (payments) => sum(payments, ({ amount }) => amount);
 
-/** Reads a courier's work in `range`, and returns a function that totals any span within it. */
+const minutesOf = (sessions, span, now) => sum(sessions, (session) => minutesWithin(span, session, now));
+
+/** Reads a courier's work in `range`. Gives their `sessions`, and `totalsOf` any span within it. */
 async function readWork({ db, settings: { currency } }, courier, range) {
   const sessions = await presenceBetween(db, courier, range);
   const deliveries = await selectPayments(db, courier, range, { at: 'endedAt', amount: 'payout' })
@@ -43,23 +46,24 @@ async function readWork({ db, settings: { currency } }, courier, range) {
     amount: 'settledPay',
   }).execute();
 
-  return (span) => {
+  function totalsOf(span) {
     const isWithin = ({ at }) => at >= span.start && at < span.end;
     const delivered = deliveries.filter(isWithin);
     const settled = totalOf(settlements.filter(isWithin));
     return {
       deliveries: delivered.length,
-      presenceMinutes: sum(sessions, (session) => minutesWithin(span, session, range.now)),
+      presenceMinutes: minutesOf(sessions, span, range.now),
       amount: toDecimal(totalOf(delivered) + settled, currency),
       settled: toDecimal(settled, currency),
       currency,
     };
-  };
+  }
+  return { sessions, totalsOf };
 }
 
 export async function listEarnings(service, courierId, dates) {
   const range = rangeOf(service, dates);
-  const totalsOf = await readWork(service, await findRow(service.db, 'couriers', courierId), range);
+  const { totalsOf } = await readWork(service, await findRow(service.db, 'couriers', courierId), range);
   return range.days.map((day) => ({ date: day.date, ...totalsOf(day) }));
 }
 
@@ -68,8 +72,15 @@ export async function listPayroll(service, dates) {
   const range = rangeOf(service, dates);
   const payroll = [];
   for (const courier of await readWhere(service.db, 'couriers', {}, 'createdAt', 'id')) {
-    const totalsOf = await readWork(service, courier, range);
-    payroll.push({ courierId: courier.id, ...totalsOf(range) });
+    const { sessions, totalsOf } = await readWork(service, courier, range);
+    const unconfirmed = sessions.filter(({ endedBy }) => endedBy === 'limit');
+    payroll.push({
+      courierId: courier.id,
+      login: courier.login,
+      displayName: courier.displayName,
+      ...totalsOf(range),
+      unconfirmedMinutes: minutesOf(unconfirmed, range, range.now),
+    });
     // SQLite answers without yielding, and a large fleet's month must not hold up couriers' calls.
     await setImmediate();
   }

@@ -32,7 +32,9 @@ export function followSessions(service, connections) {
     }
   }
 
-  committed.on('presenceChanged', ({ courierId }) => connections.tell([courierId], RESYNC));
+  const resync = ({ courierId }) => connections.tell([courierId], RESYNC);
+  committed.on('presenceChanged', resync);
+  committed.on('dutyMoved', resync);
   committed.on('sessionsEnded', closeEnded);
   committed.on('eventsMissed', recheckAll);
   const timer = setInterval(closeExpired, settings.housekeepingMs);

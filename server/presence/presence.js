@@ -5,20 +5,22 @@ import { hasActiveOrder } from '../couriers/ordersInHand.js';
 import { forgetPositionOffDuty } from '../couriers/position.js';
 import {
   currentPresenceOf,
+  findLastPresence,
   MAX_PRESENCE_MS,
   openPresenceOf,
   toPresenceSession,
 } from '../couriers/presencePeriods.js';
-import { findRow, selectWhere, updateRow } from '../db/rows.js';
+import { findRow, updateRow } from '../db/rows.js';
 import { storeNews } from '../orders/phoneNews.js';
 
-const NO_PRESENCE = { presenceId: null, presenceStartedAt: null, dutySignedOutAt: null };
+const NO_PRESENCE = { presenceId: null, presenceStartedAt: null };
 
-/** Closes the locked courier's session, if there is one, at the time `at`. */
-export async function closePresence(tx, courier, at = tx.now) {
-  const current = currentPresenceOf(courier, at);
+/** Closes the locked courier's session, if there is one: now and `endedBy` this, unless the limit came first. */
+export async function closePresence(tx, courier, endedBy) {
+  const current = currentPresenceOf(courier, tx.now);
   if (!current) return;
-  const closed = { ...current, endedAt: current.endedAt ?? Math.max(at, current.startedAt) };
+  const isOpen = current.endedAt === null;
+  const closed = isOpen ? { ...current, endedAt: Math.max(tx.now, current.startedAt), endedBy } : current;
   await tx.db.insertInto('presenceSessions').values(closed).execute();
   const absent = await updateRow(tx.db, 'couriers', courier.id, NO_PRESENCE);
   await forgetPositionOffDuty(tx, absent);
@@ -26,10 +28,9 @@ export async function closePresence(tx, courier, at = tx.now) {
 }
 
 async function openPresence(tx, courier) {
-  await closePresence(tx, courier);
+  await closePresence(tx, courier, 'limit');
   tx.emit({ type: 'presenceChanged', courierId: courier.id });
-  const opened = { presenceId: randomUUID(), presenceStartedAt: tx.now, presenceRenewedAt: null };
-  return updateRow(tx.db, 'couriers', courier.id, opened);
+  return updateRow(tx.db, 'couriers', courier.id, { presenceId: randomUUID(), presenceStartedAt: tx.now });
 }
 
 export const startPresence = (service, session, position) =>
@@ -37,20 +38,13 @@ export const startPresence = (service, session, position) =>
     const courier = await lockCourier(tx, session.courierId);
     // Dispatch may have deactivated the courier since their token was checked.
     if (!courier.active) throw notActive();
-    const present = openPresenceOf(courier, tx.now)
-      ? await updateRow(tx.db, 'couriers', courier.id, { presenceRenewedAt: tx.now })
-      : await openPresence(tx, courier);
+    const present = openPresenceOf(courier, tx.now) ? courier : await openPresence(tx, courier);
     await storeNews(tx, present, session, { isTap: true, position });
     return toPresenceSession(openPresenceOf(present, tx.now), tx.now);
   });
 
-const lastClosedPresence = (db, courierId) =>
-  selectWhere(db, 'presenceSessions', { courierId }).orderBy('startedAt', 'desc').limit(1).executeTakeFirst();
-
-/** The courier's newest session, open or closed, or null if there has never been one. */
 export async function describeLastPresence({ db, now }, courierId) {
-  const courier = await findRow(db, 'couriers', courierId);
-  const presence = currentPresenceOf(courier, now) ?? (await lastClosedPresence(db, courierId));
+  const presence = await findLastPresence(db, await findRow(db, 'couriers', courierId), now);
   return presence ? toPresenceSession(presence, now) : null;
 }
 
@@ -61,7 +55,7 @@ export const stopPresence = (service, courierId) =>
     if (openPresenceOf(courier, tx.now) && (await hasActiveOrder(tx.db, courierId))) {
       throw conflict('active_orders');
     }
-    await closePresence(tx, courier);
+    await closePresence(tx, courier, 'courier');
     return describeLastPresence(tx, courierId);
   });
 
@@ -75,7 +69,7 @@ export async function closeOverlongPresence(service) {
   for (const { id } of overlong) {
     await service.transactFor(id, async (tx) => {
       const courier = await lockCourier(tx, id);
-      if (!openPresenceOf(courier, tx.now)) await closePresence(tx, courier);
+      if (!openPresenceOf(courier, tx.now)) await closePresence(tx, courier, 'limit');
     });
   }
 }

@@ -1,8 +1,9 @@
 import { z } from 'zod';
-import { hashToken } from '../common/index.js';
 import { instant, PresenceSession, route, withPosition } from '../http/index.js';
-import { leaveDutyLate } from './leaveDuty.js';
+import { passOnSignOut } from './leaveDuty.js';
 import { startPresence, stopPresence } from './presence.js';
+
+export const endedBy = z.enum(['courier', 'sign_out', 'limit', 'dispatch']).nullable();
 
 export async function presenceRoutes(app, { service }) {
   route(app, 'POST /presence/start', 'Turn presence on', {
@@ -13,10 +14,9 @@ export async function presenceRoutes(app, { service }) {
   route(app, 'POST /presence/stop', "Turn presence off, or pass on an earlier session's unsent sign-out", {
     body: z.object({ signedOutAt: instant.nullish(), signedOutToken: z.string().nullish() }),
     reply: PresenceSession.nullable(),
-    handler({ session, body: { signedOutAt, signedOutToken } }) {
-      if (signedOutAt == null) return stopPresence(service, session.courierId);
-      const tokenHash = signedOutToken && hashToken(signedOutToken);
-      return leaveDutyLate(service, session.courierId, { signedOutAt, tokenHash });
-    },
+    handler: ({ session, body }) =>
+      body.signedOutAt == null
+        ? stopPresence(service, session.courierId)
+        : passOnSignOut(service, session, body),
   });
 }

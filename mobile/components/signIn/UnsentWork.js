@@ -5,14 +5,14 @@ import { Banner } from '../common';
 export function UnsentWork() {
   const { t, format } = useTexts();
   const work = useUnsentWork();
-  return work.map(({ courierId, name, counts, needsSignIn }) => {
+  return work.map(({ courierId, name, counts, needs }) => {
     const values = { name: name ?? t('signIn.someCourier'), what: format.unsent(counts) };
     return (
       <Banner
         key={courierId}
         icon="cloud-upload"
         title={t('signIn.unsent', values)}
-        lines={[t(needsSignIn ? 'signIn.unsentNeedsSignIn' : 'signIn.unsentNeedsNetwork', values)]}
+        lines={[t(`signIn.unsentNeeds.${needs}`, values)]}
       />
     );
   });

@@ -5,6 +5,7 @@ import { useDispatch, useSelector, useStore } from 'react-redux';
 import { startPresence, stopPresence } from '../../store/session/presence';
 import { selectOffline } from '../../store/state/device';
 import { selectOnDuty, selectOwnCopies } from '../../store/state/orderSelectors';
+import { limitSeen, selectEndedAtLimit, selectIsDutyPhone } from '../../store/state/session';
 import { useBusy } from '../common/useBusy';
 
 /** Whether each reason for a refused switch still holds. */
@@ -35,16 +36,28 @@ export function usePresence() {
     return () => clearTimeout(timer);
   }, [refusal]);
 
-  const toggle = () =>
+  const change = (action) =>
     run(async () => {
       setRefusal(null);
-      const problem = await dispatch(on ? stopPresence() : startPresence());
+      const problem = await dispatch(action);
       if (!problem) return;
       // A switch that stays put must say something, even if its cause is already over.
       setRefusal({ on, problem: isCauseOver(problem, store.getState()) ? 'failing' : problem });
     });
 
-  return { presence, problem: refusal?.problem, busy, toggle };
+  const toggle = () => change(on ? stopPresence() : startPresence());
+  const takeDuty = () => change(startPresence());
+  return { presence, problem: refusal?.problem, busy, toggle, takeDuty };
+}
+
+function selectDutyNotice(state) {
+  if (selectOnDuty(state) && !selectIsDutyPhone(state)) return 'otherPhone';
+  return selectEndedAtLimit(state) && !state.session.hasSeenLimit ? 'limit' : null;
+}
+
+export function useDutyNotice() {
+  const dispatch = useDispatch();
+  return { kind: useSelector(selectDutyNotice), dismissLimit: () => dispatch(limitSeen()) };
 }
 
 /** What the duty lacks: denied, approximate, failed or unsupported. Else running, or null if there is none. */

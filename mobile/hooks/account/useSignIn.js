@@ -30,6 +30,8 @@ export function useSignIn() {
 export function useUnsentWork() {
   const dispatch = useDispatch();
   const unsentSignOuts = useSelector((state) => state.device.unsentSignOuts);
+  // A sign-in that finds the account inactive changes what its steps wait for.
+  const endedBecause = useSelector((state) => state.session.endedBecause);
   const [work, setWork] = useState([]);
   useEffect(() => {
     let isNewest = true;
@@ -39,6 +41,6 @@ export function useUnsentWork() {
     return () => {
       isNewest = false;
     };
-  }, [dispatch, unsentSignOuts]);
+  }, [dispatch, unsentSignOuts, endedBecause]);
   return work;
 }

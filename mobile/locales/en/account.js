@@ -9,6 +9,7 @@ export const account = {
     submit: 'Sign in',
     forgot: 'Forgot password',
     join: 'Join the team',
+    privacy: 'Privacy policy',
     noLink: 'This app has no page for that. Please ask your dispatcher.',
     loginMissing: 'Enter your login',
     passwordMissing: 'Enter your password',
@@ -21,8 +22,11 @@ export const account = {
     expired: 'Your session has expired or was ended by dispatch. Sign in again.',
     password_changed: 'Your password was changed. Sign in with the new one.',
     unsent: '%{name} has %{what} waiting to be sent',
-    unsentNeedsSignIn: 'Sending starts once %{name} signs in on this phone.',
-    unsentNeedsNetwork: 'Sending starts once this phone reaches the server.',
+    unsentNeeds: {
+      signIn: 'Sending starts once %{name} signs in on this phone.',
+      network: 'Sending starts once this phone reaches the server.',
+      dispatch: 'This account is not active, so nothing can be sent. Tell dispatch what was done.',
+    },
     someCourier: 'A courier',
     unanswered: 'The server did not answer. Try again.',
   },
@@ -58,8 +62,14 @@ export const account = {
       one: 'You still have 1 cancelled order to return.',
       other: 'You still have %{count} cancelled orders to return.',
     },
-    presenceStaysOn: 'Presence stays on until your last active order ends.',
-    presenceEndsLater: 'Presence ends as of now, once this phone reaches the server.',
+    presenceFate: {
+      endsNow: 'Presence ends now, and your hours stop counting.',
+      endsLater:
+        'Presence ends as of now, once this phone reaches the server, unless another phone has taken over.',
+      staysOn: "This phone isn't on duty, so presence stays on and your hours keep counting.",
+    },
+    turnOffAndSignOut: 'Turn presence off and sign out',
+    stillSignedIn: 'Presence is still on, and you are still signed in.',
   },
   schedule: {
     subtitle: 'Your shifts and hours',

@@ -1,5 +1,12 @@
 export const duty = {
-  duty: { title: 'On duty', body: 'Your position finds orders and tells guests when you will arrive.' },
+  duty: {
+    title: 'On duty',
+    body: 'Your position finds orders and tells guests when you will arrive.',
+    otherPhone: "This phone isn't on duty",
+    useThisPhone: 'Use this phone',
+    limit: 'Presence went off after %{hours} hours',
+    limitHint: 'If you stopped earlier, tell dispatch when.',
+  },
   tracking: {
     running: 'On duty, your position is used with the screen off too.',
     unsupported: 'In a browser, your position is used only while this tab is in view.',

@@ -9,6 +9,7 @@ export const account = {
     submit: 'Iniciar sesión',
     forgot: 'Olvidé mi contraseña',
     join: 'Únete al equipo',
+    privacy: 'Política de privacidad',
     noLink: 'Esta app no tiene una página para eso. Pregunta a la central.',
     loginMissing: 'Escribe tu usuario',
     passwordMissing: 'Escribe tu contraseña',
@@ -21,8 +22,12 @@ export const account = {
     expired: 'Tu sesión ha caducado o la central la ha cerrado. Vuelve a entrar.',
     password_changed: 'Tu contraseña ha cambiado. Entra con la nueva.',
     unsent: '%{name} tiene %{what} por enviar',
-    unsentNeedsSignIn: 'El envío empezará cuando %{name} inicie sesión en este teléfono.',
-    unsentNeedsNetwork: 'El envío empezará cuando este teléfono conecte con el servidor.',
+    unsentNeeds: {
+      signIn: 'El envío empezará cuando %{name} inicie sesión en este teléfono.',
+      network: 'El envío empezará cuando este teléfono conecte con el servidor.',
+      dispatch:
+        'Esta cuenta no está activa, así que no se puede enviar nada. Cuenta a la central lo que se hizo.',
+    },
     someCourier: 'Alguien',
     unanswered: 'El servidor no ha respondido. Inténtalo de nuevo.',
   },
@@ -58,8 +63,15 @@ export const account = {
       one: 'Aún tienes que devolver 1 pedido cancelado.',
       other: 'Aún tienes que devolver %{count} pedidos cancelados.',
     },
-    presenceStaysOn: 'La presencia sigue activa hasta que termine tu último pedido.',
-    presenceEndsLater: 'Tu presencia contará hasta ahora en cuanto este teléfono conecte con el servidor.',
+    presenceFate: {
+      endsNow: 'La presencia termina ahora y tus horas dejan de contar.',
+      endsLater:
+        'Tu presencia contará hasta ahora en cuanto este teléfono conecte con el servidor, salvo que otro lo haya relevado.',
+      staysOn:
+        'Este teléfono no está en servicio, así que la presencia sigue activa y tus horas siguen contando.',
+    },
+    turnOffAndSignOut: 'Desactivar la presencia y salir',
+    stillSignedIn: 'La presencia sigue activa y tu sesión sigue abierta.',
   },
   schedule: {
     subtitle: 'Tus turnos y tus horas',

@@ -1,5 +1,6 @@
 import { accountClosed } from '../state/session.js';
 import { callServer } from './callServer.js';
+import { noteInactive } from './noteInactive.js';
 
 class AccountChanged extends Error {}
 
@@ -25,6 +26,7 @@ export const accountThunk = (work) => async (storeDispatch, storeGetState, runti
 
   async function call(request) {
     const reply = await dispatch(callServer({ ...request, token: account.token }));
+    if (reply.reason === 'inactive') await dispatch(noteInactive(account.courierId));
     if (reply.kind === 'unauthorized') await dispatch(closeAccount(reply.reason ?? 'expired'));
     checkSameAccount();
     return reply;

@@ -9,13 +9,13 @@ import { refreshOwnOrders } from '../sync/refresh.js';
 
 const whyNot = (reply) => (reply.kind === 'unreachable' ? 'offline' : 'failing');
 
-/** Resolves to null, or to why presence is still off. */
+/** Also makes this the duty phone. Resolves to null, or to why it failed. */
 export const startPresence = () =>
   accountThunk(async ({ call, dispatch, getState }) => {
     if (!(await dispatch(allowLocation()))) return 'locationNeeded';
     const reply = await call({ method: 'post', url: '/presence/start', data: dispatch(recentCoordinates()) });
     if (reply.kind !== 'ok') return whyNot(reply);
-    await dispatch(changeProfile({ presence: reply.data }));
+    await dispatch(changeProfile({ presence: reply.data, presenceEndedBy: null, isDutyPhone: true }));
     if (getState().device.notifications) dispatch(allowNotifications());
     return null;
   });

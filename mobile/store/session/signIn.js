@@ -3,10 +3,11 @@ import { restoreDevice } from '../device/preferences.js';
 import { tidyRecords } from '../disk/tidy.js';
 import { replayOutbox } from '../outbox/replay.js';
 import { callServer } from '../runtime/callServer.js';
+import { noteInactive } from '../runtime/noteInactive.js';
 import { selectWaitingCount, selectWithheldSteps } from '../state/outbox.js';
 import { accountClosed } from '../state/session.js';
 import { openAccount } from './openAccount.js';
-import { queueSignOut, sendSignOuts } from './unsentSignOuts.js';
+import { passOnSignOut, queueSignOut, sendSignOuts } from './unsentSignOuts.js';
 
 const openStored = () => async (dispatch, _getState, runtime) => {
   const { keychain, crashReports } = runtime.services;
@@ -32,21 +33,43 @@ function whyNot(reply) {
   return reply.kind === 'failing' ? 'failing' : 'incorrect';
 }
 
+/** A random id by which the server knows this phone's sessions from a spare's. */
+async function readPhoneId({ deviceRecords, services }) {
+  const stored = await deviceRecords.get('phone', 'id').catch(services.crashReports.record);
+  if (stored) return stored;
+  const phoneId = services.newId();
+  await deviceRecords.put('phone', 'id', phoneId).catch(services.crashReports.record);
+  return phoneId;
+}
+
+const startSession =
+  ({ token, ...profile }) =>
+  async (dispatch, _getState, runtime) => {
+    const credentials = { courierId: profile.courier.id, token };
+    const passedOn = await dispatch(passOnSignOut(credentials));
+    if (passedOn && passedOn.kind !== 'ok') return passedOn.kind === 'unreachable' ? 'unanswered' : 'failing';
+    // A late reply must not replace a session that has opened meanwhile.
+    if (runtime.account) return null;
+
+    const change = passedOn?.data.endedAt ? { presence: null, presenceEndedBy: null } : {};
+    await Promise.all([
+      dispatch(openAccount(credentials, { ...profile, ...change })),
+      // Without the keychain the session still works until the app closes, and queued steps can go out.
+      runtime.services.keychain.write(credentials).catch(runtime.services.crashReports.record),
+    ]);
+    return null;
+  };
+
 /** Resolves to null, or to why the courier is still signed out. */
 export const signIn = (form) => async (dispatch, _getState, runtime) => {
-  const reply = await dispatch(callServer({ method: 'post', url: '/auth/login', data: form }));
+  const data = { ...form, phoneId: await readPhoneId(runtime) };
+  const reply = await dispatch(callServer({ method: 'post', url: '/auth/login', data }));
   const problem = whyNot(reply);
-  // A late reply must not replace a session that has opened meanwhile.
-  if (problem || runtime.account) return problem;
-
-  const { token, courier, presence, service } = reply.data;
-  const credentials = { courierId: courier.id, token };
-  await Promise.all([
-    dispatch(openAccount(credentials, { courier, presence, service })),
-    // Without the keychain the session still works until the app closes, and queued steps can go out.
-    runtime.services.keychain.write(credentials).catch(runtime.services.crashReports.record),
-  ]);
-  return null;
+  if (problem === 'inactive') {
+    await dispatch(noteInactive(reply.data.courier.id));
+    if (!runtime.account) dispatch(accountClosed('inactive'));
+  }
+  return problem ?? dispatch(startSession(reply.data));
 };
 
 /** For the background task, which may be all that runs. Resolves to whether all is sent. */

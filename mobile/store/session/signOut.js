@@ -3,7 +3,7 @@ import { accountThunk, closeAccount } from '../runtime/accountThunk.js';
 import { selectOffline } from '../state/device.js';
 import { selectActiveOrders, selectAssignedOrders, selectReturns } from '../state/orderSelectors.js';
 import { selectUnsent } from '../state/outbox.js';
-import { selectPresenceOn } from '../state/session.js';
+import { selectIsDutyPhone, selectPresenceOn } from '../state/session.js';
 import { refreshProfile } from '../sync/profile.js';
 import { addSignOut, sendSignOuts } from './unsentSignOuts.js';
 
@@ -19,35 +19,44 @@ async function catchUpBriefly({ dispatch, getState, services }) {
   return Promise.race([answering, givingUp]);
 }
 
-function selectLeftBehind(state, isOnline) {
-  const active = selectActiveOrders(state).length;
-  return {
-    ...selectUnsent(state),
-    active,
-    assigned: selectAssignedOrders(state).length,
-    returns: selectReturns(state).length,
-    presenceOn: selectPresenceOn(state) && (active > 0 || !isOnline),
-  };
+/** Unsent steps go out before the sign-out, and take the duty. */
+const selectHasDuty = (state) => selectIsDutyPhone(state) || selectUnsent(state).steps > 0;
+
+/** What the sign-out does to presence: endsNow, endsLater or staysOn. Null if it is off. */
+function selectPresenceFate(state, isOnline) {
+  if (!selectPresenceOn(state)) return null;
+  if (!selectHasDuty(state)) return 'staysOn';
+  return isOnline ? 'endsNow' : 'endsLater';
 }
+
+const selectLeftBehind = (state) => ({
+  ...selectUnsent(state),
+  active: selectActiveOrders(state).length,
+  assigned: selectAssignedOrders(state).length,
+  returns: selectReturns(state).length,
+});
 
 const signOutOnPhone = (confirm) =>
   accountThunk(async (scope) => {
     const { account, clock, dispatch, getState } = scope;
     const isOnline = await catchUpBriefly(scope);
-    const leftBehind = selectLeftBehind(getState(), isOnline);
-    const needsWarning = Object.values(leftBehind).some(Boolean);
-    if (needsWarning && !(await confirm(leftBehind))) return;
+    const leftBehind = selectLeftBehind(getState());
+    const presence = selectPresenceFate(getState(), isOnline);
+    const needsWarning =
+      Object.values(leftBehind).some(Boolean) || ['staysOn', 'endsLater'].includes(presence);
+    if (needsWarning && !(await confirm({ ...leftBehind, presence }))) return;
 
     const tapped = {
       courierId: account.courierId,
       token: account.token,
       at: new Date(clock.now()).toISOString(),
+      leavesPresence: !selectHasDuty(getState()),
     };
     await dispatch(addSignOut(tapped));
     await dispatch(closeAccount());
   });
 
-/** `confirm(leftBehind)` is asked when signing out would leave something behind. See selectLeftBehind. */
+/** `confirm({...leftBehind, presence})` is asked when signing out would leave something behind, presence included. */
 export const signOut = (confirm) => async (dispatch) => {
   await dispatch(signOutOnPhone(confirm));
   dispatch(sendSignOuts());

@@ -13,7 +13,12 @@ async function countUnsent(records) {
   return counts;
 }
 
-/** For the sign-in screen: `{courierId, name, counts, needsSignIn}` for each courier whose outbox isn't empty. */
+function whatItNeeds(courier, isSendable) {
+  if (courier?.active === false) return 'dispatch';
+  return isSendable ? 'network' : 'signIn';
+}
+
+/** For the sign-in screen: `{courierId, name, counts, needs}` for each courier whose outbox isn't empty. */
 export const readUnsentWork = () => async (dispatch, _getState, runtime) => {
   const { storage } = runtime.services;
   const names = await openRecords(storage, 'courier').namesOnDisk('');
@@ -25,8 +30,9 @@ export const readUnsentWork = () => async (dispatch, _getState, runtime) => {
     const counts = await countUnsent(records);
     if (counts.steps + counts.reportChanges === 0) continue;
     const profile = await records.get('profile', 'me');
-    const needsSignIn = !dispatch(sendableSignOuts()).some((signOut) => signOut.courierId === courierId);
-    work.push({ courierId, name: profile?.courier.displayName, counts, needsSignIn });
+    const isSendable = dispatch(sendableSignOuts()).some((signOut) => signOut.courierId === courierId);
+    const needs = whatItNeeds(profile?.courier, isSendable);
+    work.push({ courierId, name: profile?.courier.displayName, counts, needs });
   }
   return work;
 };

@@ -3,10 +3,9 @@ import { profileChanged } from '../state/session.js';
 
 async function keepProfile({ account, dispatch, getState, services }, change) {
   dispatch(profileChanged(change));
-  const { courier, presence, service } = getState().session;
-  await account.records
-    .put('profile', 'me', { courier, presence, service })
-    .catch(services.crashReports.record);
+  const { courier, presence, presenceEndedBy, isDutyPhone, service } = getState().session;
+  const profile = { courier, presence, presenceEndedBy, isDutyPhone, service };
+  await account.records.put('profile', 'me', profile).catch(services.crashReports.record);
 }
 
 /** A change made on this phone overtakes any reply that is still on its way. */

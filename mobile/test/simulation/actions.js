@@ -93,6 +93,11 @@ export const ACTIONS = {
   jumpClock: [1, (world, number) => (world.phone.wallSkewMs += ((number % 9) - 4) * HOUR)],
   endSessions: [1, endSessionsByDispatch],
   leaveOffline: [1, leaveOffline],
+  // The session that set the story up is the courier's spare phone.
+  useSpare: [
+    1,
+    (world, number) => world.call('POST', number % 2 ? '/auth/logout' : '/me/position', FAR_AWAY),
+  ],
   signIn: [6, (world) => selectSignedIn(world.state()) || world.signIn()],
   changeCourier: [
     1,

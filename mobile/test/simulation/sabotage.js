@@ -7,13 +7,13 @@ const SABOTAGES = {
   writeBeforeAdvance: ['/store/outbox/taps.js', /await writeEntry\(/, 'dispatch(entriesQueued([entry])); $&'],
   undoMark: ['/store/outbox/undo.js', /await account\.records\.get\('undone'/, 'false && $&'],
   reportTimes: ['/store/outbox/entries.js', /(changeId: id.*), at \}/g, '$1 }'],
-  oneSignIn: ['/store/session/signIn.js', /problem \|\| runtime\.account/, 'problem'],
+  oneSignIn: ['/store/session/signIn.js', /if \(runtime\.account\) return null;/, ''],
   entriesBeforeCopy: ['/store/storage/orderCopies.js', / of entries\)/, ' of [])'],
   wholeTap: ['/store/state/orderSelectors.js', /stepCount === latest\.length/, 'true'],
   removedElsewhere: ['/store/storage/orderCopies.js', /await wasRemovedElsewhere/, 'false && $&'],
-  passOnSignOut: ['/store/session/unsentSignOuts.js', /signedOutAt: at, /, ''],
+  passOnSignOut: ['/store/session/unsentSignOuts.js', /signedOutAt: unsent.signOut.at, /, ''],
   queueOnceStored: ['/store/session/unsentSignOuts.js', /dispatch\(queueSignOut/, 'runtime.account && $&'],
-  lastOrderEndsDuty: ['/server/presence/leaveDuty.js', / of finished\)/, ' of [])'],
+  passOnFirst: ['/store/session/signIn.js', /await dispatch\(passOnSignOut\(credentials\)\)/, 'null'],
 };
 
 if (isMainThread) register(import.meta.url);

@@ -4,7 +4,6 @@ import { sql } from 'kysely';
 import { reportedNextOrderId } from '../../../server/couriers/nextStop.js';
 import { findRow } from '../../../server/db/rows.js';
 import { readActiveOrders } from '../../../server/orders/queries.js';
-import { endFinishedDuties } from '../../../server/presence/leaveDuty.js';
 import { CENTRE } from '../../../server/test/support/client.js';
 import { WAITS } from '../../constants/waits.js';
 import { takeFix } from '../../store/device/position.js';
@@ -21,7 +20,7 @@ import { refreshAll } from '../../store/sync/refresh.js';
 import { createDeliveryWorld } from '../support/deliveryWorld.js';
 import { storedKeys } from '../support/standInPhone.js';
 import { ACTIONS } from './actions.js';
-import { checkHours } from './hours.js';
+import { checkHours, watchSignOuts } from './hours.js';
 import { createWitness } from './witness.js';
 
 async function heal(world) {
@@ -42,8 +41,6 @@ async function heal(world) {
   await world.network.release();
   world.secondTab?.kill();
   await world.run(sendSignOuts());
-  // The server's housekeeping would do this within a second.
-  await endFinishedDuties(world.server.service);
   await world.run(refreshAll());
 }
 
@@ -144,12 +141,13 @@ export async function playStory(server, otherCourier, { actions, fates }) {
     sharedVenue: true,
     onStart: (app) => witness?.watch(app),
   });
-  witness = createWitness(world, server.clock);
+  witness = createWitness(world);
   witness.watch(world.app);
   Object.assign(world, { witness, otherCourier, server });
   // This makes it the duty phone.
   await world.run(startPresence());
-  const presenceId = world.state().session.presence.id;
+  const { presence } = world.state().session;
+  watchSignOuts(world);
 
   const { network, phone } = world;
   let requestCount = 0;
@@ -173,8 +171,7 @@ export async function playStory(server, otherCourier, { actions, fates }) {
 
   const ownSignOuts = phone.signOuts.filter(({ courierId }) => courierId === world.courier.id);
   assert.deepEqual(ownSignOuts, [], 'every sign-out is sent');
-  const steps = await Promise.all(world.orders.map((order) => stepsOnRecord(server, order)));
-  const hasLeft = !facts.clockJumped && (await checkHours(world, presenceId, steps.flat()));
+  const hasLeft = !facts.clockJumped && (await checkHours(world, presence));
   await checkNextStop(world);
 
   const { refusedReports } = world.state().notices;

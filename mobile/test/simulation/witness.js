@@ -3,16 +3,15 @@ import { selectOrder } from '../../store/state/orderSelectors.js';
 import { selectSignedIn } from '../../store/state/session.js';
 
 /** Watches every state that the app passes through, across restarts, and notes what it showed. */
-export function createWitness({ courier, orders }, clock) {
+export function createWitness({ courier, orders }) {
   const witness = {
     taps: new Map(),
     lastStatus: new Map(),
     undoAsked: new Map(),
     undone: new Set(),
     deliveredByDispatch: new Set(),
-    // Times at which the courier signed in, and at which their duty phone was signed out.
-    signIns: [],
-    dutySignOuts: [],
+    // When the courier's phone was first signed out, by them or by dispatch.
+    signedOutAt: Infinity,
     faults: [],
     watch,
   };
@@ -42,12 +41,9 @@ export function createWitness({ courier, orders }, clock) {
   }
 
   function watch(app, { onScreen = true } = {}) {
-    let isSignedIn = false;
     function look() {
       const state = app.getState();
-      const wasSignedIn = isSignedIn;
-      isSignedIn = selectSignedIn(state);
-      if (!app.alive || !isSignedIn) return;
+      if (!app.alive || !selectSignedIn(state)) return;
       const entries = Object.values(state.outbox.byOrder).flat();
       if (state.session.courier.id !== courier.id) {
         const leaks =
@@ -55,7 +51,6 @@ export function createWitness({ courier, orders }, clock) {
         if (leaks > 0) witness.faults.push("another courier saw the owner's data");
         return;
       }
-      if (!wasSignedIn) witness.signIns.push(clock.now());
       for (const entry of entries) if (!witness.taps.has(entry.id)) witness.taps.set(entry.id, entry);
       if (onScreen) orders.forEach((order) => checkOrder(state, order));
     }

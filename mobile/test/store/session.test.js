@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { catchUp } from '../../store/live/catchUp.js';
 import { keepDraft } from '../../store/orders/drafts.js';
 import { replayOutbox } from '../../store/outbox/replay.js';
 import { startPresence, stopPresence } from '../../store/session/presence.js';
@@ -8,6 +9,7 @@ import { signOut } from '../../store/session/signOut.js';
 import { sendSignOuts } from '../../store/session/unsentSignOuts.js';
 import { readUnsentWork } from '../../store/session/unsentWork.js';
 import { selectWaitingCount } from '../../store/state/outbox.js';
+import { selectEndedAtLimit, selectIsDutyPhone } from '../../store/state/session.js';
 import { sendPushToken } from '../../store/sync/profile.js';
 import { refreshAll } from '../../store/sync/refresh.js';
 import { courierHolding, server } from '../support/sharedServer.js';
@@ -26,6 +28,13 @@ test('an expired login returns to sign-in instead of showing no jobs, and queued
   await world.run(replayOutbox());
   assert.equal((await world.onServer(world.order)).status, 'at_venue');
 });
+
+/** The phone of a courier who has turned presence on there. Otherwise the session that set the scene has the duty. */
+async function dutyPhoneHolding(...statuses) {
+  const world = await courierHolding(...statuses);
+  await world.run(startPresence());
+  return world;
+}
 
 test('a late 401 for an old token does not end a newer session', async () => {
   const world = await courierHolding('accepted');
@@ -67,7 +76,7 @@ test("the next courier neither sees nor sends the previous one's stops", async (
     active: 1,
     assigned: 0,
     returns: 0,
-    presenceOn: true,
+    presence: 'endsLater',
   });
 
   world.setNetwork('fine');
@@ -115,7 +124,7 @@ test('turning presence off first sends the outbox', async () => {
 });
 
 test('a sign-out made offline follows the outbox when the network returns, with the time of its tap', async () => {
-  const world = await courierHolding('at_guest');
+  const world = await dutyPhoneHolding('at_guest');
   const { token } = world.phone.credentials;
   const { startedAt } = world.state().session.presence;
   world.passTime(10 * 60_000);
@@ -135,20 +144,20 @@ test('a sign-out made offline follows the outbox when the network returns, with 
 });
 
 test("a sign-out whose session has ended waits, with its steps, for that courier's next one", async () => {
-  const world = await courierHolding('at_guest');
+  const world = await dutyPhoneHolding('at_guest');
   const { id: courierId, displayName: name } = world.courier;
   world.passTime(60 * 60_000);
   world.setNetwork('lostRequest');
   await world.confirm(world.order, 'delivered');
   await world.run(signOut(() => true));
   const waiting = { courierId, name, counts: { steps: 1, reportChanges: 0 } };
-  assert.deepEqual(await world.run(readUnsentWork()), [{ ...waiting, needsSignIn: false }]);
+  assert.deepEqual(await world.run(readUnsentWork()), [{ ...waiting, needs: 'network' }]);
 
   world.passTime(4 * 3_600_000);
   await world.endSessions();
   world.setNetwork('fine');
   await world.run(sendSignOuts());
-  assert.deepEqual(await world.run(readUnsentWork()), [{ ...waiting, needsSignIn: true }]);
+  assert.deepEqual(await world.run(readUnsentWork()), [{ ...waiting, needs: 'signIn' }]);
   assert.equal(world.state().device.unsentSignOuts, false, 'there is nothing to retry meanwhile');
 
   await world.signIn(await server.createCourier());
@@ -158,12 +167,67 @@ test("a sign-out whose session has ended waits, with its steps, for that courier
 
   await world.restart();
   await world.signIn();
-  await world.run(sendSignOuts());
+  await world.run(catchUp());
   const { status, presence } = world.state().session;
   assert.deepEqual([status, presence, world.phone.signOuts], ['signedIn', null, []]);
   assert.deepEqual(await world.run(readUnsentWork()), []);
   const ended = await server.callWith(world.phone.credentials.token)('POST', '/presence/stop');
   assert.equal(ended.body.minutes, 60);
+});
+
+test('a sign-in opens no session until it has passed the waiting sign-out on', async () => {
+  const world = await dutyPhoneHolding('accepted');
+  world.passTime(30 * 60_000);
+  world.network.fateOf = ({ url }) =>
+    ['/auth/logout', '/presence/stop'].includes(url) ? 'lostRequest' : 'fine';
+  await world.run(signOut(() => true));
+  world.passTime(30 * 60_000);
+  const { login, password } = world.courier;
+  assert.equal(await world.run(signIn({ login, password })), 'unanswered');
+
+  world.network.fateOf = ({ url }) => (url === '/auth/logout' ? 'lostRequest' : 'fine');
+  assert.equal(await world.run(signIn({ login, password })), null);
+  assert.deepEqual([world.state().session.presence, selectIsDutyPhone(world.state())], [null, true]);
+  assert.equal((await world.call('POST', '/presence/stop')).body.minutes, 30);
+});
+
+test("a spare knows that it isn't on duty, across a restart too, and says that presence stays on", async () => {
+  const world = await courierHolding();
+  await world.restart();
+  assert.equal(selectIsDutyPhone(world.state()), false);
+  let warning;
+  await world.run(signOut((leftBehind) => (warning = leftBehind)));
+  assert.equal(warning.presence, 'staysOn');
+  assert.notEqual((await world.call('GET', '/me')).body.presence, null);
+});
+
+test("a spare's sign-out is dropped with its session, and never passed on", async () => {
+  const world = await courierHolding();
+  world.setNetwork('lostRequest');
+  await world.run(signOut(() => true));
+  await world.endSessions();
+  world.setNetwork('fine');
+  await world.run(sendSignOuts());
+  assert.deepEqual(world.phone.signOuts, []);
+});
+
+test('a sign-out with an order in hand says that presence ends, and ends it', async () => {
+  const world = await dutyPhoneHolding('picked_up');
+  let warning;
+  await world.run(signOut((leftBehind) => (warning = leftBehind)));
+  assert.deepEqual([warning.active, warning.presence], [1, 'endsNow']);
+  assert.equal((await world.call('GET', '/me')).body.presence, null);
+});
+
+test('the word that presence ran to its limit lasts until it is turned on again', async () => {
+  const world = await dutyPhoneHolding();
+  world.passTime(17 * 3_600_000);
+  await world.run(refreshAll());
+  await world.restart();
+  assert.equal(selectEndedAtLimit(world.state()), true);
+  await world.run(startPresence());
+  await world.run(stopPresence());
+  assert.equal(selectEndedAtLimit(world.state()), false);
 });
 
 test('two sign-outs that go out together are both forgotten', async () => {
@@ -190,16 +254,16 @@ test('sign-out warns of an unconfirmed assignment and of goods to return', async
 });
 
 test('a hung server holds a sign-out up only for a moment', async () => {
-  const world = await courierHolding();
+  const world = await dutyPhoneHolding();
   world.setNetwork('hang');
   let warning;
   await world.run(signOut((leftBehind) => (warning = leftBehind)));
   await world.network.release();
-  assert.deepEqual([world.state().session.status, warning.presenceOn], ['signedOut', true]);
+  assert.deepEqual([world.state().session.status, warning.presence], ['signedOut', 'endsLater']);
 });
 
 test('an app that dies half-way through signing out starts signed out, and finishes it', async () => {
-  const world = await courierHolding();
+  const world = await dutyPhoneHolding();
   const { token } = world.phone.credentials;
   await world.run(signOut(() => assert.fail('there is nothing to warn of')));
   await world.signIn();
@@ -219,6 +283,33 @@ test('a deactivated courier is told so, and not that their session expired', asy
   await world.run(refreshAll());
   assert.equal(world.state().session.endedBecause, 'inactive');
 });
+
+for (const [how, findOut] of Object.entries({
+  'a call': (world) => world.run(refreshAll()),
+  'an unsent sign-out': async (world) => {
+    world.setNetwork('lostRequest');
+    await world.run(signOut(() => true));
+    world.setNetwork('fine');
+    await world.run(sendSignOuts());
+  },
+  'a sign-in': async (world) => {
+    world.phone.credentials = null;
+    await world.restart();
+    await world.signIn();
+  },
+})) {
+  test(`unsent steps are a matter for dispatch once ${how} finds the account not active`, async () => {
+    const world = await courierHolding('accepted');
+    world.setNetwork('lostRequest');
+    await world.confirm(world.order, 'at_venue');
+    await server.dispatch('PATCH', `/dispatch/couriers/${world.courier.id}`, { active: false });
+    world.setNetwork('fine');
+    await findOut(world);
+    await world.restart();
+    const [{ needs }] = await world.run(readUnsentWork());
+    assert.equal(needs, 'dispatch');
+  });
+}
 
 test('a courier whose password was changed is told so', async () => {
   const world = await courierHolding();

@@ -23,6 +23,8 @@ test('signing in gives a token, the courier, their presence and the service', as
   assert.deepEqual(me, {
     courier,
     presence: null,
+    presenceEndedBy: null,
+    isDutyPhone: true,
     service: {
       timeZone: 'Europe/Helsinki',
       currency: 'EUR',

@@ -58,13 +58,14 @@ test("settled pay counts on the day of its first settling, and payroll adds up e
     { date: '2027-01-05', ...totals(1, 60, '7.45', '3.10') },
     { date: '2027-01-06', ...totals(0, 0, '0.00', '0.00') },
   ]);
+  const named = ({ id, login, displayName }) => ({ courierId: id, login, displayName });
   assert.deepEqual(await server.dispatch('GET', '/dispatch/earnings?from=2027-01-01&to=2027-01-31'), [
-    { courierId: courier.id, ...totals(1, 120, '7.45', '3.10') },
-    { courierId: colleague.id, ...totals(0, 960, '0.00', '0.00') },
+    { ...named(courier), ...totals(1, 120, '7.45', '3.10'), unconfirmedMinutes: 0 },
+    { ...named(colleague), ...totals(0, 960, '0.00', '0.00'), unconfirmedMinutes: 960 },
   ]);
   assert.deepEqual(await server.dispatch('GET', '/dispatch/earnings?from=2027-01-04&to=2027-01-04'), [
-    { courierId: courier.id, ...totals(0, 60, '0.00', '0.00') },
-    { courierId: colleague.id, ...totals(0, 0, '0.00', '0.00') },
+    { ...named(courier), ...totals(0, 60, '0.00', '0.00'), unconfirmedMinutes: 0 },
+    { ...named(colleague), ...totals(0, 0, '0.00', '0.00'), unconfirmedMinutes: 0 },
   ]);
 });
 

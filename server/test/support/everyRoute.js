@@ -19,7 +19,10 @@ export async function everyRoute(t, options) {
   const shiftBody = { courierId: courier.id, startAt: iso(0), endAt: iso(HOUR), zoneId: 'centre' };
   const shift = await server.dispatch('POST', '/dispatch/shifts', shiftBody);
 
+  const { presence } = await courier.get('/me');
+
   const idAfter = {
+    presence: presence.id,
     orders: order.id,
     reports: report.id,
     couriers: courier.id,
@@ -33,6 +36,7 @@ export async function everyRoute(t, options) {
     '/earnings': { from: '2027-01-04', to: '2027-01-10' },
     '/dispatch/shifts': { month: '2027-01' },
     '/dispatch/earnings': { from: '2027-01-04', to: '2027-01-10' },
+    '/dispatch/presence': { from: '2027-01-04', to: '2027-01-10', courierId: courier.id, limit: 5 },
     '/route': { from: point, to: point },
     '/map/streets': { bbox: `${point},${point}` },
     '/dispatch/orders': {
@@ -45,7 +49,7 @@ export async function everyRoute(t, options) {
     '/dispatch/events': { after: '0', limit: 5 },
   };
   const bodies = {
-    '/auth/login': { login: courier.login, password: courier.password },
+    '/auth/login': { login: courier.login, password: courier.password, phoneId: 'phone-1' },
     '/me': { pushToken: 'push-token-of-the-phone' },
     '/me/position': { ...CENTRE, at: iso(0) },
     '/orders/:id/status': stepBody(order, 'picked_up', { at: iso(0), ...CENTRE }),
@@ -68,6 +72,7 @@ export async function everyRoute(t, options) {
     '/dispatch/orders/:id/reissue': { guestPhone: '+358 40 123', courierId: courier.id, items: order.items },
     '/dispatch/orders/:id/settle': { amount: '3.00' },
     '/dispatch/shifts': shiftBody,
+    '/dispatch/presence/:id': { startedAt: presence.startedAt, endedAt: presence.startedAt },
   };
 
   const calls = server.routes

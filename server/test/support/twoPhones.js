@@ -15,7 +15,13 @@ export async function twoPhones(t, stage, settings) {
   let now = START;
   const clock = { now: () => now, advance: (ms) => (now += ms) };
   const { server, courier, order } = await scene(t, stage, { clock, settings });
-  const signIn = async () => actAs(courier, await server.signIn(courier));
+  const signIn = async (phoneId) => {
+    const { login, password } = courier;
+    const { token } = await succeeding(
+      server.callWith()('POST', '/auth/login', { login, password, phoneId }),
+    );
+    return actAs(courier, { token, call: server.callWith(token) });
+  };
   const signOut = (body) => succeeding(courier.call('POST', '/auth/logout', body));
 
   /** Whether presence is on, and the minutes in payroll. */
@@ -24,5 +30,7 @@ export async function twoPhones(t, stage, settings) {
     const [payroll] = await server.dispatch('GET', '/dispatch/earnings?from=2027-01-04&to=2027-01-06');
     return [presence ? 'on' : 'off', payroll.presenceMinutes];
   }
-  return { server, clock, courier, other: await signIn(), order, signIn, signOut, duty };
+  const sessions = (query = '') =>
+    server.dispatch('GET', `/dispatch/presence?from=2027-01-04&to=2027-01-06&${query}`);
+  return { server, clock, courier, other: await signIn(), order, signIn, signOut, duty, sessions };
 }
