@@ -3,6 +3,7 @@ import { Screen } from '../components/Screen';
 import { LanguageCard } from '../components/settings/LanguageCard';
 import { NotificationsCard } from '../components/settings/NotificationsCard';
 import { PresenceCard } from '../components/settings/PresenceCard';
+import { PrivacyLink } from '../components/signIn/PrivacyLink';
 import { useAccount, useTexts } from '../hooks';
 
 export function SettingsScreen() {
@@ -22,6 +23,7 @@ export function SettingsScreen() {
           busy={signingOut}
           onPress={signOut}
         />
+        <PrivacyLink />
       </Page>
     </Screen>
   );
