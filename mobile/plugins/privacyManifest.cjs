@@ -26,6 +26,8 @@ exports.privacyManifest = ({ hasFirebase }) => ({
   NSPrivacyCollectedDataTypes: [
     collected('PreciseLocation', { linkedToCourier: true }),
     collected('UserID', { linkedToCourier: true }),
+    // A random id for each install, by which the server knows the duty phone.
+    collected('DeviceID', { linkedToCourier: true }),
     // Problem reports.
     collected('OtherUserContent', { linkedToCourier: true }),
     // Steps, and hours of presence.
