@@ -21,6 +21,9 @@ export function nextStatus(status) {
   return isActive(status) ? STAGES[STAGES.indexOf(status) + 1] : null;
 }
 
+/** The step that the primary button confirms. On the way back to a door, that is an arrival again. */
+export const nextStepOf = (order) => (order.door === 'returning' ? 'at_guest' : nextStatus(order.status));
+
 /** What the holder's `step` does to an order in `status`: advance, reached, cancelled or wrong_step. */
 export function judgeStep(status, step) {
   if (status === 'cancelled') return 'cancelled';

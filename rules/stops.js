@@ -3,6 +3,10 @@ import { hasReached } from './statuses.js';
 
 const SAME_DOOR_METERS = 30;
 
+/** A pin and a fix can each be some way out, so reaching a stop and leaving it have a margin between them. */
+export const AT_STOP_METERS = 100;
+export const LEFT_METERS = 250;
+
 export const pickupStop = (order) => ({
   order,
   kind: 'pickup',
@@ -28,6 +32,18 @@ export const remainingStops = (order) => (isPickedUp(order) ? [handoverStop(orde
 
 export const nextStopOf = (order) => (isPickedUp(order) ? handoverStop(order) : pickupStop(order));
 
+/** A smaller correction still means the same entrance. */
+export const isPinMoved = (before, after) => metersBetween(before, after) > AT_STOP_METERS;
+
+/** How far a position is from the order's next stop: from its pin, or from where the arrival was tapped. */
+export function metersFromStop(position, order) {
+  const fromPin = metersBetween(position, nextStopOf(order).point);
+  return order.arrivalPlace ? Math.min(fromPin, metersBetween(position, order.arrivalPlace)) : fromPin;
+}
+
+/** Whether the courier has confirmed an arrival at the order's next stop, and not said that they have left. */
+export const hasArrived = (order) => order.status === 'at_venue' || order.door === 'here';
+
 export const shareDoor = (a, b) =>
   a.guestAddress === b.guestAddress && metersBetween(guestPoint(a), guestPoint(b)) <= SAME_DOOR_METERS;
 
@@ -39,6 +55,9 @@ export function shareNextStop(a, b) {
 
 /** When the order entered its present stage. */
 export const stageSince = (order) => Date.parse(order.events.at(-1).at);
+
+/** When the courier's present stay at the order's counter or door began. */
+export const arrivedAt = (order) => (order.triedAt ? Date.parse(order.triedAt) : stageSince(order));
 
 /** An order not yet taken gets the deadline that it would have if it were taken now. */
 export const dueAt = (order, now) =>

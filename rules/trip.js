@@ -1,4 +1,5 @@
 import { rideMetersAmong } from './distances.js';
+import { doorOf } from './doors.js';
 import { withDefaults } from './pace.js';
 import { bestSequence } from './sequence.js';
 import { sitesFor } from './sites.js';
@@ -10,31 +11,32 @@ import { passedStop, timedStops } from './visits.js';
  * The best sequence of all remaining stops: least lateness in all, then earliest finish.
  *
  * `orders` are shaped as the API gives them. `from` is the courier's position, `{lat, lon, at?, coarse?}`. With
- * no position and no step, the trip starts at its first stop. `nextOrderId`, `arrivals` and `setOut` are a
+ * no position and no step, the trip starts at its first stop. `nextOrderId` and `setOut` are a
  * course's (course.js). The trip starts at the stop of `nextOrderId`, and without one the plan chooses.
  *
  * Returns `{stops, finishAt, lateMs}`, with times in epoch milliseconds. Each stop also has:
  *
  * - `number`, from 1, which the stops of one visit share;
  * - `isReached`, if the courier has arrived there and not left;
+ * - `isReturn`, if they are going back to it: for a bag that they left, or to a door;
  * - `arriveAt`, which is past if the courier is there or overdue, and `doneAt`;
  * - the `rideMs` and `stayMs` that it was allowed, and the `legShare` of its ride that remains.
  *
  * A door that the courier has `left` is listed last, has no number and takes none of the trip's time.
  */
-export function planTrip({ orders: given, from, now, pace, nextOrderId, arrivals = {}, setOut, rideMeters }) {
+export function planTrip({ orders: given, from, now, pace, nextOrderId, setOut, rideMeters }) {
   const orders = inSteadyOrder(given, nextOrderId);
   const trip = {
     orders,
-    arrivals,
+    from,
     now,
     pace: withDefaults(pace),
     rideMeters: rideMeters ?? rideMetersAmong(orders),
-    start: findStart({ orders, arrivals, from, setOut, now }),
+    start: findStart({ orders, from, setOut, now }),
   };
 
   // Where the trip must start.
-  const left = orders.filter((order) => arrivals[order.id]?.door === 'left');
+  const left = orders.filter((order) => doorOf(order, from) === 'left');
   const toHandOver = orders.filter((order) => !left.includes(order));
   const next = toHandOver.find((order) => order.id === nextOrderId);
   const first = next ? toHandOver.filter((order) => shareNextStop(order, next)) : ordersAtHand(trip);
@@ -48,7 +50,7 @@ export function planTrip({ orders: given, from, now, pace, nextOrderId, arrivals
   const firstNumber = untapped.length > 0 ? 2 : 1;
   const stops = [
     ...untapped.map((order) => ({ ...passedStop(pickupStop(order), now), number: 1 })),
-    ...visits.flatMap((visit, index) => timedStops(visit, firstNumber + index)),
+    ...visits.flatMap((visit, index) => timedStops(visit, firstNumber + index, trip)),
     ...left.map((order) => ({ ...passedStop(handoverStop(order), now), number: null, left: true })),
   ];
   const lastVisit = visits.at(-1);
@@ -64,14 +66,14 @@ function inSteadyOrder(orders, nextOrderId) {
 /** A plan's numbered stops, each with the `orders` that it serves. */
 export function visitsOf(plan) {
   const visits = [];
-  for (const { number, kind, point, name, address, order, arriveAt, doneAt, left } of plan.stops) {
-    if (left) continue;
+  for (const stop of plan.stops.filter(({ left }) => !left)) {
+    const { number, kind, point, name, address, order, isReturn, arriveAt, doneAt } = stop;
     const visit = visits.at(-1);
     if (visit?.number === number) {
       visit.orders.push(order);
       visit.doneAt = doneAt;
     } else {
-      visits.push({ number, kind, point, name, address, orders: [order], arriveAt, doneAt });
+      visits.push({ number, kind, point, name, address, orders: [order], isReturn, arriveAt, doneAt });
     }
   }
   return visits;

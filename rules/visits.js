@@ -1,7 +1,7 @@
 import { rideSeconds } from './pace.js';
 import { isAtStop } from './statuses.js';
-import { stageSince } from './stops.js';
-import { lastServedAtCounter, standsAt } from './tripStart.js';
+import { arrivedAt, stageSince } from './stops.js';
+import { isBagLeft, lastServedAtCounter, standsAt } from './tripStart.js';
 
 // A visit is one stay at a site (sites.js), with the ride that leads to it.
 
@@ -38,7 +38,7 @@ function presentStay(site, tasks, trip) {
     return { ...stay, arriveAt: Math.min(trip.now, trip.start.lastStop.at), firstStayMs: FURTHER_BAG_MS };
   }
   const arrived = tasks.map((task) => task.order).filter(({ status }) => isAtStop(status));
-  return { ...stay, arriveAt: Math.min(trip.now, ...arrived.map(stageSince)), firstStayMs: site.usualMs };
+  return { ...stay, arriveAt: Math.min(trip.now, ...arrived.map(arrivedAt)), firstStayMs: site.usualMs };
 }
 
 function reach(site, tasks, previous, trip) {
@@ -49,8 +49,8 @@ function reach(site, tasks, previous, trip) {
 }
 
 /** With no news the ride counts down from the last that is known, but not from before it had a reason. */
-function firstSetOffAt(tasks, { start, arrivals, now }) {
-  const wantedSince = tasks.map((task) => arrivals[task.order.id]?.reopenedAt ?? task.takenAt);
+function firstSetOffAt(tasks, { start, now }) {
+  const wantedSince = tasks.map(({ order, takenAt }) => (order.doorAt ? Date.parse(order.doorAt) : takenAt));
   return Math.min(now, Math.max(start.place?.at ?? now, Math.min(...wantedSince)));
 }
 
@@ -79,13 +79,20 @@ export function timeVisit(site, tasks, previous, trip) {
   return { site, tasks, previous, ride, isReached, arriveAt, firstStayMs, doneAts, doneAt, lateMsSoFar };
 }
 
+function isReturn({ kind, order }, visit, trip) {
+  if (visit.isReached) return false;
+  if (kind === 'handover') return order.door === 'returning';
+  return visit.previous ? order.status === 'at_venue' : isBagLeft(order, trip);
+}
+
 /** A visit's stops with their times. The ride and the usual stay belong to the first. */
-export function timedStops(visit, number) {
+export function timedStops(visit, number, trip) {
   return visit.tasks.map(({ stop }, index) => ({
     ...stop,
     ...(index === 0 ? visit.ride : NO_RIDE),
     number,
     isReached: visit.isReached,
+    isReturn: isReturn(stop, visit, trip),
     arriveAt: visit.arriveAt,
     doneAt: visit.doneAts[index],
     stayMs: index === 0 ? visit.firstStayMs : FURTHER_BAG_MS,
@@ -94,5 +101,13 @@ export function timedStops(visit, number) {
 
 /** A stop that the courier has been to and gone from, which takes none of the trip's time. */
 export function passedStop(stop, now) {
-  return { ...stop, ...NO_RIDE, isReached: false, arriveAt: stageSince(stop.order), doneAt: now, stayMs: 0 };
+  return {
+    ...stop,
+    ...NO_RIDE,
+    isReached: false,
+    isReturn: false,
+    arriveAt: stageSince(stop.order),
+    doneAt: now,
+    stayMs: 0,
+  };
 }

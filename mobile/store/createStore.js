@@ -65,6 +65,7 @@ export function createStore(services) {
     restored: null,
     account: null,
     fix: null,
+    wildFix: null,
     // The system's question for each permission: its answer while it is open, and whether it was refused.
     permissionQuestions: {
       location: { open: null, refused: false },

@@ -24,6 +24,7 @@ export const held = (id, status, venueAt, guestAt, dueIn, since = 0) => ({
   acceptedAt: iso(-60),
   deadlineAt: iso(dueIn),
   events: [{ at: iso(since) }],
+  ...(status === 'at_guest' && { door: 'here', doorAt: iso(since), triedAt: iso(since) }),
 });
 export const stopsOf = (orders, changes) =>
   planTrip({ ...trip, orders, ...changes }).stops.map(

@@ -53,7 +53,8 @@ test('every plan makes each remaining stop once, in order, with finite times and
   );
   const extras = fc.record({
     readyAt: fc.option(fc.nat(20).map(iso)),
-    arrival: fc.record({ place: fc.option(place), door: fc.constantFrom('here', 'left', 'moved') }),
+    arrivalPlace: fc.option(place),
+    door: fc.constantFrom('here', 'left', 'returning'),
     reports: fc.subarray([{ reason: 'venue_delay' }, { reason: 'guest_unreachable' }]),
   });
   const rows = fc.array(fc.tuple(stage, extras), { minLength: 1, maxLength: 3 });
@@ -63,10 +64,11 @@ test('every plan makes each remaining stop once, in order, with finite times and
     fc.option(place),
     fc.nat(3),
     (all, from, setOut, next) => {
-      const orders = all.map(([row, extra], index) => ({ ...held(`${index}`, ...row), ...extra }));
-      const atDoors = orders.filter(({ status }) => status === 'at_guest');
-      const arrivals = Object.fromEntries(atDoors.map(({ id, arrival }) => [id, arrival]));
-      const plan = planTrip({ ...trip, orders, from, setOut, arrivals, nextOrderId: `${next}` });
+      const orders = all.map(([row, { door, ...extra }], index) => {
+        const order = { ...held(`${index}`, ...row), ...extra };
+        return order.status === 'at_guest' ? { ...order, door } : order;
+      });
+      const plan = planTrip({ ...trip, orders, from, setOut, nextOrderId: `${next}` });
       const kinds = (stops) => stops.map(({ kind }) => kind);
       for (const order of orders) {
         assert.deepEqual(
@@ -153,7 +155,7 @@ test('a door that was left goes last and holds nobody up, but a report alone lea
   const unreachable = { ...held('A', 'at_guest', 0, 0, -5, -1), reports: [{ reason: 'guest_unreachable' }] };
   const orders = [unreachable, held('B', 'picked_up', 0, 10, 60, -9)];
   assert.deepEqual(stopsOf(orders), ['handover A 1', 'handover B 13']);
-  assert.deepEqual(stopsOf(orders, { arrivals: { A: { door: 'left' } } }), ['handover B 12', 'handover A 0']);
+  assert.deepEqual(stopsOf([{ ...unreachable, door: 'left' }, orders[1]]), ['handover B 12', 'handover A 0']);
 });
 
 test("a courier at a guest's door goes there first, though a counter that they left is overdue", () => {

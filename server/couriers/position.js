@@ -38,7 +38,7 @@ export const outranksStored = (columns, courier, now) =>
 /** Forgets where the locked courier is, unless they are on duty. */
 export async function forgetPositionOffDuty(tx, courier) {
   if (await isOnDuty(tx, courier)) return;
-  await updateRow(tx.db, 'couriers', courier.id, { ...NOWHERE, courseJson: null });
+  await updateRow(tx.db, 'couriers', courier.id, NOWHERE);
 }
 
 /** Locks the courier, and forgets where they are if that is near `point`. */

@@ -1,5 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
-import { isOver, isTakeable, judgeStep } from '../../rules/index.js';
+import { afterCorrection, isOver, isTakeable, judgeStep } from '../../rules/index.js';
 import { invalid, toMinorUnits } from '../common/index.js';
 import { differences } from '../db/rows.js';
 import { lockOrder, openIfDue, reviseOrder } from '../orders/changes.js';
@@ -50,8 +50,10 @@ export const correctOrder = onOrder(async (tx, order, patch) => {
   checkChanges(tx, order, changes);
 
   const timing = 'readyAt' in changes ? retimeOffer(tx, order, changes.readyAt) : {};
-  const columns = { ...changes, ...timing, publishedHash: publishedHashOf(order) };
-  const corrected = await reviseOrder(tx, order, columns, { type: 'changed', fields: Object.keys(changes) });
+  const reopened = afterCorrection(order, { ...order, ...changes }, tx.now);
+  const columns = { ...changes, ...timing, ...reopened, publishedHash: publishedHashOf(order) };
+  const event = { type: 'changed', fields: Object.keys(changes), door: reopened?.door };
+  const corrected = await reviseOrder(tx, order, columns, event);
   return openIfDue(tx, corrected);
 });
 

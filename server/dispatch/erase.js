@@ -4,7 +4,6 @@ import { lockCourier } from '../couriers/couriers.js';
 import { forgetPositionNear } from '../couriers/position.js';
 import { findRow, orNotFound, updateRow } from '../db/rows.js';
 import { lockOrder, reviseOrder } from '../orders/changes.js';
-import { forgetPlacesPassed } from '../orders/course.js';
 import { readEvents } from '../orders/queries.js';
 import { GUEST_FIELDS, NO_GUEST } from '../orders/views.js';
 import { eraseComments } from '../reports/eraseComments.js';
@@ -50,7 +49,6 @@ async function erasePositions(tx, order) {
     if (isAtDoor(step)) await updateRow(db, 'statusEvents', step.id, NO_POSITION);
   }
   for (const door of doors) await forgetPositionNear(tx, order.courierId, door);
-  await forgetPlacesPassed(tx, order.courierId, isAtDoor);
 }
 
 /** The length of the ride would confirm a guess at the door. */

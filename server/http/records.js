@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { REPORT_REASONS, STATUSES, VENUE_TYPES } from '../../rules/index.js';
+import { DOOR_STATES, REPORT_REASONS, STATUSES, VENUE_TYPES } from '../../rules/index.js';
 import { CONFLICT_CODES } from '../common/index.js';
 
 // The shapes of replies. They make the OpenAPI description, and the tests hold every reply to them.
@@ -12,6 +12,7 @@ const boolean = z.boolean();
 export const time = z.iso.datetime();
 export const decimal = string.regex(/^\d+(\.\d+)?$/);
 const status = z.enum(STATUSES);
+const door = z.enum(DOOR_STATES);
 const point = { lat: number, lon: number };
 
 export const Done = record('Done', { ok: z.literal(true) });
@@ -91,6 +92,11 @@ export const Order = record('Order', {
   acceptedAt: time.nullable(),
   deadlineAt: time.nullable(),
   endedAt: time.nullable(),
+  door: door.nullable(),
+  doorAt: time.nullable(),
+  triedAt: time.nullable(),
+  firstTriedAt: time.nullable(),
+  arrivalPlace: z.strictObject(point).nullable(),
   events: z.array(Step),
   refusedEvents: z.array(Step),
   reports: z.array(ProblemReport),
@@ -157,6 +163,7 @@ export const Event = record('Event', {
   replaces: string.optional(),
   replacedBy: string.optional(),
   byDispatch: z.literal(true).optional(),
+  door: door.optional(),
   fields: z.array(string).optional(),
   step: Step.extend({ refusal: z.enum(CONFLICT_CODES) }).optional(),
   report: ProblemReport.extend({ deletedAt: time.nullable() }).optional(),

@@ -1,14 +1,13 @@
+import { isAtZero } from '../../rules/index.js';
 import { lockCourier } from '../couriers/couriers.js';
 import { dutyPhoneChanges, isDutyPhone } from '../couriers/dutyPhone.js';
 import { nextStopChanges } from '../couriers/nextStop.js';
 import { isOnDuty, outranksStored, positionColumns } from '../couriers/position.js';
 import { findRow, updateRow } from '../db/rows.js';
-import { courseChanges } from './course.js';
-import { readActiveOrders } from './queries.js';
 
 /** A position competes only with those of the same phone: another phone may be somewhere else. */
 function positionChanges(tx, courier, session, position) {
-  if (!position) return {};
+  if (!position || isAtZero(position)) return {};
   const columns = positionColumns(tx, position);
   return !isDutyPhone(courier, session) || outranksStored(columns, courier, tx.now) ? columns : {};
 }
@@ -38,12 +37,9 @@ export async function storeNews(tx, courier, session, news) {
   if (!onDuty) return updateRow(tx.db, 'couriers', courier.id, duty);
 
   const moved = positionChanges(tx, courier, session, position);
-  const activeOrders = await readActiveOrders(tx.db, courier.id);
-  const headed = nextStopChanges(tx, courier, activeOrders, { nextOrderId, at });
-  if ('lat' in moved || 'nextOrderId' in headed) tx.emit({ type: 'courierMoved', courierId: courier.id });
-  const changes = { ...duty, ...moved, ...headed, heardAt: tx.now };
-  const steered = await courseChanges(tx, { ...courier, ...changes }, activeOrders, at);
-  return updateRow(tx.db, 'couriers', courier.id, { ...changes, ...steered });
+  const headed = await nextStopChanges(tx, { ...courier, ...duty }, { nextOrderId, at });
+  tx.emit({ type: 'courierMoved', courierId: courier.id });
+  return updateRow(tx.db, 'couriers', courier.id, { ...duty, ...moved, ...headed, heardAt: tx.now });
 }
 
 export function reportPosition(service, session, news) {

@@ -1,7 +1,19 @@
 import { z } from 'zod';
-import { STATUSES, VENUE_TYPES } from '../../rules/index.js';
+import { DOOR_STATES, STATUSES, VENUE_TYPES } from '../../rules/index.js';
 import { LIMITS, MINUTE } from '../common/index.js';
-import { amount, id, instant, numeric, oneOf, optional, Order, route, withPosition } from '../http/index.js';
+import {
+  amount,
+  id,
+  instant,
+  lat,
+  lon,
+  numeric,
+  oneOf,
+  optional,
+  Order,
+  route,
+  withPosition,
+} from '../http/index.js';
 import { createListLimit } from '../http/listLimit.js';
 import { listOrders } from './lists.js';
 import { openOrder } from './open.js';
@@ -9,13 +21,17 @@ import { locateCaller } from './phoneNews.js';
 import { confirmStep } from './steps.js';
 import { takeOrder } from './take.js';
 
-const take = withPosition({ nextOrderId: id.nullish(), payout: optional(amount) });
+const pin = optional(z.object({ lat, lon })).meta({ description: "The guest's pin, as the phone showed it" });
+
+const take = withPosition({ nextOrderId: id.nullish(), payout: optional(amount), pin });
+
+const tap = { id: id.nullish(), at: instant.nullish(), nextOrderId: id.nullish(), pin };
+
+const doorTap = withPosition({ ...tap, door: oneOf(DOOR_STATES) });
 
 const step = withPosition({
-  id: id.nullish(),
+  ...tap,
   status: oneOf(STATUSES),
-  at: instant.nullish(),
-  nextOrderId: id.nullish(),
   pickupCheck: z
     .object({ checkedItemIds: z.array(id).max(LIMITS.itemLines), packageIntact: z.boolean() })
     .nullish(),
@@ -66,4 +82,16 @@ export async function orderRoutes(app, { service }) {
     reply: Order,
     handler: ({ session, params, body }) => confirmStep(service, session, params.id, body),
   });
+
+  route(
+    app,
+    'POST /orders/:id/door',
+    "Arrive at the guest's door again, leave it or go back. The newest tap wins",
+    {
+      body: doorTap,
+      reply: Order,
+      handler: ({ session, params, body }) =>
+        confirmStep(service, session, params.id, { ...body, status: 'at_guest' }),
+    },
+  );
 }

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { judgeStep, pickupGate } from '../../rules/index.js';
+import { afterDoorTap, isAtStop, isAtZero, judgeDoorTap, judgeStep, pickupGate } from '../../rules/index.js';
 import { clampTime, conflict, invalid, LIMITS, notFound, toIso } from '../common/index.js';
 import { lockCourier } from '../couriers/couriers.js';
 import { forgetPositionOffDuty } from '../couriers/position.js';
@@ -10,7 +10,10 @@ import { readEvents, readReports } from './queries.js';
 import { advancesOf, isHeldBy, isRefusal, itemsOf, toCourierOrder } from './views.js';
 import { viewIfVisible } from './visibility.js';
 
+// A step with a `door` is a door's tap.
+
 function judge(order, step, reports) {
+  if (step.door) return judgeDoorTap(order.status);
   const outcome = judgeStep(order.status, step.status);
   if (outcome !== 'advance' || step.status !== 'picked_up') return outcome;
   // A report counts even if it has been deleted: the courier may have picked up while it stood.
@@ -18,7 +21,14 @@ function judge(order, step, reports) {
   return gate.open ? outcome : 'pickup_incomplete';
 }
 
-function applyOutcome(tx, order, { id, courierId, outcome, status, at, byDispatch }) {
+function applyDoorTap(tx, order, tap) {
+  const changes = order.status === 'at_guest' && afterDoorTap(order, tap);
+  if (!changes) return order;
+  return reviseOrder(tx, order, changes, { type: 'door', at: tap.at, door: changes.door });
+}
+
+function applyOutcome(tx, order, { id, courierId, outcome, status, at, byDispatch, door, pin }) {
+  if (door) return applyDoorTap(tx, order, { door, at, pin });
   if (outcome === 'reached') return order;
   if (isRefusal(outcome)) {
     const step = { id, status, at: toIso(at), refusal: outcome };
@@ -27,17 +37,26 @@ function applyOutcome(tx, order, { id, courierId, outcome, status, at, byDispatc
   const changes = {
     status,
     ...(status === 'accepted' && { courierId, acceptedAt: tx.now }),
+    ...(status === 'at_guest' && afterDoorTap(order, { door: 'here', at, pin })),
     ...(status === 'delivered' && { endedAt: at }),
   };
   const logged = { type: 'status', at, ...(byDispatch && { byDispatch: true }) };
+  if (changes.door === 'returning') logged.door = changes.door;
   return reviseOrder(tx, order, changes, logged);
 }
 
+/** A door's tap keeps an old time, since the newest wins by it. */
+function earliestTimeOf(step, order, events) {
+  if (step.door) return 0;
+  const previousAt = advancesOf(order, events).at(-1)?.at ?? order.createdAt;
+  return Math.max(previousAt, order.triedAt ?? 0);
+}
+
 /** Applies a judged step, stores it, adds it to the order's `events`, and returns the order that it leaves. */
-export async function storeStep(tx, order, events, { position, pickupCheck, ...step }) {
+export async function storeStep(tx, order, events, { position, pickupCheck, pin, ...step }) {
   const tappedAt = step.at ?? tx.now;
-  const at = clampTime(tappedAt, advancesOf(order, events).at(-1)?.at ?? order.createdAt, tx.now);
-  const place = position && order.guestErasedAt === null ? tx.locate(position) : null;
+  const at = clampTime(tappedAt, earliestTimeOf(step, order, events), tx.now);
+  const place = position && !isAtZero(position) && order.guestErasedAt === null ? tx.locate(position) : null;
   const event = {
     courierId: order.courierId,
     byDispatch: 0,
@@ -52,7 +71,7 @@ export async function storeStep(tx, order, events, { position, pickupCheck, ...s
     lon: place?.lon,
     pickupCheckJson: step.status === 'picked_up' && pickupCheck ? JSON.stringify(pickupCheck) : null,
   };
-  const revised = await applyOutcome(tx, order, event);
+  const revised = await applyOutcome(tx, order, { ...event, pin });
   event.orderVersion = revised.version;
   await tx.db.insertInto('statusEvents').values(event).execute();
   events.push(event);
@@ -68,6 +87,10 @@ async function holdersStep(tx, { courier, session }, order, { nextOrderId, ...st
   if (first && first.courierId !== order.courierId) throw conflict('duplicate');
   if (first) return { outcome: first.outcome, order: toCourierOrder(order, rows) };
 
+  // With neither an id nor a time, only its state can show that a door's tap is a repeat.
+  const isPlainRepeat = step.door && step.door === order.door && !step.id && !step.at && !step.pin;
+  if (isPlainRepeat) return { outcome: 'reached', order: toCourierOrder(order, rows) };
+
   const outcome = judge(order, step, rows.reports);
   if (outcome !== 'advance' && rows.events.length >= LIMITS.stepsPerOrder) {
     throw invalid('id', `this order already has ${LIMITS.stepsPerOrder} steps on record`);
@@ -76,7 +99,10 @@ async function holdersStep(tx, { courier, session }, order, { nextOrderId, ...st
   const revised = await storeStep(tx, order, rows.events, { ...step, outcome });
   // A late step may have been tapped at the door of a guest who has been erased since.
   const position = order.guestErasedAt === null ? step.position : undefined;
-  await storeNews(tx, courier, session, { isTap: true, at: step.at, position, nextOrderId });
+  // An arrival that names no next stop ends an earlier report. The plan then starts where the courier stands.
+  const isArrival = step.door ? step.door === 'here' : outcome === 'advance' && isAtStop(step.status);
+  const next = isArrival ? (nextOrderId ?? null) : nextOrderId;
+  await storeNews(tx, courier, session, { isTap: true, at: step.at, position, nextOrderId: next });
   if (revised.endedAt !== null) await forgetPositionOffDuty(tx, courier);
   return { outcome, order: toCourierOrder(revised, rows) };
 }
@@ -87,7 +113,7 @@ async function refuseStranger(tx, courier, order, step) {
   if (first && (first.orderId !== order?.id || first.courierId !== courier.id)) throw conflict('duplicate');
   const view = order && (await viewIfVisible(tx, courier, order));
   if (!view) throw notFound('order');
-  return { outcome: judgeStep(order.status, step.status), order: view };
+  return { outcome: order.status === 'cancelled' ? 'cancelled' : 'wrong_step', order: view };
 }
 
 /** Applies a step once, however often it is sent. */

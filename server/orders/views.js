@@ -65,6 +65,24 @@ function guestForCourier(order) {
   return pick(order, order.status === 'available' ? GUEST_PLACE : GUEST_FIELDS);
 }
 
+/** Where the courier tapped their arrival at the stop at which they are. Its entrance may be some way from the pin. */
+function arrivalPlaceOf(order, events) {
+  const isAtDoor = order.status === 'at_guest' && order.door === 'here';
+  if (!isAtDoor && order.status !== 'at_venue') return null;
+  const arrival = belongingTo(order, events).findLast((event) =>
+    isAtDoor
+      ? event.at === order.triedAt && (event.door === 'here' || event.outcome === 'advance')
+      : event.outcome === 'advance',
+  );
+  return arrival?.lat == null ? null : { lat: arrival.lat, lon: arrival.lon };
+}
+
+const NO_DOOR = { door: null, doorAt: null, triedAt: null };
+
+function doorFieldsOf({ status, door, doorAt, triedAt }) {
+  return status === 'at_guest' ? { door, doorAt: toIso(doorAt), triedAt: toIso(triedAt) } : NO_DOOR;
+}
+
 const toOrder = (order, { events, reports }, toEvent) => ({
   id: order.id,
   code: order.code,
@@ -94,9 +112,12 @@ const toOrder = (order, { events, reports }, toEvent) => ({
   acceptedAt: toIso(order.acceptedAt),
   deadlineAt: toIso(deadlineOf(order)),
   endedAt: toIso(order.endedAt),
+  ...doorFieldsOf(order),
+  firstTriedAt: toIso(order.firstTriedAt),
+  arrivalPlace: arrivalPlaceOf(order, events),
   events: advancesOf(order, events).map(toEvent),
   refusedEvents: belongingTo(order, events)
-    .filter((event) => isRefusal(event.outcome) && event.courierId === order.courierId)
+    .filter((event) => isRefusal(event.outcome) && !event.door && event.courierId === order.courierId)
     .map(toEvent),
   reports: belongingTo(order, reports)
     .filter((report) => report.deletedAt === null)

@@ -1,36 +1,26 @@
 import {
+  arrivedAt,
   doorsBefore,
   handoverOf,
-  isComingBack,
   isHeldUp,
   planTrip,
   readyAt,
   spreadOf,
-  stageSince,
 } from '../../rules/index.js';
 import { MINUTE, SECOND } from '../common/index.js';
-import { isInFuture } from '../couriers/position.js';
 import { findRow } from '../db/rows.js';
-import { currentCourse, readTrip } from '../orders/course.js';
 import { withFigures } from '../routing/figures.js';
+import { readTrip } from './courierTrip.js';
 
 /** Longer than a listening guest waits for the next estimate, so that none is in the past by then. */
 const SOONEST_MS = 30 * SECOND;
 const SILENCE_MS = 5 * MINUTE;
 
-/** When the courier's last position, next stop, step or report came, a delivery to another guest included. */
-async function readHeardAt(db, courier, { rows, orders, from, now }) {
-  const deliveries = await db
-    .selectFrom('orders')
-    .select('statusChangedAt')
-    .where('courierId', '=', courier.id)
-    .where('endedAt', '>=', Math.min(...rows.map((row) => row.acceptedAt)))
-    .where('status', '!=', 'cancelled')
-    .execute();
-  const stepTimes = [...rows, ...deliveries].map((row) => row.statusChangedAt);
+/** When the courier's last position, next stop, step or report came. */
+function heardAtOf(courier, { rows, orders }) {
+  const stepTimes = rows.map((row) => row.statusChangedAt);
   const reportTimes = orders.flatMap((order) => order.reports).map((report) => Date.parse(report.updatedAt));
-  const nextStopAt = isInFuture(courier.nextOrderAt, now) ? null : courier.nextOrderAt;
-  return Math.max(...stepTimes, ...reportTimes, from?.at ?? 0, nextStopAt ?? 0);
+  return Math.max(courier.heardAt ?? 0, ...stepTimes, ...reportTimes);
 }
 
 async function planAlongStreets(service, trip) {
@@ -74,31 +64,29 @@ function waitsForOtherPickup({ stops }, door, now) {
  * Null if the order has changed since its row was read.
  */
 export async function readProgress(service, row) {
-  const { db, clock, learned } = service;
+  const { db, learned } = service;
   await learned.catchUp();
   const courier = await findRow(db, 'couriers', row.courierId);
-  const trip = { ...(await readTrip(db, courier, clock.now())), pace: learned.paceOf(courier.id) };
-  if (!trip.rows.some(({ id, version }) => id === row.id && version === row.version)) return null;
+  const trip = await readTrip(service, courier);
+  if (!trip?.rows.some(({ id, version }) => id === row.id && version === row.version)) return null;
 
-  const course = currentCourse(courier, trip);
-  const plan = await planAlongStreets(service, { ...trip, ...course });
-  const heardAt = await readHeardAt(db, courier, trip);
-
+  const plan = await planAlongStreets(service, trip);
+  const heardAt = heardAtOf(courier, trip);
   const door = handoverOf(plan, row.id);
   const { order } = door;
-  const arrival = course.arrivals[order.id];
-  const hasArrived = order.status === 'at_guest' && !isComingBack(arrival);
+  const isComingBack = order.door === 'returning';
+  const hasArrived = order.status === 'at_guest' && !isComingBack;
   return {
-    ...(hasArrived ? exactly(stageSince(order)) : forecast(plan, door, trip)),
+    ...(hasArrived ? exactly(arrivedAt(order)) : forecast(plan, door, trip)),
     stopsBefore: doorsBefore(plan, order.id),
     heardAt,
     isSilent: trip.now - heardAt >= SILENCE_MS,
     isOverdue: isOverdue(plan, trip.now),
     isAtOwnStop: plan.stops.some((stop) => stop.order === order && stop.isReached),
-    isHeldUp: isHeldUp(order, arrival),
-    hasLeftDoor: arrival?.door === 'left',
-    isComingBack: isComingBack(arrival),
-    isBagLeft: arrival?.isBagLeft,
+    isHeldUp: isHeldUp(order),
+    hasLeftDoor: Boolean(door.left),
+    isComingBack,
+    isBagLeft: plan.stops.some((stop) => stop.order === order && stop.kind === 'pickup' && stop.isReturn),
     waitsForOtherPickup: waitsForOtherPickup(plan, door, trip.now),
   };
 }

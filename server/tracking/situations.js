@@ -23,7 +23,7 @@ const TABLE = [
       status === 'at_venue' && (!isReady || (isHeldUp && isAtOwnStop)),
   ],
   ['other_pickup', ({ waitsForOtherPickup }) => waitsForOtherPickup],
-  ['to_be_collected', ({ isBagLeft, isAtOwnStop }) => isBagLeft && !isAtOwnStop],
+  ['to_be_collected', ({ isBagLeft }) => isBagLeft],
 ];
 
 export const SITUATIONS = TABLE.map(([situation]) => situation);

@@ -35,16 +35,18 @@ async function readOutlook(service, order) {
   };
 }
 
+/** Of the arrivals, the guest is shown only the latest at their own door. */
 async function readHistory(db, order) {
-  const steps = advancesOf(order, await readEvents(db, [order]));
+  const steps = advancesOf(order, await readEvents(db, [order]))
+    .map(({ status, at }) => ({ status, at: status === 'at_guest' ? order.triedAt : at }))
+    .filter(({ at }) => at !== null);
   return order.status === 'cancelled' ? [...steps, { status: 'cancelled', at: order.endedAt }] : steps;
 }
 
-/** Whether the arrival at the door is after the promise. Until then the estimate decides, or with none the clock. */
-function isLate({ status, promisedAt }, { etaAt, history, now }) {
+/** Whether the first arrival at the right door is after the promise. Until then the estimate or the clock decides. */
+function isLate({ status, promisedAt, firstTriedAt, endedAt }, { etaAt, now }) {
   if (status === 'cancelled' || promisedAt === null) return false;
-  const arrivedAt = history.find((step) => step.status === 'at_guest')?.at;
-  return (arrivedAt ?? etaAt ?? now) > promisedAt;
+  return (firstTriedAt ?? endedAt ?? etaAt ?? now) > promisedAt;
 }
 
 /** What a guest may know: no address, note, pay, report's comment or courier position. */
@@ -61,7 +63,7 @@ function toTracking(order, { outlook, history, now }) {
     etaFrom: toIso(etaFrom),
     etaTo: toIso(etaTo),
     promisedAt: toIso(order.promisedAt),
-    late: isLate(order, { etaAt, history, now }),
+    late: isLate(order, { etaAt, now }),
     stopsBefore: outlook.stopsBefore ?? 0,
     situation: situationOf({ ...outlook, status, isReady }),
     courierLeft: outlook.hasLeftDoor ?? false,

@@ -33,7 +33,13 @@ export function Countdown({ order, variant, inline, testID }) {
       <Text variant={leading ? 'label' : 'caption'} color={urgency === 'normal' ? colors.mutedOnGrey : color}>
         {words}
       </Text>
-      <Digits testID={testID} secondsAt={secondsAt} variant={variant} color={color} style={styles.digits} />
+      {/* Without its unit, 19:14 reads as a time of day. */}
+      <View style={styles.figure}>
+        <Digits testID={testID} secondsAt={secondsAt} variant={variant} color={color} style={styles.digits} />
+        <Text variant={leading ? 'heading' : 'caption'} color={color}>
+          {t('countdown.unit')}
+        </Text>
+      </View>
     </View>
   );
 }
@@ -41,5 +47,6 @@ export function Countdown({ order, variant, inline, testID }) {
 const styles = StyleSheet.create({
   aside: { alignItems: 'flex-end' },
   inline: { flexDirection: 'row', alignItems: 'baseline', gap: 6 },
+  figure: { flexDirection: 'row', alignItems: 'baseline', gap: 3 },
   digits: { fontVariant: ['tabular-nums'] },
 });

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { layout, radii, tones } from '../../constants/theme';
 import { useAnnouncement, useJustTaken, usePlaceInTrip, useTexts } from '../../hooks';
-import { Icon, Text } from '../common';
+import { Fill, Icon, Text } from '../common';
 import { Countdown } from './Countdown';
 
 function Line({ taken, isOpen }) {
@@ -11,9 +11,11 @@ function Line({ taken, isOpen }) {
   return (
     <View testID="just-taken" style={styles.line}>
       <Icon name="checkmark-circle" color={tones.good.color} />
-      <Text role="alert" aria-live="polite" variant="strong" tone="good" fill>
-        {words}
-      </Text>
+      <Fill role="alert" aria-live="polite">
+        <Text variant="strong" tone="good">
+          {words}
+        </Text>
+      </Fill>
       {!isOpen && <Countdown inline order={taken} variant="heading" />}
     </View>
   );

@@ -1,4 +1,4 @@
-import { isOver, isTakeable, nextStatus, nextStopOf } from '@courier-delivery/rules';
+import { isOver, isTakeable, nextStepOf, nextStopOf } from '@courier-delivery/rules';
 import { useNavigation } from '@react-navigation/native';
 import {
   useChooseNextStop,
@@ -25,7 +25,7 @@ function Confirm({ order }) {
   const navigation = useNavigation();
   const confirmStep = useConfirmStep(order.id);
   const detail = useButtonDetail(order);
-  const step = nextStatus(order.status);
+  const step = nextStepOf(order);
   const needsCheck = step === 'picked_up';
   const openCheck = () => navigation.navigate('PickupCheck', { orderId: order.id });
   return (
@@ -40,6 +40,8 @@ function Confirm({ order }) {
   );
 }
 
+const LEAD_ON_WORDS = { goBack: 'trip.goBackTo', bagLeft: 'trip.goBackFor' };
+
 function LeadOn({ order }) {
   const { t } = useTexts();
   const navigation = useNavigation();
@@ -50,16 +52,15 @@ function LeadOn({ order }) {
     return <StepButton step="findNext" testID="lead-on" label={t('detail.findNext')} onPress={findNext} />;
   }
 
-  const goesBack = next.kind === 'goBack';
   function goOn() {
-    if (goesBack) choose(next.order.id);
+    if (next.kind === 'goBack') choose(next.order.id);
     navigation.setParams({ orderId: next.order.id });
   }
   return (
     <StepButton
       step={`leadOn ${next.order.id}`}
       testID={order.status === 'delivered' ? 'step-button' : 'lead-on'}
-      label={t(goesBack ? 'trip.goBackTo' : 'detail.nextOrder', { code: next.order.code })}
+      label={t(LEAD_ON_WORDS[next.kind] ?? 'detail.nextOrder', { code: next.order.code })}
       onPress={goOn}
     />
   );

@@ -1,4 +1,4 @@
-import { secondsLeft, stageSince } from '@courier-delivery/rules';
+import { promisedAt, secondsLeft, stageSince } from '@courier-delivery/rules';
 import { StyleSheet } from 'react-native';
 import { tones } from '../../constants/theme';
 import { useTexts } from '../../hooks';
@@ -13,6 +13,11 @@ function Punctuality({ order }) {
     const time = format.duration(Math.ceil(-seconds / 60));
     return <Chip large icon="timer-outline" tone="bad" label={t('detail.lateBy', { time })} />;
   }
+  const pastPromiseMs = Date.parse(order.firstTriedAt ?? order.events.at(-1).at) - promisedAt(order);
+  if (pastPromiseMs > 0) {
+    const time = format.duration(Math.ceil(pastPromiseMs / 60_000));
+    return <Chip large icon="person" tone="warn" label={t('detail.pastPromise', { time })} />;
+  }
   const minutes = Math.floor(seconds / 60);
   const label = minutes > 0 ? t('detail.spare', { time: format.duration(minutes) }) : t('detail.justInTime');
   return <Chip large icon="timer-outline" tone="good" label={label} />;
@@ -24,6 +29,11 @@ function Cancelled({ order }) {
     <Card style={styles.card}>
       <Icon name="close-circle" size={44} color={tones.bad.color} />
       <Text variant="figure">{t('status.cancelled')}</Text>
+      {!order.settledPay && order.tapped.includes('delivered') && (
+        <Text centred variant="strong">
+          {t('notice.notCounted')}
+        </Text>
+      )}
       {order.settledPay && (
         <Text variant="strong">
           {t('detail.settled', { amount: format.money(order.settledPay, order.currency) })}
@@ -49,7 +59,7 @@ export function OutcomeCard({ order }) {
       <Text variant="digits">{format.money(order.payout, order.currency)}</Text>
       <Receipt pendingSync={pendingSync} sentText={t('detail.sent')} />
       <Punctuality order={order} />
-      <StageRow withWords status={order.status} />
+      <StageRow words="all" status={order.status} />
     </Card>
   );
 }

@@ -1,8 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { layout, sizes } from '../../constants/theme';
-import { useNewest, useTexts } from '../../hooks';
-import { Card, Fill, Text } from '../common';
-import { StatusChip } from '../orders/StatusChip';
+import { useNewest, useStageName } from '../../hooks';
+import { Card, Fill } from '../common';
 import { Countdown } from './Countdown';
 import { StageRow } from './StageRow';
 
@@ -21,28 +20,22 @@ export function ProgressStrip({ order }) {
 
 /** The `compact` card leaves room for a trip of several orders. */
 export function ProgressCard({ order, compact }) {
-  const { t } = useTexts();
   const { status } = useNewest(order);
+  const name = useStageName({ id: order.id, status });
   if (compact) {
     return (
       <Card style={styles.compact}>
-        <View style={styles.stages}>
-          <StageRow status={status} />
-          <Text centred variant="caption">
-            {t(`status.${status}`)}
-          </Text>
-        </View>
+        <Fill>
+          <StageRow status={status} name={name} words="current" />
+        </Fill>
         <Countdown testID="countdown" order={order} variant="title" />
       </Card>
     );
   }
   return (
     <Card style={styles.card}>
-      <View style={layout.spread}>
-        <Countdown testID="countdown" order={order} variant="digits" />
-        <StatusChip status={status} />
-      </View>
-      <StageRow withWords status={status} />
+      <Countdown testID="countdown" order={order} variant="digits" />
+      <StageRow status={status} name={name} words="all" />
     </Card>
   );
 }
@@ -51,5 +44,4 @@ const styles = StyleSheet.create({
   strip: { ...layout.row, paddingHorizontal: sizes.gutter, paddingBottom: 8 },
   card: { gap: 4, paddingVertical: 14 },
   compact: { ...layout.row, gap: 8, paddingVertical: 8, paddingLeft: 10 },
-  stages: { flex: 1, gap: 2 },
 });

@@ -9,13 +9,13 @@ import { Icon, Text } from '../common';
 const SWELL = { animationName: { '30%': { transform: [{ scale: 1.25 }] } }, animationDuration: 450 };
 
 /** One circle in the row of stages. Another swells behind it for a moment once it is the current one. */
-export function StageMark({ stage, state, withWords }) {
+export function StageMark({ stage, state, large, named }) {
   const { t } = useTexts();
   const still = useReducedMotion();
   const swells = useDeferredValue(state) === 'current' && !still;
   const colorIf = (strong) => (strong ? colors.ink : colors.muted);
-  const mark = [styles.mark, !withWords && styles.small];
-  const link = [styles.link, !withWords && styles.smallLink];
+  const mark = [styles.mark, !large && styles.small];
+  const link = [styles.link, !large && styles.smallLink];
   return (
     <View style={styles.stage}>
       {stage !== 'delivered' && <View style={[link, state === 'done' && styles.current]} />}
@@ -23,12 +23,18 @@ export function StageMark({ stage, state, withWords }) {
       <View style={[mark, styles[state]]}>
         <Icon
           name={state === 'done' ? 'checkmark' : STAGE_ICONS[stage]}
-          size={withWords ? 18 : 16}
+          size={large ? 18 : 16}
           color={colorIf(state !== 'ahead')}
         />
       </View>
-      {withWords && (
-        <Text variant="caption" maxFontSizeMultiplier={1} color={colorIf(state === 'current')}>
+      {named && (
+        <Text
+          centred
+          style={!large && styles.loneWord}
+          variant="caption"
+          maxFontSizeMultiplier={1}
+          color={colorIf(state === 'current')}
+        >
           {t(`stage.${stage}`)}
         </Text>
       )}
@@ -49,6 +55,8 @@ const styles = StyleSheet.create({
   mark: { ...layout.centred, width: 34, height: 34, borderRadius: radii.round },
   small: { width: 28, height: 28 },
   smallLink: { top: 13 },
+  // It may use the room under its neighbours.
+  loneWord: { width: 80 },
   behind: { position: 'absolute' },
   done: { backgroundColor: colors.brandTint },
   current: { backgroundColor: colors.brand },

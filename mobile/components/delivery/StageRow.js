@@ -8,8 +8,8 @@ function stateOf(stage, status) {
   return hasReached(status, stage) ? 'done' : 'ahead';
 }
 
-/** `withWords` names each stage under its mark. */
-export function StageRow({ status, withWords }) {
+/** `words` names `all` the stages under their marks, or the `current` one. `name` is what a screen reader hears. */
+export function StageRow({ status, name, words }) {
   const { t } = useTexts();
   const progress = t('pickup.progress', { done: STAGES.indexOf(status) + 1, total: STAGES.length });
   return (
@@ -17,11 +17,17 @@ export function StageRow({ status, withWords }) {
       accessible
       testID={`stage-${status}`}
       role="img"
-      aria-label={`${t(`status.${status}`)}, ${progress}`}
-      style={[styles.row, withWords && styles.wide]}
+      aria-label={`${name ?? t(`status.${status}`)}, ${progress}`}
+      style={[styles.row, words === 'all' && styles.wide]}
     >
       {STAGES.map((stage) => (
-        <StageMark key={stage} stage={stage} state={stateOf(stage, status)} withWords={withWords} />
+        <StageMark
+          key={stage}
+          stage={stage}
+          state={stateOf(stage, status)}
+          large={words === 'all'}
+          named={words === 'all' || (words === 'current' && stage === status)}
+        />
       ))}
     </View>
   );

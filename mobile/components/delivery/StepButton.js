@@ -1,4 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
+import { View } from 'react-native';
 import { WAITS } from '../../constants/waits';
 import { useJustChanged } from '../../hooks';
 import { Button, Text } from '../common';
@@ -17,14 +18,11 @@ export function StepButton({
   return (
     <>
       {hint ? (
-        <Text
-          centred
-          aria-live="polite"
-          variant={warning ? 'strong' : 'small'}
-          tone={warning ? 'warn' : 'neutral'}
-        >
-          {hint}
-        </Text>
+        <View aria-live="polite">
+          <Text centred variant={warning ? 'strong' : 'small'} tone={warning ? 'warn' : 'neutral'}>
+            {hint}
+          </Text>
+        </View>
       ) : null}
       <Button large kind="primary" testID={focused ? testID : undefined} resting={resting} {...button} />
     </>

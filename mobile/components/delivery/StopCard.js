@@ -7,6 +7,7 @@ import { Card, Chip, Fill, Icon, Label, Row, Text } from '../common';
 import { Place } from '../orders/Place';
 import { StopDot } from '../orders/StopDot';
 import { CallButton } from './CallButton';
+import { MissedPromise } from './MissedPromise';
 import { OrderCode } from './OrderCode';
 import { StopNumber } from './StopNumber';
 import { StopTime } from './StopTime';
@@ -66,9 +67,12 @@ function Door({ order, visit }) {
   const { t } = useTexts();
   const { name, address } = handoverStop(order);
   const isThere = order.status === 'at_guest' && visit?.isReached;
+  // At the door the note leads, since it is often the way in.
+  const note = order.guestNote ? <GuestNote text={order.guestNote} large={isThere} /> : null;
   return (
     <>
       <Heading kind="handover" visit={visit} label={t('detail.handover')} />
+      {isThere && note}
       {isThere && <OrderCode code={order.code} />}
       <Row>
         <Fill>
@@ -76,7 +80,8 @@ function Door({ order, visit }) {
         </Fill>
         <CallButton iconOnly whom="guest" order={order} />
       </Row>
-      {order.guestNote ? <GuestNote text={order.guestNote} large={isThere} /> : null}
+      {!isThere && note}
+      {visit && <MissedPromise visit={visit} />}
     </>
   );
 }

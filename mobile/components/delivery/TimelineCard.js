@@ -9,6 +9,11 @@ export function TimelineCard({ order }) {
   if (order.timeline.length === 0) return null;
   // A cancelled order's guest may be following another by now, so its steps reach only dispatch.
   const sentText = t(order.status === 'cancelled' ? 'report.sent' : 'detail.sent');
+  // The newest speaks for those before it. A delivered order's outcome says it already.
+  const lastSent = order.timeline
+    .filter((event) => !event.pendingSync && event.status !== 'cancelled')
+    .at(-1);
+  const saysSent = (status) => status === lastSent?.status && status !== 'delivered';
   return (
     <Card label={t('detail.timeline')}>
       {order.timeline.map(({ status, at, pendingSync }) => (
@@ -17,7 +22,7 @@ export function TimelineCard({ order }) {
             <Text variant="strong">{t(`status.${status}`)}</Text>
             <Hint>{format.time(at)}</Hint>
           </View>
-          {status !== 'cancelled' && <Receipt pendingSync={pendingSync} sentText={sentText} />}
+          {(pendingSync || saysSent(status)) && <Receipt pendingSync={pendingSync} sentText={sentText} />}
         </View>
       ))}
     </Card>

@@ -5,6 +5,7 @@ import { colors, layout, sizes } from '../../constants/theme';
 import { findVisit, usePlan, useTexts, useVisits } from '../../hooks';
 import { Button, Card, Fill, Hint, Row, Text, Touchable } from '../common';
 import { StopDot } from '../orders/StopDot';
+import { MissedPromise } from './MissedPromise';
 import { StopDetails } from './StopCard';
 import { STOP_NUMBER_SIZE, StopNumber } from './StopNumber';
 import { StopTime } from './StopTime';
@@ -51,8 +52,9 @@ function StopRow({ visit, open, joinsAbove, joinsBelow }) {
           <StopTime visit={visit} />
         </Row>
         <View style={styles.details}>
-          <Hint>{t(`trip.${visit.kind}`, { codes })}</Hint>
+          <Hint>{t(visit.isReturn ? `trip.again.${visit.kind}` : `trip.${visit.kind}`, { codes })}</Hint>
           <Outlook visit={visit} />
+          <MissedPromise visit={visit} />
         </View>
       </View>
     </Surface>

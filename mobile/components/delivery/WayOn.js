@@ -1,7 +1,7 @@
-import { stageSince } from '@courier-delivery/rules';
+import { arrivedAt } from '@courier-delivery/rules';
 import { useNavigation } from '@react-navigation/native';
-import { useChooseNextStop, usePlaceInTrip, useServerTime, useTexts, useVisits } from '../../hooks';
-import { Button, Card, Hint, Row, Text } from '../common';
+import { useChooseNextStop, useFollowingOrder, usePlaceInTrip, useServerTime, useTexts } from '../../hooks';
+import { Button, Card, Chip, Hint, Row, Text } from '../common';
 import { CallButton } from './CallButton';
 
 /** Shows the trip's next stop, and changes nothing. */
@@ -19,14 +19,11 @@ export function NextStopButton({ next, ...props }) {
 }
 
 /** What a courier can do at a door where nobody answers. Going on is their choice. */
-function NoAnswer({ order, isSecondTry }) {
+function NoAnswer({ order }) {
   const { t, format } = useTexts();
   const choose = useChooseNextStop();
-  const [, followingStop] = useVisits();
-  const following = followingStop?.orders[0];
-  // Coming back has no step of its own, so that wait counts from its report.
-  const since = isSecondTry ? Date.parse(order.reports.at(-1).createdAt) : stageSince(order);
-  const minutes = useServerTime((now) => Math.floor((now - since) / 60_000));
+  const following = useFollowingOrder(order);
+  const minutes = useServerTime((now) => Math.floor((now - arrivedAt(order)) / 60_000));
   return (
     <Card label={t('report.reason.guest_unreachable')}>
       <Text variant="figure" tone="warn">
@@ -64,7 +61,7 @@ function Choices({ order, next, doFirstLabel }) {
 /** The ways on from an order that isn't simply the next thing to do. */
 export function WayOn({ order }) {
   const { t } = useTexts();
-  const { held, next, isNext, door, isSecondTry, isUnanswered } = usePlaceInTrip(order.id);
+  const { held, next, isNext, door, wayBack, isUnanswered } = usePlaceInTrip(order.id);
   if (!held) return null;
   if (door === 'left') {
     return (
@@ -75,5 +72,15 @@ export function WayOn({ order }) {
     );
   }
   if (!isNext) return <Choices order={order} next={next} doFirstLabel={t('trip.doFirst')} />;
-  return isUnanswered && <NoAnswer order={held} isSecondTry={isSecondTry} />;
+  if (wayBack)
+    return (
+      <Chip
+        large
+
+        tone="warn"
+        icon="return-down-back"
+        label={t(`trip.wayBack.${wayBack}`)}
+      />
+    );
+  return isUnanswered && <NoAnswer order={held} />;
 }

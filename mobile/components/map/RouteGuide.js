@@ -1,7 +1,9 @@
+import { isActive } from '@courier-delivery/rules';
 import { StyleSheet, View } from 'react-native';
 import { layout, radii } from '../../constants/theme';
 import { useCoarseNow, useLinks, useLocationState, useTexts, useTrip } from '../../hooks';
 import { Button, Chip, Fill, Hint, Label, Page, Row, Text } from '../common';
+import { Countdown } from '../delivery/Countdown';
 import { SystemSettingsBanner } from '../settings/SystemSettingsBanner';
 import { TripMap } from './TripMap';
 
@@ -17,10 +19,9 @@ function RideFigures({ route, plannedAt }) {
   if (!route) return <Hint>{t('state.locating.title')}</Hint>;
 
   const arriveAt = Math.max(now, plannedAt ?? now + route.seconds * 1000);
-  const duration = format.duration(Math.ceil(route.seconds / 60));
   return (
     <Row wrap>
-      <Chip tone="brand" icon="bicycle" label={`${format.distance(route.meters)} · ${duration}`} />
+      <Chip tone="brand" icon="bicycle" label={format.distance(route.meters)} />
       <Chip icon="time-outline" label={t('map.arrival', { time: format.time(arriveAt) })} />
       {route.estimated && <Chip tone="warn" label={t('detail.estimated')} />}
     </Row>
@@ -43,8 +44,13 @@ export function RouteGuide({ order }) {
       </Fill>
       <View style={styles.sheet}>
         <Page style={styles.content}>
-          <Label>{number > 1 ? t('map.laterStop', { number }) : destination}</Label>
-          <Text variant="action">{stop.address}</Text>
+          <Row>
+            <Fill>
+              <Label>{number > 1 ? t('map.laterStop', { number }) : destination}</Label>
+              <Text variant="action">{stop.address}</Text>
+            </Fill>
+            {isActive(order.status) && <Countdown order={order} variant="figure" />}
+          </Row>
           <RideFigures route={trip.toStop} plannedAt={number === 1 ? plannedVisit.arriveAt : undefined} />
           <Button
             kind="primary"

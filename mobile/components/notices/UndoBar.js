@@ -6,8 +6,10 @@ import { BAR_GROWTH, Button, Fill, Steady, Text, TextGrowth } from '../common';
 
 function Bar({ step, codes, seconds, undo }) {
   const { t, format } = useTexts();
-  const title = `${codes} · ${t(`status.${step.status}`)}`;
-  const stop = hasReached(step.status, 'at_guest') ? 'guest' : 'venue';
+  // A second arrival is a door's tap, which has no status.
+  const status = step.status ?? 'at_guest';
+  const title = `${codes} · ${t(`status.${status}`)}`;
+  const stop = hasReached(status, 'at_guest') ? 'guest' : 'venue';
   const howFar = step.farMeters
     ? t(`undo.from.${stop}`, { distance: format.distance(step.farMeters) })
     : null;
@@ -15,9 +17,11 @@ function Bar({ step, codes, seconds, undo }) {
   return (
     <View testID="undo-bar" style={styles.bar}>
       <Fill>
-        <Text role="alert" aria-live="assertive" variant="heading" color={colors.card}>
-          {title}
-        </Text>
+        <View role="alert" aria-live="assertive">
+          <Text variant="heading" color={colors.card}>
+            {title}
+          </Text>
+        </View>
         <View style={styles.details}>
           {howFar && (
             <Text variant="small" color={colors.card}>

@@ -1,3 +1,4 @@
+import { offerFigures } from '@courier-delivery/rules';
 import { joinParts } from '../../utils/userText';
 
 const GOOD_NEWS = ['assigned', 'reportSaved', 'testPush'];
@@ -28,24 +29,38 @@ export const WORDINGS = {
     lines: [joinParts([code, venue]), goods && t(`notice.goods.${goods}`)],
   }),
 
-  reissue: ({ code, keepsGoods }, { t }) => ({
-    icon: 'create',
-    title: t('corrected.title', { code }),
-    lines: [t('notice.confirmAgain'), keepsGoods && t('notice.keepGoods')],
-  }),
-
+  reissue({ code, keepsGoods, wasHandedOver }, { t }) {
+    if (wasHandedOver)
+      return {
+        tone: 'bad',
+        title: t('notice.cancelled'),
+        lines: [orderName(code, t), t('notice.notCounted')],
+      };
+    return {
+      icon: 'create',
+      title: t('corrected.title', { code }),
+      lines: [t('notice.confirmAgain'), keepsGoods && t('notice.keepGoods')],
+    };
+  },
   correction: ({ order, fields }, texts) => ({
     icon: 'create',
     title: texts.t('corrected.title', { code: order.code }),
     lines: fields.map((field) => CORRECTED[field](order, texts)),
   }),
 
-  payCut: ({ was, now, currency }, { t, format }) => ({
+  payCut: ({ payBefore, order: { payout, currency } }, { t, format }) => ({
     tone: 'bad',
     icon: 'trending-down',
-    title: t('notice.payCut', { was: format.money(was, currency), now: format.money(now, currency) }),
+    title: t('notice.payCut', {
+      was: format.money(payBefore, currency),
+      now: format.money(payout, currency),
+    }),
   }),
-
+  doorMoved: ({ order }, { t, format }) => ({
+    tone: 'bad',
+    icon: 'location',
+    title: t('notice.doorMoved', { distance: format.distance(offerFigures(order).toGuestMeters) }),
+  }),
   message: ({ kind, code }, { t }) => ({
     ...(GOOD_NEWS.includes(kind) && { tone: 'brand', icon: 'notifications' }),
     title: t(`notice.${kind}`),
@@ -58,7 +73,7 @@ export const WORDINGS = {
   }),
 
   refusedReport: (report, { t }) => ({
-    title: t('notice.reportRefused'),
+    title: t(report.kind === 'deleteReport' ? 'notice.deleteRefused' : 'notice.reportRefused'),
     lines: [
       orderName(report.code, t),
       t(`notice.refusal.${report.why}`, { defaultValue: t('notice.refusal.invalid') }),

@@ -1,12 +1,7 @@
 import { diallingLink } from '@courier-delivery/rules';
 import { useDispatch, useSelector } from 'react-redux';
-import {
-  openDialler,
-  openPage,
-  openStopInMaps,
-  openSystemSettings,
-  reportError,
-} from '../../store/device/links';
+import { openDialler, openPage, openSystemSettings, reportError } from '../../store/device/links';
+import { openStopInMaps } from '../../store/outbox/maps';
 
 /** What leaves the app. */
 export function useLinks() {

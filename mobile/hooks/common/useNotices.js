@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { shallowEqual, useDispatch, useSelector } from 'react-redux';
 import { WAITS } from '../../constants/waits';
 import {
-  dismissCancellation,
+  dismissCancellations,
   dismissCorrection,
   dismissRefusedReport,
   dismissReissue,
@@ -13,16 +13,16 @@ import { draftKey, selectStrandedDrafts } from '../../store/state/drafts';
 import {
   locationGapNoted,
   noticeEnded,
+  noticesShown,
   ownershipSeen,
   unreadableEntriesNoted,
 } from '../../store/state/notices';
 import {
   selectCancellations,
   selectCorrections,
-  selectPayCut,
   selectReissues,
+  selectSetback,
 } from '../../store/state/noticeSelectors';
-import { goodsOf } from '../../store/state/orderSelectors';
 import { selectUnsent } from '../../store/state/outbox';
 
 /** Word of an assignment waits for the courier, who may not be looking. Word of a lost offer passes. */
@@ -38,8 +38,8 @@ function useDispatchNews() {
     ...cancellations.map((order) => ({
       type: 'cancellation',
       id: order.id,
-      details: { code: order.code, venue: order.venue.name, goods: goodsOf(order) },
-      dismissal: dismissCancellation(order.id),
+      details: { code: order.code, venue: order.venue.name, goods: order.goods },
+      dismissal: dismissCancellations(order.issueIds),
     })),
     ...reissues.map((reissue) => ({
       type: 'reissue',
@@ -117,28 +117,45 @@ function useLostReports() {
 const selectStuck = (state) =>
   selectOffline(state) || state.outbox.stalled ? selectUnsent(state) : NOTHING_UNSENT;
 
-/** States that can't be dismissed: a pay cut on the order that is open, and trouble with the link. */
-function useStandingNotices() {
-  const payCut = useSelector((state) => selectPayCut(state, state.device.shownOrderId));
+/** `{offline, unsent, count}` while there is trouble with the link, and else null. */
+export function useLinkTrouble() {
   const offline = useSelector(selectOffline);
   const unsent = useSelector(selectStuck, shallowEqual);
   const count = unsent.steps + unsent.reportChanges;
+  return offline || count > 0 ? { offline, unsent, count } : null;
+}
 
+/** How the order that is open has got worse. That can't be dismissed. */
+function useSetbacks() {
+  const setback = useSelector((state) => selectSetback(state, state.device.shownOrderId));
   const notices = [];
-  if (payCut) notices.push({ type: 'payCut', id: 'shown', details: payCut });
-  if (offline || count > 0)
-    notices.push({ type: 'connection', id: 'link', details: { offline, unsent, count } });
+  if (setback?.isPayCut) notices.push({ type: 'payCut', id: setback.order.payout, details: setback });
+  if (setback?.isDoorMoved) notices.push({ type: 'doorMoved', id: setback.order.guestLat, details: setback });
   return notices;
+}
+
+function useNewestFirst(notices) {
+  const dispatch = useDispatch();
+  const shownKeys = useSelector((state) => state.notices.shownKeys);
+  // One that hasn't been shown yet has the index −1.
+  const sorted = [...notices].sort((a, b) => shownKeys.indexOf(a.key) - shownKeys.indexOf(b.key));
+  const keys = sorted.map(({ key }) => key);
+  useEffect(() => {
+    if (!shallowEqual(keys, shownKeys)) dispatch(noticesShown(keys));
+  }, [dispatch, keys, shownKeys]);
+  return sorted;
 }
 
 /** What the courier must be told, on whichever screen is open, as `{key, type, details, dismiss?}`. */
 export function useNotices() {
   const dispatch = useDispatch();
-  const notices = [...useDispatchNews(), ...useMessages(), ...useLostReports(), ...useStandingNotices()];
-  return notices.map(({ type, id, details, dismissal }) => ({
-    key: `${type} ${id}`,
-    type,
-    details,
-    dismiss: dismissal && (() => dispatch(dismissal)),
-  }));
+  const notices = [...useSetbacks(), ...useDispatchNews(), ...useMessages(), ...useLostReports()];
+  return useNewestFirst(
+    notices.map(({ type, id, details, dismissal }) => ({
+      key: `${type} ${id}`,
+      type,
+      details,
+      dismiss: dismissal && (() => dispatch(dismissal)),
+    })),
+  );
 }

@@ -2,6 +2,7 @@ import {
   handoverStop,
   hasReached,
   isHeldUp,
+  isPickedUp,
   nextStopOf,
   pickupStop,
   shareNextStop,
@@ -9,33 +10,59 @@ import {
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
-import { chooseNextStop } from '../../store/device/course';
+import { chooseNextStop } from '../../store/outbox/taps';
 import { selectActiveOrders, selectAssignedOrders, selectReturns } from '../../store/state/orderSelectors';
 import { selectNextOrderId } from '../../store/state/trip';
-import { useTripInHand } from './usePlan';
+import { useTexts } from '../common/useTexts';
+import { usePlan, useTripInHand } from './usePlan';
 
-const findOrder = (trip, orderId) => trip.orders.find(({ id }) => id === orderId);
+function wayBackTo({ kind, order }) {
+  if (kind === 'pickup') return 'bag';
+  return order.triedAt ? 'door' : 'newDoor';
+}
 
 /**
  * How an order stands in the trip:
  *
  * - `held` is the order itself, if it is in hand, and `next` is the one whose stop is next.
  * - `isNext` also holds for an order that shares that stop.
- * - `door` is here, left, returning or moved, once the courier has arrived at the guest.
+ * - `door` is here, left or returning, once the courier has arrived at the guest.
+ * - `wayBack` says why they go to its stop a second time: for a `bag`, to the same `door` or to a `newDoor`.
  */
 export function usePlaceInTrip(orderId) {
-  const trip = useTripInHand();
-  const held = findOrder(trip, orderId);
-  const next = findOrder(trip, trip.nextOrderId);
-  const arrival = trip.arrivals[orderId];
+  const { nextOrderId } = useTripInHand();
+  const { stops } = usePlan();
+  const own = stops.find(({ order }) => order.id === orderId);
+  const held = own?.order;
+  const remaining = stops.filter(({ left }) => !left).map(({ order }) => order);
+  // The next stop may be a door that the courier has ridden away from.
+  const next = remaining.find(({ id }) => id === nextOrderId) ?? remaining[0];
   return {
     held,
     next,
-    isNext: Boolean(held && next && shareNextStop(held, next)),
-    door: arrival?.door,
-    isSecondTry: Boolean(arrival?.reopenedAt),
-    isUnanswered: held?.status === 'at_guest' && isHeldUp(held, arrival),
+    isNext: Boolean(held && next && !own.left && shareNextStop(held, next)),
+    door: own?.left ? 'left' : held?.door,
+    wayBack: own?.isReturn ? wayBackTo(own) : null,
+    isUnanswered: held?.status === 'at_guest' && isHeldUp(held),
   };
+}
+
+/** The words for where an order stands. Its status alone would say "At guest" all the way back to a door. */
+export function useStageName(order) {
+  const { t } = useTexts();
+  const { door, wayBack } = usePlaceInTrip(order.id);
+  if (door === 'left') return t('status.picked_up');
+  return t(wayBack ? `trip.wayBack.${wayBack}` : `status.${order.status}`);
+}
+
+/** The order to go on to from a door where nobody answers: an untried one for the same address comes first. */
+export function useFollowingOrder(unanswered) {
+  const others = usePlan()
+    .stops.filter(({ order, left }) => !left && order.id !== unanswered.id)
+    .map(({ order }) => order);
+  const isUntriedHere = (order) =>
+    isPickedUp(order) && order.guestAddress === unanswered.guestAddress && !isHeldUp(order);
+  return others.find(isUntriedHere) ?? others.find((order) => !shareNextStop(order, unanswered));
 }
 
 export function useChooseNextStop() {
@@ -90,10 +117,13 @@ export function useLeaveCheck(order) {
 export function useWhatIsNext(ended) {
   const inHand = useSelector(selectActiveOrders);
   const nextOrderId = useSelector(selectNextOrderId);
-  const toReturn = useSelector(selectReturns).find(({ id }) => id !== ended.id);
-  const [assigned] = useSelector(selectAssignedOrders);
+  const toReturn = useSelector(selectReturns).find(({ code }) => code !== ended.code);
+  // A reissue of what has just been handed over is for dispatch to settle.
+  const isSettledByDispatch = ({ code }) => code === ended.code && ended.tapped.includes('delivered');
+  const assigned = useSelector(selectAssignedOrders).find((order) => !isSettledByDispatch(order));
 
   const next = inHand.find(({ id }) => id === nextOrderId);
+  if (next?.status === 'at_venue') return { ...pickupStop(next), kind: 'bagLeft' };
   if (next) return nextStopOf(next);
   // With no next stop, whatever is still in hand is for a door that was left.
   const [unanswered] = inHand;

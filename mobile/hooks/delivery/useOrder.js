@@ -3,7 +3,13 @@ import { useDeferredValue, useEffect } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { selectOffline } from '../../store/state/device';
 import { ownershipNoted, ownershipSeen } from '../../store/state/notices';
-import { isReissueOf, selectOrder, selectOwnCopies, selectReturns } from '../../store/state/orderSelectors';
+import {
+  goodsOf,
+  isReissueOf,
+  selectOrder,
+  selectOwnCopies,
+  selectReturns,
+} from '../../store/state/orderSelectors';
 import { lookUpOrder } from '../../store/sync/refresh';
 
 export const useOrder = (orderId) => useSelector((state) => selectOrder(state, orderId));
@@ -57,8 +63,9 @@ export function useOpenOrder(orderId, { leaveWhenGone = true } = {}) {
 }
 
 function selectReissueId(state, orderId) {
-  const order = state.orders.byId[orderId];
-  if (order?.status !== 'cancelled') return undefined;
+  const order = selectOrder(state, orderId);
+  // There is nothing to ride back for, and the screen has to say that the delivery wasn't counted.
+  if (order?.status !== 'cancelled' || goodsOf(order) === 'handedOver') return undefined;
   const mustGoBack = selectReturns(state).some(({ id }) => id === orderId);
   return mustGoBack ? undefined : selectOwnCopies(state).find((own) => isReissueOf(own, order))?.id;
 }
@@ -71,6 +78,10 @@ export function useFollowReissue(orderId) {
     if (reissueId) navigation.setParams({ orderId: reissueId });
   }, [navigation, reissueId]);
 }
+
+/** The cancelled order whose goods have to go back: this one, or one that it replaced. */
+export const useGoodsToReturn = ({ code }) =>
+  useSelector((state) => selectReturns(state).find((order) => order.code === code));
 
 /** Goes back to Order detail once a screen above it has nothing more to do. */
 export function useLeaveWhen(done) {

@@ -5,7 +5,7 @@ import { toggleItem, togglePackageIntact } from '../../store/orders/pickupCheck'
 import { takeOrder } from '../../store/orders/take';
 import { confirmStep } from '../../store/outbox/taps';
 import { undoTap } from '../../store/outbox/undo';
-import { selectPayCut } from '../../store/state/noticeSelectors';
+import { selectSetback } from '../../store/state/noticeSelectors';
 import {
   selectCheck,
   selectGate,
@@ -20,11 +20,12 @@ export function useTake(orderId) {
   const dispatch = useDispatch();
   const phase = useSelector((state) => state.orders.taking[orderId]);
   const obstacle = useSelector(selectTakeObstacle);
-  const payCut = useSelector((state) => selectPayCut(state, orderId));
+  const worse = useSelector((state) => selectSetback(state, orderId))?.order;
+  const setbackKey = worse ? [worse.payout, worse.guestLat, worse.guestLon].join() : null;
   return {
     phase,
     obstacle,
-    setbackKey: payCut && `pay ${payCut.now}`,
+    setbackKey,
     take: () => dispatch(takeOrder(orderId)),
   };
 }
@@ -54,7 +55,7 @@ export function useUndo() {
   const isWritingReport = useRoute().name === 'ProblemReport';
   // The bar moves the whole page, so it waits for the frame after the tap's.
   const newestFirst = useDeferredValue(useSelector(selectUndoable));
-  const steps = [...newestFirst].reverse();
+  const steps = newestFirst.filter(({ door }) => door !== 'left').reverse();
   const [step] = steps;
   const codes = useSelector((state) =>
     steps.map(({ orderId }) => state.orders.byId[orderId]?.code).join(', '),

@@ -1,4 +1,4 @@
-import { isAtStop, stageSince, visitsOf } from '@courier-delivery/rules';
+import { hasArrived, stageSince, visitsOf } from '@courier-delivery/rules';
 import { useDeferredValue } from 'react';
 import { useSelector } from 'react-redux';
 import { selectActiveOrders } from '../../store/state/orderSelectors';
@@ -16,7 +16,7 @@ export const usePlan = () => planOf(useTripInHand(), useCoarseNow());
 export function useVisits() {
   const plan = usePlan();
   const [first] = plan.stops;
-  const isAtFirst = Boolean(first) && isAtStop(first.order.status) && first.rideMs === 0;
+  const isAtFirst = Boolean(first) && hasArrived(first.order) && first.isReached;
   return visitsOf(plan).map((visit) => ({ ...visit, isReached: isAtFirst && visit.number === 1 }));
 }
 

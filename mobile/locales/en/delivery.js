@@ -24,6 +24,7 @@ export const delivery = {
     justInTime: 'Just in time',
     spare: '%{time} to spare',
     lateBy: '%{time} late',
+    pastPromise: '%{time} later than promised',
     nextOrder: 'Next order: %{code}',
     findNext: 'Find the next order',
     tripFromVenue: '%{toGuest} from the venue to the guest',
@@ -44,6 +45,14 @@ export const delivery = {
     doorLeft: 'You left this door',
     goBack: 'Go back',
     goBackTo: 'Go back with %{code}',
+    goBackFor: 'Go back for %{code}',
+    wayBack: {
+      bag: 'Going back for the bag',
+      door: 'Going back to the door',
+      newDoor: 'Going to the new address',
+    },
+    again: { pickup: 'Back for %{codes}', handover: 'Back with %{codes}' },
+    promised: 'Guest was promised %{time}',
     stillInHand: 'Still in hand',
   },
   undo: {
@@ -60,6 +69,7 @@ export const delivery = {
   },
   goodsBack: { title: 'Return to the venue', done: 'Goods returned' },
   countdown: {
+    unit: 'min',
     normal: 'Time left',
     soon: 'Under 5 min left',
     short: { normal: 'Time left', soon: 'Due soon', overdue: 'Late' },

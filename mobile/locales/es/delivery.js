@@ -24,6 +24,7 @@ export const delivery = {
     justInTime: 'Justo a tiempo',
     spare: '%{time} de margen',
     lateBy: '%{time} tarde',
+    pastPromise: '%{time} más tarde de lo prometido',
     nextOrder: 'Siguiente: %{code}',
     findNext: 'Buscar otro pedido',
     tripFromVenue: '%{toGuest} del local al cliente',
@@ -50,6 +51,14 @@ export const delivery = {
     doorLeft: 'Dejaste esta puerta',
     goBack: 'Volver allí',
     goBackTo: 'Volver con %{code}',
+    goBackFor: 'Volver a por %{code}',
+    wayBack: {
+      bag: 'Volviendo a por la bolsa',
+      door: 'Volviendo a la puerta',
+      newDoor: 'Yendo a la nueva dirección',
+    },
+    again: { pickup: 'Volver a por %{codes}', handover: 'Volver con %{codes}' },
+    promised: 'Hora prometida: %{time}',
     stillInHand: 'Aún lo llevas',
   },
   undo: {
@@ -66,6 +75,7 @@ export const delivery = {
   },
   goodsBack: { title: 'Devolver al local', done: 'Ya está devuelto' },
   countdown: {
+    unit: 'min',
     normal: 'Tiempo restante',
     soon: 'Menos de 5 min',
     short: { normal: 'Quedan', soon: 'Queda poco', overdue: 'Tarde' },

@@ -1,40 +1,37 @@
-import { chooseNext, isActive, steer } from '@courier-delivery/rules';
+import { afterRiding, chooseNext, findNearbyStop, isActive, steer } from '@courier-delivery/rules';
+import { dequal } from 'dequal';
 import { selectActiveOrders, selectOrder } from '../state/orderSelectors.js';
 import { selectEntries } from '../state/outbox.js';
 import { overlay } from '../state/overlay.js';
-import { courseChanged, selectCourse, selectPace } from '../state/trip.js';
+import { courseChanged, nearbyChanged, selectCourse, selectPace } from '../state/trip.js';
 import { recentFix } from './position.js';
 
 /** The trip as the rules of a course take it. */
-const tripNow = () => (dispatch, getState, runtime) => ({
+export const tripNow = () => (dispatch, getState, runtime) => ({
   orders: selectActiveOrders(getState()),
   from: dispatch(recentFix()),
   now: runtime.clock.now(),
   pace: selectPace(getState()),
 });
 
-const changeCourse = (change) => (dispatch, getState) => {
-  const course = change(selectCourse(getState()), dispatch(tripNow()));
+/** Brings the next stop in line with the orders in hand, and notes any other stop at which the courier is. */
+export const updateCourse = () => (dispatch, getState) => {
+  const trip = dispatch(tripNow());
+  const course = afterRiding(steer(selectCourse(getState()), trip), trip);
   if (course !== getState().trip.course) dispatch(courseChanged(course));
+  const nearby = findNearbyStop(getState().trip.nearby, course, trip);
+  if (!dequal(nearby, getState().trip.nearby)) dispatch(nearbyChanged(nearby));
 };
 
-/** Brings the next stop in line with the orders in hand and the newest fix. */
-export const updateCourse = () => changeCourse(steer);
-
-/** The courier overrules the plan. Choosing a door that they have left takes them back to it. */
-export const chooseNextStop = (orderId) => changeCourse((course, trip) => chooseNext(course, orderId, trip));
-
-const nextOrderIdAmong = (orders) => (dispatch, getState) =>
-  steer(selectCourse(getState()), { ...dispatch(tripNow()), orders }).nextOrderId;
-
-/** Whose stop will be next once these steps are in the outbox. */
-export const nextOrderIdAfterSteps = (steps) => (dispatch, getState) => {
+/** The course once these steps are in the outbox, and the courier has chosen the stop of `chosenId`, if any. */
+export const courseAfterSteps = (steps, chosenId) => (dispatch, getState) => {
   const state = getState();
   const orders = selectActiveOrders(state).map(({ id }) => {
     const ownSteps = steps.filter((step) => step.orderId === id);
     return overlay(state.orders.byId[id], [...selectEntries(state, id), ...ownSteps]);
   });
-  return dispatch(nextOrderIdAmong(orders.filter((order) => isActive(order.status))));
+  const trip = { ...dispatch(tripNow()), orders: orders.filter((order) => isActive(order.status)) };
+  return chosenId ? chooseNext(selectCourse(state), chosenId, trip) : steer(selectCourse(state), trip);
 };
 
 /** Whose stop will be next if the server grants this order. */
@@ -43,5 +40,6 @@ export const nextOrderIdAfterTake = (orderId) => (dispatch, getState, runtime) =
   if (!offer) return undefined;
   const event = { status: 'accepted', at: new Date(runtime.clock.now()).toISOString() };
   const taken = { ...offer, status: 'accepted', events: [event] };
-  return dispatch(nextOrderIdAmong([...selectActiveOrders(getState()), taken]));
+  const trip = dispatch(tripNow());
+  return steer(selectCourse(getState()), { ...trip, orders: [...trip.orders, taken] }).nextOrderId;
 };

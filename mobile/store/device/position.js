@@ -1,4 +1,4 @@
-import { isCoarse, metersBetween, placeInside } from '@courier-delivery/rules';
+import { isAtZero, isCoarse, metersBetween, placeInside } from '@courier-delivery/rules';
 import { startStopwatch } from '../../utils/stopwatch.js';
 import { deviceChanged, isAllowed } from '../state/device.js';
 import { requestPermission } from './permissions.js';
@@ -8,6 +8,9 @@ const RECENT_MS = 2 * 60_000;
 const RECENT_IF_APPROXIMATE_MS = 20 * 60_000;
 const WORTH_REDRAWING_METERS = 15;
 const WORTH_REPLANNING_MS = 10_000;
+const JUMP_METERS = 2000;
+/** 126 km/h. */
+const TOP_METERS_PER_SECOND = 35;
 
 /** A fix is stamped with the phone's time or the satellites', and the phone's may be hours out. */
 function ageOf({ takenAt }, { clock, services }) {
@@ -18,13 +21,28 @@ function ageOf({ takenAt }, { clock, services }) {
 const isRecent = (ageMs, { device }) =>
   ageMs < (device.locationAccess === 'approximate' ? RECENT_IF_APPROXIMATE_MS : RECENT_MS);
 
+/** Whether no courier could have got from one fix to the other. */
+function isJump(from, to) {
+  const meters = metersBetween(from, to);
+  const seconds = (from.age() - to.age()) / 1000;
+  return meters > JUMP_METERS && meters > TOP_METERS_PER_SECOND * seconds;
+}
+
+/** A fix that jumps is set aside, until the next one agrees with it. */
+function isWild(fix, { fix: last, wildFix }) {
+  if (!last || !isJump(last, fix)) return false;
+  // Two listeners may be given one and the same fix.
+  const isSecondOpinion = wildFix && (fix.takenAt === undefined || fix.takenAt !== wildFix.takenAt);
+  return !isSecondOpinion || isJump(wildFix, fix);
+}
+
 const isWorthRedrawing = (shown, position) =>
   shown?.coarse !== position.coarse || metersBetween(shown, position) >= WORTH_REDRAWING_METERS;
 
 /** `point` is `{lat, lon, accuracy?, takenAt?}`. The system may begin with an old one from its cache. */
 export const takeFix = (point) => (dispatch, getState, runtime) => {
   const ageMs = ageOf(point, runtime);
-  if (!isRecent(ageMs, getState()) || ageMs > runtime.fix?.age()) return;
+  if (isAtZero(point) || !isRecent(ageMs, getState()) || ageMs > runtime.fix?.age()) return;
 
   const demoArea = getState().session.service?.demoArea;
   const { lat, lon } = demoArea ? placeInside(demoArea, point) : point;
@@ -33,7 +51,11 @@ export const takeFix = (point) => (dispatch, getState, runtime) => {
   // An age and not a time, since the app's idea of the server's time can still be corrected.
   const elapsed = startStopwatch(runtime.services.clock);
   const coarse = isCoarse(point.accuracy);
-  runtime.fix = { lat, lon, accuracy: point.accuracy, coarse, placed, age: () => ageMs + elapsed() };
+  const { accuracy, takenAt } = point;
+  const fix = { lat, lon, accuracy, coarse, placed, takenAt, age: () => ageMs + elapsed() };
+  runtime.wildFix = isWild(fix, runtime) ? fix : null;
+  if (runtime.wildFix) return;
+  runtime.fix = fix;
 
   const shown = getState().device;
   const position = { lat, lon, coarse };
@@ -48,7 +70,7 @@ export const takeFix = (point) => (dispatch, getState, runtime) => {
 /** `{lat, lon, accuracy, coarse, placed, at}`, or null if the last fix is old. Never waits for a new one. */
 export const recentFix = () => (_dispatch, getState, runtime) => {
   if (!runtime.fix) return null;
-  const { age, ...fix } = runtime.fix;
+  const { age, takenAt, ...fix } = runtime.fix;
   const ageMs = age();
   return isRecent(ageMs, getState()) ? { ...fix, at: Math.round(runtime.clock.now() - ageMs) } : null;
 };
@@ -63,6 +85,7 @@ export const recentCoordinates = () => (dispatch) => {
 
 export const forgetPosition = () => (dispatch, _getState, runtime) => {
   runtime.fix = null;
+  runtime.wildFix = null;
   dispatch(deviceChanged({ position: null, positionAt: null, routeStart: null }));
 };
 

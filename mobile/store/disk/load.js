@@ -6,6 +6,7 @@ import { cancellationDismissed, checkChanged, isNews, orderReceived } from '../s
 import { entriesEnded, entriesQueued } from '../state/outbox.js';
 import { profileRestored } from '../state/session.js';
 import { courseRestored } from '../state/trip.js';
+import { queueFormerDoors } from './formerDoors.js';
 
 const RESTORE = {
   profile: ({ value }) => profileRestored(value),
@@ -14,7 +15,7 @@ const RESTORE = {
   dismissed: ({ id }) => cancellationDismissed(id),
   correction: ({ value }) => orderCorrected(value),
   refusedReport: ({ value }) => reportRefused(value),
-  course: ({ value }) => courseRestored(value),
+  course: ({ value: { formerDoors, ...course } }) => courseRestored(course),
   draft: ({ value }) => draftChanged(value),
 };
 
@@ -22,10 +23,10 @@ const RESTORE = {
 const MARKS = ['dismissed', 'undone'];
 const KEEP_MARKS_MS = 30 * 24 * 3_600_000;
 
-/** Takes entries out of the outbox. They leave the disk at the next tidying. */
-export function endEntries({ account, dispatch }, entries) {
+/** Takes entries out of the outbox, and goes back to `course` if one is given. They leave the disk at the next tidying. */
+export function endEntries({ account, dispatch }, entries, course) {
   for (const entry of entries) account.settled.set(entry.id, entry);
-  dispatch(entriesEnded(entries));
+  dispatch(entriesEnded(entries, course));
 }
 
 /** Adds what the courier's records hold to the store. Repeating it picks up another browser tab's work. */
@@ -46,6 +47,7 @@ export const loadRecords = () =>
       }
       entries.forEach(({ seq }) => account.noteSeq(seq));
       entries.forEach((entry) => account.noteWait(entry, services.clock.monotonic()));
+      entries.push(...(await queueFormerDoors(scope, stored('course')[0]?.value)));
       const takenBack = entries.filter(({ undoId }) => undone.has(undoId));
       endEntries(scope, takenBack);
       dispatch(entriesQueued(entries.filter(({ id }) => !account.settled.has(id))));

@@ -17,8 +17,10 @@ const noticeOf = (kind, { id, orderId = id, code }) => ({ id: `${kind}-${id}`, k
 
 /** A reissue is an assignment under other words, so dismissing its banner doesn't make it news again. */
 function assignmentNotice(order, reissues) {
-  const isReissue = reissues.some(({ orderId }) => orderId === order.id);
-  return { ...noticeOf('assigned', order), kind: isReissue ? 'reissued' : 'assigned' };
+  const notice = noticeOf('assigned', order);
+  const reissue = reissues.find(({ orderId }) => orderId === order.id);
+  if (!reissue) return notice;
+  return { ...notice, kind: reissue.wasHandedOver ? 'cancelled' : 'reissued' };
 }
 
 const selectOwnNews = createSelector(

@@ -17,8 +17,12 @@ const storeCourse = (course) =>
 /** Keeps the next stop true and on disk, for as long as the store lives: offline and out of sight too. */
 export function keepCourse(store) {
   // Before the sign-in is complete, only some of the stored orders have been loaded.
-  const selectCauses = (state) =>
-    selectSignedIn(state) && [selectActiveOrders(state), state.device.position, state.device.positionAt];
+  function selectCauses(state) {
+    const { device, trip } = state;
+    return (
+      selectSignedIn(state) && [selectActiveOrders(state), trip.course, device.position, device.positionAt]
+    );
+  }
   runWhile(store, selectCauses, () => {
     store.dispatch(updateCourse());
   });

@@ -4,19 +4,30 @@ import { accountThunk } from '../runtime/accountThunk.js';
 import { deviceChanged, selectMayLocate } from '../state/device.js';
 import { selectDelivering, selectOnDuty } from '../state/orderSelectors.js';
 import { selectSignedIn } from '../state/session.js';
-import { nextStopReported, selectAwaitsStep, selectNextOrderId, selectOwesReport } from '../state/trip.js';
+import {
+  nextStopReported,
+  selectAwaitsStep,
+  selectCourse,
+  selectNextOrderId,
+  selectOwesReport,
+} from '../state/trip.js';
 import { every, runWhile, stopAll } from './jobs.js';
 
 const isDeliveringInFront = (state) => state.device.inFront && selectDelivering(state);
 
-/** Tells the server where the courier is and where they are going, as far as either can be said. */
+/**
+ * Tells the server where the courier is and where they are going, as far as either can be said. With no fix, the
+ * next stop alone shows that the phone is still there.
+ */
 export const reportPosition = () =>
   accountThunk(async ({ call, clock, dispatch, getState }) => {
-    if (!dispatch(recentFix()) && !selectOwesReport(getState())) return;
     const mayNameStop = selectDelivering(getState()) && !selectAwaitsStep(getState());
-    const nextOrderId = mayNameStop ? selectNextOrderId(getState()) : undefined;
-    const data = { ...dispatch(recentCoordinates()), at: new Date(clock.now()).toISOString(), nextOrderId };
-
+    if (!dispatch(recentFix()) && !mayNameStop) return;
+    const { nextOrderId, changedAt } = selectCourse(getState());
+    // A change has the time at which it was made, however late it is sent.
+    const at = (selectOwesReport(getState()) && changedAt) || clock.now();
+    const data = { ...dispatch(recentCoordinates()), at: new Date(at).toISOString() };
+    if (mayNameStop) data.nextOrderId = nextOrderId;
     const reply = await call({ method: 'post', url: '/me/position', data });
     if (mayNameStop && reply.kind === 'ok') dispatch(nextStopReported(nextOrderId));
   });

@@ -16,10 +16,13 @@ export const dismissCancellation = (key) =>
 
 export const dismissReturn = (orderId) => dismissCancellation(returnKey(orderId));
 
+export const dismissCancellations = (orderIds) => (dispatch) =>
+  Promise.all(orderIds.map((id) => dispatch(dismissCancellation(id))));
+
 /** That notice stands for two: the old orders' cancellation, and the new one's assignment. */
 export const dismissReissue = (reissue) => (dispatch) => {
   dispatch(ownershipSeen(reissue.orderId));
-  return Promise.all(reissue.replacedIds.map((id) => dispatch(dismissCancellation(id))));
+  return dispatch(dismissCancellations(reissue.replacedIds));
 };
 
 export const dismissCorrection = (orderId) =>

@@ -10,6 +10,7 @@ import { nextStopReported, selectAwaitsStep } from '../state/trip.js';
 import { refreshProfile } from '../sync/profile.js';
 import { loseOrder, receiveOrder } from '../sync/receive.js';
 import { lookUpOrder, refreshOwnOrders } from '../sync/refresh.js';
+import { termsOf } from '../sync/setbacks.js';
 
 const ATTEMPT_TIMEOUT_MS = 5000;
 /** After these refusals, the order's new state tells the courier why. */
@@ -27,9 +28,11 @@ const explainRefusal = (orderId, { code, order }) =>
     } else if (code === 'presence_off') {
       dispatch(noticeShown({ kind: 'presenceOff' }));
       await dispatch(refreshProfile());
-    } else if (code === 'pay_cut') {
-      // Only the order's own screen has the banner for a cut.
+    } else if (code === 'pay_cut' || code === 'door_moved') {
+      // Only the order's own screen has the banner for a setback.
       if (getState().device.shownOrderId !== orderId) dispatch(sayNotTaken(orderId));
+    } else if (code === 'too_early') {
+      dispatch(noticeShown({ kind: 'tooEarly', code: order?.code }));
     } else if (!SELF_EXPLAINING.includes(code)) {
       dispatch(sayNotTaken(orderId));
     } else if (!order) {
@@ -39,14 +42,14 @@ const explainRefusal = (orderId, { code, order }) =>
 
 const isHeld = (state, orderId) => isActive(state.orders.byId[orderId]?.status);
 
-/** `payout` is the pay that the courier saw. Resolves to whether the server said yes or no. */
-const askForOrder = (orderId, payout) =>
+/** `terms` are the pay and pin that the courier saw. Resolves to whether the server said yes or no. */
+const askForOrder = (orderId, terms) =>
   accountThunk(async ({ call, dispatch, getState }) => {
     const nextOrderId = selectAwaitsStep(getState()) ? undefined : dispatch(nextOrderIdAfterTake(orderId));
     const reply = await call({
       method: 'post',
       url: `/orders/${orderId}/take`,
-      data: { ...dispatch(recentCoordinates()), nextOrderId, payout },
+      data: { ...dispatch(recentCoordinates()), nextOrderId, ...terms },
       timeout: ATTEMPT_TIMEOUT_MS,
     });
     if (reply.kind === 'refused') {
@@ -75,12 +78,13 @@ export const takeOrder = (orderId) =>
     const setPhase = (phase) => dispatch(takingChanged({ orderId, phase }));
     // The server's clock, unlike the monotonic one, also runs while the phone sleeps.
     const repeatUntil = clock.now() + WAITS.takeRepeatMs;
-    const { code, payout } = getState().orders.byId[orderId] ?? {};
+    const seen = getState().orders.byId[orderId] ?? {};
+    const terms = termsOf(seen);
     setPhase('sending');
 
     for (let attempt = 0; !isHeld(getState(), orderId); attempt += 1) {
       const mayAsk = clock.now() < repeatUntil;
-      const isSettled = await dispatch(mayAsk ? askForOrder(orderId, payout) : checkOutcome(orderId));
+      const isSettled = await dispatch(mayAsk ? askForOrder(orderId, terms) : checkOutcome(orderId));
       if (isSettled) break;
       setPhase('checking');
       await services.clock.sleep(backoffMs(attempt));
@@ -90,5 +94,5 @@ export const takeOrder = (orderId) =>
     const gone = getState().orders.gone[orderId];
     if (isHeld(getState(), orderId)) services.feedback.confirm();
     // The courier may have left the order's screen by now.
-    else if (gone) dispatch(ownershipNoted({ orderId, code, kind: gone.reason }));
+    else if (gone) dispatch(ownershipNoted({ orderId, code: seen.code, kind: gone.reason }));
   });

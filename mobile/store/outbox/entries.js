@@ -1,11 +1,20 @@
-import { judgeStep } from '@courier-delivery/rules';
-import { stepsInOrder } from '../state/overlay.js';
+import { isStep } from '../state/outbox.js';
+import { followsGap, stepsInOrder } from '../state/overlay.js';
+
+function tapOf({ id, at, lat, lon, accuracy, positionAt, pin, nextOrderId }) {
+  return { id, at, lat, lon, accuracy, positionAt, pin, nextOrderId };
+}
 
 const REQUESTS = {
-  step: ({ id, orderId, status, at, lat, lon, accuracy, positionAt, pickupCheck, nextOrderId }) => ({
+  step: (entry) => ({
     method: 'post',
-    url: `/orders/${orderId}/status`,
-    data: { id, status, at, lat, lon, accuracy, positionAt, pickupCheck, nextOrderId },
+    url: `/orders/${entry.orderId}/status`,
+    data: { ...tapOf(entry), status: entry.status, pickupCheck: entry.pickupCheck },
+  }),
+  door: (entry) => ({
+    method: 'post',
+    url: `/orders/${entry.orderId}/door`,
+    data: { ...tapOf(entry), door: entry.door },
   }),
   createReport: ({ orderId, reportId, reason, comment, at }) => ({
     method: 'post',
@@ -29,11 +38,11 @@ export const requestFor = (entry) => REQUESTS[entry.kind](entry);
 /** Which of one order's entries goes out next, if any. `order` is the server's copy, where there is one. */
 export function nextToSend(entries, order, { skipReports }) {
   const [step] = stepsInOrder(entries);
-  const reportChanges = entries.filter((entry) => entry.kind !== 'step');
+  const reportChanges = entries.filter((entry) => !isStep(entry));
   const report = skipReports ? undefined : reportChanges[0];
 
-  const followsGap = step && order && judgeStep(order.status, step.status) === 'wrong_step';
-  if (!step || followsGap || report?.seq < step.seq) return report;
+  const isHeld = step && order && followsGap(step, order.status);
+  if (!step || isHeld || report?.seq < step.seq) return report;
 
   const awaitsReport =
     step.reliesOnReport &&
@@ -51,10 +60,14 @@ const IS_APPLIED = {
     // Dispatch's step to the same stage says nothing of when the courier tapped, or where they go next.
     return kept.some(({ id }) => id === entry.id);
   },
+  door: (entry, order) => order.door === entry.door && order.doorAt === entry.at,
   createReport: (entry, order) => Boolean(reportIn(order, entry)),
   editReport(entry, order) {
     const report = reportIn(order, entry);
-    return report?.reason === entry.reason && report.comment === entry.comment;
+    // Saving the same text again still counts for a new try at the door.
+    return (
+      report?.reason === entry.reason && report.comment === entry.comment && report.updatedAt >= entry.at
+    );
   },
   deleteReport: (entry, order) => !reportIn(order, entry),
 };

@@ -1,5 +1,5 @@
 import { accountThunk } from '../runtime/accountThunk.js';
-import { isDue, selectEntries, selectWithheldSteps } from '../state/outbox.js';
+import { isDue, isStep, selectEntries, selectWithheldSteps } from '../state/outbox.js';
 import { isApplied, nextToSend } from './entries.js';
 import { sendEntry, settleEntry } from './send.js';
 import { releaseSteps } from './undo.js';
@@ -34,8 +34,7 @@ const runLane = (orderId, lane) =>
       if (!entry) break;
       if (endIfApplied(scope, entry)) continue;
 
-      const isFailingReport =
-        entry.kind !== 'step' && account.attempts.get(entry.id) >= FAILING_AFTER_ATTEMPTS;
+      const isFailingReport = !isStep(entry) && account.attempts.get(entry.id) >= FAILING_AFTER_ATTEMPTS;
       lane.sentAt = services.clock.monotonic();
       const waits = [dispatch(sendEntry(entry))];
       if (isFailingReport) waits.push(services.clock.sleep(FAILING_REPORT_WAIT_MS));

@@ -1,9 +1,9 @@
-import { judgeStep } from '@courier-delivery/rules';
 import { endEntries } from '../disk/load.js';
 import { tidyRecords } from '../disk/tidy.js';
 import { accountThunk } from '../runtime/accountThunk.js';
 import { noticeShown, reportRefused } from '../state/notices.js';
-import { entriesQueued, selectEntries, sendingStalled } from '../state/outbox.js';
+import { entriesQueued, isStep, selectEntries, sendingStalled } from '../state/outbox.js';
+import { followsGap } from '../state/overlay.js';
 import { nextStopReported } from '../state/trip.js';
 import { receiveOrder, rewindOrder } from '../sync/receive.js';
 import { lookUpOrder } from '../sync/refresh.js';
@@ -11,10 +11,9 @@ import { requestFor } from './entries.js';
 
 const showRefusal = (entry, reply) => (dispatch, getState) => {
   const code = getState().orders.byId[entry.orderId]?.code;
-  if (entry.kind !== 'step') {
-    dispatch(
-      reportRefused({ id: entry.id, code, reason: entry.reason, comment: entry.comment, why: reply.code }),
-    );
+  if (!isStep(entry)) {
+    const { id, kind, reason, comment } = entry;
+    dispatch(reportRefused({ id, kind, code, reason, comment, why: reply.code }));
   } else if (reply.code !== 'cancelled') {
     dispatch(noticeShown({ kind: 'stepRefused', code }));
     if (!reply.order) dispatch(lookUpOrder(entry.orderId));
@@ -49,14 +48,14 @@ export const sendEntry = (entry) =>
       return !isWaiting();
     }
 
-    const accepted = entry.kind === 'step' ? reply.data : reply.data?.order;
+    const accepted = isStep(entry) ? reply.data : reply.data?.order;
     const order = reply.kind === 'ok' ? accepted : reply.order;
     // Only a server that was restored from a backup answers with less than it had already said.
     const wentBack =
       order?.version < versionAtSending ||
       (order?.version === versionAtSending && reply.code === 'wrong_step');
     if (order) await dispatch(wentBack ? rewindOrder(order) : receiveOrder(order));
-    if (isWaiting() && order && entry.status && judgeStep(order.status, entry.status) === 'wrong_step') {
+    if (isWaiting() && order && isStep(entry) && followsGap(entry, order.status)) {
       await holdAgain(scope, entry);
     }
     if (!isWaiting()) return true;

@@ -1,21 +1,17 @@
-import { canChangeReports, hasReached, isAtStop, nextStatus, shareNextStop } from '@courier-delivery/rules';
+import { canChangeReports, isAtStop, nextStepOf } from '@courier-delivery/rules';
 import { WAITS } from '../../constants/waits.js';
-import { nextOrderIdAfterSteps } from '../device/course.js';
+import { courseAfterSteps, tripNow } from '../device/course.js';
 import { recentCoordinates, recentFix } from '../device/position.js';
 import { isSaved } from '../disk/tidy.js';
 import { accountThunk } from '../runtime/accountThunk.js';
-import {
-  selectActiveOrders,
-  selectCheck,
-  selectStoredFirst,
-  selectGate,
-  selectOrder,
-} from '../state/orderSelectors.js';
-import { entriesQueued, selectEntries } from '../state/outbox.js';
+import { selectActiveOrders, selectOrder, selectStoredFirst } from '../state/orderSelectors.js';
+import { entriesQueued, isStep, selectEntries } from '../state/outbox.js';
+import { rankOf } from '../state/overlay.js';
 import { selectCourse, selectNextOrderId } from '../state/trip.js';
 import { storeOrder } from '../storage/orderCopies.js';
 import { replayOutbox } from './replay.js';
 import { metersAstray } from './slips.js';
+import { changesForChoice, changesForStep } from './stepChanges.js';
 import { releaseSteps } from './undo.js';
 
 /** The tap's time, kept in its place among the order's other changes even if the clock has jumped. */
@@ -23,10 +19,11 @@ function timeOf(change, now, state) {
   const order = state.orders.byId[change.orderId];
   const entries = selectEntries(state, change.orderId);
   // A step that is redone stands in for one tapped before those that are held behind it.
-  const heldBehind = entries.filter(({ status }) => change.status && hasReached(status, change.status));
+  const heldBehind = entries.filter((entry) => change.kind === 'step' && rankOf(entry) >= rankOf(change));
   if (heldBehind.length > 0) return Math.min(now, ...heldBehind.map(({ at }) => Date.parse(at)));
-  const earlier = [...entries, ...(order?.reports ?? [])];
-  return Math.max(now, ...earlier.map(({ at, updatedAt }) => Date.parse(at ?? updatedAt)));
+  const reportTimes = (order?.reports ?? []).map(({ updatedAt }) => updatedAt);
+  const earlier = [...entries.map(({ at }) => at), ...reportTimes, order?.doorAt].filter(Boolean);
+  return Math.max(now, ...earlier.map(Date.parse));
 }
 
 async function writeEntry({ records, courierId }, state, entry) {
@@ -37,23 +34,23 @@ async function writeEntry({ records, courierId }, state, entry) {
 }
 
 /** A step tells the server which stop comes after it. */
-function withNextStop(entries, { dispatch, getState }) {
-  if (entries[0]?.kind !== 'step') return entries;
-  const nextOrderId = dispatch(nextOrderIdAfterSteps(entries));
-  const movesNextStop = nextOrderId !== selectNextOrderId(getState());
-  return entries.map((step) => ({ ...step, nextOrderId, movesNextStop }));
+function withNextStop(entry, { nextOrderId }, state) {
+  return isStep(entry)
+    ? { ...entry, nextOrderId, movesNextStop: nextOrderId !== selectNextOrderId(state) }
+    : entry;
 }
 
 /**
- * Queues the changes that `describe(state, newId)` lists. They are on disk before the screen advances.
- * Resolves to whether any was queued.
+ * Queues the changes that `describe(state, newId)` lists, or nothing if it gives null. They are on disk before the
+ * screen advances. The stop of the order `chosenId` becomes the next with them. Resolves to whether any was queued.
  */
-const queue = (describe) =>
+const queue = (describe, chosenId) =>
   accountThunk(async (scope) => {
     const { account, clock, dispatch, getState, inDiskQueue, services } = scope;
     const now = clock.now();
     const changes = () => describe(getState(), services.newId);
     const written = [];
+    let course;
 
     const toEntry = (change) => ({
       ...change,
@@ -65,39 +62,38 @@ const queue = (describe) =>
 
     async function write() {
       // An order's next step makes the one before it due.
-      const steps = changes().filter(({ kind }) => kind === 'step');
+      const steps = changes()?.filter(isStep) ?? [];
       await releaseSteps(scope, (waiting) => steps.some((step) => step.orderId === waiting.orderId));
-      for (const entry of withNextStop(changes().map(toEntry), scope)) {
+      const entries = changes()?.map(toEntry);
+      if (!entries) return;
+      const courseAfter = dispatch(courseAfterSteps(entries, chosenId));
+      for (const entry of entries.map((each) => withNextStop(each, courseAfter, getState()))) {
         await writeEntry(account, getState(), entry);
         account.noteWait(entry, services.clock.monotonic());
         written.push(entry);
       }
+      course = courseAfter;
     }
 
     await inDiskQueue(async () => {
       await isSaved(write(), scope);
-      dispatch(entriesQueued(written));
+      dispatch(entriesQueued(written, course));
       // In the same tick, so that the request leaves before the screen is redrawn.
       if (written.length > 0) dispatch(replayOutbox());
     });
     return written.length > 0;
   });
 
-/** One arrival serves every order that is on its way to that counter or door. */
-function stepsFor(state, order, status) {
-  if (isAtStop(status)) {
-    const sharing = selectActiveOrders(state).filter(
-      (other) => other.id !== order.id && other.status === order.status && shareNextStop(other, order),
-    );
-    return [order, ...sharing].map(({ id }) => ({ orderId: id }));
+/** The courier overrules the plan. Choosing a door that they have left takes them back to it. */
+export const chooseNextStop = (orderId) => (dispatch) => {
+  const coordinates = dispatch(recentCoordinates());
+  function describeDoorTaps() {
+    const trip = dispatch(tripNow());
+    const order = trip.orders.find(({ id }) => id === orderId);
+    return order ? changesForChoice(order, trip).map((tap) => ({ ...tap, ...coordinates })) : null;
   }
-  if (status === 'picked_up') {
-    const { open, complete } = selectGate(state, order.id);
-    if (!open) return [];
-    return [{ orderId: order.id, pickupCheck: selectCheck(state, order.id), reliesOnReport: !complete }];
-  }
-  return [{ orderId: order.id }];
-}
+  return dispatch(queue(describeDoorTaps, orderId));
+};
 
 /** `status` is the step that the button showed, so a second tap on that button does nothing. */
 export const confirmStep = (orderId, status) => async (dispatch, _getState, runtime) => {
@@ -107,13 +103,9 @@ export const confirmStep = (orderId, status) => async (dispatch, _getState, runt
 
   function describeSteps(state, newId) {
     const order = selectOrder(state, orderId);
-    if (nextStatus(order?.status) !== status) return [];
-    const steps = stepsFor(state, order, status).map((step) => ({
-      kind: 'step',
-      status,
-      ...coordinates,
-      ...step,
-    }));
+    if (!order || nextStepOf(order) !== status) return null;
+    const changes = changesForStep(state, order, status, dispatch(tripNow()));
+    const steps = changes.map((step) => ({ ...step, ...coordinates }));
 
     const farMeters = metersAstray({ order, held: selectActiveOrders(state), fix, now });
     const mayBeSlip = farMeters !== undefined || status === 'delivered';
@@ -128,7 +120,7 @@ export const confirmStep = (orderId, status) => async (dispatch, _getState, runt
     return steps.map((step) => ({ ...step, ...wait }));
   }
 
-  const queued = await dispatch(queue(describeSteps));
+  const queued = await dispatch(queue(describeSteps, isAtStop(status) ? orderId : undefined));
   if (queued) runtime.services.feedback.confirm();
   return queued;
 };
@@ -137,9 +129,14 @@ export const createReport = (orderId, { reason, comment }) =>
   queue((_state, newId) => [{ kind: 'createReport', orderId, reportId: newId(), reason, comment }]);
 
 const changeReport = (change) =>
-  queue((state) => (canChangeReports(selectOrder(state, change.orderId)?.status) ? [change] : []));
+  queue((state) => (canChangeReports(selectOrder(state, change.orderId)?.status) ? [change] : null));
 
 export const editReport = (orderId, reportId, { reason, comment }) =>
   changeReport({ kind: 'editReport', orderId, reportId, reason, comment });
 
-export const deleteReport = (orderId, reportId) => changeReport({ kind: 'deleteReport', orderId, reportId });
+/** The entry keeps the report's text, to name it if the server refuses. */
+export const deleteReport = (orderId, reportId) => (dispatch, getState) => {
+  const { reason, comment } =
+    selectOrder(getState(), orderId)?.reports.find(({ id }) => id === reportId) ?? {};
+  return dispatch(changeReport({ kind: 'deleteReport', orderId, reportId, reason, comment }));
+};

@@ -1,12 +1,11 @@
 import { WAITS } from '../../constants/waits.js';
-import { chooseNextStop } from '../device/course.js';
 import { endEntries } from '../disk/load.js';
 import { isSaved, tidyRecords } from '../disk/tidy.js';
 import { accountThunk } from '../runtime/accountThunk.js';
 import { noticeShown } from '../state/notices.js';
 import { selectUndoable } from '../state/orderSelectors.js';
 import { entriesReleased, isDue, selectWithheldSteps } from '../state/outbox.js';
-import { courseChanged, selectCourse } from '../state/trip.js';
+import { selectCourse } from '../state/trip.js';
 
 // Another copy of the app may hold the same step. So a release and an undo each write their own mark first, and
 // only then look for the other's. Whichever way they interleave, a step is never both sent and undone.
@@ -51,15 +50,11 @@ async function takeBack(scope, steps) {
 }
 
 function forgetTap(scope, steps) {
-  const { dispatch, getState } = scope;
   const [step] = steps;
-  const course = selectCourse(getState());
+  const course = selectCourse(scope.getState());
   const hasChosenSince = course.isChosen && course.nextOrderId !== step.nextOrderId;
 
-  // First, so that the steps' going is no change to the trip, and the plan has nothing to choose.
-  dispatch(courseChanged(step.courseBefore));
-  endEntries(scope, steps);
-  if (hasChosenSince) dispatch(chooseNextStop(course.nextOrderId));
+  endEntries(scope, steps, hasChosenSince ? course : step.courseBefore);
 }
 
 /** Takes back the tap `undoId`, and restores the next stop. Resolves to whether it did, and says so if not. */

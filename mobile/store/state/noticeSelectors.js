@@ -3,6 +3,7 @@ import { createSelector } from '@reduxjs/toolkit';
 import { listSelector } from './listSelector.js';
 import { returnKey } from './orders.js';
 import {
+  goodsOf,
   inheritsGoods,
   isReissueOf,
   selectAssignedOrders,
@@ -32,10 +33,34 @@ export const selectCorrections = listSelector(
       .filter(({ fields }) => fields.length > 0),
 );
 
-/** The cancelled orders that are really over for this courier. */
-export const selectCancellations = listSelector(
-  [selectUnseenCancellations, selectOwnOrders],
-  (cancelled, orders) => cancelled.filter((old) => !orders.some((order) => isReissueOf(order, old))),
+const isEarlierIssue = (old, order) =>
+  Boolean(order.replaces) && old.code === order.code && old.version < order.version;
+
+/** Where a cancelled order's goods are. A reissue has those that were picked up for the order that it replaced. */
+function goodsAfterReissues(order, ownOrders, goodsInHand) {
+  const earlier = (orders) =>
+    orders.filter((old) => isEarlierIssue(old, order) && old.venue.id === order.venue.id);
+  const own = goodsOf(order);
+  if (own === 'handedOver' || own === 'inHand') return own;
+  if (earlier(goodsInHand).length > 0) return 'inHand';
+  return earlier(ownOrders).some((old) => goodsOf(old) === 'handedOver') ? 'handedOver' : own;
+}
+
+/**
+ * The cancelled orders that are really over for this courier, each once. Each also has its `goods`, and the
+ * `issueIds` that its notice stands for.
+ */
+export const selectCancellations = createSelector(
+  [selectUnseenCancellations, selectOwnOrders, selectGoodsInHand],
+  (cancelled, orders, goodsInHand) =>
+    cancelled
+      .filter((old) => !orders.some((order) => isReissueOf(order, old)))
+      .filter((old) => !cancelled.some((order) => isEarlierIssue(old, order)))
+      .map((order) => ({
+        ...order,
+        goods: goodsAfterReissues(order, orders, goodsInHand),
+        issueIds: [...cancelled.filter((old) => isEarlierIssue(old, order)), order].map(({ id }) => id),
+      })),
 );
 
 /** The orders that dispatch has reissued to the same courier, who has yet to confirm them. */
@@ -43,12 +68,16 @@ export const selectReissues = listSelector(
   [selectAssignedOrders, selectUnseenCancellations, selectGoodsInHand],
   (assigned, cancelled, withGoods) =>
     assigned
-      .map((order) => ({
-        orderId: order.id,
-        code: order.code,
-        replacedIds: cancelled.filter((old) => isReissueOf(order, old)).map(({ id }) => id),
-        keepsGoods: withGoods.some((old) => inheritsGoods(order, old)),
-      }))
+      .map((order) => {
+        const replaced = cancelled.filter((old) => isReissueOf(order, old));
+        return {
+          orderId: order.id,
+          code: order.code,
+          replacedIds: replaced.map(({ id }) => id),
+          keepsGoods: withGoods.some((old) => inheritsGoods(order, old)),
+          wasHandedOver: replaced.some((old) => goodsOf(old) === 'handedOver'),
+        };
+      })
       .filter(({ replacedIds }) => replacedIds.length > 0),
 );
 
@@ -69,11 +98,12 @@ export const selectSupersededKeys = createSelector(
   },
 );
 
-/** `{was, now, currency}` while an order that is still to be taken pays less than it did, and else null. */
-export const selectPayCut = createSelector(
-  [(state, orderId) => state.orders.byId[orderId], (state, orderId) => state.notices.payBeforeCut[orderId]],
-  (order, was) => {
-    const isCut = order && isTakeable(order.status) && Number(order.payout) < was;
-    return isCut ? { was, now: Number(order.payout), currency: order.currency } : null;
+/** `{order, payBefore, isPayCut, isDoorMoved}` while an order that is still to be taken is worse than it was. */
+export const selectSetback = createSelector(
+  [(state, orderId) => state.orders.byId[orderId], (state, orderId) => state.notices.setbacks[orderId]],
+  (order, setback) => {
+    if (!setback || !isTakeable(order?.status)) return null;
+    const isPayCut = Number(order.payout) < setback.payBefore;
+    return isPayCut || setback.isDoorMoved ? { ...setback, order, isPayCut } : null;
   },
 );

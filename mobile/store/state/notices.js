@@ -2,7 +2,10 @@ import { createSlice, nanoid } from '@reduxjs/toolkit';
 import { orderWent, takingChanged } from './orders.js';
 import { profileChanged } from './session.js';
 
-const TAKE_REFUSALS = ['orderLimit', 'presenceOff', 'notTaken'];
+const TAKE_REFUSALS = ['orderLimit', 'presenceOff', 'notTaken', 'tooEarly'];
+
+/** A reissue follows its cancellation at once. */
+const REMEMBER_TERMS_MS = 60_000;
 
 const withId = (notice) => ({ payload: { id: nanoid(), ...notice } });
 
@@ -14,14 +17,18 @@ export const noticesSlice = createSlice({
     passing: null,
     // By order, the last word on whose it is: `{id, orderId, code, kind}`.
     ownership: {},
-    // By order that is still to be taken, the pay that it had before dispatch cut it.
-    payBeforeCut: {},
+    // By order that is still to be taken, how dispatch has made it worse: `{payBefore, isDoorMoved}`.
+    setbacks: {},
+    // By code, the pay and pin of an order that has just been cancelled, to compare with its reissue.
+    formerTerms: {},
     // By order, what dispatch has changed: `{id, orderId, code, fields}`.
     corrections: {},
     unreadableEntries: false,
     refusedReports: {},
     // How long the phone went without a position on duty, or null.
     locationGapMinutes: null,
+    // The keys of the notices on show, the newest first.
+    shownKeys: [],
   },
   reducers: {
     noticeShown: {
@@ -42,8 +49,21 @@ export const noticesSlice = createSlice({
     ownershipSeen(state, { payload: orderId }) {
       delete state.ownership[orderId];
     },
-    payWasCut(state, { payload: { orderId, payout } }) {
-      state.payBeforeCut[orderId] = Math.max(Number(payout), state.payBeforeCut[orderId] ?? 0);
+    setbackNoted(state, { payload: { orderId, payBefore, isDoorMoved } }) {
+      const earlier = state.setbacks[orderId];
+      state.setbacks[orderId] = {
+        payBefore: Math.max(payBefore, earlier?.payBefore ?? 0),
+        isDoorMoved: isDoorMoved || Boolean(earlier?.isDoorMoved),
+      };
+    },
+    termsEnded(state, { payload: { code, ...terms } }) {
+      for (const [otherCode, { at }] of Object.entries(state.formerTerms)) {
+        if (terms.at - at > REMEMBER_TERMS_MS) delete state.formerTerms[otherCode];
+      }
+      state.formerTerms[code] = terms;
+    },
+    noticesShown(state, { payload: keys }) {
+      state.shownKeys = keys;
     },
     orderCorrected(state, { payload: correction }) {
       state.corrections[correction.orderId] = correction;
@@ -67,7 +87,7 @@ export const noticesSlice = createSlice({
   extraReducers: (builder) =>
     builder
       .addCase(orderWent, (state, { payload: { orderId } }) => {
-        delete state.payBeforeCut[orderId];
+        delete state.setbacks[orderId];
       })
       .addCase(takingChanged, (state, { payload: { phase } }) => {
         if (phase === 'sending' && TAKE_REFUSALS.includes(state.passing?.kind)) state.passing = null;
@@ -86,7 +106,9 @@ export const {
   noticeEnded,
   ownershipNoted,
   ownershipSeen,
-  payWasCut,
+  setbackNoted,
+  termsEnded,
+  noticesShown,
   orderCorrected,
   correctionDismissed,
   unreadableEntriesNoted,

@@ -80,8 +80,10 @@ export const selectUndoable = listSelector(
     const steps = selectWithheldSteps({ outbox }).sort((a, b) => b.seq - a.seq);
     const latest = steps.filter(({ undoId }) => undoId === steps[0].undoId);
     // A kill may have ended the wait of only some of a shared arrival's steps.
-    const isOpen = ({ orderId, status, stepCount }) =>
-      stepCount === latest.length && byId[orderId] && !hasReached(byId[orderId].status, status);
+    const isOpen = ({ kind, orderId, status, stepCount }) =>
+      stepCount === latest.length &&
+      byId[orderId] &&
+      (kind === 'door' || !hasReached(byId[orderId].status, status));
     return latest.every(isOpen) ? latest : [];
   },
 );

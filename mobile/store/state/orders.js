@@ -12,9 +12,6 @@ const GONE_REASONS = {
   not_found: 'unavailable',
   moved: 'unavailable',
 };
-/** What a copy of the same version can add. Only an offer that is opened comes with its guest's name and note. */
-const UNVERSIONED = [...FIGURE_FIELDS, 'guestLabel', 'guestNote'];
-
 /** Why an order went, from the server's word for it: a withdrawal, a refusal, or the status it now has. */
 export const goneReasonOf = (cause) => GONE_REASONS[cause] ?? 'taken';
 
@@ -35,7 +32,8 @@ export const withKnownFigures = (order, known = {}) =>
 function receive(state, order) {
   const known = original(state).byId[order.id];
   if (known?.version === order.version) {
-    state.byId[order.id] = copyWithStructuralSharing(known, { ...known, ...pick(order, UNVERSIONED) });
+    // It may add distances, an opened offer's name and note, or what an earlier release's stored copy lacks.
+    state.byId[order.id] = copyWithStructuralSharing(known, { ...known, ...order });
   } else if (isNews(state, order)) {
     state.byId[order.id] = copyWithStructuralSharing(known, withKnownFigures(order, known));
     delete state.gone[order.id];

@@ -1,6 +1,9 @@
 import { createSlice } from '@reduxjs/toolkit';
 import { WAITS } from '../../constants/waits.js';
 
+/** A tap's next stop comes and goes with its entries, so that neither is ever seen without the other. */
+const withCourse = (entries, course) => ({ payload: entries, meta: { course } });
+
 /**
  * The changes that the server has not yet acknowledged, in tap order for each order. A step with a `dueAt` can
  * still be undone, together with the others of its `undoId`, and is not sent until it has been released.
@@ -9,25 +12,31 @@ export const outboxSlice = createSlice({
   name: 'outbox',
   initialState: { byOrder: {}, stalled: false },
   reducers: {
-    entriesQueued(state, { payload: queued }) {
-      for (const entry of queued) {
-        state.byOrder[entry.orderId] ??= [];
-        const entries = state.byOrder[entry.orderId];
-        if (!entries.some(({ id }) => id === entry.id)) entries.push(entry);
-        entries.sort((a, b) => a.seq - b.seq);
-      }
+    entriesQueued: {
+      prepare: withCourse,
+      reducer(state, { payload: queued }) {
+        for (const entry of queued) {
+          state.byOrder[entry.orderId] ??= [];
+          const entries = state.byOrder[entry.orderId];
+          if (!entries.some(({ id }) => id === entry.id)) entries.push(entry);
+          entries.sort((a, b) => a.seq - b.seq);
+        }
+      },
     },
     entriesReleased(state, { payload: undoId }) {
       for (const entry of selectAllEntries({ outbox: state })) {
         if (entry.undoId === undoId) delete entry.dueAt;
       }
     },
-    entriesEnded(state, { payload: ended }) {
-      for (const { id, orderId } of ended) {
-        state.byOrder[orderId] = state.byOrder[orderId]?.filter((entry) => entry.id !== id);
-        if (!state.byOrder[orderId]?.length) delete state.byOrder[orderId];
-      }
-      if (Object.keys(state.byOrder).length === 0) state.stalled = false;
+    entriesEnded: {
+      prepare: withCourse,
+      reducer(state, { payload: ended }) {
+        for (const { id, orderId } of ended) {
+          state.byOrder[orderId] = state.byOrder[orderId]?.filter((entry) => entry.id !== id);
+          if (!state.byOrder[orderId]?.length) delete state.byOrder[orderId];
+        }
+        if (Object.keys(state.byOrder).length === 0) state.stalled = false;
+      },
     },
     sendingStalled(state) {
       state.stalled = true;

@@ -1,8 +1,16 @@
 import { NO_COURSE, planTrip } from '@courier-delivery/rules';
-import { createSelector, createSlice, lruMemoize } from '@reduxjs/toolkit';
+import { createSelector, createSlice, isAnyOf, lruMemoize } from '@reduxjs/toolkit';
 import { selectPosition } from './device.js';
 import { selectActiveOrders } from './orderSelectors.js';
-import { selectAllEntries } from './outbox.js';
+import { entriesEnded, entriesQueued, selectAllEntries } from './outbox.js';
+
+function changeCourse(state, course) {
+  if (course.nextOrderId !== state.course?.nextOrderId) {
+    state.isReported = false;
+    state.hasChanged = true;
+  }
+  state.course = course;
+}
 
 /** Where the courier is going next. rules/course.js says what a course holds and when it changes. */
 export const tripSlice = createSlice({
@@ -14,26 +22,29 @@ export const tripSlice = createSlice({
     isReported: false,
     // Whether the next stop has changed since the app started.
     hasChanged: false,
+    // Another stop at which the courier is. See rules/nearbyStop.js.
+    nearby: null,
   },
   reducers: {
     courseRestored(state, { payload: course }) {
       state.course ??= course;
     },
-    courseChanged(state, { payload: course }) {
-      if (course.nextOrderId !== state.course?.nextOrderId) {
-        state.isReported = false;
-        state.hasChanged = true;
-      }
-      state.course = course;
+    courseChanged: (state, { payload: course }) => changeCourse(state, course),
+    nearbyChanged(state, { payload: nearby }) {
+      state.nearby = nearby;
     },
     /** The server has answered a request that named this next stop. */
     nextStopReported(state, { payload: nextOrderId }) {
       state.isReported = nextOrderId === state.course?.nextOrderId;
     },
   },
+  extraReducers: (builder) =>
+    builder.addMatcher(isAnyOf(entriesQueued, entriesEnded), (state, { meta: { course } }) => {
+      if (course) changeCourse(state, course);
+    }),
 });
 
-export const { courseRestored, courseChanged, nextStopReported } = tripSlice.actions;
+export const { courseRestored, courseChanged, nearbyChanged, nextStopReported } = tripSlice.actions;
 
 export const selectCourse = (state) => state.trip.course ?? NO_COURSE;
 
@@ -42,13 +53,25 @@ export const selectNextOrderId = (state) => selectCourse(state).nextOrderId;
 
 export const selectPace = (state) => state.session.service?.pace;
 
+/** The order whose stop the screens show as next. The server is never told of one that is only lent the button. */
+const selectShownNextId = (state) =>
+  state.trip.nearby?.isLent ? state.trip.nearby.orderId : selectNextOrderId(state);
+
+const selectSetOut = (state) => selectCourse(state).setOut;
+
 /** All that `planTrip` needs, except for the time. */
 export const selectTrip = createSelector(
-  [selectActiveOrders, selectCourse, selectPosition, (state) => state.device.positionAt, selectPace],
-  (orders, { nextOrderId, arrivals, setOut }, position, at, pace) => ({
+  [
+    selectActiveOrders,
+    selectShownNextId,
+    selectSetOut,
+    selectPosition,
+    (state) => state.device.positionAt,
+    selectPace,
+  ],
+  (orders, nextOrderId, setOut, position, at, pace) => ({
     orders,
     nextOrderId,
-    arrivals,
     setOut,
     from: position && { ...position, at },
     pace,

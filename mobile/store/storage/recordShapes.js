@@ -1,4 +1,4 @@
-import { REPORT_REASONS, STATUSES, STEPS } from '@courier-delivery/rules';
+import { DOOR_STATES, REPORT_REASONS, STATUSES, STEPS } from '@courier-delivery/rules';
 
 const areText = (...values) => values.every((value) => typeof value === 'string');
 const areLists = (...values) => values.every(Array.isArray);
@@ -7,6 +7,7 @@ const hasReportText = (entry) =>
 
 const ENTRY_SHAPES = {
   step: (entry) => STEPS.includes(entry.status) && Number.isFinite(Date.parse(entry.at)),
+  door: (entry) => DOOR_STATES.includes(entry.door) && Number.isFinite(Date.parse(entry.at)),
   createReport: hasReportText,
   editReport: hasReportText,
   deleteReport: (entry) => areText(entry.reportId),
@@ -23,7 +24,7 @@ const SHAPES = {
   profile: (profile) => areText(profile.courier?.id),
   choices: (choices) => areLists(choices.venueTypes, choices.setAside),
   correction: (notice) => areText(notice.orderId, notice.code) && areLists(notice.fields),
-  course: (course) => course.arrivals && course.seen,
+  course: (course) => areText(course.basis) && (course.nextOrderId === null || course.nextStop),
   draft: (draft) => areText(draft.orderId, draft.reason, draft.comment),
   clock: Number.isFinite,
 };

@@ -1,13 +1,6 @@
-import { isTakeable } from '@courier-delivery/rules';
 import { tidyRecords } from '../disk/tidy.js';
 import { accountThunk } from '../runtime/accountThunk.js';
-import {
-  correctionDismissed,
-  orderCorrected,
-  ownershipNoted,
-  ownershipSeen,
-  payWasCut,
-} from '../state/notices.js';
+import { correctionDismissed, orderCorrected, ownershipNoted, ownershipSeen } from '../state/notices.js';
 import { selectSupersededKeys } from '../state/noticeSelectors.js';
 import {
   cancellationDismissed,
@@ -22,6 +15,7 @@ import { selectStoredFirst } from '../state/orderSelectors.js';
 import { selectPresenceOn } from '../state/session.js';
 import { removeOrder, storeOrder } from '../storage/orderCopies.js';
 import { correctionBetween } from './corrections.js';
+import { noteSetback, rememberTerms } from './setbacks.js';
 
 /** Notes that an order is no longer the courier's to see. */
 export const loseOrder = (orderId, version, cause) =>
@@ -30,22 +24,13 @@ export const loseOrder = (orderId, version, cause) =>
     // An assignee can always read an order that is still theirs, cancelled or not.
     const reason = goneReasonOf(status === 'assigned' ? 'reassigned' : cause);
     const isOutOfReach = cause === 'not_found';
+    if (reason === 'cancelled') dispatch(rememberTerms(orderId));
     dispatch(orderWent({ orderId, version, reason, isOutOfReach, at: services.clock.monotonic() }));
     if (status === 'available' || getState().orders.byId[orderId]) return;
     dispatch(ownershipNoted({ orderId, code, kind: reason }));
     dispatch(correctionDismissed(orderId));
     await dispatch(tidyRecords());
   });
-
-/** Notes a cut in the pay of an order that is still to be taken. Call it before the copy is taken in. */
-export const notePayCut = (copy) => (dispatch, getState) => {
-  const { orders } = getState();
-  const known = orders.byId[copy.id];
-  if (!known || !isTakeable(copy.status) || !isNews(orders, copy)) return;
-  if (Number(copy.payout) < Number(known.payout)) {
-    dispatch(payWasCut({ orderId: copy.id, payout: known.payout }));
-  }
-};
 
 /** Stored, so that later news of a replaced order, such as its settled pay, brings no notice back. */
 async function dismissSuperseded({ account, clock, dispatch, getState, services }) {
@@ -89,7 +74,8 @@ export const receiveOrder = (order) =>
   accountThunk(async (scope) => {
     const { account, dispatch, getState, inDiskQueue } = scope;
     const isNew = () => isNews(getState().orders, order);
-    dispatch(notePayCut(order));
+    dispatch(noteSetback(order));
+    if (order.replacedBy) dispatch(rememberTerms(order.id));
     if (order.status === 'available') {
       receiveOffer(scope, order);
     } else if (order.courierId !== account.courierId) {

@@ -9,7 +9,8 @@ import { offersListed, syncStatusChanged } from '../state/orders.js';
 import { selectOwnCopies } from '../state/orderSelectors.js';
 import { selectPresenceOn } from '../state/session.js';
 import { refreshProfile } from './profile.js';
-import { loseOrder, notePayCut, receiveOrder } from './receive.js';
+import { loseOrder, receiveOrder } from './receive.js';
+import { noteSetback } from './setbacks.js';
 
 const BUSY_RETRIES = 2;
 /** The server asks for two seconds. */
@@ -57,7 +58,7 @@ export const refreshOffers = () =>
       return;
     }
     const offers = [...wanted.data, ...hidden.data];
-    for (const offer of offers) dispatch(notePayCut(offer));
+    for (const offer of offers) dispatch(noteSetback(offer));
     dispatch(offersListed({ offers, knownBefore, venueTypes }));
   });
 

@@ -1,13 +1,18 @@
 import { isActive, nextStatus, REPORT_REASONS } from '@courier-delivery/rules';
 import * as fc from 'fast-check';
 import { CENTRE } from '../../../server/test/support/client.js';
-import { chooseNextStop } from '../../store/device/course.js';
 import { takeFix } from '../../store/device/position.js';
 import { loadRecords } from '../../store/disk/load.js';
 import { reportPosition } from '../../store/live/position.js';
 import { dismissCancellation } from '../../store/orders/dismiss.js';
 import { replayOutbox } from '../../store/outbox/replay.js';
-import { confirmStep, createReport, deleteReport, editReport } from '../../store/outbox/taps.js';
+import {
+  chooseNextStop,
+  confirmStep,
+  createReport,
+  deleteReport,
+  editReport,
+} from '../../store/outbox/taps.js';
 import { undoTap } from '../../store/outbox/undo.js';
 import { replayInBackground, restoreSession } from '../../store/session/signIn.js';
 import { signOut } from '../../store/session/signOut.js';

@@ -1,7 +1,6 @@
 import assert from 'node:assert/strict';
 import { hasReached, isActive, STAGES } from '@courier-delivery/rules';
 import { sql } from 'kysely';
-import { reportedNextOrderId } from '../../../server/couriers/nextStop.js';
 import { findRow } from '../../../server/db/rows.js';
 import { readActiveOrders } from '../../../server/orders/queries.js';
 import { CENTRE } from '../../../server/test/support/client.js';
@@ -130,7 +129,7 @@ async function checkNextStop(world) {
   const { db } = world.server.service;
   const inHand = await readActiveOrders(db, world.courier.id);
   const courier = await findRow(db, 'couriers', world.courier.id);
-  const onServer = inHand.length > 0 ? reportedNextOrderId(courier, inHand) : null;
+  const onServer = inHand.length > 0 ? courier.nextOrderId : null;
   assert.equal(selectNextOrderId(world.state()), onServer, 'phone and server agree on the next stop');
 }
 

@@ -5,13 +5,19 @@ import { CENTRE } from '../../../server/test/support/testServer.js';
 import { takeFix } from '../../store/device/position.js';
 import {
   dismissCancellation,
+  dismissCancellations,
   dismissCorrection,
   dismissReissue,
   dismissReturn,
 } from '../../store/orders/dismiss.js';
 import { takeOrder } from '../../store/orders/take.js';
 import { replayOutbox } from '../../store/outbox/replay.js';
-import { selectCancellations, selectCorrections, selectReissues } from '../../store/state/noticeSelectors.js';
+import {
+  selectCancellations,
+  selectCorrections,
+  selectReissues,
+  selectSetback,
+} from '../../store/state/noticeSelectors.js';
 import { selectReturns } from '../../store/state/orderSelectors.js';
 import { lookUpOrder, refreshAll } from '../../store/sync/refresh.js';
 import { courierHolding, server } from '../support/sharedServer.js';
@@ -215,4 +221,68 @@ test("steps queued behind dispatch's own are harmless, and a reissue keeps them 
     world.orders.map(async (order) => (await world.onServer(order)).refusedEvents.length),
   );
   assert.deepEqual([refused, world.state().notices.passing], [[0, 1], null]);
+});
+
+const goodsTold = (world) => selectCancellations(world.state()).map(({ goods }) => goods);
+
+test('a delivery that a reissue overtook is said not to count, also once the reissue is cancelled', async () => {
+  const world = await courierHolding('at_guest');
+  world.setNetwork('lostRequest');
+  await world.confirm(world.order, 'delivered');
+  world.setNetwork('fine');
+  const successor = await reissueToHolder(world, world.order);
+  await world.run(replayOutbox());
+  assert.equal(selectReissues(world.state())[0].wasHandedOver, true);
+
+  await world.cancel(successor);
+  await world.run(refreshAll());
+  assert.deepEqual(goodsTold(world), ['handedOver']);
+  await world.run(dismissCancellations(selectCancellations(world.state())[0].issueIds));
+  assert.deepEqual(told(world), NOTHING);
+});
+
+test("a reissue's cancellation says to return the goods that were picked up before it", async () => {
+  const world = await courierHolding('picked_up');
+  const successor = await reissueToHolder(world, world.order);
+  await world.run(takeOrder(successor.id));
+  await world.confirm(successor, 'at_venue');
+  await world.cancel(successor);
+  await world.run(refreshAll());
+  assert.deepEqual([goodsTold(world), told(world).toReturn], [['inHand'], 1]);
+});
+
+function setbackOf(world, order) {
+  const setback = selectSetback(world.state(), order.id);
+  return setback && [setback.isPayCut && setback.payBefore, setback.isDoorMoved];
+}
+
+test('lower pay and a moved door are announced, by reissue as by patch, and a rise is not', async () => {
+  const world = await courierHolding('accepted');
+  const farther = { guestLat: world.order.guestLat + 0.002 };
+  await correct(world.order, { payout: '9.00' });
+  await world.run(refreshAll());
+  const cut = await reissueToHolder(world, world.order, { payout: '3.00', ...farther });
+  assert.deepEqual(setbackOf(world, cut), [9, true]);
+
+  const offer = await server.createOrder({ payout: '9.00' });
+  await world.run(takeFix(CENTRE));
+  await world.run(refreshAll());
+  await correct(offer, { payout: '9.50', guestLat: offer.guestLat + 0.0005 });
+  await world.run(refreshAll());
+  assert.equal(setbackOf(world, offer), null);
+  const reissued = await world.dispatch('POST', offer, '/reissue', { payout: '3.00' });
+  await world.run(refreshAll());
+  assert.deepEqual(setbackOf(world, reissued), [9.5, false]);
+});
+
+test('a take of an order whose door has moved unseen is refused, and says why', async () => {
+  const world = await courierHolding();
+  const offer = await server.createOrder();
+  await world.run(takeFix(CENTRE));
+  await world.run(refreshAll());
+  await correct(offer, { guestLat: offer.guestLat + 0.05 });
+  await world.run(takeOrder(offer.id));
+  assert.deepEqual([world.shown(offer).status, setbackOf(world, offer)], ['available', [false, true]]);
+  await world.run(takeOrder(offer.id));
+  assert.equal(world.shown(offer).status, 'accepted');
 });

@@ -27,14 +27,14 @@ test('two jobs finished offline each keep their own data', async () => {
   world.setNetwork('lostRequest');
   await world.run(takeFix({ lat: 10, lon: 11 }));
   await world.confirm(first, ...STEPS);
-  await world.run(takeFix({ lat: 20, lon: 21 }));
+  await world.run(takeFix({ lat: 10.01, lon: 11 }));
   await world.run(createReport(second.id, REPORT));
   await world.confirm(second, ...STEPS);
   await reconnect(world);
 
   for (const [order, lat, reports] of [
     [first, 10, 0],
-    [second, 20, 1],
+    [second, 10.01, 1],
   ]) {
     const stored = await world.onServer(order);
     assert.deepEqual(statusesOf(stored.events), STAGES);
@@ -237,7 +237,9 @@ test('an unreadable entry is set aside and reported, and later ones wait until i
   assert.equal((await world.onServer(other)).status, 'at_venue');
   assert.deepEqual([world.shown(damaged).status, world.shown(damaged).missesStep], ['accepted', true]);
 
-  const tappedAt = selectAllEntries(world.state()).map(({ at }) => at);
+  const tappedAt = selectAllEntries(world.state())
+    .filter(({ status }) => status)
+    .map(({ at }) => at);
   world.passTime(60_000);
   await world.confirm(damaged, 'at_venue');
   const { status, events } = await world.onServer(damaged);

@@ -94,8 +94,8 @@ test('format 3 opens whole', async () => {
   const [door, counter] = ['at_guest', 'accepted'].map((wanted) =>
     selectActiveOrders(state).find(({ status }) => status === wanted),
   );
-  const { nextOrderId, isChosen, arrivals } = state.trip.course;
-  assert.deepEqual([nextOrderId, isChosen, arrivals[door.id].door], [door.id, true, 'here']);
+  const { nextOrderId, isChosen } = state.trip.course;
+  assert.deepEqual([nextOrderId, isChosen, door.door], [door.id, true, 'here']);
   assert.deepEqual(
     selectAllEntries(state).map((step) => [
       step.status,
@@ -114,6 +114,25 @@ test('format 3 opens whole', async () => {
     [['note']],
   );
 });
+
+for (const [stored, door] of [
+  ['left', 'left'],
+  ['returning', 'returning'],
+  ['moved', 'returning'],
+]) {
+  test(`a door that format 3 had as ${stored} stays so, and is sent once`, async () => {
+    const { phone } = await openFormat(3, (text) => text.replaceAll('"door":"here"', `"door":"${stored}"`));
+    const restarted = phone.start();
+    await restarted.dispatch(restoreSession());
+    const state = restarted.getState();
+    const order = selectActiveOrders(state).find(({ status }) => status === 'at_guest');
+    assert.equal(order.door, door);
+    assert.deepEqual(
+      state.outbox.byOrder[order.id].map((entry) => requestFor(entry).data.door),
+      [door],
+    );
+  });
+}
 
 test("format 2's one draft moves under its order, so that it stays gone once it is dropped", async () => {
   const { app, state, phone } = await openFormat(2);

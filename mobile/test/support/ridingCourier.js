@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { metersBetween, nextStatus, nextStopOf, planTrip, readyAt, visitsOf } from '@courier-delivery/rules';
+import { metersBetween, nextStepOf, nextStopOf, planTrip, readyAt, visitsOf } from '@courier-delivery/rules';
 import { offset } from '../../../server/common/geo.js';
 import { CENTRE } from '../../../server/test/support/client.js';
 import { takeFix } from '../../store/device/position.js';
@@ -7,7 +7,7 @@ import { reportPosition } from '../../store/live/position.js';
 import { takeOrder } from '../../store/orders/take.js';
 import { replayOutbox } from '../../store/outbox/replay.js';
 import { selectActiveOrders } from '../../store/state/orderSelectors.js';
-import { selectCourse, selectTrip } from '../../store/state/trip.js';
+import { selectNextOrderId, selectTrip } from '../../store/state/trip.js';
 import { refreshProfile } from '../../store/sync/profile.js';
 import { lookUpOrder, refreshOwnOrders } from '../../store/sync/refresh.js';
 import { createDeliveryWorld } from './deliveryWorld.js';
@@ -24,8 +24,13 @@ export async function ridingCourier(server) {
   const world = await createDeliveryWorld(server, [], { services: { clock } });
   let place = CENTRE;
 
-  const course = () => selectCourse(world.state());
   const plan = () => planTrip({ ...selectTrip(world.state()), now: now() });
+
+  /** The order whose button the screen shows. */
+  function next() {
+    const [first] = plan().stops;
+    return first?.left ? undefined : first?.order;
+  }
 
   async function wait(ms) {
     advance(Math.round(ms));
@@ -46,23 +51,26 @@ export async function ridingCourier(server) {
   }
 
   async function pressBigButton() {
-    const order = world.shown({ id: course().nextOrderId });
-    const step = nextStatus(order.status);
+    const order = next();
+    const step = nextStepOf(order);
     const msUntilReady = readyAt(order) - now();
     if (step === 'picked_up' && msUntilReady > 0) return wait(Math.min(msUntilReady, 4 * 60_000));
 
     const meters = metersBetween(place, nextStopOf(order).point);
     assert.ok(meters <= 30, `The button confirms ${step} of ${order.code}, ${meters} m from its stop`);
     await wait(40_000);
-    assert.equal(course().nextOrderId, order.id, 'The button changed under a courier who stood still');
+    assert.equal(next().id, order.id, 'The button changed under a courier who stood still');
     await world.confirm(order, step);
   }
 
   await wait(0);
   return {
     world,
-    course,
+    next,
     plan,
+    /** The plan as the server can know it, without a stop that is only lent the button. */
+    reportedPlan: () =>
+      planTrip({ ...selectTrip(world.state()), nextOrderId: selectNextOrderId(world.state()), now: now() }),
     wait,
     rideTowards,
     held: () => selectActiveOrders(world.state()),

@@ -4,6 +4,7 @@ const allowed = { readPermission: async () => 'granted', requestPermission: asyn
 export const createStandInDevice = () => ({
   dutyTask: { onFix() {}, start: async () => 'running', async stop() {} },
   feedback: { confirm() {}, ring() {} },
+  links: { async openInMaps() {} },
   location: { ...allowed, watch() {} },
   notifications: { ...allowed, show() {}, withdraw() {}, onTap() {}, setDeadlineWarnings() {} },
 });

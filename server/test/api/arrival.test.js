@@ -47,15 +47,15 @@ test('the window holds the estimate, and narrows as the courier nears', async (t
   ]);
 });
 
-test('a coarse position changes nothing', async (t) => {
-  const { carrying, move, after, track } = await guests(t);
+test('a coarse position is news of the courier, and changes nothing else', async (t) => {
+  const { carrying, move, after, track, inMinutes } = await guests(t);
   const [order] = await carrying(10 * MIN);
   after(1);
   await move(5 * MIN, { accuracy: 20 });
   const before = await track(order);
   after(1);
   await move(-9 * MIN, { accuracy: 2000 });
-  assert.deepEqual(await track(order), before);
+  assert.deepEqual(await track(order), { ...before, updatedAt: inMinutes(0) });
 });
 
 test('the next guest counts from the last door, though no step had a position, and after its guest is erased', async (t) => {
@@ -111,12 +111,12 @@ test("a position from before the server's clock was set back is not the newest n
   assert.equal(await eta(order), 10);
 });
 
-test('the sequence follows a courier who goes to the farther guest first', async (t) => {
+test('the sequence follows a courier who names the farther guest as next', async (t) => {
   const { carrying, move, after, eta, track } = await guests(t);
   const [near, far] = await carrying(-3 * MIN, 12 * MIN);
   assert.equal((await track(far)).stopsBefore, 1);
   after(3);
-  await move(3 * MIN);
+  await move(3 * MIN, { nextOrderId: far.id });
   assert.deepEqual([await eta(far), await eta(near), (await track(near)).stopsBefore], [9, 26, 1]);
 });
 
@@ -125,7 +125,7 @@ test('at the door the time is that of the arrival, and a report says only that t
   const [order, next] = await carrying(4 * MIN, 9 * MIN);
   const report = (await courier.report(order, { reason: 'guest_unreachable', comment: 'Rude' })).body;
   assert.equal((await track(order)).situation, null);
-  await tap(4, order, 'at_guest');
+  await tap(1, order, 'at_guest');
   after(30);
   await move(4 * MIN);
   const told = await track(order);
@@ -222,4 +222,14 @@ test("a Delivered that is sent late starts the next guest's ride at its tap", as
   await tap(4, first, 'at_guest');
   await tap(4, first, 'delivered', { at: iso(server.clock.now()) });
   assert.equal(await eta(second), 2);
+});
+
+test('a position at 0,0 or beyond the longest trip gives the guest no other time', async (t) => {
+  const { carrying, move, after, eta } = await guests(t);
+  const [order] = await carrying(10 * MIN);
+  after(1);
+  await move(0, { lat: 0, lon: 0 });
+  assert.equal(await eta(order), 9);
+  await move(80_000);
+  assert.equal(await eta(order), 9);
 });

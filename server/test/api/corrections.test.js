@@ -95,7 +95,11 @@ test('a patch refuses what it would not do, takes a copy of its record, and clea
   assert.deepEqual(await changeVenue(server, order, order.venue), order.venue);
 
   await courier.take(order);
-  await correct(server, order, { ...(await lookUp(server, order)), readyAt: iso(0), guestPhone: '112' });
+  await correct(server, order, {
+    ...(await lookUp(server, order)),
+    readyAt: order.createdAt,
+    guestPhone: '112',
+  });
   const cleared = await correct(server, order, { guestNote: ' ', readyAt: null, guestPhone: '' });
   assert.deepEqual(
     [cleared.status, cleared.guestNote, cleared.readyAt, cleared.guestPhone],

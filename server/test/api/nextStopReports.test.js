@@ -1,28 +1,23 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { MINUTE } from '../../common/time.js';
-import { reportedNextOrderId } from '../../couriers/nextStop.js';
 import { findRow } from '../../db/rows.js';
-import { readActiveOrders } from '../../orders/queries.js';
 import { CENTRE, succeeding } from '../support/client.js';
-import { assertInvalid, cancel } from '../support/setup.js';
+import { assertInvalid } from '../support/setup.js';
 import { after, twoPhones } from '../support/twoPhones.js';
 
 const report = (phone, body) => succeeding(phone.call('POST', '/me/position', body));
 
 async function reported({ server, courier }) {
-  const { db } = server.service;
-  return reportedNextOrderId(
-    await findRow(db, 'couriers', courier.id),
-    await readActiveOrders(db, courier.id),
-  );
+  const { nextOrderId } = await findRow(server.service.db, 'couriers', courier.id);
+  return nextOrderId;
 }
 
 test('a take, a step and a position each report the next stop, and the newest stands', async (t) => {
   const story = await twoPhones(t, 'accepted');
   const { server, clock, courier, order: first } = story;
   const second = await server.createOrder();
-  assert.equal(await reported(story), undefined);
+  assert.equal(await reported(story), null);
 
   await succeeding(courier.take(second, { nextOrderId: second.id }));
   assert.equal(await reported(story), second.id);
@@ -49,18 +44,11 @@ test("an order that the courier doesn't hold is ignored, and so is a spare phone
   assertInvalid(await courier.call('POST', '/me/position', {}), 'lat');
 });
 
-test('a report lapses when its order ends, and one of no next stop lapses with the trip', async (t) => {
+test('an arrival that names no next stop ends the report before it', async (t) => {
   const story = await twoPhones(t, 'accepted');
-  const { server, clock, courier, order: first } = story;
-  const second = await courier.bringTo(await server.createOrder(), 'at_guest');
+  const { server, courier, order: first } = story;
+  const second = await courier.bringTo(await server.createOrder(), 'accepted');
   await report(courier, { nextOrderId: first.id });
-  await cancel(server, first);
-  assert.equal(await reported(story), undefined);
-
-  await report(courier, { nextOrderId: null });
+  await succeeding(courier.step(second, 'at_venue'));
   assert.equal(await reported(story), null);
-  await cancel(server, second);
-  clock.advance(MINUTE);
-  await courier.bringTo(await server.createOrder(), 'accepted');
-  assert.equal(await reported(story), undefined);
 });

@@ -104,3 +104,24 @@ test('a take at a pay that has since been cut is refused, and a rise is no obsta
   assert.equal(outcome(await courier.take(order, { payout: '2.50' })), 'ok');
   assert.equal(outcome(await courier.take(order, { payout: '9.00' })), 'ok', "the winner's repeat");
 });
+
+test('an assignment can be confirmed from an hour before it is ready', async (t) => {
+  const { server, courier } = await scene(t);
+  const readyAt = new Date(server.clock.now() + 2 * HOUR).toISOString();
+  const order = await server.createOrder({ courierId: courier.id, readyAt });
+  server.clock.advance(59 * MINUTE);
+  assert.equal((await courier.take(order)).body.code, 'too_early');
+  server.clock.advance(MINUTE);
+  assert.equal((await courier.take(order)).body.status, 'accepted');
+});
+
+test("a take is refused if the guest's pin is now over 100 m from the one that the courier saw", async (t) => {
+  const { courier, order } = await scene(t);
+  const door = { lat: order.guestLat, lon: order.guestLon };
+  const refused = await courier.take(order, { pin: offset(door, 110, 0) });
+  assert.deepEqual(
+    [refused.status, refused.body.code, refused.body.order.status],
+    [409, 'door_moved', 'available'],
+  );
+  assert.equal((await courier.take(order, { pin: offset(door, 90, 0) })).status, 200);
+});

@@ -176,6 +176,31 @@ test("format 3's held-back offer opens on time, and its reissue can be repeated"
   assert.equal((await courier.take(heldBack)).status, 200);
 });
 
+const DOORS_IN_FORMAT_3 = {
+  here: ['here', null],
+  left: ['left', 'courier_left'],
+  returning: ['returning', 'coming_back'],
+  moved: ['returning', 'coming_back'],
+};
+
+for (const [stored, expected] of Object.entries(DOORS_IN_FORMAT_3)) {
+  test(`a door that format 3 had as ${stored} stays so`, async (t) => {
+    const settings = await databaseIn(3);
+    const saved = savedWith(3, settings);
+    const course = { arrivals: { [saved.activeId]: { place: null, door: stored, reopenedAt: null } } };
+    await execute(
+      settings,
+      `update orders set status = 'at_guest' where id = '${saved.activeId}';
+      update "statusEvents" set status = 'at_guest' where "orderId" = '${saved.activeId}' and status = 'at_venue';
+      update couriers set "courseJson" = '${JSON.stringify(course)}'`,
+    );
+    const { server } = await reopen(t, settings, saved);
+    const { door, trackingToken } = await lookUp(server, { id: saved.activeId });
+    const { situation } = (await send(server.url, 'GET', `/track/${trackingToken}`)).body;
+    assert.deepEqual([door, situation], expected);
+  });
+}
+
 test('a database from a later version, or in another currency, is refused', async (t) => {
   const settings = await databaseIn(1);
   await assert.rejects(serverFor(t, { settings: { ...settings, currency: 'USD' } }), /holds orders in EUR/);

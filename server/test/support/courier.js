@@ -25,6 +25,8 @@ export function actAs(courier, { token, call }) {
     call,
     take,
     step,
+    door: (order, door, overrides) =>
+      call('POST', `/orders/${order.id}/door`, { id: randomUUID(), door, ...overrides }),
     get: (path) => succeeding(call('GET', path)),
     report: (order, overrides) =>
       call('POST', `/orders/${order.id}/reports`, {

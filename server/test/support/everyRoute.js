@@ -52,6 +52,7 @@ export async function everyRoute(t, options) {
     '/auth/login': { login: courier.login, password: courier.password, phoneId: 'phone-1' },
     '/me': { pushToken: 'push-token-of-the-phone' },
     '/me/position': { ...CENTRE, at: iso(0) },
+    '/orders/:id/door': { door: 'left' },
     '/orders/:id/status': stepBody(order, 'picked_up', { at: iso(0), ...CENTRE }),
     '/orders/:id/reports': { id: randomUUID(), reason: 'other', comment: 'Wet bag', at: iso(0) },
     '/reports/:id': { changeId: randomUUID(), reason: 'venue_delay', comment: 'Slow', at: iso(0) },
