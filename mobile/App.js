@@ -7,7 +7,7 @@ import { Dialog, ErrorBoundary, StateMessage } from './components/common';
 import { colors } from './constants/theme';
 import { DialogProvider } from './context/DialogContext';
 import { useStartUp } from './hooks/common/useStartUp';
-import { Navigation } from './navigation';
+import { CourierNavigator } from './navigation';
 
 function Screens() {
   const { ready, signedIn } = useStartUp();
@@ -16,7 +16,7 @@ function Screens() {
     <ErrorBoundary fallback={(retry) => <StateMessage state="crashed" onRetry={retry} />}>
       {/* A question ends with the session that it was asked in. */}
       <DialogProvider key={signedIn} Dialog={Dialog}>
-        <Navigation signedIn={signedIn} />
+        <CourierNavigator signedIn={signedIn} />
       </DialogProvider>
     </ErrorBoundary>
   );

@@ -17,7 +17,7 @@ export * from './delivery/useNextStop';
 export * from './delivery/useOrder';
 export * from './delivery/useOrderActions';
 export * from './delivery/usePlan';
-export * from './delivery/useRoute';
+export * from './delivery/useStreets';
 export * from './delivery/useTrip';
 export * from './history/useEarnings';
 export * from './history/useSchedule';

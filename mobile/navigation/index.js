@@ -46,7 +46,7 @@ function SignedIn() {
 }
 
 /** Signing out unmounts every screen, so nothing of one courier's is left for the next. */
-export function Navigation({ signedIn }) {
+export function CourierNavigator({ signedIn }) {
   usePageLanguage();
   return signedIn ? <SignedIn /> : <SignInScreen />;
 }

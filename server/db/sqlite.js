@@ -7,7 +7,6 @@ import { createGroupCommit } from './groupCommit.js';
 import { migrate } from './migrate.js';
 
 export const IN_MEMORY = ':memory:';
-export { databaseFile };
 
 /** SQLite can roll a schema change back, though Kysely assumes that it can't. */
 class Adapter extends SqliteAdapter {

@@ -5,7 +5,7 @@ import { realpathSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import Sqlite from 'better-sqlite3';
 import { MINUTE } from '../common/time.js';
-import { databaseFile } from '../db/sqlite.js';
+import { databaseFile } from '../db/dataFolder.js';
 import { CENTRE, succeeding } from './support/client.js';
 import { actAs, onDuty } from './support/courier.js';
 import { createDatabase, startPostgres } from './support/postgresCluster.js';

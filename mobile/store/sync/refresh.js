@@ -73,14 +73,11 @@ export const lookUpOrder = (orderId) =>
     return true;
   });
 
-/**
- * Resolves to whether the server answered everything. A held order that isn't listed is looked up.
- * Rides are measured from `coordinates`, or else from where the server last heard of the courier.
- */
-export const refreshOwnOrders = (coordinates) =>
+/** Resolves to whether the server answered everything. A held order that isn't listed is looked up. */
+export const refreshOwnOrders = () =>
   accountThunk(async (scope) => {
     const { dispatch, getState } = scope;
-    const reply = await callForList(scope, () => ({ scope: 'assigned', ...coordinates }));
+    const reply = await callForList(scope, () => ({ scope: 'assigned', ...dispatch(recentCoordinates()) }));
     if (reply.kind !== 'ok') return false;
     await Promise.all(reply.data.map((order) => dispatch(receiveOrder(order))));
 

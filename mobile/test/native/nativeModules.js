@@ -19,7 +19,8 @@ jest.mock('expo-constants', () => ({
     extra: {
       apiUrl: process.env.TEST_API_URL,
       joinUrl: 'https://example.com/join',
-      hasMapsKey: true,
+      hasAndroidMapsKey: true,
+      hasIosMapsKey: true,
       hasFirebase: true,
     },
   },

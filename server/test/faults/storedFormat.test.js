@@ -4,7 +4,7 @@ import { test } from 'node:test';
 import Sqlite from 'better-sqlite3';
 import { STAGES } from '../../../rules/index.js';
 import { DAY, HOUR } from '../../common/time.js';
-import { databaseFile } from '../../db/sqlite.js';
+import { databaseFile } from '../../db/dataFolder.js';
 import { send } from '../support/client.js';
 import { actAs } from '../support/courier.js';
 import { dumpDatabase } from '../support/everyRoute.js';
