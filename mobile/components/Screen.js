@@ -27,8 +27,8 @@ export function Screen({ header, footer, children }) {
       <Steady place={undoBarHeight} atMount={false} style={layout.fill}>
         {children}
       </Steady>
-      {focused && <DutyNotice />}
       {focused && <Notices />}
+      {focused && <DutyNotice />}
       {footer ? <View style={styles.footer}>{footer}</View> : null}
     </KeyboardAvoidingView>
   );

@@ -13,7 +13,6 @@ export async function openSession({ db, now, settings }, courierId, phoneId) {
     tokenHash,
     courierId,
     phoneId: phoneId ?? tokenHash,
-    pushToken: null,
     createdAt: now,
     expiresAt: now + Math.round(settings.sessionDays * DAY),
   };

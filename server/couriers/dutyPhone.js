@@ -1,4 +1,4 @@
-import { selectWhere, updateRow } from '../db/rows.js';
+import { findWhere, selectWhere, updateRow } from '../db/rows.js';
 import { isInFuture, isOnDuty } from './position.js';
 import { MAX_PRESENCE_MS } from './presencePeriods.js';
 
@@ -14,16 +14,18 @@ export const findDutySession = ({ db, now }, courier) =>
     .orderBy('createdAt', 'desc')
     .executeTakeFirst();
 
-function handOver(tx, { courierId, phoneId, pushToken }) {
+async function handOver(tx, { courierId, phoneId, tokenHash }) {
+  // The push token may have been set since this call's session was read.
+  const stored = await findWhere(tx.db, 'sessions', { tokenHash });
   tx.emit({ type: 'dutyMoved', courierId });
-  return { dutyPhoneId: phoneId, pushToken, nextOrderId: null, nextOrderAt: null };
+  return { dutyPhoneId: phoneId, pushToken: stored?.pushToken ?? null, nextOrderId: null, nextOrderAt: null };
 }
 
 /** A sign-in takes the duty unless another phone is using it. Gives the locked courier's row as it then is. */
 export async function takeDutyIfFree(tx, courier, session) {
   if (isDutyPhone(courier, session)) return courier;
   const isInUse = (await isOnDuty(tx, courier)) && (await findDutySession(tx, courier));
-  return isInUse ? courier : updateRow(tx.db, 'couriers', courier.id, handOver(tx, session));
+  return isInUse ? courier : updateRow(tx.db, 'couriers', courier.id, await handOver(tx, session));
 }
 
 /** A tap made offline may belong to a presence session that has been closed since. */
@@ -47,5 +49,5 @@ export async function dutyPhoneChanges(tx, courier, session, { isTap, at }) {
 
   const claimsDuty = isTap && (at >= courier.dutyClaimedAt || isInFuture(courier.dutyClaimedAt, tx.now));
   if (isDutyPhone(courier, session)) return { dutyClaimedAt: claimsDuty ? at : courier.dutyClaimedAt };
-  return claimsDuty ? { ...handOver(tx, session), dutyClaimedAt: at } : null;
+  return claimsDuty ? { ...(await handOver(tx, session)), dutyClaimedAt: at } : null;
 }

@@ -68,7 +68,7 @@ export const account = {
       endsLater:
         'Tu presencia contará hasta ahora en cuanto este teléfono conecte con el servidor, salvo que otro lo haya relevado.',
       staysOn:
-        'Este teléfono no está en servicio, así que la presencia sigue activa y tus horas siguen contando.',
+        'Este no es el teléfono de servicio, así que la presencia sigue activa y tus horas siguen contando.',
     },
     turnOffAndSignOut: 'Desactivar la presencia y salir',
     stillSignedIn: 'La presencia sigue activa y tu sesión sigue abierta.',

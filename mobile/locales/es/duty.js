@@ -2,7 +2,7 @@ export const duty = {
   duty: {
     title: 'En servicio',
     body: 'Tu posición sirve para encontrar pedidos y avisar a los clientes de cuándo llegas.',
-    otherPhone: 'Este teléfono no está en servicio',
+    otherPhone: 'No es el teléfono de servicio',
     useThisPhone: 'Usar este teléfono',
     limit: 'La presencia se desactivó tras %{hours} horas',
     limitHint: 'Si terminaste antes, di a la central cuándo.',
