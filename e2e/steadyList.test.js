@@ -57,6 +57,40 @@ test('a network drop leaves the sort sheet open, and a double tap on the eye set
   await listShows(phone, others);
 });
 
+/** Runs in the page. Notes each of the cards on show that stops taking taps from now on. */
+function watchRests(cards) {
+  window.rested = new Set();
+  const observer = new MutationObserver((changes) => {
+    for (const { target } of changes) window.rested.add(target.dataset.testid);
+  });
+  for (const card of cards) observer.observe(card, { attributeFilter: ['aria-disabled'] });
+}
+
+test('only a card that has moved rests, and a second tap where a low card was takes nothing', async (t) => {
+  const { server, phone, courier, onServer } = await choosing(t, { waits: { secondTapMs: 60_000 } });
+  const orders = await publishAtDistances(server, 5);
+  await listShows(phone, orders);
+  const cards = phone.byId(/^order-/);
+  await eventually(async () => assert.equal(await cards.and(phone.page.locator(':enabled')).count(), 5));
+  await cards.evaluateAll(watchRests);
+
+  await server.createOrder({ courierId: courier.id });
+  await phone.button('Dismiss').click();
+  await cardOf(phone, orders[3]).evaluate((card) => (card.style.paddingBottom = '40px'));
+  const rested = () => phone.page.evaluate(() => [...window.rested]);
+  await eventually(async () => assert.deepEqual(await rested(), [`order-${orders[4].id}`]));
+
+  const tapLow = (x) => phone.page.touchscreen.tap(x, 740);
+  await tapLow(100);
+  await phone.showsOrder(orders[3]);
+  await phone.byId('step-button').click({ trial: true });
+  await tapLow(110);
+  await sleep(300);
+  assert.equal((await onServer(orders[3])).status, 'available');
+  await tapLow(250);
+  await phone.sees('Arrived at venue');
+});
+
 /** Runs in the page. Notes what lies at each of `points` in every frame, and what each touch met. */
 function watchPoints(points) {
   const cardAt = ({ x, y }) =>

@@ -4,6 +4,8 @@ export const WAITS = {
   undoMs: 5000,
   // The step button ignores taps after it changes.
   buttonRestMs: 800,
+  // A courier who thinks that a tap was missed makes the next within this time.
+  secondTapMs: 1100,
   passingNoticeMs: 7000,
   // A take whose reply was lost is repeated for this long.
   takeRepeatMs: 30_000,

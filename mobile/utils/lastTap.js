@@ -4,13 +4,15 @@ export const THUMB_REACH = 36;
 
 let lastTap = null;
 
-/** Notes a press, and says whether it was the second of a double tap. A key's press has no place, and never is. */
-export function noteTap({ pageX, pageY } = {}) {
-  const before = lastTap;
+/** Notes a press that did something. A key's or a screen reader's has no place, and is near no other. */
+export function noteTap({ pageX, pageY }) {
   lastTap = { x: pageX, y: pageY, at: performance.now() };
-  if (!before || lastTap.at - before.at > DOUBLE_TAP_MS) return false;
-  return Math.hypot(lastTap.x - before.x, lastTap.y - before.y) <= THUMB_REACH;
 }
 
 /** The `{x, y}` in the window of the last press, if that was at most `ms` ago. */
 export const tapWithin = (ms) => (lastTap && performance.now() - lastTap.at <= ms ? lastTap : null);
+
+export function isSecondTap({ pageX, pageY }) {
+  const first = tapWithin(DOUBLE_TAP_MS);
+  return first !== null && Math.hypot(pageX - first.x, pageY - first.y) <= THUMB_REACH;
+}

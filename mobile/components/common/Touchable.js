@@ -1,19 +1,21 @@
 import { useContext } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 import { sizes } from '../../constants/theme';
-import { noteTap } from '../../utils/lastTap';
+import { isSecondTap, noteTap } from '../../utils/lastTap';
 import { Steadiness } from './Steady';
 
 /**
- * Anything that can be tapped: big enough for a glove, and visibly pressed. `ignoresSecondTap` is for what the first
- * of a double tap may uncover, by closing a notice for one.
+ * Anything that can be tapped: big enough for a glove, and visibly pressed. `ignoresSecondTap` is for a control
+ * that the first tap of a double one may uncover, as when it closes a notice.
  */
 export function Touchable({ role = 'button', style, disabled, ignoresSecondTap, onPress, ...props }) {
   const { resting, wasAimed } = useContext(Steadiness);
 
   function press(event) {
-    const isSecondTap = noteTap(event?.nativeEvent);
-    if (wasAimed() && !(ignoresSecondTap && isSecondTap)) onPress(event);
+    const touch = event?.nativeEvent ?? {};
+    if (!wasAimed() || (ignoresSecondTap && isSecondTap(touch))) return;
+    noteTap(touch);
+    onPress(event);
   }
 
   return (

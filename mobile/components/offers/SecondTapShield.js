@@ -2,11 +2,10 @@ import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { sizes } from '../../constants/theme';
+import { WAITS } from '../../constants/waits';
 import { useJustChanged } from '../../hooks';
 import { tapWithin, THUMB_REACH } from '../../utils/lastTap';
 
-/** A courier who thinks that a tap was missed makes the next within this time. */
-const SHIELD_MS = 1100;
 /** From the foot of the screen to the top of the step button: the tab bar, the footer's margin and the button. */
 const BUTTON_TOP = 56 + 10 + sizes.stepButton;
 
@@ -15,8 +14,8 @@ const BUTTON_TOP = 56 + 10 + sizes.stepButton;
  * moment, and the rest of the button works.
  */
 export function SecondTapShield() {
-  const [tap] = useState(() => tapWithin(SHIELD_MS));
-  const isUp = useJustChanged(tap, SHIELD_MS);
+  const [tap] = useState(() => tapWithin(WAITS.secondTapMs));
+  const isUp = useJustChanged(tap, WAITS.secondTapMs);
   const buttonTop = useWindowDimensions().height - useSafeAreaInsets().bottom - BUTTON_TOP;
   const wasOverButton = tap?.y >= buttonTop - THUMB_REACH;
   if (!isUp || !wasOverButton) return null;

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { north, orderAt } from '../../../e2e/support/fleet.js';
 import { CENTRE } from '../../../server/test/support/testServer.js';
+import { eventually } from '../../../server/test/support/waiting.js';
 import { takeFix } from '../../store/device/position.js';
 import { announceNews } from '../../store/live/announcements.js';
 import { keepOffersCurrent } from '../../store/live/offers.js';
@@ -11,7 +12,8 @@ import { takeOrder } from '../../store/orders/take.js';
 import { deviceChanged } from '../../store/state/device.js';
 import { selectPayCut } from '../../store/state/noticeSelectors.js';
 import { selectChoices, selectOffersOutdated, selectSort } from '../../store/state/offers.js';
-import { refreshAll, refreshOffers } from '../../store/sync/refresh.js';
+import { selectChosenOffers } from '../../store/state/offerSelectors.js';
+import { lookUpOrder, refreshAll, refreshOffers } from '../../store/sync/refresh.js';
 import { createDeliveryWorld } from '../support/deliveryWorld.js';
 import { server } from '../support/sharedServer.js';
 
@@ -59,6 +61,25 @@ test('a precise fix after a coarse one refetches, and a ride measures an assigne
   world.passTime(MINUTE);
   assert.deepEqual(await listsAfterFix(north(900)), ['available', 'assigned']);
   assert.equal(world.shown(assigned).toVenueMeters, 140);
+});
+
+test('the list follows the courier, and refills past the nearest hundred', async (t) => {
+  const distant = await orderAt(server, -7000, -7500);
+  const world = await courierChoosing();
+  t.after(keepOffersCurrent(world.app));
+  const listed = () => selectChosenOffers(world.state()).map(({ id }) => id);
+  world.passTime(10 * MINUTE);
+  await world.run(takeFix(north(-6500)));
+  assert.deepEqual(listed(), [distant.id]);
+
+  const { venueId } = await orderAt(server, -7100, -7500);
+  for (let count = 0; count < 100; count += 1) await server.createOrder({ venueId });
+  await world.run(refreshOffers());
+  assert.equal(listed().length, 100);
+  await world.cancel(distant);
+  await world.run(lookUpOrder(distant.id));
+  assert.equal(listed().length, 99);
+  await eventually(() => assert.equal(listed().length, 100));
 });
 
 test('a pay cut stands until the pay is back, and a take that crosses one is refused', async () => {
