@@ -55,7 +55,7 @@ test('crowded pins stay readable, and Route recentres and follows the next stop'
   await eventually(async () => assert.equal(await distanceBetweenPins(), fitted));
 
   await phone.moveTo(north(1420));
-  await phone.sees(/^1[01]\d m · 1 min$/);
+  await phone.sees(/^1[01]\d m$/);
   await phone.sees('North Road 1500');
 });
 

@@ -39,8 +39,8 @@ function lateGuestsOf(orders, { withOffer, without }) {
   const lateGuests = [];
   for (const order of orders) {
     const { arriveAt } = handoverOf(withOffer, order.id);
-    // Once the courier has been at a door, its promise is no longer at stake.
-    if (arriveAt <= promisedAt(order) || order.status === 'at_guest') continue;
+    // Once the courier has been at the right door, its promise is no longer at stake.
+    if (arriveAt <= promisedAt(order) || order.firstTriedAt) continue;
     const isLateAnyway = handoverOf(without, order.id)?.arriveAt >= arriveAt;
     lateGuests.push({ code: order.code, minutes: toMinutes(arriveAt - promisedAt(order)), isLateAnyway });
   }

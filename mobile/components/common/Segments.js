@@ -15,7 +15,7 @@ export function Segments({ segments, selected, onSelect }) {
           aria-label={`${label}, ${count}`}
           aria-selected={key === selected}
           onPress={() => onSelect(key)}
-          style={[styles.segment, key === selected && styles.raised]}
+          style={[styles.segment, label.includes(' ') && styles.wrapping, key === selected && styles.raised]}
         >
           <Text
             variant="small"
@@ -45,12 +45,13 @@ const styles = StyleSheet.create({
   segment: {
     ...layout.row,
     flexGrow: 1,
-    flexShrink: 1,
     gap: 6,
     justifyContent: 'center',
     paddingHorizontal: 6,
     borderRadius: 13,
   },
+  // A label of one word would break in the middle.
+  wrapping: { flexShrink: 1 },
   raised: { backgroundColor: colors.card, ...shadows.raised },
   label: { flexShrink: 1, fontFamily: fonts.extraBold },
   bubble: {

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { radii } from '../../constants/theme';
 import { useLinks, useTexts, useTrip } from '../../hooks';
-import { Button } from '../common';
+import { BAR_GROWTH, Button, TextGrowth } from '../common';
 import { CAN_DRAW_MAP } from './MapCanvas';
 import { TripMap } from './TripMap';
 
@@ -26,7 +26,7 @@ export function MapPreview({ order, compact, onLayout }) {
   const trip = useTrip(order);
   const [buttonsWidth, setButtonsWidth] = useState(USUAL_BUTTONS_WIDTH);
   const screen = useWindowDimensions();
-  // With very large text, the pins still need some room to be fitted in.
+  // On a narrow phone, the pins still need some room to be fitted in.
   const right = Math.min(buttonsWidth + BESIDE_BUTTONS, 0.7 * screen.width);
   const spare = screen.height - ROOM_FOR_THE_REST;
   const mostHeight = compact ? MOST_HEIGHT_IF_COMPACT : MOST_HEIGHT;
@@ -41,18 +41,20 @@ export function MapPreview({ order, compact, onLayout }) {
     <View style={{ height }} onLayout={onLayout}>
       <TripMap trip={trip} padding={{ ...PADDING, right }} />
       <View style={styles.actions} onLayout={measureButtons}>
-        <Button
-          kind="floating"
-          icon="map"
-          label={t('map.route')}
-          onPress={() => navigation.navigate('RouteMap', { orderId: order.id })}
-        />
-        <Button
-          kind="floating"
-          icon="navigate"
-          label={t('map.openInMaps')}
-          onPress={() => openStopInMaps(trip.stop)}
-        />
+        <TextGrowth value={BAR_GROWTH}>
+          <Button
+            kind="floating"
+            icon="map"
+            label={t('map.route')}
+            onPress={() => navigation.navigate('RouteMap', { orderId: order.id })}
+          />
+          <Button
+            kind="floating"
+            icon="navigate"
+            label={t('map.openInMaps')}
+            onPress={() => openStopInMaps(trip.stop)}
+          />
+        </TextGrowth>
       </View>
     </View>
   );

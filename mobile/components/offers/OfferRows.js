@@ -3,7 +3,7 @@ import { useRef } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { radii, shadows } from '../../constants/theme';
 import { useListHold, useListMoves, useOfferChoices, useOffers, useSteadyRows, useTexts } from '../../hooks';
-import { Banner, Button, Fill, PullToRefresh, Steady } from '../common';
+import { Banner, BAR_GROWTH, Button, Fill, PullToRefresh, Steady, TextGrowth } from '../common';
 import { OfferCard } from './OfferCard';
 
 const TOOLBAR = 'toolbar';
@@ -59,7 +59,11 @@ export function OfferRows({ showingSetAside, header, empty, onOpen }) {
           data={rows}
           keyExtractor={keyOf}
           renderItem={renderRow}
-          ListHeaderComponent={<View onLayout={onRowLayout(TOOLBAR)}>{header}</View>}
+          ListHeaderComponent={
+            <View onLayout={onRowLayout(TOOLBAR)}>
+              <TextGrowth value={BAR_GROWTH}>{header}</TextGrowth>
+            </View>
+          }
           ListEmptyComponent={empty}
           refreshControl={<PullToRefresh />}
           onScroll={followScroll}

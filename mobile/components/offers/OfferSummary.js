@@ -58,7 +58,7 @@ export function OfferSummary({ order }) {
       <View>
         <View style={layout.spread}>
           <Text variant="title">{format.money(order.payout, order.currency)}</Text>
-          <StatusChip status={order.status} />
+          <StatusChip order={order} />
         </View>
         <Rate assessment={assessment} />
       </View>

@@ -1,7 +1,8 @@
-import { nextStopOf } from '@courier-delivery/rules';
+import { handoverStop, nextStopOf } from '@courier-delivery/rules';
 import { findVisit, usePlaceInTrip, useTexts, useVisits } from '../../hooks';
 import { Card, CardFooter, Fill, Label, Row, Text } from '../common';
 import { Countdown } from '../delivery/Countdown';
+import { MissedPromise } from '../delivery/MissedPromise';
 import { StopNumber } from '../delivery/StopNumber';
 import { StopTime } from '../delivery/StopTime';
 import { LoadMarks } from './LoadMarks';
@@ -13,7 +14,9 @@ import { VenueHeading } from './VenueHeading';
 function NextNeed({ order }) {
   const { t } = useTexts();
   const stop = nextStopOf(order);
-  const visit = findVisit(useVisits(), stop);
+  const visits = useVisits();
+  const visit = findVisit(visits, stop);
+  const handover = findVisit(visits, handoverStop(order));
   const { isNext, door } = usePlaceInTrip(order.id);
   const label = isNext ? `orders.next.${stop.kind}` : `detail.${stop.kind}`;
   return (
@@ -22,6 +25,7 @@ function NextNeed({ order }) {
       <Fill>
         <Label>{t(door === 'left' ? 'trip.doorLeft' : label)}</Label>
         <Text variant="strong">{stop.address}</Text>
+        {handover && <MissedPromise visit={{ ...handover, orders: [order] }} />}
       </Fill>
       {visit && <StopTime visit={visit} />}
     </Row>
@@ -36,7 +40,7 @@ export function HeldOrderCard({ order, onOpen }) {
       </VenueHeading>
       <NextNeed order={order} />
       <CardFooter>
-        <StatusChip status={order.status} />
+        <StatusChip order={order} />
         <LoadMarks items={order.items} />
       </CardFooter>
     </Card>

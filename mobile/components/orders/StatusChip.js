@@ -1,8 +1,7 @@
 import { STATUS_TONES } from '../../constants/appearances';
-import { useTexts } from '../../hooks';
+import { useStageName } from '../../hooks';
 import { Chip } from '../common';
 
-export function StatusChip({ status }) {
-  const { t } = useTexts();
-  return <Chip tone={STATUS_TONES[status]} label={t(`status.${status}`)} />;
+export function StatusChip({ order }) {
+  return <Chip tone={STATUS_TONES[order.status]} label={useStageName(order)} />;
 }

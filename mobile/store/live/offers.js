@@ -1,5 +1,4 @@
 import { isActive, metersBetween } from '@courier-delivery/rules';
-import { recentCoordinates } from '../device/position.js';
 import { selectPosition } from '../state/device.js';
 import { selectNeedsRefill } from '../state/offerSelectors.js';
 import { selectActiveOrders, selectAssignedOrders } from '../state/orderSelectors.js';
@@ -28,9 +27,7 @@ function isWorthRefetching(fetchedFrom, position) {
 const measureAgain = () => (dispatch, getState) => {
   dispatch(refreshOffers());
   const ownOrders = [...selectActiveOrders(getState()), ...selectAssignedOrders(getState())];
-  if (ownOrders.length === 0) return;
-  const coordinates = dispatch(recentCoordinates());
-  dispatch(refreshOwnOrders(coordinates));
+  if (ownOrders.length > 0) dispatch(refreshOwnOrders());
 };
 
 function refetchOnMoving(store) {
