@@ -334,8 +334,18 @@ iframe {
       / minmax(0, 406px) minmax(0, 406px);
     padding: 8px 8px 0;
   }
+  header {
+    display: flex;
+    flex-wrap: wrap;
+    gap: 10px;
+    justify-content: space-between;
+  }
+  dl {
+    margin: 0;
+  }
   #controls {
     position: sticky;
+    z-index: 1;
     bottom: 0;
     grid-template-columns: minmax(0, 1fr) auto;
     gap: 6px;
@@ -365,6 +375,15 @@ iframe {
 @media (width < 720px) {
   main {
     grid-template: 'intro' 'courier' 'guest' 'trouble' 'controls' / minmax(0, 406px);
+  }
+  /* The app needs the whole width of a small phone. */
+  .device {
+    margin-inline: -8px;
+    border-inline-width: 0;
+    border-radius: 24px;
+  }
+  h2.caption {
+    display: none;
   }
   #controls button {
     gap: 8px;

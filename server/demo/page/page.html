@@ -11,8 +11,10 @@
   <body>
     <main>
       <header>
-        <h1>Ride a delivery</h1>
-        <p>The real app and the real guest’s page, with made-up orders.</p>
+        <hgroup>
+          <h1>Ride a delivery</h1>
+          <p>The real app and the real guest’s page, with made-up orders.</p>
+        </hgroup>
         <dl>
           <div>
             <dt>Login</dt>
