@@ -104,7 +104,7 @@ test('an order taken at a counter, or near a door, leaves that stop next', async
   await road.guestAgrees(first, 0);
 });
 
-test('a corrected address, and a ride to another guest, change the next stop for the phone and the guests', async (t) => {
+test('a corrected address changes the next stop, and another door is lent the button until the tap tells its guest', async (t) => {
   const road = await openRoad(t);
   const { phone } = road;
   const luna = await road.venueAt(0, 'Luna');
@@ -120,14 +120,14 @@ test('a corrected address, and a ride to another guest, change the next stop for
 
   await phone.button('Report problem').click();
   await phone.byId('comment').fill('The bridge is closed');
-  await phone.moveTo(north(800));
-  await eventually(async () => assert.equal((await road.trackingOf(other)).stopsBefore, 0));
+  await phone.moveTo(guestPoint(other));
   assert.equal(await phone.byId('comment').inputValue(), 'The bridge is closed');
   await phone.byId('comment').clear();
   await phone.back();
   await phone.showsOrder(other);
-  await road.guestAgrees(other, 0);
-  await road.guestAgrees(corrected, 1);
+  assert.equal((await road.trackingOf(other)).stopsBefore, 1);
+  await road.press('Arrived at guest');
+  await eventually(async () => assert.equal((await road.trackingOf(other)).stopsBefore, 0));
 });
 
 test('a ready bag is checked first and does not wait for one that is ready in 40 minutes', async (t) => {
@@ -150,7 +150,7 @@ test('a ready bag is checked first and does not wait for one that is ready in 40
   await phone.showsOrder(ready);
 });
 
-test('a door 300 m from its pin stays next, and two orders for it share one arrival', async (t) => {
+test('a door 300 m from its pin stays next, and two orders for it share one arrival and are tried in turn', async (t) => {
   const road = await openRoad(t);
   const { phone } = road;
   const luna = await road.venueAt(100, 'Luna');
@@ -168,6 +168,8 @@ test('a door 300 m from its pin stays next, and two orders for it share one arri
   }
   await phone.moveTo(north(580));
   await road.guestAgrees(neighbour, 1);
+  await reportNoAnswer(phone);
+  await phone.button(new RegExp(`^Go on to (${first.code}|${twin.code})$`)).click();
   for (const label of ['Delivered', 'Next order', 'Delivered', `Next order: ${neighbour.code}`]) {
     await road.press(label);
   }
@@ -194,10 +196,12 @@ test('an unanswered door is left and gone back to, and a wrong one leads to the 
   await road.situationIs(absent, 'coming_back');
   await road.guestAgrees(absent, 0);
 
-  await phone.moveTo(guestPoint(absent));
+  await phone.sees('Going back to the door');
+  await road.arriveAt(absent);
   await reportNoAnswer(phone);
   const corrected = await road.correct(absent, doorAt(2000));
   await road.leadsTo(corrected.guestAddress, guestPoint(corrected));
   await phone.loses('Waiting under 1 min');
+  await phone.sees('Going to the new address');
   await road.guestAgrees(corrected, 0);
 });

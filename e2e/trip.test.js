@@ -155,7 +155,7 @@ test("the route map keeps the courier's zoom and its streets with no network, do
   await phone.moveTo(order.venue);
   await phone.open(order);
   await phone.button('Route').click();
-  await phone.sees(/ m · \d+ min$/);
+  await phone.sees(/^\d+ m$/);
   await phone.byText('Estimated from the straight line').waitFor({ state: 'detached' });
   const pin = phone.page.locator('.leaflet-marker-icon').filter({ hasText: '1' }).last();
   await phone.page.mouse.move(200, 300);
@@ -169,7 +169,7 @@ test("the route map keeps the courier's zoom and its streets with no network, do
   ).body;
   await phone.context.route(isApi, (route) => route.abort());
   await phone.moveTo(line.findLast((point) => metersBetween(point, door) > 40));
-  await phone.sees(/^(\d\d|1[0-4]\d) m · 1 min$/);
+  await phone.sees(/^(\d\d|1[0-4]\d) m$/);
   await phone.moveTo(door);
   await phone.sees(/^0 m/);
   assert.deepEqual(

@@ -27,7 +27,11 @@ export const lastLink = (phone) => phone.page.evaluate(() => window.opened);
 async function stopsOnScreen(phone) {
   const texts = await phone.byId(/^stop-\d$/).allInnerTexts();
   const times = await phone.byId(/^stop-time-\d$/).allInnerTexts();
-  return texts.map((text, index) => ({ text, time: times[index], isDoor: /hand over/i.test(text) }));
+  return texts.map((text, index) => ({
+    text,
+    time: times[index],
+    isDoor: /hand over|back with/i.test(text),
+  }));
 }
 
 /** A courier on a road that runs north, who takes orders through the screens, while each guest's page is open. */

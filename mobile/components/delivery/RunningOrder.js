@@ -37,7 +37,7 @@ function Stops({ order, isStacked }) {
 
 /** An order that is not over: the map above, and a sheet of cards below that leads with what matters now. */
 export function RunningOrder({ order }) {
-  const { page, onMapLayout, isShortPhone } = useLeadingScroll(order.status);
+  const { page, onMapLayout, isShortPhone } = useLeadingScroll(order);
   const isStacked = useIsStacked(order.id);
   const isOffer = isTakeable(order.status);
   return (

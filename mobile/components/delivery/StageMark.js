@@ -56,7 +56,7 @@ const styles = StyleSheet.create({
   small: { width: 28, height: 28 },
   smallLink: { top: 13 },
   // It may use the room under its neighbours.
-  loneWord: { width: 80 },
+  loneWord: { width: 80, maxWidth: 80 },
   behind: { position: 'absolute' },
   done: { backgroundColor: colors.brandTint },
   current: { backgroundColor: colors.brand },

@@ -13,7 +13,7 @@ export function TimelineCard({ order }) {
   const lastSent = order.timeline
     .filter((event) => !event.pendingSync && event.status !== 'cancelled')
     .at(-1);
-  const saysSent = (status) => status === lastSent?.status && status !== 'delivered';
+  const saysSent = (status) => status === lastSent?.status && order.status !== 'delivered';
   return (
     <Card label={t('detail.timeline')}>
       {order.timeline.map(({ status, at, pendingSync }) => (

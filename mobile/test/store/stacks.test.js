@@ -16,7 +16,7 @@ import {
 
 const RUNS = {
   seed: Number(process.env.SEED ?? 1),
-  numRuns: Number(process.env.STACKS ?? 10),
+  numRuns: Number(process.env.STACKS ?? 16),
   unbiased: true,
   // Shrinking replays whole trips, and takes minutes.
   endOnFailure: true,
@@ -84,7 +84,7 @@ test("the big button finishes any stack at the right stops, and each guest is to
       await finishTrip(story, compare);
     });
   await fc.assert(fc.asyncProperty(anyFirstOrders, anyHappenings(ACTS, 40), playStory), RUNS);
-  assertMet(situationsMet, ['courier_left', 'coming_back', 'other_pickup']);
+  assertMet(situationsMet, ['courier_left', 'coming_back', 'other_pickup', 'to_be_collected']);
 });
 
 /** What the guests are told each time that the phone has caught up. `links` says, move by move, if it has one. */
