@@ -24,5 +24,6 @@ export const assignOrder = (service, orderId, { courierId }) =>
     if (order.courierId) {
       await tx.db.insertInto('formerAssignees').values({ orderId, courierId: order.courierId }).execute();
     }
-    return viewOrderAsDispatch(tx.db, await reviseOrder(tx, order, { status: 'assigned', courierId }));
+    const assigned = await reviseOrder(tx, order, { status: 'assigned', courierId, untakenLogged: 0 });
+    return viewOrderAsDispatch(tx.db, assigned);
   });

@@ -67,6 +67,7 @@ async function replace(tx, order, { venue, overrides, newPromise }) {
     trackingToken: order.trackingToken,
     publishedHash: publishedHashOf(order),
     reissueHash: reissueHashOf(asked),
+    overdueLoggedFor: order.overdueLoggedFor,
   };
   return insertOrder(tx, venue, { ...asked, promisedAt: newPromise ?? asked.promisedAt }, identity);
 }

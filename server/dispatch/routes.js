@@ -3,11 +3,11 @@ import { z } from 'zod';
 import { LIMITS } from '../common/index.js';
 import { DispatchOrder, Event, ProblemReport, route, Venue } from '../http/index.js';
 import { assignOrder } from './assign.js';
+import { watchClock } from './clockWatch.js';
 import { cancelOrder, confirmForHolder, correctOrder, settleOrder } from './corrections.js';
 import { eraseGuest } from './erase.js';
 import * as inputs from './inputs.js';
 import { listAllOrders, listAllReports, listEvents, lookUpOrder } from './lookUp.js';
-import { watchOffers } from './offerWatch.js';
 import { publishOrder } from './publish.js';
 import { reissueOrder } from './reissue.js';
 import { createVenue, listVenues, updateVenue } from './venues.js';
@@ -116,6 +116,6 @@ export async function dispatchRoutes(app, { service }) {
   orderRoutes(app, service);
   listRoutes(app, service);
 
-  app.addHook('onClose', watchOffers(service, app.log));
+  app.addHook('onClose', watchClock(service));
   if (service.settings.webhookUrl) app.addHook('onClose', await startWebhook(service, app.log));
 }

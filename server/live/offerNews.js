@@ -22,8 +22,10 @@ export const couriersShowing = (service, venue) =>
 const withdrawsOffer = ({ offered, venue, before }) =>
   before.offered && !(offered && isDeepStrictEqual(venue, before.venue));
 
-/** A report is news for its author alone, and `untaken` for dispatch alone. */
-const showsOffer = ({ offered, reporterId, cause }) => offered && !reporterId && cause !== 'untaken';
+const ALARMS = ['untaken', 'overdue'];
+
+/** A report is news for its author alone, and an alarm for dispatch alone. */
+const showsOffer = ({ offered, reporterId, cause }) => offered && !reporterId && !ALARMS.includes(cause);
 
 export const isOfferNews = (change) => withdrawsOffer(change) || showsOffer(change);
 

@@ -1,10 +1,13 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { nextStatus, STAGES } from '../../../rules/index.js';
+import { HOUR } from '../../common/time.js';
 import { succeeding } from '../support/client.js';
 import { actAs, onDuty } from '../support/courier.js';
 import { environmentFor, programFor } from '../support/program.js';
-import { ids, lastingDatabase, lookUp, statuses, times } from '../support/setup.js';
+import { ids, lastingDatabase, lookUp, readLog, serverFor, statuses, times } from '../support/setup.js';
+import { createTestClock } from '../support/testServer.js';
+import { eventually } from '../support/waiting.js';
 
 /** Each costs a start of the real program. */
 const KILLS = Number(process.env.CRASH_KILLS ?? 6);
@@ -55,4 +58,31 @@ test(`no acknowledged take or step is lost in ${KILLS} kills under writes`, asyn
     assert.deepEqual([stored.courierId, stored.deadlineAt], [order.courierId, order.deadlineAt]);
     assert.deepEqual(statuses(stored.events), STAGES.slice(0, STAGES.indexOf(stored.status) + 1));
   }
+});
+
+test('each alarm is logged once, though every process is killed while they are being logged', async (t) => {
+  const settings = await lastingDatabase();
+  const clock = createTestClock();
+  clock.advance(-2 * HOUR);
+  const earlier = await serverFor(t, { settings, clock });
+  const venueId = (await earlier.createVenue()).id;
+  const offers = await times(20, () => earlier.createOrder({ venueId }));
+  const held = await times(20, async () =>
+    (await onDuty(earlier)).bringTo(await earlier.createOrder({ venueId }), 'accepted'),
+  );
+  const { id: lastId } = (await readLog(earlier)).at(-1);
+  await earlier.close();
+
+  const start = () => times(settings.databaseUrl ? 2 : 1, () => programFor(t, environmentFor(settings)));
+  const killed = await start();
+  await eventually(async () => assert.notDeepEqual(await readLog(killed[0], lastId), []));
+  await Promise.all(killed.map((program) => program.stop('SIGKILL')));
+
+  const [server] = await start();
+  await eventually(async () => {
+    const log = await readLog(server, lastId);
+    const typesOf = ({ id }) => log.filter(({ orderId }) => orderId === id).map(({ type }) => type);
+    for (const order of offers) assert.deepEqual(typesOf(order).sort(), ['overdue', 'untaken']);
+    for (const order of held) assert.deepEqual(typesOf(order).sort(), ['no_news', 'overdue']);
+  });
 });

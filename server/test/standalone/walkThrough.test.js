@@ -22,6 +22,7 @@ test('the commands in docs/dispatch.md take an empty server to a delivered order
   const [order] = await server.dispatch('GET', '/dispatch/orders');
   assert.deepEqual([statuses(order.events), order.refusedEvents], [STAGES, []]);
   assert.ok(stdout.includes(`${server.url}/t/${order.trackingToken}`));
+  assert.match(stdout, /^shop-1001$/m);
   assert.match(stdout, /^EXTRA_ALLOWANCE_MINUTES=0$/m);
   assert.match(stdout, /"venueName":"Luna Trattoria"/);
   assert.match(stdout, /\[ 'picked_up', 'at_guest', 'delivered' \]/);
