@@ -23,7 +23,8 @@ async function openPage(t, { url }, order, locale = 'en-GB') {
     assert.deepEqual(crashes, []);
   });
   await page.clock.setFixedTime(0);
-  await page.goto(`${url}/t/${order.trackingToken}`);
+  // As a messenger would link it at the end of a sentence.
+  await page.goto(`${url}/t/${order.trackingToken}.`);
   return {
     page,
     sees: (text) => page.locator('main').getByText(text).first().waitFor(),
@@ -98,7 +99,7 @@ test('the page has a time from publishing, and follows a slow order to a door th
     readyAt: '2027-03-01T08:15:00Z',
     promisedAt: '2027-03-01T08:40:00Z',
   });
-  const { sees, isShown } = await openPage(t, server, order);
+  const { page, sees, textOf, isShown } = await openPage(t, server, order);
   async function reads(title, { withTime }) {
     await sees(title);
     assert.equal(await isShown('arrival'), withTime);
@@ -108,16 +109,25 @@ test('the page has a time from publishing, and follows a slow order to a door th
   await reads('No courier yet', { withTime: false });
   await courier.bringTo(order, 'picked_up');
   await reads(/Running late. It was promised by 0?8:40/, { withTime: true });
+  await page.getByRole('status').filter({ hasText: 'Running late' }).waitFor();
 
   await tap(5, order, 'at_guest', spot(900));
   await courier.report(order, { reason: 'guest_unreachable' });
   await reads('They are at your door', { withTime: false });
   wait(16);
   await reads('No news from your courier', { withTime: false });
-  await courier.call('POST', '/me/position', { ...spot(0), nextOrderId: null });
+  await courier.call('POST', `/orders/${order.id}/door`, { door: 'left' });
   await reads('They have moved on', { withTime: false });
-  await courier.call('POST', '/me/position', { nextOrderId: order.id });
+  await courier.call('POST', `/orders/${order.id}/door`, { door: 'returning' });
   await reads('Your courier is coming back', { withTime: true });
+
+  await server.dispatch('PATCH', `/dispatch/orders/${order.id}`, { guestLat: spot(1500).lat });
+  await reads('On the way to you', { withTime: true });
+  assert.match(await textOf('stages'), /^Order received 0?8:00 .* At your address Delivered$/);
+  assert.match(await page.locator('[aria-current]').innerText(), /^On the way/);
+  // The browser's clock stands still, so only the server's events can say that a day has passed.
+  wait(24 * 60);
+  await sees(/No news from your courier since yesterday 0?9:21/);
 });
 
 test('an open page carries on through a reissue, and comes back if a cancelled order is reissued', async (t) => {

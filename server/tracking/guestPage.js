@@ -7,15 +7,18 @@ import { id } from '../http/index.js';
 import { readTracking } from './tracking.js';
 import { WORDS } from './words.js';
 
-/** Browsers hash inline code with Unix line ends, whatever the checkout gave it. Indents only add weight. */
+const COMMENTS = /^ *(\/\/.*|\/\*[^]*?\*\/)\n/gm;
+
+/** Browsers hash inline code with Unix line ends, whatever the checkout gave it. Indents and comments only add weight. */
 function readPart(name) {
   const text = readFileSync(new URL(`page/${name}`, import.meta.url), 'utf8');
-  return text.replace(/\r?\n */g, '\n');
+  return text.replace(/\r?\n */g, '\n').replace(COMMENTS, '');
 }
 
 const html = readPart('page.html');
 const css = readPart('page.css');
-const script = readPart('browser.js');
+// The page is one request, so the module that its script imports is put in place of the import.
+const script = readPart('browser.js').replace(/^import .*/m, () => readPart('view.js'));
 
 const hashOf = (code) => `'sha256-${createHash('sha256').update(code).digest('base64')}'`;
 const POLICY = [
@@ -55,11 +58,14 @@ function renderPage(language, start) {
 
 /** The page carries the order's present state, so it shows before its event stream has connected. */
 export async function sendGuestPage(service, { params, headers }, reply) {
-  const isToken = id.safeParse(params.token).success;
-  const tracking = isToken ? await readTracking(service, params.token).catch(nullIfUnknown) : null;
+  // A messenger may take a sentence's full stop or closing bracket for part of the link.
+  const token = params.token.replace(/[^\w-]+$/, '');
+  const isToken = id.safeParse(token).success;
+  const tracking = isToken ? await readTracking(service, token).catch(nullIfUnknown) : null;
   const language = languageFor(headers);
   const { dispatchPhone = '', guestRefreshMs } = service.settings;
   const page = renderPage(language, {
+    token,
     tracking,
     now: service.clock.now(),
     stages: STAGES,

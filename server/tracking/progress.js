@@ -1,19 +1,10 @@
-import {
-  arrivedAt,
-  doorsBefore,
-  handoverOf,
-  isHeldUp,
-  planTrip,
-  readyAt,
-  spreadOf,
-} from '../../rules/index.js';
-import { MINUTE, SECOND } from '../common/index.js';
+import { arrivedAt, doorsBefore, handoverOf, isHeldUp, planTrip, readyAt } from '../../rules/index.js';
+import { LONG_SILENCE_MS, MINUTE } from '../common/index.js';
 import { findRow } from '../db/rows.js';
 import { withFigures } from '../routing/figures.js';
 import { readTrip } from './courierTrip.js';
+import { forecastTaken } from './taken.js';
 
-/** Longer than a listening guest waits for the next estimate, so that none is in the past by then. */
-const SOONEST_MS = 30 * SECOND;
 const SILENCE_MS = 5 * MINUTE;
 
 /** When the courier's last position, next stop, step or report came. */
@@ -23,11 +14,11 @@ function heardAtOf(courier, { rows, orders }) {
   return Math.max(courier.heardAt ?? 0, ...stepTimes, ...reportTimes);
 }
 
-async function planAlongStreets(service, trip) {
+async function alongStreets(service, trip) {
   const { from, setOut } = trip;
   const position = setOut?.at > (from?.at ?? 0) ? setOut : from;
   const orders = await withFigures(service, { position, inHand: trip.orders }, trip.orders);
-  return planTrip({ ...trip, orders });
+  return { ...trip, orders };
 }
 
 /** Whether the courier should have confirmed their next step by now. */
@@ -35,17 +26,6 @@ function isOverdue({ stops }, now) {
   const { kind, order, arriveAt, stayMs, isReached } = stops.find((stop) => stop.stayMs > 0) ?? stops[0];
   if (kind === 'pickup') return Math.max(arriveAt, readyAt(order)) + stayMs < now;
   return arriveAt + (isReached ? stayMs : 0) < now;
-}
-
-function forecast(plan, door, trip) {
-  const { soonerMs, laterMs } = spreadOf(plan, door, trip);
-  const soonest = trip.now + SOONEST_MS;
-  const etaAt = Math.max(door.arriveAt, soonest);
-  return {
-    etaAt,
-    etaFrom: Math.max(etaAt - Math.round(soonerMs), soonest),
-    etaTo: etaAt + Math.max(Math.round(laterMs), MINUTE),
-  };
 }
 
 const exactly = (time) => ({ etaAt: time, etaFrom: time, etaTo: time });
@@ -59,6 +39,19 @@ function waitsForOtherPickup({ stops }, door, now) {
   return otherPickups.some(({ order, isReached }) => isReached && (readyAt(order) > now || isHeldUp(order)));
 }
 
+/** The facts behind a wait, as they were at `heardAt`. A silence must not seem to move the order on. */
+function lastKnown(trip, orderId, heardAt) {
+  const plan = planTrip({ ...trip, now: heardAt });
+  const door = handoverOf(plan, orderId);
+  const ownStops = plan.stops.filter((stop) => stop.order === door.order);
+  return {
+    isReady: readyAt(door.order) <= heardAt,
+    isAtOwnStop: ownStops.some((stop) => stop.isReached),
+    isBagLeft: ownStops.some((stop) => stop.kind === 'pickup' && stop.isReturn),
+    waitsForOtherPickup: waitsForOtherPickup(plan, door, heardAt),
+  };
+}
+
 /**
  * How an active order's courier is getting on, by the plan for all that they hold. Times are epoch milliseconds.
  * Null if the order has changed since its row was read.
@@ -67,26 +60,26 @@ export async function readProgress(service, row) {
   const { db, learned } = service;
   await learned.catchUp();
   const courier = await findRow(db, 'couriers', row.courierId);
-  const trip = await readTrip(service, courier);
-  if (!trip?.rows.some(({ id, version }) => id === row.id && version === row.version)) return null;
+  const held = await readTrip(service, courier);
+  if (!held?.rows.some(({ id, version }) => id === row.id && version === row.version)) return null;
 
-  const plan = await planAlongStreets(service, trip);
+  const trip = await alongStreets(service, held);
+  const plan = planTrip(trip);
   const heardAt = heardAtOf(courier, trip);
   const door = handoverOf(plan, row.id);
   const { order } = door;
   const isComingBack = order.door === 'returning';
   const hasArrived = order.status === 'at_guest' && !isComingBack;
   return {
-    ...(hasArrived ? exactly(arrivedAt(order)) : forecast(plan, door, trip)),
+    ...(hasArrived ? exactly(arrivedAt(order)) : forecastTaken(plan, door, trip)),
+    ...lastKnown(trip, order.id, heardAt),
     stopsBefore: doorsBefore(plan, order.id),
     heardAt,
     isSilent: trip.now - heardAt >= SILENCE_MS,
+    isLongSilent: trip.now - heardAt >= LONG_SILENCE_MS,
     isOverdue: isOverdue(plan, trip.now),
-    isAtOwnStop: plan.stops.some((stop) => stop.order === order && stop.isReached),
     isHeldUp: isHeldUp(order),
     hasLeftDoor: Boolean(door.left),
     isComingBack,
-    isBagLeft: plan.stops.some((stop) => stop.order === order && stop.kind === 'pickup' && stop.isReturn),
-    waitsForOtherPickup: waitsForOtherPickup(plan, door, trip.now),
   };
 }

@@ -17,6 +17,7 @@ const Tracking = record('Tracking', {
   etaAt: time.nullable(),
   etaFrom: time.nullable(),
   etaTo: time.nullable(),
+  placedAt: time,
   promisedAt: time.nullable(),
   late: z.boolean(),
   stopsBefore: z.int(),

@@ -4,11 +4,12 @@
  */
 const TABLE = [
   // Nobody holds the order yet.
-  ['no_courier_yet', ({ isUntaken, etaAt }) => isUntaken && !etaAt],
+  ['no_courier_yet', ({ isStranded }) => isStranded],
   ['finding_new_courier', ({ isUntaken, needsNewCourier }) => isUntaken && needsNewCourier],
   ['being_prepared', ({ isUntaken, isReady }) => isUntaken && !isReady],
 
-  // That the courier has gone stays true in a silence. Nothing else about them can be relied on.
+  // A long silence is always told. So is a short one that leaves the page with nothing true to say.
+  ['no_news', ({ isLongSilent }) => isLongSilent],
   ['courier_left', ({ hasLeftDoor }) => hasLeftDoor],
   ['no_news', ({ isSilent, isOverdue, isHeldUp }) => isSilent && (isOverdue || isHeldUp)],
 
@@ -17,16 +18,16 @@ const TABLE = [
   ['guest_unreachable', ({ status, isHeldUp }) => status === 'at_guest' && isHeldUp],
 
   // A wait has its reason.
+  ['waiting_for_venue', ({ status, isReady }) => ['accepted', 'at_venue'].includes(status) && !isReady],
   [
     'waiting_for_venue',
-    ({ status, isReady, isHeldUp, isAtOwnStop }) =>
-      status === 'at_venue' && (!isReady || (isHeldUp && isAtOwnStop)),
+    ({ status, isHeldUp, isAtOwnStop }) => status === 'at_venue' && isHeldUp && isAtOwnStop,
   ],
   ['other_pickup', ({ waitsForOtherPickup }) => waitsForOtherPickup],
   ['to_be_collected', ({ isBagLeft }) => isBagLeft],
 ];
 
-export const SITUATIONS = TABLE.map(([situation]) => situation);
+export const SITUATIONS = [...new Set(TABLE.map(([situation]) => situation))];
 
 export function situationOf(facts) {
   const row = TABLE.find(([, holds]) => holds(facts));

@@ -2,6 +2,7 @@ import { isActive, isTakeable } from '../../rules/index.js';
 import { DAY, notFound, toIso } from '../common/index.js';
 import { findRow, findWhere } from '../db/rows.js';
 import { readEvents } from '../orders/queries.js';
+import { isStranded } from '../orders/stranded.js';
 import { advancesOf } from '../orders/views.js';
 import { readProgress } from './progress.js';
 import { situationOf } from './situations.js';
@@ -14,24 +15,30 @@ export async function findTrackedOrder({ db, clock }, token) {
   return order;
 }
 
+/** The orders that reissues have replaced with this one, newest first. */
+async function readForerunners(db, { replaces }) {
+  if (!replaces) return [];
+  const earlier = await findRow(db, 'orders', replaces);
+  return [earlier, ...(await readForerunners(db, earlier))];
+}
+
 /** Whether a courier had taken the order before it was reissued, and it isn't assigned to them again. */
-async function needsNewCourier(db, order) {
-  let earlier = order;
-  while (earlier.replaces) {
-    earlier = await findRow(db, 'orders', earlier.replaces);
-    if (earlier.acceptedAt !== null) return earlier.courierId !== order.courierId;
-  }
-  return false;
+function needsNewCourier(order, forerunners) {
+  const taken = forerunners.find(({ acceptedAt }) => acceptedAt !== null);
+  return Boolean(taken) && taken.courierId !== order.courierId;
 }
 
 /** What is known of the order's way to its guest. Null if the order has changed since it was read. */
-async function readOutlook(service, order) {
+async function readOutlook(service, order, forerunners) {
   if (isActive(order.status)) return readProgress(service, order);
   if (!isTakeable(order.status)) return {};
+  const now = service.clock.now();
+  if (isStranded(order, now)) return { isStranded: true };
   return {
-    ...(await forecastUntaken(service, order)),
+    ...(await forecastUntaken(service, order, now)),
     isUntaken: true,
-    needsNewCourier: await needsNewCourier(service.db, order),
+    isReady: (order.readyAt ?? 0) <= now,
+    needsNewCourier: needsNewCourier(order, forerunners),
   };
 }
 
@@ -44,16 +51,15 @@ async function readHistory(db, order) {
 }
 
 /** Whether the first arrival at the right door is after the promise. Until then the estimate or the clock decides. */
-function isLate({ status, promisedAt, firstTriedAt, endedAt }, { etaAt, now }) {
+function isLate({ status, promisedAt, firstTriedAt, endedAt }, { expectedAt, now }) {
   if (status === 'cancelled' || promisedAt === null) return false;
-  return (firstTriedAt ?? endedAt ?? etaAt ?? now) > promisedAt;
+  return (firstTriedAt ?? endedAt ?? expectedAt ?? now) > promisedAt;
 }
 
 /** What a guest may know: no address, note, pay, report's comment or courier position. */
-function toTracking(order, { outlook, history, now }) {
+function toTracking(order, { outlook, history, placedAt, now }) {
   const { status } = order;
   const { etaAt = null, etaFrom = null, etaTo = null } = outlook;
-  const isReady = order.readyAt === null || order.readyAt <= now;
   return {
     code: order.code,
     status,
@@ -62,10 +68,11 @@ function toTracking(order, { outlook, history, now }) {
     etaAt: toIso(etaAt),
     etaFrom: toIso(etaFrom),
     etaTo: toIso(etaTo),
+    placedAt: toIso(placedAt),
     promisedAt: toIso(order.promisedAt),
-    late: isLate(order, { etaAt, now }),
+    late: isLate(order, { ...outlook, now }),
     stopsBefore: outlook.stopsBefore ?? 0,
-    situation: situationOf({ ...outlook, status, isReady }),
+    situation: situationOf({ ...outlook, status }),
     courierLeft: outlook.hasLeftDoor ?? false,
     updatedAt: toIso(outlook.heardAt ?? order.statusChangedAt),
     history: history.map((step) => ({ status: step.status, at: toIso(step.at) })),
@@ -75,10 +82,12 @@ function toTracking(order, { outlook, history, now }) {
 /** The `order` that a token opens, and the `tracking` that its guest is given. */
 export async function readTracked(service, token) {
   const order = await findTrackedOrder(service, token);
-  const outlook = await readOutlook(service, order);
+  const forerunners = await readForerunners(service.db, order);
+  const outlook = await readOutlook(service, order, forerunners);
   if (!outlook) return readTracked(service, token);
   const history = await readHistory(service.db, order);
-  return { order, tracking: toTracking(order, { outlook, history, now: service.clock.now() }) };
+  const placedAt = (forerunners.at(-1) ?? order).createdAt;
+  return { order, tracking: toTracking(order, { outlook, history, placedAt, now: service.clock.now() }) };
 }
 
 export async function readTracking(service, token) {

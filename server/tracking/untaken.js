@@ -8,19 +8,16 @@ import { venuePoint } from '../orders/views.js';
 const WINDOW = { from: 0.09, to: 0.91 };
 /** However alike the outcomes are, a promise leaves this much room. */
 const LEAST_MARGIN_MS = 2 * MINUTE;
-/** The guest hears that there is no courier no sooner than dispatch does. */
-const LEAST_PATIENCE_MS = 10 * MINUTE;
 
 /**
  * When an order that nobody holds yet will reach its guest: `{etaAt, etaFrom, etaTo}` in epoch milliseconds.
- * Null once no courier has been found in time, which is never so at publishing.
+ * `expectedAt` is the time that is held against its promise.
  *
  * `order` is a row, stored or not. This waits for the map's thread, so it is never called inside a transaction.
  */
-export async function forecastUntaken(service, order) {
+export async function forecastUntaken(service, order, now = service.clock.now()) {
   const outcomes = await service.learned.offerOutcomes();
   const usual = await usualTimesOf(service, order);
-  const now = service.clock.now();
 
   // An offer that is still open counts as a new one. Whole minutes keep its time from creeping.
   const opensAt = wantedAt(order) + wholeMinutes(now - wantedAt(order)) * MINUTE;
@@ -30,7 +27,11 @@ export async function forecastUntaken(service, order) {
   });
 
   const forecast = toForecast(arrivals, now);
-  return isOverdue(order, { forecast, outcomes, now }) ? null : forecast;
+  if ((order.readyAt ?? 0) <= now) return { ...forecast, expectedAt: forecast.etaAt };
+
+  // Until the food is due, only the kitchen can make the order late.
+  const withCourierWaitingAt = order.readyAt + usual.waitMs + usual.rideMs;
+  return { ...forecast, expectedAt: Math.min(forecast.etaAt, withCourierWaitingAt) };
 }
 
 async function usualTimesOf({ learned, streets }, order) {
@@ -48,11 +49,4 @@ function toForecast(arrivals, now) {
   const timeAt = (share) => Math.max(Math.round(quantileSorted(sorted, share)), now + MINUTE);
   const etaAt = timeAt(0.5);
   return { etaAt, etaFrom: timeAt(WINDOW.from), etaTo: Math.max(timeAt(WINDOW.to), etaAt + LEAST_MARGIN_MS) };
-}
-
-/** Whether a ready order has waited too long to keep its promise, or for other offers to say when it will go. */
-function isOverdue(order, { forecast, outcomes, now }) {
-  if (now < Math.max(order.offerAt + LEAST_PATIENCE_MS, order.readyAt ?? 0)) return false;
-  const longUsualMs = quantileSorted(outcomes, WINDOW.to, (outcome) => outcome.reachMs);
-  return now - wantedAt(order) >= longUsualMs || forecast.etaAt > (order.promisedAt ?? Infinity);
 }

@@ -4,7 +4,7 @@ export const WORDS = {
     states: {
       available: ['Finding a courier', 'This page updates by itself as your order moves.'],
       assigned: ['Confirming your courier', 'This page updates by itself as your order moves.'],
-      accepted: ['A courier has your order', 'They will collect it and bring it to you.'],
+      accepted: ['A courier will collect your order', 'Then they will bring it to you.'],
       at_venue: ['Your order is being collected', 'The courier has reached the venue.'],
       picked_up: ['On the way to you', 'The courier has picked your order up.'],
       at_guest: ['Your courier has arrived', 'Match the order code at the door.'],
@@ -32,12 +32,17 @@ export const WORDS = {
         'Your courier has been to your address',
         'They have moved on, and your order is not marked as delivered.',
       ],
+      no_news_since_leaving: [
+        'Your courier has been to your address',
+        'They moved on, and we have had no news from them since {}.',
+      ],
       expired: [
         'This link does not work',
         'Check that it is complete. A link lasts until a day after its order ends.',
       ],
     },
     steps: {
+      placed: 'Order received',
       accepted: 'Courier assigned',
       at_venue: 'Collecting',
       picked_up: 'On the way',
@@ -51,6 +56,7 @@ export const WORDS = {
     inMinutes: 'in {} min',
     withinMinutes: 'within {} min',
     anyMinute: 'any minute',
+    noTimeYet: "We can't give you a time until the courier can leave.",
     late: 'Running late. It was promised by {}. Sorry for the wait.',
     oneBefore: 'The courier has 1 other delivery before yours.',
     manyBefore: 'The courier has {} other deliveries before yours.',
@@ -63,7 +69,7 @@ export const WORDS = {
     states: {
       available: ['Buscando repartidor', 'Esta página se actualiza sola con cada paso de tu pedido.'],
       assigned: ['Confirmando a tu repartidor', 'Esta página se actualiza sola con cada paso de tu pedido.'],
-      accepted: ['Tu pedido ya tiene repartidor', 'Lo recogerá y te lo llevará.'],
+      accepted: ['Un repartidor recogerá tu pedido', 'Después te lo llevará.'],
       at_venue: ['Recogiendo tu pedido', 'El repartidor ha llegado al local.'],
       picked_up: ['Tu pedido va en camino', 'El repartidor ya lo ha recogido.'],
       at_guest: ['Tu repartidor ha llegado', 'Comprueba el código del pedido en la puerta.'],
@@ -94,12 +100,17 @@ export const WORDS = {
         'Tu repartidor pasó por tu dirección',
         'Ya se ha ido, y el pedido no figura como entregado.',
       ],
+      no_news_since_leaving: [
+        'Tu repartidor pasó por tu dirección',
+        'Ya se ha ido y no tenemos noticias suyas (último contacto: {}).',
+      ],
       expired: [
         'Este enlace no funciona',
         'Comprueba que esté completo. Caduca un día después de terminar el pedido.',
       ],
     },
     steps: {
+      placed: 'Pedido recibido',
       accepted: 'Repartidor asignado',
       at_venue: 'Recogiendo',
       picked_up: 'En camino',
@@ -113,6 +124,7 @@ export const WORDS = {
     inMinutes: 'en {} min',
     withinMinutes: 'en menos de {} min',
     anyMinute: 'en cualquier momento',
+    noTimeYet: 'No podremos darte una hora hasta que el repartidor pueda salir.',
     late: 'Va con retraso (hora prometida: {}). Disculpa la espera.',
     oneBefore: 'El repartidor tiene 1 entrega antes de la tuya.',
     manyBefore: 'El repartidor tiene {} entregas antes de la tuya.',

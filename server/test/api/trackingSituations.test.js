@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { onDuty } from '../support/courier.js';
 import { guests, MIN } from '../support/guestScene.js';
-import { cancel } from '../support/setup.js';
+import { cancel, correct, times } from '../support/setup.js';
 
 /** The courier is at the first of the `doors`, and has reported that nobody answers. */
 async function unanswered(t, doors) {
@@ -28,6 +28,88 @@ test('an order has a time while it is prepared and offered, and none once no cou
   assert.deepEqual(await toldAfter(2), ['no_courier_yet', null, true]);
   await courier.bringTo(order, 'accepted');
   assert.deepEqual(await toldAfter(0), [null, true, true]);
+});
+
+test('until the food is due, only the kitchen can make an untaken order late', async (t) => {
+  const { server, after, track, inMinutes } = await guests(t);
+  const [order] = await times(2, () => server.createOrder({ readyAt: inMinutes(25) }));
+  after(23);
+  const { situation, etaAt, late } = await track(order);
+  assert.deepEqual([situation, etaAt > order.promisedAt, late], ['being_prepared', true, false]);
+
+  await correct(server, order, { readyAt: order.promisedAt });
+  assert.equal((await track(order)).late, true);
+});
+
+test('"no courier yet" holds from the moment that an order is stranded, however other offers go', async (t) => {
+  const { server, courier, after, situation, inMinutes } = await guests(t);
+  const order = await server.createOrder({ promisedAt: inMinutes(120) });
+  after(9.9);
+  assert.equal(await situation(order), null);
+  after(0.1);
+  for (let round = 0; round < 5; round++) {
+    assert.equal(await situation(order), 'no_courier_yet');
+    await courier.bringTo(await server.createOrder(), 'delivered');
+    after(2);
+  }
+});
+
+test('food that is not ready is the reason from acceptance on, and only news ends it', async (t) => {
+  const { taken, tap, headFor, after, situation, inMinutes } = await guests(t);
+  const [ready, cooking] = [await taken(5 * MIN), await taken(6 * MIN, { readyAt: inMinutes(3) })];
+  const told = async () => [await situation(ready), await situation(cooking)];
+  assert.equal(await situation(cooking), 'waiting_for_venue');
+  await tap(1, ready, 'at_venue');
+  await tap(0, cooking, 'at_venue');
+  after(3);
+  assert.deepEqual(await told(), ['other_pickup', 'waiting_for_venue']);
+  await headFor(ready);
+  assert.deepEqual(await told(), [null, null]);
+});
+
+test('a silence of 10 minutes is always told, and a phone that reports with no fix is not silent', async (t) => {
+  const { server, courier, taken, tap, headFor, after, track, situation, inMinutes } = await guests(t);
+  const order = await taken(5 * MIN);
+  await correct(server, order, { readyAt: inMinutes(40) });
+  await tap(1, order, 'at_venue');
+  for (let report = 0; report < 3; report++) {
+    after(9);
+    assert.equal(await situation(order), 'waiting_for_venue');
+    await headFor(order);
+  }
+  after(10);
+  assert.equal(await situation(order), 'no_news');
+
+  await courier.bringTo(order, 'at_guest');
+  await courier.call('POST', `/orders/${order.id}/door`, { door: 'left' });
+  after(9);
+  assert.equal(await situation(order), 'courier_left');
+  after(1);
+  assert.deepEqual([await situation(order), (await track(order)).courierLeft], ['no_news', true]);
+});
+
+test("a venue's delay gives no time sooner than the ride, and after 10 minutes none at all", async (t) => {
+  const { courier, taken, tap, move, after, track, eta, minutesTo, inMinutes } = await guests(t);
+  const order = await taken(12 * MIN, { promisedAt: inMinutes(30) });
+  const other = await taken(14 * MIN);
+  await tap(1, order, 'at_venue');
+  await courier.report(order, { reason: 'venue_delay' });
+  async function waited(minutes) {
+    after(minutes);
+    await move(0);
+    return track(order);
+  }
+  for (let minute = 1; minute < 10; minute++) assert.ok(minutesTo((await waited(1)).etaFrom) > 12);
+
+  const { situation, etaAt, late } = await waited(1);
+  assert.deepEqual([situation, etaAt, late], ['waiting_for_venue', null, false]);
+  const behind = await track(other);
+  assert.deepEqual([behind.situation, behind.etaAt], ['other_pickup', null]);
+  assert.equal((await waited(8)).late, true);
+
+  for (const status of ['at_venue', 'picked_up']) await tap(0, other, status);
+  await tap(0, order, 'picked_up');
+  assert.equal(await eta(order), 12);
 });
 
 test("late follows the promise and not the courier's timer, and from the door on it follows the arrival", async (t) => {

@@ -1,27 +1,31 @@
 /* global document, EventSource, location */
+import { MINUTE, minutesOf, nextView } from './view.js';
 
-const MINUTE = 60_000;
 const RETRY_MS = 3000;
 /** Left alone, a connection that a busy server has ignored is tried again ever more rarely. */
 const OPENING_MS = 10_000;
 const TICK_MS = 5000;
+const DAY = 24 * 60 * MINUTE;
 
 const byId = (id) => document.getElementById(id);
 const start = JSON.parse(byId('start').textContent);
 const { words, phone } = start;
-const trackingUrl = location.pathname.replace('/t/', '/track/').replace(/\/$/, '');
+const trackingUrl = location.pathname.replace(/\/t\/[^/]*\/?$/, `/track/${start.token}`);
+const { lang } = document.documentElement;
 const clock = new Intl.DateTimeFormat([], { hour: 'numeric', minute: '2-digit' });
-const clockTime = (time) => clock.format(new Date(time));
+const calendar = new Intl.DateTimeFormat(lang, { day: 'numeric', month: 'short' });
+const nearDays = new Intl.RelativeTimeFormat(lang, { numeric: 'auto' });
 const fill = (text, value) => text.replace('{}', value);
 
 /** Null if the link doesn't work. */
 let tracking = start.tracking;
 let clockOffset = start.now - Date.now();
 let isConnected = true;
-/** The arrival on the screen, `{from, to}` in whole minutes. They are equal once the window is narrow. */
-let shownArrival = null;
+let view = null;
 let stream;
 let timer;
+
+const now = () => (Date.now() + clockOffset) / MINUTE;
 
 function show(id, text) {
   const element = byId(id);
@@ -30,34 +34,26 @@ function show(id, text) {
   element.hidden = !text;
 }
 
-/** A time stays on the screen until the estimate has clearly left it, and a range until it is clearly narrow. */
-function steadyArrival(now) {
-  const from = Date.parse(tracking.etaFrom) / MINUTE;
-  const to = Date.parse(tracking.etaTo) / MINUTE;
-  const slack = 1 + (to - from) / 20;
-  function steady(minute, shown) {
-    const isClose = Math.abs(minute - shown) <= slack;
-    return Math.max(isClose ? shown : Math.round(minute), Math.floor(now));
-  }
+const clockTime = (minute) => clock.format(Math.round(minute * MINUTE));
+const midnightBefore = (minute) => new Date(minute * MINUTE).setHours(0, 0, 0, 0);
 
-  const wasRange = shownArrival?.from < shownArrival?.to;
-  const isWide = to - from > (wasRange ? 3 : 4);
-  if (isWide) return { from: steady(from, shownArrival?.from), to: steady(to, shownArrival?.to) };
-  const minute = steady(Date.parse(tracking.etaAt) / MINUTE, wasRange ? undefined : shownArrival?.to);
-  return { from: minute, to: minute };
+/** A time that isn't today has its day. */
+function timeText(minute) {
+  const days = Math.round((midnightBefore(minute) - midnightBefore(now())) / DAY);
+  if (days === 0) return clockTime(minute);
+  const day = Math.abs(days) === 1 ? nearDays.format(days, 'day') : calendar.format(minute * MINUTE);
+  return `${day} ${clockTime(minute)}`;
 }
 
-function clockText(arrival) {
-  const from = new Date(arrival.from * MINUTE);
-  const to = new Date(arrival.to * MINUTE);
-  // Across midnight, formatRange would add both dates.
-  if (from.getDate() !== to.getDate()) return `${clockTime(from)} – ${clockTime(to)}`;
-  return clock.formatRange(from, to);
+function arrivalText({ from, to }) {
+  if (from === to) return timeText(from);
+  const isSameDay = midnightBefore(from) === midnightBefore(to);
+  return `${timeText(from)} – ${isSameDay ? clockTime(to) : timeText(to)}`;
 }
 
-function minutesText({ from, to }, now) {
-  const least = Math.round(from - now);
-  const most = Math.round(to - now);
+function minutesText({ from, to }) {
+  const least = Math.round(from - now());
+  const most = Math.round(to - now());
   if (most <= 1) return words.anyMinute;
   // For an order made hours ahead, the clock time says it better.
   if (least > 90) return '';
@@ -70,60 +66,66 @@ function stopsBeforeText(count) {
   return count === 1 ? words.oneBefore : fill(words.manyBefore, count);
 }
 
-function hasTimeToShow({ etaAt, status, situation }) {
-  // With no news there is nothing to rest a time on.
-  if (!etaAt || situation === 'no_news') return false;
-  return status !== 'at_guest' || situation === 'coming_back';
-}
-
-function showArrival() {
-  const now = (Date.now() + clockOffset) / MINUTE;
-  shownArrival = tracking && hasTimeToShow(tracking) ? steadyArrival(now) : null;
-  byId('arrival').hidden = !shownArrival;
-  if (!shownArrival) return;
-
-  show('eta', clockText(shownArrival));
+function showArrival(arrival) {
+  byId('arrival').hidden = !arrival;
+  if (!arrival) return;
+  show('eta', arrivalText(arrival));
   byId('eta').dateTime = tracking.etaAt;
-  show('minutes', minutesText(shownArrival, now));
+  show('minutes', minutesText(arrival));
   show('before', stopsBeforeText(tracking.stopsBefore));
-  show('late', tracking.late ? fill(words.late, clockTime(tracking.promisedAt)) : '');
 }
 
-function stageRow(status) {
+function stageRow({ status, at }, isCurrent) {
   const row = document.createElement('li');
   row.append(words.steps[status]);
-  const isAway = tracking.courierLeft || tracking.situation === 'coming_back';
-  if (status === tracking.status && !isAway) row.setAttribute('aria-current', 'step');
-  const step = tracking.history.find((entry) => entry.status === status);
-  if (!step) return row;
+  if (isCurrent) row.setAttribute('aria-current', 'step');
+  if (!at) return row;
 
   const time = document.createElement('time');
-  time.dateTime = step.at;
-  time.textContent = clockTime(step.at);
+  time.dateTime = at;
+  time.textContent = timeText(minutesOf(at));
   row.append(time);
   row.className = `reached ${status}`;
   return row;
 }
 
-function render() {
-  const status = tracking?.status ?? 'expired';
-  const situation = tracking?.situation ?? '';
-  const heardAt = tracking && clockTime(tracking.updatedAt);
-  const [title, detail] = words.states[situation || status];
-  Object.assign(document.body.dataset, { status, situation });
-  document.title = title;
+/** The stages that happened, then those still to come. */
+function showStages() {
+  const reached = [{ status: 'placed', at: tracking.placedAt }, ...tracking.history];
+  const last = reached.at(-1);
+  const toCome = last.status === 'cancelled' ? [] : start.stages.slice(start.stages.indexOf(last.status) + 1);
+  const isAway = tracking.courierLeft || view.state === 'coming_back';
+  const list = byId('stages').cloneNode();
+  list.append(...reached.map((stage) => stageRow(stage, stage === last && !isAway)));
+  list.append(...toCome.map((status) => stageRow({ status })));
+  // A screen reader loses its place in a list that is replaced.
+  if (!list.isEqualNode(byId('stages'))) byId('stages').replaceWith(list);
+}
+
+function showState(state, heardAt) {
+  const [title, detail] = words.states[state];
+  const isOpenEnded = ['waiting_for_venue', 'other_pickup'].includes(state) && !view.arrival;
+  if (document.title !== title) document.title = title;
   show('stage', title);
-  show('detail', fill(detail, heardAt));
+  show('detail', isOpenEnded ? `${detail} ${words.noTimeYet}` : fill(detail, heardAt));
+}
+
+function render() {
+  view = tracking && nextView(view, tracking, now());
+  const heardAt = tracking && timeText(minutesOf(tracking.updatedAt));
+  document.body.dataset.status = tracking?.status ?? 'expired';
+  document.body.dataset.situation = tracking?.situation ?? '';
+  showState(view?.state ?? 'expired', heardAt);
   show('warning', tracking && !isConnected ? words.reconnecting : '');
+  showArrival(view?.arrival);
+  show('late', view?.isLate ? fill(words.late, timeText(view.promise)) : '');
   show('updated', tracking ? fill(words.updated, heardAt) : '');
-  showArrival();
   byId('progress').hidden = !tracking;
   if (!tracking) return;
 
   show('venue', tracking.venueName);
   show('code', tracking.code);
-  const stages = status === 'cancelled' ? tracking.history.map((step) => step.status) : start.stages;
-  byId('stages').replaceChildren(...stages.map(stageRow));
+  showStages();
 }
 
 function setTimer(work, ms) {
@@ -178,12 +180,13 @@ async function onStreamError() {
 }
 
 show('phone', phone.number);
-Object.assign(byId('call'), { hidden: !phone.number, href: phone.link });
+byId('call').hidden = !phone.number;
+if (phone.link) byId('call').href = phone.link;
 // A phone that has slept may hold a stream that is dead without knowing it.
 document.addEventListener('visibilitychange', () => {
   if (!document.hidden) listen();
 });
 globalThis.addEventListener('online', listen);
-setInterval(showArrival, TICK_MS);
+setInterval(render, TICK_MS);
 render();
 listen();

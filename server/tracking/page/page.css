@@ -105,16 +105,14 @@ h2 {
   font-size: 0.875rem;
   font-weight: 700;
 }
-#before,
-#late {
+#before {
   margin-top: 10px;
 }
+#call,
 #late {
-  padding: 10px 14px;
-  border-radius: 16px;
+  padding: 16px 20px;
 }
 #call {
-  padding: 16px 20px;
   color: inherit;
   font-weight: 800;
   text-decoration: none;
@@ -122,15 +120,18 @@ h2 {
 /* The number leads only when something has gone wrong. */
 [data-situation=''] #call,
 [data-situation='being_prepared'] #call,
+[data-status='accepted'][data-situation='waiting_for_venue'] #call,
 [data-situation='other_pickup'] #call,
 #updated {
   order: 1;
 }
-#call:active {
+#call[href]:active {
   background: var(--soft-brand);
 }
 #phone {
   font-weight: 400;
+}
+[href] #phone {
   text-decoration: underline;
 }
 .warning {

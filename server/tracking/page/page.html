@@ -26,8 +26,8 @@
         <h2>{arrival}</h2>
         <p class="row"><time id="eta"></time> <span id="minutes" class="pill"></span></p>
         <p id="before" hidden></p>
-        <p id="late" class="warning" hidden></p>
       </section>
+      <div role="status"><p id="late" class="card warning" hidden></p></div>
       <a id="call" class="card row" hidden>{call} <span id="phone"></span></a>
       <section id="progress" class="card" hidden>
         <h2>{progress}</h2>
