@@ -46,7 +46,8 @@ const startSession =
   ({ token, ...profile }) =>
   async (dispatch, _getState, runtime) => {
     const credentials = { courierId: profile.courier.id, token };
-    const passedOn = await dispatch(passOnSignOut(credentials));
+    const hasHoursToEnd = profile.presence !== null || profile.presenceEndedBy !== null;
+    const passedOn = hasHoursToEnd ? await dispatch(passOnSignOut(credentials)) : null;
     if (passedOn && passedOn.kind !== 'ok') return passedOn.kind === 'unreachable' ? 'unanswered' : 'failing';
     // A late reply must not replace a session that has opened meanwhile.
     if (runtime.account) return null;

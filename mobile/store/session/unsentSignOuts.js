@@ -7,9 +7,9 @@ import { deviceChanged } from '../state/device.js';
 import { selectWithheldSteps } from '../state/outbox.js';
 import { openAccount } from './openAccount.js';
 
-// A sign-out is `{courierId, token, at, leavesPresence}`, and stays in the keychain until the server has it. Meanwhile
-// its session lives on in a store of its own, which no screen reads. So its token sends nothing else, and the
-// next courier sees nothing of it. If the courier signs in again first, their new session passes it on.
+// A sign-out is `{courierId, token, at, leavesPresence}`, and stays in the keychain until the server has it.
+// Meanwhile its session lives on in a store of its own, which no screen reads. So its token sends nothing else,
+// and the next courier sees nothing of it. If the courier signs in again first, their new session passes it on.
 // `leavesPresence` is set if another phone had the duty, or once it has been passed on.
 
 /** They share one entry of the keychain, so changes are made one at a time. */

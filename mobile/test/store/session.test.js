@@ -191,6 +191,17 @@ test('a sign-in opens no session until it has passed the waiting sign-out on', a
   assert.equal((await world.call('POST', '/presence/stop')).body.minutes, 30);
 });
 
+test('a courier who has never had presence on can sign in again after signing out offline', async () => {
+  const world = await courierHolding();
+  const newcomer = await server.createCourier();
+  await world.run(signOut(() => true));
+  await world.signIn(newcomer);
+  world.network.fateOf = ({ url }) => (url === '/auth/logout' ? 'lostRequest' : 'fine');
+  await world.run(signOut(() => true));
+  await world.signIn(newcomer);
+  assert.equal(world.state().session.status, 'signedIn');
+});
+
 test("a spare knows that it isn't on duty, across a restart too, and says that presence stays on", async () => {
   const world = await courierHolding();
   await world.restart();
