@@ -128,13 +128,13 @@ for (const format of [1, 2, 3]) {
 
 test('a move that fails leaves not even a table, and can be run again', async () => {
   const places = await newPlaces();
-  runInSqlite(places, `${fixture(3)}; update "statusEvents" set at = 'never'`);
+  runInSqlite(places, `${fixture(3)}; update "statusEvents" set lat = 'north'`);
 
   await assert.rejects(moveToPostgres(places), /in the table statusEvents, invalid input/);
 
   const tables = await runSql(places.databaseUrl, "select * from pg_tables where schemaname = 'public'");
   assert.deepEqual(tables.rows, []);
-  runInSqlite(places, 'update "statusEvents" set at = "receivedAt"');
+  runInSqlite(places, 'update "statusEvents" set lat = null');
   assert.ok((await moveToPostgres(places)) > 0);
 });
 
