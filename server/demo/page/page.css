@@ -323,7 +323,7 @@ iframe {
 /* With no room beside the phones, the controls stay at the foot of the window. */
 @media (width < 1060px) {
   :root {
-    --around-screen: 190px;
+    --around-screen: 324px;
   }
   html {
     scroll-padding-bottom: 140px;
