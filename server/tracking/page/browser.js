@@ -31,24 +31,29 @@ function show(id, text) {
   const element = byId(id);
   // Screen readers repeat a status that is set again.
   if (element.textContent !== text) element.textContent = text;
-  element.hidden = !text;
+  element.toggleAttribute('hidden', !text);
 }
 
-const clockTime = (minute) => clock.format(Math.round(minute * MINUTE));
+const clockTime = (minute) => clock.format(Math.round(minute * MINUTE)).replace(/\s/g, '\u00a0');
 const midnightBefore = (minute) => new Date(minute * MINUTE).setHours(0, 0, 0, 0);
 
-/** A time that isn't today has its day. */
-function timeText(minute) {
+/** The day, and a space, for a time that isn't today. */
+function dayText(minute) {
   const days = Math.round((midnightBefore(minute) - midnightBefore(now())) / DAY);
-  if (days === 0) return clockTime(minute);
-  const day = Math.abs(days) === 1 ? nearDays.format(days, 'day') : calendar.format(minute * MINUTE);
-  return `${day} ${clockTime(minute)}`;
+  if (days === 0) return '';
+  return `${Math.abs(days) === 1 ? nearDays.format(days, 'day') : calendar.format(minute * MINUTE)} `;
 }
 
+const timeText = (minute) => dayText(minute) + clockTime(minute);
+/** What follows the digits, such as "PM". */
+const periodOf = (minute) => /\P{N}*$/u.exec(clockTime(minute))[0];
+
+/** A range says its day and period once, if it can. Intl's own ranges pad hours that its times don't. */
 function arrivalText({ from, to }) {
   if (from === to) return timeText(from);
-  const isSameDay = midnightBefore(from) === midnightBefore(to);
-  return `${timeText(from)} – ${isSameDay ? clockTime(to) : timeText(to)}`;
+  if (dayText(from) !== dayText(to)) return `${timeText(from)} – ${timeText(to)}`;
+  const first = periodOf(from) === periodOf(to) ? timeText(from).replace(periodOf(from), '') : timeText(from);
+  return `${first} – ${clockTime(to)}`;
 }
 
 function minutesText({ from, to }) {
