@@ -3,6 +3,7 @@ import { layout, radii, tones } from '../../constants/theme';
 import { useAnnouncement, useTexts } from '../../hooks';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
+import { LiveRegion } from './LiveRegion';
 import { Text } from './Text';
 
 export function Banner({ title, lines = [], tone = 'warn', icon = 'alert-circle', onDismiss, children }) {
@@ -10,11 +11,7 @@ export function Banner({ title, lines = [], tone = 'warn', icon = 'alert-circle'
   const { color, tint } = tones[tone];
   useAnnouncement([title, ...lines].filter(Boolean).join('. '));
   return (
-    <View
-      role="alert"
-      aria-live="polite"
-      style={[styles.banner, { backgroundColor: tint, borderColor: `${color}33` }]}
-    >
+    <LiveRegion role="alert" style={[styles.banner, { backgroundColor: tint, borderColor: `${color}33` }]}>
       <Icon name={icon} color={color} />
       <View style={styles.words}>
         <Text variant="strong" color={color}>
@@ -36,7 +33,7 @@ export function Banner({ title, lines = [], tone = 'warn', icon = 'alert-circle'
           style={styles.dismiss}
         />
       )}
-    </View>
+    </LiveRegion>
   );
 }
 

@@ -10,6 +10,7 @@ export * from './ErrorBoundary';
 export * from './HistoryPage';
 export * from './Icon';
 export * from './IconButton';
+export * from './LiveRegion';
 export * from './Page';
 export * from './Pager';
 export * from './PullToRefresh';

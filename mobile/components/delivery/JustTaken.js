@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { layout, radii, tones } from '../../constants/theme';
 import { useAnnouncement, useJustTaken, usePlaceInTrip, useTexts } from '../../hooks';
-import { Fill, Icon, Text } from '../common';
+import { Icon, LiveRegion, Text } from '../common';
 import { Countdown } from './Countdown';
 
 function Line({ taken, isOpen }) {
@@ -11,11 +11,11 @@ function Line({ taken, isOpen }) {
   return (
     <View testID="just-taken" style={styles.line}>
       <Icon name="checkmark-circle" color={tones.good.color} />
-      <Fill role="alert" aria-live="polite">
+      <LiveRegion role="alert" style={layout.fill}>
         <Text variant="strong" tone="good">
           {words}
         </Text>
-      </Fill>
+      </LiveRegion>
       {!isOpen && <Countdown inline order={taken} variant="heading" />}
     </View>
   );

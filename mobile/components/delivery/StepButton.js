@@ -1,8 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
-import { View } from 'react-native';
 import { WAITS } from '../../constants/waits';
 import { useJustChanged } from '../../hooks';
-import { Button, Text } from '../common';
+import { Button, LiveRegion, Text } from '../common';
 
 /** The large button. Each new one ignores taps at first, so that repeated taps advance one step. */
 export function StepButton({
@@ -18,11 +17,11 @@ export function StepButton({
   return (
     <>
       {hint ? (
-        <View aria-live="polite">
+        <LiveRegion>
           <Text centred variant={warning ? 'strong' : 'small'} tone={warning ? 'warn' : 'neutral'}>
             {hint}
           </Text>
-        </View>
+        </LiveRegion>
       ) : null}
       <Button large kind="primary" testID={focused ? testID : undefined} resting={resting} {...button} />
     </>

@@ -2,7 +2,7 @@ import { hasReached } from '@courier-delivery/rules';
 import { StyleSheet, View } from 'react-native';
 import { colors, layout, sizes } from '../../constants/theme';
 import { useAnnouncement, useTexts, useUndo } from '../../hooks';
-import { BAR_GROWTH, Button, Fill, Steady, Text, TextGrowth } from '../common';
+import { BAR_GROWTH, Button, Fill, LiveRegion, Steady, Text, TextGrowth } from '../common';
 
 function Bar({ step, codes, seconds, undo }) {
   const { t, format } = useTexts();
@@ -17,11 +17,11 @@ function Bar({ step, codes, seconds, undo }) {
   return (
     <View testID="undo-bar" style={styles.bar}>
       <Fill>
-        <View role="alert" aria-live="assertive">
+        <LiveRegion role="alert" aria-live="assertive">
           <Text variant="heading" color={colors.card}>
             {title}
           </Text>
-        </View>
+        </LiveRegion>
         <View style={styles.details}>
           {howFar && (
             <Text variant="small" color={colors.card}>

@@ -3,7 +3,7 @@ import { recentCoordinates, recentFix, takeFix } from '../device/position.js';
 import { accountThunk } from '../runtime/accountThunk.js';
 import { deviceChanged, selectMayLocate } from '../state/device.js';
 import { selectDelivering, selectOnDuty } from '../state/orderSelectors.js';
-import { selectSignedIn } from '../state/session.js';
+import { selectIsDutyPhone, selectSignedIn } from '../state/session.js';
 import {
   nextStopReported,
   selectAwaitsStep,
@@ -29,7 +29,8 @@ export const reportPosition = () =>
     const data = { ...dispatch(recentCoordinates()), at: new Date(at).toISOString() };
     if (mayNameStop) data.nextOrderId = nextOrderId;
     const reply = await call({ method: 'post', url: '/me/position', data });
-    if (mayNameStop && reply.kind === 'ok') dispatch(nextStopReported(nextOrderId));
+    if (mayNameStop && reply.kind === 'ok' && selectIsDutyPhone(getState()))
+      dispatch(nextStopReported(nextOrderId));
   });
 
 /** Reports a new next stop at once. One that fails goes again when the link is back, or with the next position. */

@@ -3,6 +3,7 @@ import { createSelector, createSlice, isAnyOf, lruMemoize } from '@reduxjs/toolk
 import { selectPosition } from './device.js';
 import { selectActiveOrders } from './orderSelectors.js';
 import { entriesEnded, entriesQueued, selectAllEntries } from './outbox.js';
+import { profileChanged, selectIsDutyPhone } from './session.js';
 
 function changeCourse(state, course) {
   if (course.nextOrderId !== state.course?.nextOrderId) {
@@ -39,9 +40,14 @@ export const tripSlice = createSlice({
     },
   },
   extraReducers: (builder) =>
-    builder.addMatcher(isAnyOf(entriesQueued, entriesEnded), (state, { meta: { course } }) => {
-      if (course) changeCourse(state, course);
-    }),
+    builder
+      .addCase(profileChanged, (state, { payload }) => {
+        // The server ignores the next stop of a phone that isn't on duty, so it needs telling again afterwards.
+        if (payload.isDutyPhone === false) state.isReported = false;
+      })
+      .addMatcher(isAnyOf(entriesQueued, entriesEnded), (state, { meta: { course } }) => {
+        if (course) changeCourse(state, course);
+      }),
 });
 
 export const { courseRestored, courseChanged, nearbyChanged, nextStopReported } = tripSlice.actions;
@@ -90,4 +96,7 @@ export function selectAwaitsStep(state) {
 
 /** Whether the server should be told of the next stop now. */
 export const selectOwesReport = (state) =>
-  !state.trip.isReported && selectActiveOrders(state).length > 0 && !selectAwaitsStep(state);
+  !state.trip.isReported &&
+  selectIsDutyPhone(state) &&
+  selectActiveOrders(state).length > 0 &&
+  !selectAwaitsStep(state);

@@ -24,6 +24,13 @@ async function openOrderIn(status) {
   return { order, network, api };
 }
 
+/** TalkBack speaks a live region only if it is a View that isn't flattened away. */
+function expectAnnounced(text) {
+  let element = screen.getByText(text);
+  while (element && !(element.type === 'View' && element.props['aria-live'])) element = element.parent;
+  expect(element?.props.collapsable).toBe(false);
+}
+
 test('a courier signs in, turns presence on, takes an order, checks it and delivers it', async () => {
   const courier = await server.createCourier();
   const order = await server.createOrder();
@@ -53,11 +60,13 @@ test('a courier signs in, turns presence on, takes an order, checks it and deliv
   await sees('Check the order');
   await tap('step-button');
   for (const item of order.items) await tap(`check-item-${item.id}`);
+  await sees('Confirm that the package is intact');
+  expectAnnounced('Confirm that the package is intact');
   await tap('package-intact');
   await tap('step-button');
   await sees('Arrived at guest');
   await tap('step-button');
-  await sees('At guest');
+  await until(() => screen.getByTestId('stage-at_guest'));
   await tap('step-button');
   await sees('Delivered. You earned');
 
@@ -80,6 +89,7 @@ test('a take leads to the next stop, the courier can choose another, and Undo na
   await tap(`order-${taken.id}`);
   await tap('step-button');
   await sees(`${taken.code} is yours`);
+  expectAnnounced(`${taken.code} is yours`);
   await sees(`${carried.code} · ${carried.guestAddress}`);
 
   await tap('stop-2');
@@ -96,8 +106,9 @@ test('a take leads to the next stop, the courier can choose another, and Undo na
   await sees('Delivered');
   await tap('step-button');
   await sees(`${carried.code} · Delivered`);
+  expectAnnounced(`${carried.code} · Delivered`);
   await tap('undo');
-  await sees('At guest');
+  await until(() => screen.getByTestId('stage-at_guest'));
   expect((await onServer(carried)).status).not.toBe('delivered');
 });
 

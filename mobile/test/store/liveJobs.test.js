@@ -113,10 +113,10 @@ test('the list is fetched again once the courier has moved 100 metres', async (t
   const { outside, requestsAfter } = await goLiveHolding(t);
   const moveTo = (degrees) =>
     requestsAfter(() => outside.location.onFix({ ...CENTRE, lat: CENTRE.lat + degrees }));
-  assert.deepEqual([await moveTo(0.0005), await moveTo(0.001)], [[], ['/orders']]);
+  assert.deepEqual([await moveTo(0.0005), await moveTo(0.001)], [[], ['/orders', '/orders']]);
 });
 
-test('riding with an order in hand on the screen fetches no list, and leaving that screen fetches one', async (t) => {
+test('riding with an order in hand on the screen fetches no list, and leaving that screen fetches both', async (t) => {
   const { world, outside, requestsAfter } = await goLiveHolding(t, 'picked_up');
   const show = (shownOrderId) => requestsAfter(() => world.run(deviceChanged({ shownOrderId })));
   await show(selectActiveOrders(world.state())[0].id);
@@ -160,6 +160,7 @@ test('a burst of new offers rings once', async (t) => {
 
 test('the notification toggle governs the push token and the 5-minute warning', async (t) => {
   const { world, outside } = await goLiveHolding(t, 'accepted');
+  await world.run(startPresence());
   const pushToken = async () => (await world.call('GET', '/me')).body.courier.pushToken;
   assert.deepEqual(
     [await pushToken(), outside.warnings.map(({ code }) => code)],

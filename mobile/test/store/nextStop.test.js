@@ -8,6 +8,7 @@ import { takeOrder } from '../../store/orders/take.js';
 import { openStopInMaps } from '../../store/outbox/maps.js';
 import { replayOutbox } from '../../store/outbox/replay.js';
 import { chooseNextStop, confirmStep } from '../../store/outbox/taps.js';
+import { startPresence } from '../../store/session/presence.js';
 import { signOut } from '../../store/session/signOut.js';
 import { selectUndoable } from '../../store/state/orderSelectors.js';
 import { selectNextOrderId } from '../../store/state/trip.js';
@@ -252,4 +253,16 @@ test("a cancelled order's timeline keeps the taps that reached dispatch too late
     lastTaps().map((tap) => tap.pendingSync),
     [false, false],
   );
+});
+
+test('a phone that takes the duty back reports its next stop at once', async () => {
+  const world = await carryingTo(500, -1500);
+  const [near, far] = world.orders;
+  await world.call('POST', '/presence/start');
+  await world.call('POST', '/me/position', { nextOrderId: far.id });
+  await world.run(refreshAll());
+  await world.run(reportPosition());
+  sentStops(world);
+  await world.run(startPresence());
+  assert.deepEqual(sentStops(world), [['position', near.id]]);
 });

@@ -4,6 +4,7 @@ import { north } from '../../../e2e/support/fleet.js';
 import { takeFix } from '../../store/device/position.js';
 import { reportNewStops } from '../../store/live/position.js';
 import { undoTap } from '../../store/outbox/undo.js';
+import { startPresence } from '../../store/session/presence.js';
 import { selectUndoable } from '../../store/state/orderSelectors.js';
 import { selectTrip } from '../../store/state/trip.js';
 import { refreshAll } from '../../store/sync/refresh.js';
@@ -30,6 +31,8 @@ export async function carryingTo(...doors) {
   for (const meters of doors) {
     world.orders.push(await world.hold('picked_up', { venueId: venue.id, ...doorAt(meters) }));
   }
+  // That makes this phone the duty phone.
+  await world.run(startPresence());
   await rideTo(world, 0);
   await world.run(refreshAll());
   world.network.requests.length = 0;

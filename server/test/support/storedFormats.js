@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import Sqlite from 'better-sqlite3';
-import { databaseFile } from '../../db/sqlite.js';
+import { databaseFile } from '../../db/dataFolder.js';
 import { actAs } from './courier.js';
 import { runSql } from './postgresCluster.js';
 import { lastingDatabase, serverFor } from './setup.js';
