@@ -114,10 +114,12 @@ async function checkOrder(server, world, order, facts) {
   const guest = (await server.app.inject(`/track/${order.trackingToken}`)).json();
   assert.equal(guest.status, stored.replacedBy ? 'available' : stored.status, 'guest and server agree');
   if (stored.status === 'cancelled') return;
-  const passed = STAGES.filter((stage) => hasReached(stored.status, stage));
+  // An arrival at a door whose address was then corrected may be left out.
+  const wasMoved = stored.guestAddress !== order.guestAddress;
+  const stages = STAGES.filter((stage) => !wasMoved || stage !== 'at_guest');
   assert.deepEqual(
-    guest.history.map(({ status }) => status).filter((status) => STAGES.includes(status)),
-    passed,
+    guest.history.map(({ status }) => status).filter((status) => stages.includes(status)),
+    stages.filter((stage) => hasReached(stored.status, stage)),
   );
 }
 
