@@ -16,7 +16,8 @@ export const NO_COURSE = {
   nextOrderId: null,
   /** That stop, as `{kind, lat, lon, hasArrived}`. */
   nextStop: null,
-  changedAt: null,
+  /** When that was last decided. */
+  decidedAt: null,
   /** Whether the courier chose that stop, rather than the plan. */
   isChosen: false,
   /** Where they stood when they chose it, until they have been away from there. */
@@ -93,12 +94,11 @@ function describeStop(order) {
 
 function headFor(course, trip, chosen) {
   const next = firstOrder(course, trip, chosen);
-  const nextOrderId = next?.id ?? null;
   return {
     ...course,
-    nextOrderId,
+    nextOrderId: next?.id ?? null,
     nextStop: next && describeStop(next),
-    changedAt: nextOrderId === course.nextOrderId ? course.changedAt : trip.now,
+    decidedAt: trip.now,
     isChosen: Boolean(chosen),
     chosenFrom: chosen ? course.chosenFrom : null,
     basis: basisOf(trip.orders),

@@ -23,9 +23,9 @@ export const reportPosition = () =>
   accountThunk(async ({ call, clock, dispatch, getState }) => {
     const mayNameStop = selectDelivering(getState()) && !selectAwaitsStep(getState());
     if (!dispatch(recentFix()) && !mayNameStop) return;
-    const { nextOrderId, changedAt } = selectCourse(getState());
+    const { nextOrderId, decidedAt } = selectCourse(getState());
     // A change has the time at which it was made, however late it is sent.
-    const at = (selectOwesReport(getState()) && changedAt) || clock.now();
+    const at = (selectOwesReport(getState()) && decidedAt) || clock.now();
     const data = { ...dispatch(recentCoordinates()), at: new Date(at).toISOString() };
     if (mayNameStop) data.nextOrderId = nextOrderId;
     const reply = await call({ method: 'post', url: '/me/position', data });

@@ -1,4 +1,4 @@
-import { isActive, nextStatus, REPORT_REASONS } from '@courier-delivery/rules';
+import { isActive, nextStatus, nextStepOf, REPORT_REASONS } from '@courier-delivery/rules';
 import * as fc from 'fast-check';
 import { CENTRE } from '../../../server/test/support/client.js';
 import { takeFix } from '../../store/device/position.js';
@@ -51,7 +51,7 @@ export const ACTIONS = {
     16,
     onOrder(async (world, order, number) => {
       if (order.status === 'at_venue' && order.reports.length === 0) await world.completeCheck(order);
-      const tap = confirmStep(order.id, nextStatus(order.status));
+      const tap = confirmStep(order.id, nextStepOf(order));
       if (number % 4 === 0) world.app.dispatch(tap);
       await world.run(tap);
     }),
