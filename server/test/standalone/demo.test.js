@@ -87,7 +87,7 @@ test('a visitor from anywhere sees nearby offers of every kind, on streets, and 
   assert.deepEqual(demo.printed.slice(1), [`  ${offers[0].code}  ${link}  ${offers[0].venue.name}`]);
 });
 
-test('the stream of orders is bounded, replaces stale offers, and assigns one to an idle courier', async (t) => {
+test('the stream of orders is bounded, replaces stale offers, and keeps one assigned to an idle courier', async (t) => {
   const clock = createTestClock();
   const demo = await demoFor(t, {}, { clock, tickMs: 5 });
   const courier = await arriveFromSydney(demo);
@@ -98,6 +98,12 @@ test('the stream of orders is bounded, replaces stale offers, and assigns one to
   await eventually(async () => assert.equal(await count('cancelled'), MOST_OFFERS));
   await eventually(async () => assert.equal(await count('available'), MOST_OFFERS));
   assert.deepEqual(statuses(await courier.get('/orders?scope=assigned')), ['assigned']);
+
+  clock.advance(DAY / 2);
+  await eventually(async () => {
+    const [{ promisedAt }] = await courier.get('/orders?scope=assigned');
+    assert.ok(Date.parse(promisedAt) > clock.now() + 15 * MINUTE);
+  });
 });
 
 test('with no courier on duty, guests still have a time and an order being prepared an hour on', async (t) => {
