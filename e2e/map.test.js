@@ -24,7 +24,7 @@ function assertApart(pins) {
   }
 }
 
-test('crowded pins stay readable, and Route recentres and follows the next stop', async (t) => {
+test('crowded pins stay readable, and Route recentres and follows the courier', async (t) => {
   const { workingCourier } = await openScene(t);
   const { phone, hold } = await workingCourier();
   const near = await hold('picked_up', doorAt(-300));
@@ -54,9 +54,9 @@ test('crowded pins stay readable, and Route recentres and follows the next stop'
   await phone.tap('recentre');
   await eventually(async () => assert.equal(await distanceBetweenPins(), fitted));
 
-  await phone.moveTo(north(1420));
+  await phone.moveTo(north(-220));
   await phone.sees(/^1[01]\d m$/);
-  await phone.sees('North Road 1500');
+  await phone.sees('North Road -300');
 });
 
 test("a return's Route off duty shows the venue, and promises no position", async (t) => {
