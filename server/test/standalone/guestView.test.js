@@ -48,6 +48,8 @@ test('the warning comes at once when the promise passes, and stays while there i
   assert.deepEqual(warningsOf([expected(30.6)], 30.1), [true]);
   const stranded = expected(null, { status: 'available', situation: 'no_courier_yet' });
   assert.deepEqual(warningsOf([stranded, expected(35), stranded]), [false, true, true]);
+  // The page's clock passes the promise before the server has said so.
+  assert.deepEqual(warningsOf([expected(35), stranded], 30.1), [true, true]);
 });
 
 test('the warning ends with a new promise or none, a quicker kitchen, or the arrival', () => {

@@ -28,12 +28,12 @@ const hasTime = (tracking) =>
 /** The warning comes once the estimate is clearly past the promise, and goes once it is clearly before it. */
 function steadyLate(shown, tracking, now) {
   if (!isAwaited(tracking)) return false;
-  const promise = minutesOf(tracking.promisedAt);
-  const isSettled = now > promise || hasVisitedDoor(tracking) || tracking.situation === 'being_prepared';
-  if (isSettled) return tracking.late;
+  // An arrival and a kitchen's time don't wobble.
+  if (hasVisitedDoor(tracking) || tracking.situation === 'being_prepared') return tracking.late;
 
+  const promise = minutesOf(tracking.promisedAt);
   const wasLate = Boolean(shown?.isLate) && shown.promisedAt === tracking.promisedAt;
-  if (!hasTime(tracking)) return wasLate || tracking.late;
+  if (!hasTime(tracking) || now > promise) return wasLate || tracking.late;
   const minutesPast = minutesOf(tracking.etaAt) - promise;
   return wasLate ? minutesPast > -slackOf(tracking) : tracking.late && minutesPast > slackOf(tracking);
 }
