@@ -6,6 +6,8 @@ export const WAITS = {
   buttonRestMs: 800,
   // A courier who thinks that a tap was missed makes the next within this time.
   secondTapMs: 1100,
+  // The Available list keeps its rows and its scroll for this long under another screen.
+  keepPlaceMs: 60_000,
   passingNoticeMs: 7000,
   // A take whose reply was lost is repeated for this long.
   takeRepeatMs: 30_000,

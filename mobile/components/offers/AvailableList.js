@@ -1,5 +1,15 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
-import { useLinks, useOfferChoices, useOfferListState, usePresence, useRefresh, useTexts } from '../../hooks';
+import { WAITS } from '../../constants/waits';
+import {
+  useJustChanged,
+  useLinks,
+  useOfferChoices,
+  useOfferListState,
+  usePresence,
+  useRefresh,
+  useTexts,
+} from '../../hooks';
 import { Banner, Page, PullToRefresh, StateMessage } from '../common';
 import { SystemSettingsBanner } from '../settings/SystemSettingsBanner';
 import { OfferChoicesSheet } from './OfferChoicesSheet';
@@ -36,19 +46,27 @@ function NoOffers({ onShowSetAside }) {
   return <StateMessage state={state} action={actions[state]} onRetry={refresh} />;
 }
 
+/** Whether the list has been covered for so long that the courier's place in it is no longer worth keeping. */
+function useIsLongCovered() {
+  const focused = useIsFocused();
+  const isRecent = useJustChanged(focused, WAITS.keepPlaceMs);
+  return !focused && !isRecent;
+}
+
 export function AvailableList({ onOpen }) {
   const { hasList } = useOfferListState();
   const { sort, venueTypes } = useOfferChoices();
   const [showingSetAside, showSetAside] = useState(false);
   const [choosing, setChoosing] = useState(false);
+  const isLongCovered = useIsLongCovered();
   const noOffers = <NoOffers onShowSetAside={showSetAside} />;
   if (!hasList) return <Page refreshControl={<PullToRefresh />}>{noOffers}</Page>;
 
   return (
     <>
       <OfferRows
-        // A change that the courier asked for starts the list afresh.
-        key={`${showingSetAside} ${sort} ${venueTypes}`}
+        // A change that the courier asked for starts the list afresh, and so does coming back from a trip.
+        key={`${showingSetAside} ${sort} ${venueTypes} ${isLongCovered}`}
         showingSetAside={showingSetAside}
         onOpen={onOpen}
         header={
