@@ -4,13 +4,7 @@ import { accountThunk } from '../runtime/accountThunk.js';
 import { deviceChanged, selectMayLocate } from '../state/device.js';
 import { selectDelivering, selectOnDuty } from '../state/orderSelectors.js';
 import { selectIsDutyPhone, selectSignedIn } from '../state/session.js';
-import {
-  nextStopReported,
-  selectAwaitsStep,
-  selectCourse,
-  selectNextOrderId,
-  selectOwesReport,
-} from '../state/trip.js';
+import { nextStopReported, selectAwaitsStep, selectNextOrderId, selectOwesReport } from '../state/trip.js';
 import { every, runWhile, stopAll } from './jobs.js';
 
 const isDeliveringInFront = (state) => state.device.inFront && selectDelivering(state);
@@ -23,9 +17,9 @@ export const reportPosition = () =>
   accountThunk(async ({ call, clock, dispatch, getState }) => {
     const mayNameStop = selectDelivering(getState()) && !selectAwaitsStep(getState());
     if (!dispatch(recentFix()) && !mayNameStop) return;
-    const { nextOrderId, decidedAt } = selectCourse(getState());
+    const nextOrderId = selectNextOrderId(getState());
     // A change has the time at which it was made, however late it is sent.
-    const at = (selectOwesReport(getState()) && decidedAt) || clock.now();
+    const at = getState().trip.changedAt ?? clock.now();
     const data = { ...dispatch(recentCoordinates()), at: new Date(at).toISOString() };
     if (mayNameStop) data.nextOrderId = nextOrderId;
     const reply = await call({ method: 'post', url: '/me/position', data });
