@@ -50,7 +50,7 @@ export default {
   name: 'Courier',
   slug: 'courier-delivery',
   scheme: 'courier-delivery',
-  version: '0.3.0',
+  version: '0.4.0',
   orientation: 'portrait',
   userInterfaceStyle: 'light',
   icon: './assets/icon.png',
