@@ -45,6 +45,11 @@ async function arriveFromSydney(demo) {
 
 const listOffers = (courier) => courier.get('/orders?scope=available');
 
+const expectOrders = (demo, status, count) =>
+  eventually(async () =>
+    assert.equal((await demo.dispatch('GET', `/dispatch/orders?status=${status}`)).length, count),
+  );
+
 /** Checks that a courier at `from` has offers with time to spare, and that no guest is promised a strange time. */
 async function checkOffersAreSound(demo, courier, from) {
   const now = demo.clock.now();
@@ -91,12 +96,11 @@ test('the stream of orders is bounded, replaces stale offers, and keeps one assi
   const clock = createTestClock();
   const demo = await demoFor(t, {}, { clock, tickMs: 5 });
   const courier = await arriveFromSydney(demo);
-  const count = async (status) => (await demo.dispatch('GET', `/dispatch/orders?status=${status}`)).length;
 
-  await eventually(async () => assert.equal(await count('available'), MOST_OFFERS));
+  await expectOrders(demo, 'available', MOST_OFFERS);
   clock.advance(HOUR);
-  await eventually(async () => assert.equal(await count('cancelled'), MOST_OFFERS));
-  await eventually(async () => assert.equal(await count('available'), MOST_OFFERS));
+  await expectOrders(demo, 'cancelled', MOST_OFFERS);
+  await expectOrders(demo, 'available', MOST_OFFERS);
   assert.deepEqual(statuses(await courier.get('/orders?scope=assigned')), ['assigned']);
 
   clock.advance(DAY / 2);
@@ -174,8 +178,11 @@ test('offers and promises are sound after an idle hour, and after a night switch
   const first = await demoFor(t, env, { clock, tickMs: 5 });
   const courier = await arriveFromSydney(first);
   await courier.bringTo((await listOffers(courier))[0], 'accepted');
+  await expectOrders(first, 'available', MOST_OFFERS);
   clock.advance(HOUR);
-  await eventually(() => checkOffersAreSound(first, courier, CENTRE));
+  await expectOrders(first, 'cancelled', MOST_OFFERS);
+  await expectOrders(first, 'available', MOST_OFFERS);
+  await checkOffersAreSound(first, courier, CENTRE);
   await first.close();
 
   clock.advance(DAY);
