@@ -1,19 +1,25 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { VENUE_ICONS } from '../../constants/appearances';
 import { colors, layout, radii, sizes } from '../../constants/theme';
 import { useTexts } from '../../hooks';
 import { joinParts } from '../../utils/userText';
 import { Hint, Icon, Text, useLargeText } from '../common';
 
-/** The top of an order card. `children` go at its right. */
+/** On a narrower phone, the name needs the tile's room. */
+const TILE_FROM_WIDTH = 360;
+
+/** The top of a held order's card. `children` go at its right. */
 export function VenueHeading({ venue, code, children }) {
   const { t } = useTexts();
   const stacked = useLargeText();
+  const hasTile = useWindowDimensions().width >= TILE_FROM_WIDTH;
   return (
     <View style={[styles.heading, stacked && styles.stacked]}>
-      <View style={styles.tile}>
-        <Icon name={VENUE_ICONS[venue.type]} size={24} />
-      </View>
+      {hasTile && (
+        <View style={styles.tile}>
+          <Icon name={VENUE_ICONS[venue.type]} size={24} />
+        </View>
+      )}
       <View style={stacked ? styles.wideName : layout.fill}>
         <Text variant="heading" numberOfLines={4}>
           {venue.name}
