@@ -16,8 +16,6 @@ export const NO_COURSE = {
   nextOrderId: null,
   /** That stop, as `{kind, lat, lon, hasArrived}`. */
   nextStop: null,
-  /** When that was last decided. */
-  decidedAt: null,
   /** Whether the courier chose that stop, rather than the plan. */
   isChosen: false,
   /** Where they stood when they chose it, until they have been away from there. */
@@ -98,7 +96,6 @@ function headFor(course, trip, chosen) {
     ...course,
     nextOrderId: next?.id ?? null,
     nextStop: next && describeStop(next),
-    decidedAt: trip.now,
     isChosen: Boolean(chosen),
     chosenFrom: chosen ? course.chosenFrom : null,
     basis: basisOf(trip.orders),

@@ -64,8 +64,11 @@ export function createStore(services) {
     // Resolves once what the phone stored has been opened.
     restored: null,
     account: null,
+    // Resolves once the last session's end is complete.
+    closing: null,
     fix: null,
     wildFix: null,
+    nextStopChangedAt: null,
     // The system's question for each permission: its answer while it is open, and whether it was refused.
     permissionQuestions: {
       location: { open: null, refused: false },
@@ -80,7 +83,7 @@ export function createStore(services) {
 
   const store = storeOn(runtime);
   forgetReadsAfterEachSession(store);
-  keepCourse(store);
+  keepCourse(store, runtime);
   keepDeadlineWarnings(store, runtime);
   return { ...store, serverNow: clock.now };
 }

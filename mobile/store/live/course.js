@@ -3,6 +3,7 @@ import { updateCourse } from '../device/course.js';
 import { accountThunk } from '../runtime/accountThunk.js';
 import { selectActiveOrders } from '../state/orderSelectors.js';
 import { selectSignedIn } from '../state/session.js';
+import { selectNextOrderId } from '../state/trip.js';
 import { runWhile } from './jobs.js';
 
 const storeCourse = (course) =>
@@ -15,7 +16,13 @@ const storeCourse = (course) =>
   );
 
 /** Keeps the next stop true and on disk, for as long as the store lives: offline and out of sight too. */
-export function keepCourse(store) {
+export function keepCourse(store, runtime) {
+  // By the monotonic clock, since the app's idea of the server's time may be corrected before it is reported.
+  const selectNextStop = (state) => ({ orderId: selectNextOrderId(state) });
+  runWhile(store, selectNextStop, () => {
+    runtime.nextStopChangedAt = runtime.services.clock.monotonic();
+  });
+
   // Before the sign-in is complete, only some of the stored orders have been loaded.
   function selectCauses(state) {
     const { device, trip } = state;

@@ -9,18 +9,24 @@ import { every, runWhile, stopAll } from './jobs.js';
 
 const isDeliveringInFront = (state) => state.device.inFront && selectDelivering(state);
 
+/** A change of the next stop has the time at which it was made, however late it is sent. */
+const timeOfReport =
+  () =>
+  (_dispatch, getState, { clock, services, nextStopChangedAt }) => {
+    const ageMs = getState().trip.isNews ? services.clock.monotonic() - nextStopChangedAt : 0;
+    return new Date(Math.ceil(clock.now() - ageMs)).toISOString();
+  };
+
 /**
  * Tells the server where the courier is and where they are going, as far as either can be said. With no fix, the
  * next stop alone shows that the phone is still there.
  */
 export const reportPosition = () =>
-  accountThunk(async ({ call, clock, dispatch, getState }) => {
+  accountThunk(async ({ call, dispatch, getState }) => {
     const mayNameStop = selectDelivering(getState()) && !selectAwaitsStep(getState());
     if (!dispatch(recentFix()) && !mayNameStop) return;
     const nextOrderId = selectNextOrderId(getState());
-    // A change has the time at which it was made, however late it is sent.
-    const at = getState().trip.changedAt ?? clock.now();
-    const data = { ...dispatch(recentCoordinates()), at: new Date(at).toISOString() };
+    const data = { ...dispatch(recentCoordinates()), at: dispatch(timeOfReport()) };
     if (mayNameStop) data.nextOrderId = nextOrderId;
     const reply = await call({ method: 'post', url: '/me/position', data });
     if (mayNameStop && reply.kind === 'ok' && selectIsDutyPhone(getState()))

@@ -54,8 +54,7 @@ function forgetTap(scope, steps) {
   const course = selectCourse(scope.getState());
   const hasChosenSince = course.isChosen && course.nextOrderId !== step.nextOrderId;
 
-  const restored = { ...step.courseBefore, decidedAt: scope.clock.now() };
-  endEntries(scope, steps, hasChosenSince ? course : restored);
+  endEntries(scope, steps, hasChosenSince ? course : step.courseBefore);
 }
 
 /** Takes back the tap `undoId`, and restores the next stop. Resolves to whether it did, and says so if not. */

@@ -49,16 +49,19 @@ export const accountThunk = (work) => async (storeDispatch, storeGetState, runti
   }
 };
 
-/** Ends the session on this phone. The courier's records stay, for when they sign in again. */
-export const closeAccount = (reason) => async (dispatch, _getState, runtime) => {
-  const { keychain, crashReports } = runtime.services;
-  const { token } = runtime.account;
-  runtime.account = null;
+async function forgetToken({ keychain, crashReports }, token) {
   try {
     // Another browser tab may have stored a newer session.
     if ((await keychain.read())?.token === token) await keychain.clear();
   } catch (error) {
     crashReports.record(error);
   }
-  dispatch(accountClosed(reason));
+}
+
+/** Ends the session on this phone. The courier's records stay, for when they sign in again. */
+export const closeAccount = (reason) => (dispatch, _getState, runtime) => {
+  const { token } = runtime.account;
+  runtime.account = null;
+  runtime.closing = forgetToken(runtime.services, token).then(() => void dispatch(accountClosed(reason)));
+  return runtime.closing;
 };

@@ -49,6 +49,8 @@ const startSession =
     const hasHoursToEnd = profile.presence !== null || profile.presenceEndedBy !== null;
     const passedOn = hasHoursToEnd ? await dispatch(passOnSignOut(credentials)) : null;
     if (passedOn && passedOn.kind !== 'ok') return passedOn.kind === 'unreachable' ? 'unanswered' : 'failing';
+    // The end of the last session would otherwise empty this one's store.
+    await runtime.closing;
     // A late reply must not replace a session that has opened meanwhile.
     if (runtime.account) return null;
 

@@ -9,7 +9,7 @@ function changeCourse(state, course) {
   if (course.nextOrderId !== state.course?.nextOrderId) {
     state.isReported = false;
     state.hasChanged = true;
-    state.changedAt = course.decidedAt;
+    state.isNews = true;
   }
   state.course = course;
 }
@@ -24,8 +24,8 @@ export const tripSlice = createSlice({
     isReported: false,
     // Whether the next stop has changed since the app started.
     hasChanged: false,
-    // When it changed, until the server has next answered. A report after that has to outdate what it was told.
-    changedAt: null,
+    // Whether the server has answered nothing since the change. A later report has to outdate what it was told.
+    isNews: false,
     // Another stop at which the courier is. See rules/nearbyStop.js.
     nearby: null,
   },
@@ -40,7 +40,7 @@ export const tripSlice = createSlice({
     /** The server has answered a request that named this next stop. */
     nextStopReported(state, { payload: nextOrderId }) {
       state.isReported = nextOrderId === state.course?.nextOrderId;
-      state.changedAt = null;
+      state.isNews = false;
     },
   },
   extraReducers: (builder) =>

@@ -8,6 +8,7 @@ const SABOTAGES = {
   undoMark: ['/store/outbox/undo.js', /await account\.records\.get\('undone'/, 'false && $&'],
   reportTimes: ['/store/outbox/entries.js', /(changeId: id.*), at \}/g, '$1 }'],
   oneSignIn: ['/store/session/signIn.js', /if \(runtime\.account\) return null;/, ''],
+  closeFirst: ['/store/session/signIn.js', /await runtime\.closing;/, ''],
   entriesBeforeCopy: ['/store/storage/orderCopies.js', / of entries\)/, ' of [])'],
   wholeTap: ['/store/state/orderSelectors.js', /stepCount === latest\.length/, 'true'],
   removedElsewhere: ['/store/storage/orderCopies.js', /await wasRemovedElsewhere/, 'false && $&'],
