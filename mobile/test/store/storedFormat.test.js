@@ -134,6 +134,23 @@ for (const [stored, door] of [
   });
 }
 
+test('format 4 opens whole', async () => {
+  const { state } = await openFormat(4);
+  const orders = selectActiveOrders(state);
+  assert.deepEqual(orders.map(({ door }) => door).sort(), ['here', 'left']);
+  assert.equal(state.trip.course.nextOrderId, orders.find(({ door }) => door === 'here').id);
+  const waiting = selectAllEntries(state).sort((a, b) => a.seq - b.seq);
+  assert.deepEqual(
+    waiting.map(({ door, status, dueAt }) => [door ?? status, Boolean(dueAt)]),
+    [
+      ['left', false],
+      ['returning', false],
+      ['at_guest', true],
+      ['left', true],
+    ],
+  );
+});
+
 test("format 2's one draft moves under its order, so that it stays gone once it is dropped", async () => {
   const { app, state, phone } = await openFormat(2);
   assert.equal(storedKeys(phone, 'draft').length, 1);

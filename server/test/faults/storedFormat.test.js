@@ -60,7 +60,7 @@ function asIn(saved, actual) {
   return Object.fromEntries(Object.entries(saved).map(([key, value]) => [key, asIn(value, actual?.[key])]));
 }
 
-for (const format of [2, 3]) {
+for (const format of [2, 3, 4]) {
   test(`a database in format ${format} opens whole, and its webhook carries on`, async (t) => {
     const settings = await databaseIn(format);
     const receiver = await receiverFor(t);
