@@ -61,7 +61,8 @@ export const sendEntry = (entry) =>
     if (!isWaiting()) return true;
 
     if (reply.kind === 'refused') dispatch(showRefusal(entry, reply));
-    if (entry.nextOrderId !== undefined && reply.kind === 'ok') dispatch(nextStopReported(entry.nextOrderId));
+    // A refused step may or may not have told the server its next stop.
+    if (isStep(entry)) dispatch(nextStopReported(reply.kind === 'ok' ? entry.nextOrderId : undefined));
     settleEntry(scope, entry);
     return true;
   });

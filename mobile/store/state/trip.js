@@ -37,7 +37,7 @@ export const tripSlice = createSlice({
     nearbyChanged(state, { payload: nearby }) {
       state.nearby = nearby;
     },
-    /** The server has answered a request that named this next stop. */
+    /** The server has answered a request that named this next stop, or an unknown one. */
     nextStopReported(state, { payload: nextOrderId }) {
       state.isReported = nextOrderId === state.course?.nextOrderId;
       state.isNews = false;
