@@ -3,7 +3,7 @@ import { afterDoorTap, isAtStop, isAtZero, judgeDoorTap, judgeStep, pickupGate }
 import { clampTime, conflict, invalid, LIMITS, notFound, toIso } from '../common/index.js';
 import { lockCourier } from '../couriers/couriers.js';
 import { forgetPositionOffDuty } from '../couriers/position.js';
-import { findRow, lockRow } from '../db/rows.js';
+import { differences, findRow, lockRow } from '../db/rows.js';
 import { reviseOrder } from './changes.js';
 import { storeNews } from './phoneNews.js';
 import { readEvents, readReports } from './queries.js';
@@ -23,7 +23,7 @@ function judge(order, step, reports) {
 
 function applyDoorTap(tx, order, tap) {
   const changes = order.status === 'at_guest' && afterDoorTap(order, tap);
-  if (!changes) return order;
+  if (!changes || !differences(order, changes)) return order;
   return reviseOrder(tx, order, changes, { type: 'door', at: tap.at, door: changes.door });
 }
 
@@ -78,6 +78,12 @@ export async function storeStep(tx, order, events, { position, pickupCheck, pin,
   return revised;
 }
 
+/** With neither an id nor a time, only the door's state can show that a tap is a repeat. */
+function isBareRepeat(order, { id, at, door, pin }, now) {
+  if (!door || door !== order.door || id || at) return false;
+  return afterDoorTap(order, { door, pin, at: now })?.door === door;
+}
+
 async function holdersStep(tx, { courier, session }, order, { nextOrderId, ...step }) {
   const rows = {
     events: await readEvents(tx.db, [order]),
@@ -87,9 +93,7 @@ async function holdersStep(tx, { courier, session }, order, { nextOrderId, ...st
   if (first && first.courierId !== order.courierId) throw conflict('duplicate');
   if (first) return { outcome: first.outcome, order: toCourierOrder(order, rows) };
 
-  // With neither an id nor a time, only its state can show that a door's tap is a repeat.
-  const isPlainRepeat = step.door && step.door === order.door && !step.id && !step.at && !step.pin;
-  if (isPlainRepeat) return { outcome: 'reached', order: toCourierOrder(order, rows) };
+  if (isBareRepeat(order, step, tx.now)) return { outcome: 'reached', order: toCourierOrder(order, rows) };
 
   const outcome = judge(order, step, rows.reports);
   if (outcome !== 'advance' && rows.events.length >= LIMITS.stepsPerOrder) {

@@ -53,6 +53,11 @@ test('the newest tap wins by its own time, and a repeat changes nothing', async 
   await tapDoor('returning', { at: inMinutes(-2) });
   assert.equal((await tapDoor('left', { at: inMinutes(-5) })).door, 'returning');
 
+  const withNoId = { id: undefined, at: inMinutes(-1) };
+  const arrived = await tapDoor('here', withNoId);
+  assert.equal((await tapDoor('here', withNoId)).version, arrived.version);
+  assert.equal((await tapDoor('here', { id: undefined, pin: guestPoint(arrived) })).version, arrived.version);
+
   await tapDoor('here', { id: 'arrival' });
   const { version } = await tapDoor('left', { id: undefined });
   after(1);
